@@ -1,0 +1,17 @@
+const WIRE = '{8|9|10|11|12|13|14|16|18|20|22|24}';
+
+export default [
+  { name: 'Steel wire rope', unit: 'm', description: 'General wire rope in right-hand ordinary lay, with certificate. State length, grade and end fittings.', aka: ['SWR', 'steel cable', 'wire cable', 'runner wire'], made: [`{galvanised|ungalvanised}, {6 × 19 fibre core|6 × 19 IWRC|6 × 24 fibre core|6 × 37 fibre core}, ${WIRE} mm`, '{galvanised|ungalvanised}, 6 × 36 {fibre core|IWRC}, {10|12|13|14|16|18|19|20|22|24|26|28|30|32|34|36|38|40} mm', 'galvanised, 6 × 7 fibre core, {2|3|4|5|6} mm', 'galvanised, 6 × 12 fibre core, {6|8|10|12|14|16} mm'] },
+  { name: 'Stainless wire rope', unit: 'm', description: 'Rustless wire for guard rails, stays and control pulls.', aka: ['SUS wire rope', 'inox cable'], made: ['stainless 316, {1 × 19|7 × 7|7 × 19}, {2|3|4|5|6|8|10|12} mm'] },
+  { name: 'PVC-coated wire rope', unit: 'm', description: 'Plastic-sheathed wire for gangway rails and lifelines, sized by the wire inside.', aka: ['vinyl coated wire', 'plastic covered wire'], made: ['{galvanised|stainless 316}, {2|3|4|5|6|8|10|12} mm'] },
+  { name: 'Rotation-resistant wire rope', unit: 'm', description: 'Multi-strand hoist rope for deck cranes. State the length and end fitting.', aka: ['non-rotating wire', 'crane wire', 'hoisting wire', 'provision crane wire'], made: [`galvanised, 19 × 7, ${WIRE} mm`, 'galvanised, 35 × 7, {right|left} lay, {14|16|18|20|22|24|26|28|30|32|34|36} mm', 'galvanised, 4 × 39, {22.4|25|28|30|31.5|33.5|35.5} mm'] },
+  { name: 'Crane luffing wire rope', unit: 'm', description: 'Compacted eight-strand rope for jibs and grabs.', aka: ['topping wire', 'grab closing wire'], made: ['8 × 26 IWRC, {right|left} lay, {18|20|22|24|26|28|30|32|36} mm'] },
+  { name: 'Lifeboat fall wire', unit: 'm', description: 'Certified rotation-resistant galvanised fall. State the length and breaking load.', aka: ['davit wire', 'boat falls', 'rescue boat wire'], made: ['19 × 7, {10|12|14|16|18|20|22|24} mm'] },
+  { name: 'Mooring wire rope', unit: 'coil', description: 'Galvanised winch wire with a soft eye and certificate.', aka: ['mooring wire', 'towing wire'], made: ['6 × 36 IWRC, {24|28|32|36|38|40|42|44} mm × {200|220|275} m'] },
+  { name: 'Emergency towing-off pennant', unit: 'piece', description: "Wire hung over a tanker's side at the berth, with an eye at each end.", aka: ['fire wire', 'ETOP'], made: ['6 × 36 IWRC, {24|28|32|36|38|42} mm × {45|60|70} m'] },
+  { name: 'Wire rope sling', unit: 'piece', description: 'Certified galvanised sling with pressed eyes. State the working load.', aka: ['wire strop', 'wire sling', 'steel sling'], made: ['{soft|thimble} eyes, {8|10|12|14|16|18|20|22|24|28|32} mm × {1|1.5|2|3|4|5|6} m'] },
+  { name: 'Wire rope bridle sling', unit: 'set', description: 'Multi-leg sling with master link and latch hooks.', aka: ['wire bridle'], made: ['{2|4}-leg, {10|12|16|20|24} mm × {1|2|3|4} m'] },
+  { name: 'Combination rope', unit: 'm', description: 'Fibre-covered wire strands for nets and pennants.', aka: ['spring lay rope', 'Hercules rope'], made: ['{14|16|18|20|22|24} mm'] },
+  { name: 'Seizing wire', unit: 'kg', description: 'Soft wire for mousing shackles and binding rope ends.', aka: ['binding wire', 'tie wire', 'lashing wire', 'alambre'], made: ['{galvanised|stainless 304}, {0.8|1|1.2|1.6|2|3} mm'] },
+  { name: 'Wire rope lubricator', unit: 'set', description: 'Collar that presses grease into a running wire.', aka: ['wire greaser', 'Masto'], made: ['for {8–24|16–44} mm rope'] },
+];
