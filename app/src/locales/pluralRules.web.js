@@ -1,0 +1,1 @@
+// Browsers have Intl.PluralRules, so the web build leaves the polyfill out.

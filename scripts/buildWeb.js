@@ -1,0 +1,96 @@
+/**
+ * Exports the web app to app/dist, unless that already holds these sources.
+ * `--quick` leaves out tree shaking, which Metro cannot cache, and compresses less: for work on the screens.
+ */
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { parseArgs, promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+const SOURCES = [
+  'app/app.config.js',
+  'app/assets',
+  'app/babel.config.js',
+  'app/index.js',
+  'app/metro.config.js',
+  'app/package.json',
+  'app/public',
+  'app/src',
+  'domain',
+  'package-lock.json',
+];
+const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg|ico)$/;
+const STAMP = '.sources';
+
+const root = path.resolve(import.meta.dirname, '..');
+const appFolder = path.join(root, 'app');
+const distFolder = path.join(appFolder, 'dist');
+
+const filesIn = (place) =>
+  statSync(place).isDirectory()
+    ? readdirSync(place)
+        .sort()
+        .flatMap((name) => filesIn(path.join(place, name)))
+    : [place];
+
+function fingerprintSources() {
+  const inlinedSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const hash = createHash('sha256').update(JSON.stringify(inlinedSettings.sort()));
+  const files = SOURCES.map((source) => path.join(root, source))
+    .filter(existsSync)
+    .flatMap(filesIn);
+  for (const file of files.filter((name) => !name.endsWith('.test.js'))) {
+    hash.update(path.relative(root, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+function isBuilt(fingerprint, quick) {
+  const stampFile = path.join(distFolder, STAMP);
+  if (!existsSync(stampFile)) return false;
+  const built = JSON.parse(readFileSync(stampFile, 'utf8'));
+  return built.fingerprint === fingerprint && (quick || !built.quick);
+}
+
+function exportApp(folder, quick) {
+  const expo = createRequire(path.join(appFolder, 'package.json')).resolve('expo/bin/cli');
+  const treeShaking = quick ? {} : { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+  const { status } = spawnSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
+    cwd: appFolder,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { ...process.env, ...treeShaking, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  if (status !== 0) {
+    console.error('The web app could not be built.');
+    process.exit(1);
+  }
+}
+
+async function compress(file, quick) {
+  const bytes = readFileSync(file);
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: quick ? 2 : zlib.constants.BROTLI_MAX_QUALITY };
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: quick ? 1 : 9 }));
+}
+
+const { quick } = parseArgs({ options: { quick: { type: 'boolean', default: false } } }).values;
+const fingerprint = fingerprintSources();
+
+if (!isBuilt(fingerprint, quick)) {
+  console.log('Building the web app. The first time takes a minute or two.');
+  // Built aside, so that a failed build leaves the last good one.
+  const folder = path.join(appFolder, '.expo', 'web-export');
+  exportApp(folder, quick);
+  await Promise.all(
+    filesIn(folder)
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map((file) => compress(file, quick)),
+  );
+  writeFileSync(path.join(folder, STAMP), JSON.stringify({ fingerprint, quick }));
+  rmSync(distFolder, { recursive: true, force: true });
+  renameSync(folder, distFolder);
+}
