@@ -1,0 +1,18 @@
+export default [
+  { name: 'Mineral water', unit: 'case', description: 'Bottled drinking water.', aka: ['bottled water', 'drinking water'], made: ['{still|sparkling}, {24 × 500 ml|6 × 1.5 l|12 × 1.5 l}', 'still, 4 × 5 l'] },
+  { name: 'Dispenser water', unit: 'bottle', description: 'Drinking water for coolers.', aka: ['5 gallon water'], made: ['19 l'] },
+  { name: 'Fruit juice', unit: 'case', description: 'Long-life cartons.', aka: ['nectar'], made: ['{orange|apple|pineapple|mango|grape|grapefruit|tomato|cranberry|assorted}, 12 × 1 l'] },
+  { name: 'Cordial', unit: 'bottle', description: 'Concentrate to dilute.', aka: ['squash drink'], made: ['{orange|lemon|blackcurrant}, 1 l'] },
+  { name: 'Drink powder', unit: 'pack', description: 'Mixes with cold water.', aka: ['Tang', 'juice powder'], made: ['{orange|mango|pineapple|iced tea}, 500 g'] },
+  { name: 'Instant coffee', unit: 'jar', description: 'Soluble granules.', aka: ['Nescafe'], made: ['{classic|freeze-dried|decaffeinated}, {100|200} g'] },
+  { name: 'Ground coffee', unit: 'pack', description: 'Roasted and vacuum packed.', aka: ['Lavazza'], made: ['{filter|espresso|Turkish}, {250|500} g'] },
+  { name: 'Coffee beans', unit: 'pack', description: 'For bean-to-cup machines.', made: ['{medium|dark} roast, 1 kg'] },
+  { name: 'Coffee mix', unit: 'pack', description: 'Coffee, whitener and sugar.', aka: ['Kopiko'], made: ['3-in-1, 30 sachets'] },
+  { name: 'Coffee capsules', unit: 'box', description: 'State the machine.', aka: ['Nespresso', 'coffee pods'], made: ['{espresso|lungo}, box of 10'] },
+  { name: 'Tea bags', unit: 'box', description: 'One-cup bags.', aka: ['Lipton'], made: ['{black|green|Earl Grey|camomile|peppermint|fruit|jasmine}, box of {25|100}'] },
+  { name: 'Loose tea', unit: 'pack', description: 'Leaf tea for the pot.', aka: ['chai', 'tea leaves', 'tea powder'], made: ['{black|green}, {250 g|1 kg}'] },
+  { name: 'Chocolate drink powder', unit: 'tin', description: 'For hot or cold milk.', aka: ['Milo', 'Ovaltine', 'Nesquik', 'hot chocolate'], made: ['{plain|malted}, 400 g'] },
+  { name: 'Cooking wine', unit: 'bottle', description: 'For sauces and marinades.', aka: ['Shaoxing', 'mirin'], made: ['{red|white|rice}, 750 ml'] },
+  { name: 'Biscuits', unit: 'pack', description: 'Sweet biscuits for coffee time.', aka: ['cookies', 'Oreo'], made: ['{Marie|digestive|butter|chocolate chip|cream-filled|wafer|assorted}, {200|400} g'] },
+  { name: 'Crackers', unit: 'pack', description: 'Dry savoury biscuits.', aka: ['SkyFlakes', 'saltines'], made: ['{cream|salted|crispbread|rusks}, 250 g'] },
+];

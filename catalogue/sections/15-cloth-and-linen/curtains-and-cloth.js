@@ -1,0 +1,15 @@
+export default [
+  { name: 'Cabin curtain', unit: 'piece', description: 'Flame-retardant curtain with heading tape, by width and drop.', aka: ['porthole curtain', 'window curtain'], made: ['{lined|blackout}, {blue|beige|green}, {60 × 80|80 × 100|120 × 120} cm'] },
+  { name: 'Bunk curtain', unit: 'piece', description: 'Flame-retardant privacy curtain.', aka: ['berth curtain', 'bed curtain'], made: ['{blue|beige|green}, {120 × 90|120 × 160} cm'] },
+  { name: 'Curtain fabric', unit: 'm', description: 'Flame-retardant cloth for cabins and the chart room.', aka: ['curtain cloth'], made: ['{plain|blackout}, {blue|beige|green|black}, 140 cm wide'] },
+  { name: 'Curtain hooks', unit: 'pack', description: 'State the type of track.', aka: ['curtain runners', 'curtain gliders'], made: ['{plastic|steel}, pack of 100'] },
+  { name: 'Upholstery fabric', unit: 'm', description: 'Flame-retardant covering for chairs and settees.', aka: ['leatherette', 'artificial leather', 'rexine'], made: ['{woven|vinyl}, {blue|brown|black|green}, 140 cm wide'] },
+  { name: 'Seat cover', unit: 'piece', description: 'Washable stretch cover.', aka: ['chair cover', 'sofa cover'], made: ['{dining chair|armchair|two-seat sofa|three-seat sofa}'] },
+  { name: 'Cotton cloth', unit: 'm', description: 'Plain woven cloth from the bolt.', aka: ['calico', 'sheeting'], made: ['{bleached|unbleached}, {90|150} cm wide'] },
+  { name: 'Muslin', unit: 'm', description: 'Open-weave cotton for straining.', aka: ['cheesecloth'], made: ['90 cm wide'] },
+  { name: 'Laundry bag', unit: 'piece', description: 'Drawstring bag for soiled linen.', aka: ['linen bag'], made: ['{cotton|mesh|nylon}, {50 × 70|70 × 100} cm'] },
+  { name: 'Sewing kit', unit: 'kit', description: 'Needles, threads, buttons and scissors for mending.', aka: ['mending kit'] },
+  { name: 'Sewing thread', unit: 'roll', description: 'Polyester thread for hand or machine.', made: ['{white|black|navy|orange}, 500 m'] },
+  { name: 'Sewing needles', unit: 'pack', description: 'Assorted sizes for mending clothes.', made: ['{hand|machine}'] },
+  { name: 'Sewing machine', unit: 'piece', description: 'Portable machine for repairs.', made: ['{110|220} V'] },
+];

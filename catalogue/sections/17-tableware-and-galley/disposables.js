@@ -1,0 +1,16 @@
+export default [
+  { name: 'Aluminium foil', unit: 'roll', description: 'Catering foil for cooking and wrapping.', aka: ['tin foil', 'kitchen foil'], made: ['{30|45} cm × {30|75|150} m'] },
+  { name: 'Cling film', unit: 'roll', description: 'Food wrap in a cutter box.', aka: ['plastic wrap', 'Saran wrap', 'cling wrap'], made: ['{30|45} cm × {30|100|300} m'] },
+  { name: 'Baking paper', unit: 'roll', description: 'Non-stick paper for oven trays.', aka: ['parchment', 'greaseproof paper', 'wax paper'], made: ['{30|45} cm × 50 m'] },
+  { name: 'Food bags', unit: 'pack', description: 'Food-grade polythene, 100 to a pack.', aka: ['freezer bags', 'Ziploc', 'sandwich bags'], made: ['{plain|zip lock}, {1|3|6} l'] },
+  { name: 'Paper napkins', unit: 'pack', description: 'White, 100 to a pack.', aka: ['serviettes', 'table tissue'], made: ['{1|2}-ply, {24 × 24|33 × 33|40 × 40} cm'] },
+  { name: 'Kitchen paper', unit: 'roll', description: 'Absorbent two-ply paper.', aka: ['kitchen roll', 'kitchen paper towel'], made: ['{standard|jumbo}'] },
+  { name: 'Disposable cups', unit: 'pack', description: 'For visitors and shore gangs, 50 to a pack.', made: ['{paper|plastic}, {120|200|250|350} ml'] },
+  { name: 'Disposable plates', unit: 'pack', description: 'Single-use, 50 to a pack.', made: ['{paper|bagasse}, {18|23|26} cm'] },
+  { name: 'Disposable cutlery', unit: 'pack', description: 'Wooden, 100 to a pack.', made: ['{forks|knives|spoons|stirrers}'] },
+  { name: 'Takeaway containers', unit: 'pack', description: 'For meals kept back for watchkeepers.', aka: ['meal box'], made: ['{foil|plastic}, {500|750} ml'] },
+  { name: 'Coffee filter papers', unit: 'box', description: "State the machine's filter size.", aka: ['coffee filters'], made: ['{size 2|size 4|size 6|basket}, box of 100'] },
+  { name: 'Toothpicks', unit: 'box', description: 'Wooden picks.', aka: ['cocktail sticks'], made: ['box of {200|1000}'] },
+  { name: 'Drinking straws', unit: 'pack', description: 'Paper straws.', made: ['pack of 100'] },
+  { name: 'Safety matches', unit: 'pack', description: 'Strike only on the box.', aka: ['match box'], made: ['pack of 10 boxes'] },
+];

@@ -1,0 +1,15 @@
+export default [
+  { name: 'Toilet bowl', unit: 'piece', description: 'State the fixing centres and, for vacuum systems, the maker.', aka: ['WC pan', 'water closet', 'commode'], made: ['{floor-mounted, S-trap|floor-mounted, P-trap|wall-hung|vacuum, floor-mounted|vacuum, wall-hung}'] },
+  { name: 'Toilet seat', unit: 'piece', description: 'With cover and hinges, so state the hinge centres.', aka: ['WC seat', 'toilet seat cover'], made: ['{round|elongated|D-shaped}, {standard|soft-close}'] },
+  { name: 'Toilet cistern', unit: 'piece', description: 'Complete with its fittings.', aka: ['flush tank'], made: ['{plastic|ceramic}, {6|9} l'] },
+  { name: 'Cistern fill valve', unit: 'piece', description: 'Float valve that refills a toilet tank.', aka: ['ballcock', 'toilet float valve'], made: ['{side|bottom} entry, {3/8|1/2}"'] },
+  { name: 'Cistern flush mechanism', unit: 'piece', description: 'Releases the water from a toilet tank.', aka: ['toilet tank repair kit'], made: ['{push button|lever|flapper}'] },
+  { name: 'Flush valve', unit: 'piece', description: 'Flushes straight from the sanitary line.', aka: ['flushometer', 'Sloan valve'], made: ['toilet, {3/4|1}"', 'urinal, {1/2|3/4}"'] },
+  { name: 'Flush valve repair kit', unit: 'kit', description: "State the valve's maker and model.", made: ['{diaphragm|piston}'] },
+  { name: 'Vacuum toilet spare', unit: 'piece', description: "State the system's maker and the part number.", aka: ['Evac', 'Jets'], made: ['{discharge valve|water valve|control mechanism|push button|rubber sleeve|non-return valve}'] },
+  { name: 'Toilet pan connector', unit: 'piece', description: 'Joins a bowl to the soil pipe.', aka: ['WC connector'], made: ['{straight|bent|flexible}, {90|110} mm'] },
+  { name: 'Urinal', unit: 'piece', description: 'Wall-hung bowl.', made: ['{ceramic|stainless}'] },
+  { name: 'Bidet spray', unit: 'set', description: 'Hand spray with hose and holder.', aka: ['health faucet', 'shattaf', 'toilet spray'], made: ['{chrome|plastic}, 1/2"'] },
+  { name: 'Plunger', unit: 'piece', description: 'Rubber cup that clears blockages.', aka: ['force cup', "plumber's helper"], made: ['{sink|toilet|pump action}'] },
+  { name: 'Drain auger', unit: 'piece', description: 'Flexible spring for blocked pipes.', aka: ["plumber's snake", 'drain snake', 'pipe cleaning wire'], made: ['{6 mm × 3|6 mm × 5|8 mm × 7.5|9 mm × 10|12 mm × 15} m'] },
+];

@@ -1,0 +1,18 @@
+export default [
+  { name: 'Washing powder', unit: 'bag', description: 'State whether for machine or hand washing.', aka: ['laundry detergent powder', 'soap powder', 'Tide', 'Ariel', 'Omo'], made: ['{automatic|hand wash|heavy duty for workwear}, {1|3|5|10|20} kg'] },
+  { name: 'Laundry liquid', unit: 'piece', description: 'Low-foam detergent for machines.', aka: ['liquid laundry detergent', 'Persil'], made: ['{1|3|5|20} l'] },
+  { name: 'Laundry soap', unit: 'piece', description: 'Hard bar for washing by hand.', aka: ['washing bar soap'], made: ['{200|400} g'] },
+  { name: 'Fabric softener', unit: 'piece', description: 'Added to the last rinse.', aka: ['fabric conditioner', 'Downy', 'Comfort', 'Lenor'], made: ['{1|2|5} l'] },
+  { name: 'Laundry stain remover', unit: 'piece', description: 'Oxygen-based and safe for colours.', aka: ['Vanish'], made: ['{powder, 1 kg|spray, 500 ml}'] },
+  { name: 'Spray starch', unit: 'can', description: 'For ironing uniforms.', made: ['400 ml'] },
+  { name: 'Laundry basket', unit: 'piece', description: 'Ventilated plastic basket.', aka: ['hamper'], made: ['{40|60} l'] },
+  { name: 'Clothes pegs', unit: 'pack', description: 'Sprung pegs for the drying room.', aka: ['clothespins'], made: ['{wood|plastic}'] },
+  { name: 'Clothes hanger', unit: 'piece', description: 'For cabin wardrobes.', aka: ['coat hanger'], made: ['{plastic|wood|wire}'] },
+  { name: 'Clothes line', unit: 'piece', description: 'Plastic-coated line for the drying room.', aka: ['washing line'], made: ['{10|20|30} m'] },
+  { name: 'Toilet soap', unit: 'piece', description: 'Wrapped bar for hands and bath.', aka: ['bath soap', 'bar soap', 'Lux', 'Dove', 'Safeguard'], made: ['{regular|antibacterial}, {90|125} g'] },
+  { name: 'Liquid hand soap', unit: 'piece', description: 'For pump bottles and dispensers.', aka: ['hand wash'], made: ['{regular|antibacterial}, {250 ml|500 ml|5 l}'] },
+  { name: 'Hand cleaner', unit: 'piece', description: 'Takes oil and grease off the skin.', aka: ['Swarfega', 'hand cleaning paste', 'Gojo'], made: ['{gel|paste with grit}, {500 ml|1 l|4.5 l|15 l}'] },
+  { name: 'Hand sanitiser', unit: 'piece', description: 'Alcohol gel that needs no water.', aka: ['alcogel', 'hand disinfectant'], made: ['{100 ml|500 ml|5 l}'] },
+  { name: 'Barrier cream', unit: 'piece', description: 'Protects hands before dirty work.', aka: ['hand cream'], made: ['{100 ml|1 l}'] },
+  { name: 'Soft soap', unit: 'pail', description: 'Potash soap for decks and paintwork.', aka: ['green soap'], made: ['{5|10|20} kg'] },
+];
