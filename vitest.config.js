@@ -1,0 +1,15 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  // Node resolves the alias for the root package alone, not for the app's workspace.
+  resolve: { alias: { '#domain': fileURLToPath(new URL('./domain', import.meta.url)) } },
+  test: {
+    include: ['{app/src,catalogue,dev,domain,server,test}/**/*.test.js'],
+    exclude: ['**/*.native.test.js', '**/node_modules/**'],
+    setupFiles: ['test/support/setup.js'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { requireAssertions: true, poll: { timeout: 20_000 } },
+  },
+});
