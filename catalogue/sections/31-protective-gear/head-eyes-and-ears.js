@@ -1,0 +1,18 @@
+export default [
+  { name: 'Safety helmet', unit: 'piece', description: 'Industrial helmet to EN 397 with chin strap.', aka: ['hard hat', 'kaska'], made: ['{ratchet|pin-lock|vented ratchet|full brim}, {white|yellow|blue|red|orange|green}'] },
+  { name: 'Safety helmet chin strap', unit: 'piece', description: 'Clip-on spare strap.', aka: ['hard hat strap'], made: ['{2|4}-point'] },
+  { name: 'Safety helmet harness', unit: 'piece', description: 'Spare inner cradle. State the helmet make.', aka: ['helmet suspension', 'helmet inner'], made: ['{ratchet|pin-lock}'] },
+  { name: 'Safety helmet sweatband', unit: 'piece', description: 'Replaceable brow pad.' },
+  { name: 'Safety helmet winter liner', unit: 'piece', description: 'Quilted hood worn under a helmet.' },
+  { name: 'Bump cap', unit: 'piece', description: 'Cap with a shell for low machinery spaces.', made: ['{navy|orange}'] },
+  { name: 'Climbing helmet', unit: 'piece', description: 'Peakless helmet for work aloft and rescue.', made: ['{white|red|yellow}'] },
+  { name: 'Safety spectacles', unit: 'pair', description: 'Wrap-round polycarbonate eye protection to EN 166.', aka: ['safety glasses', 'protective glasses', 'safety sunglasses'], made: ['{clear|smoke|amber} lens, {standard|anti-fog|over-glasses}'] },
+  { name: 'Safety goggles', unit: 'pair', description: 'Close-fitting protection against chips, dust and splashes.', aka: ['chipping goggles', 'chemical goggles', 'protective goggles', 'eye goggles'], made: ['{direct vent|indirect vent|unvented}, {clear|clear anti-fog}'] },
+  { name: 'Face shield', unit: 'piece', description: 'Flip-up visor for grinding and chemical handling.', aka: ['face visor', 'grinding shield'], made: ['{headband|helmet mounted}, {clear polycarbonate|clear acetate|steel mesh}'] },
+  { name: 'Face shield visor', unit: 'piece', description: 'Spare window. State the make.', made: ['{clear polycarbonate|clear acetate|steel mesh}'] },
+  { name: 'Arc flash face shield', unit: 'piece', description: 'Visor with chin guard for switchboard work.', aka: ["electrician's visor"], made: ['class {1|2}'] },
+  { name: 'Lens cleaning wipes', unit: 'box', description: 'Anti-fog wipes for eye protection.', made: ['box of 100'] },
+  { name: 'Ear defenders', unit: 'pair', description: 'Hearing protection for engine rooms and chipping.', aka: ['ear muffs', 'earmuff', 'ear protector', 'Peltor'], made: ['{headband|helmet mounted|neckband|folding}, SNR {27|31|35} dB'] },
+  { name: 'Ear defender hygiene kit', unit: 'kit', description: 'Spare cushions and foam. State the make.', aka: ['ear muff pads'] },
+  { name: 'Ear plugs', unit: 'box', description: 'In-ear hearing protection.', aka: ['earplugs'], made: ['foam, {corded|uncorded}, box of {50|100|200} pairs', 'reusable, corded, box of {10|50} pairs'] },
+];

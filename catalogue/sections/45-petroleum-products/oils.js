@@ -1,0 +1,27 @@
+const PACK = '{20|208}';
+
+export default [
+  { name: 'Cylinder oil', unit: 'drum', description: 'SAE 50 oil for two-stroke engines. State the brand in use.', aka: ['cylinder lubricant', 'Mobilgard', 'Alexia', 'Talusia'], made: ['BN {25|40|70|100|140}, 208 l'] },
+  { name: 'Crankcase system oil', unit: 'drum', description: 'Circulating oil for crosshead engines.', aka: ['main engine lube oil', 'Melina'], made: [`SAE 30, ${PACK} l`] },
+  { name: 'Trunk piston engine oil', unit: 'drum', description: 'Oil for medium-speed engines. State the brand in use.', aka: ['generator lube oil', 'auxiliary engine oil', 'TPEO'], made: [`SAE {30|40}, BN {12|15|20|30|40}, ${PACK} l`] },
+  { name: 'Diesel engine oil', unit: 'can', description: 'Oil for lifeboat and emergency engines.', aka: ['motor oil', 'lube oil', 'Rimula', 'Delvac'], made: ['SAE {5W-30|5W-40|10W-30|10W-40|15W-40|20W-50|30|40}, {1|5|20} l'] },
+  { name: 'Outboard engine oil', unit: 'bottle', description: 'Oil for rescue boat motors.', aka: ['2T oil', 'two stroke oil'], made: ['{two-stroke TC-W3|four-stroke 10W-30}, {1|4} l'] },
+  { name: 'Hydraulic oil', unit: 'drum', description: 'Anti-wear oil for deck machinery and steering gear.', aka: ['Tellus', 'Hyspin', 'hydraulic fluid'], made: [`{HM|HV high viscosity index|biodegradable}, ISO VG {15|22|32|46|68|100}, ${PACK} l`] },
+  { name: 'Industrial gear oil', unit: 'drum', description: 'Extreme-pressure oil for enclosed gears.', aka: ['Omala', 'Mobilgear', 'purifier gear oil'], made: [`{mineral|synthetic}, ISO VG {68|100|150|220|320|460|680}, ${PACK} l`] },
+  { name: 'Transmission oil', unit: 'can', description: 'Oil for boat gearboxes and drives.', aka: ['gearbox oil', 'automatic transmission fluid'], made: ['{SAE 75W-90|SAE 80W-90|SAE 85W-140|ATF}, {1|5|20} l'] },
+  { name: 'Turbine oil', unit: 'drum', description: 'Oil for turbines and turbochargers.', aka: ['turbocharger oil'], made: [`ISO VG {32|46|68|100}, ${PACK} l`] },
+  { name: 'Air compressor oil', unit: 'can', description: 'Low-deposit oil. State the compressor make.', aka: ['Corena', 'Rarus'], made: ['{mineral|synthetic}, ISO VG {32|46|68|100|150}, {5|20} l'] },
+  { name: 'Breathing air compressor oil', unit: 'bottle', description: 'Oil approved for breathing air.', aka: ['Bauer oil'], made: ['{1|5} l'] },
+  { name: 'Refrigeration compressor oil', unit: 'can', description: 'Dry oil matched to the refrigerant.', aka: ['Suniso', 'Emkarate', 'fridge oil'], made: ['{mineral|POE}, ISO VG {32|46|68|100}, {1|5|20} l'] },
+  { name: 'Stern tube oil', unit: 'drum', description: 'Biodegradable oil for oil-to-sea seals.', aka: ['EAL oil'], made: [`ISO VG {68|100|150}, ${PACK} l`] },
+  { name: 'Heat transfer oil', unit: 'drum', description: 'Fluid for thermal oil heaters.', aka: ['thermal oil'], made: ['208 l'] },
+  { name: 'Vacuum pump oil', unit: 'bottle', description: 'Low vapour pressure oil.', made: ['{1|5} l'] },
+  { name: 'Air tool oil', unit: 'bottle', description: 'Light oil for pneumatic tools.', aka: ['pneumatic oil'], made: ['{500 ml|1 l|5 l}'] },
+  { name: 'Light machine oil', unit: 'bottle', description: 'Thin oil for hinges and instruments.', aka: ['3-in-One', 'sewing machine oil'], made: ['{100|500} ml'] },
+  { name: 'Metal cutting oil', unit: 'can', description: 'Cools and lubricates drills, taps and lathe tools.', aka: ['cutting fluid', 'tapping oil', 'Rocol RTD', 'lathe coolant'], made: ['{neat|soluble}, {1|5|20} l', '400 ml aerosol'] },
+  { name: 'Penetrating oil', unit: 'can', description: 'Frees rusted fasteners and drives out moisture.', aka: ['WD-40', 'WD40', 'rust penetrant', 'CRC 5-56', 'releasing spray', 'multi-purpose spray'], made: ['{200|400|500} ml aerosol', '{5|20} l'] },
+  { name: 'Kerosene', unit: 'can', description: 'Burning and cleaning oil.', aka: ['paraffin oil', 'gaas'], made: ['{5|20} l'] },
+  { name: 'Petrol', unit: 'can', description: 'Unleaded fuel for outboards and portable pumps.', aka: ['gasoline', 'benzin'], made: ['{5|20} l'] },
+  { name: 'Butane gas cartridge', unit: 'can', description: 'Fuel for blow lamps.', aka: ['gas canister'], made: ['{190|220|450} g'] },
+  { name: 'Engine starting fluid', unit: 'can', description: 'Ether spray for cold starts.', aka: ['Easy Start', 'quick start spray'], made: ['300 ml'] },
+];

@@ -1,0 +1,28 @@
+const VOLTS = '{110 V|220 V}';
+
+export default [
+  { name: 'Air-operated diaphragm pump', unit: 'piece', description: 'Self-priming portable pump for spills, bilges and sludge.', aka: ['Wilden pump', 'AODD pump', 'SOPEP pump', 'pneumatic diaphragm pump'], made: ['{aluminium|polypropylene|stainless 316}, {nitrile|neoprene|PTFE} diaphragms, {1/2"|1"|1-1/2"|2"|3"}'] },
+  { name: 'Diaphragm pump repair kit', unit: 'kit', description: 'Service parts. State the make and model.', aka: ['Wilden pump spares'], made: ['{nitrile wet end|neoprene wet end|PTFE wet end|air valve}, {1/2"|1"|1-1/2"|2"|3"}'] },
+  { name: 'Pneumatic sump pump', unit: 'piece', description: 'Submersible air-driven centrifugal pump.', aka: ['air submersible pump'], made: ['{1-1/2"|2"|2-1/2"} outlet'] },
+  { name: 'Pneumatic drum pump', unit: 'piece', description: 'Air piston pump for 200 l drums.', aka: ['air barrel pump'], made: ['{aluminium|stainless 316}'] },
+  { name: 'Electric drum pump', unit: 'piece', description: 'Motor and tube for emptying drums.', aka: ['electric barrel pump'], made: [`{aluminium|polypropylene|stainless 316}, ${VOLTS}`] },
+  { name: 'Portable submersible pump', unit: 'piece', description: 'Electric pump for draining holds and tanks. State head and frequency.', aka: ['sump pump', 'dewatering pump'], made: [`{1"|1-1/2"|2"}, ${VOLTS}`, '{2"|3"|4"}, 440 V'] },
+  { name: 'Engine-driven water pump', unit: 'piece', description: 'Portable self-priming pump in a frame.', aka: ['salvage pump'], made: ['{diesel|petrol}, {2"|3"|4"}'] },
+  { name: 'Portable eductor', unit: 'piece', description: 'Water-driven ejector for stripping holds and lockers.', aka: ['portable ejector'], made: ['{1-1/2"|2"|2-1/2"}'] },
+  { name: 'Portable electric ventilation fan', unit: 'piece', description: 'Axial fan for tanks and enclosed spaces.', aka: ['portable blower', 'air blower', 'tank ventilator'], made: [`{standard|explosion-proof}, {200|300|400} mm, ${VOLTS}`] },
+  { name: 'Portable pneumatic ventilation fan', unit: 'piece', description: 'Air-driven fan for hazardous spaces.', aka: ['air driven blower'], made: ['{300|400} mm'] },
+  { name: 'Water-driven gas freeing fan', unit: 'piece', description: 'Turbine fan for a 318 mm tank cleaning opening.', aka: ['gas free fan'] },
+  { name: 'Venturi air mover', unit: 'piece', description: 'Compressed-air ventilator with no moving parts.', aka: ['air horn blower'], made: ['{3"|6"|8"}'] },
+  { name: 'Flexible ventilation duct', unit: 'length', description: 'Wire-reinforced ducting for portable fans.', aka: ['blower hose', 'air duct', 'ventilation tube'], made: ['{PVC|antistatic}, {200|250|300|400|500} mm × {5|10|15} m'] },
+  { name: 'Pneumatic winch', unit: 'piece', description: 'Portable air winch, sold by line pull.', aka: ['air winch', 'mucking winch', 'air tugger'], made: ['{200|300|500|1000} kg'] },
+  { name: 'Pneumatic chain hoist', unit: 'piece', description: 'Air-driven hoist with pendant and certificate.', aka: ['air hoist'], made: ['{0.25|0.5|1|2|3} t, {3|6|10} m lift'] },
+  { name: 'Electric chain hoist', unit: 'piece', description: 'Powered hoist with pendant and certificate.', aka: ['electric chain block'], made: ['{0.5|1|2|3} t, {3|6|10} m lift, {220|440} V'] },
+  { name: 'Portable air motor', unit: 'piece', description: 'Drives gangway and lifeboat winches. State the drive square.', aka: ['gangway air motor', 'accommodation ladder motor'] },
+  { name: 'High-pressure cleaner', unit: 'set', description: 'Electric washer with hose, gun and lance. State the frequency.', aka: ['pressure washer', 'Karcher', 'hydroblaster', 'HP machine', 'water jet machine'], made: ['cold water, {110|130} bar, 110 V', 'cold water, {120|150|180} bar, 220 V', 'cold water, {200|350|500} bar, 440 V', 'hot water, 200 bar, 440 V'] },
+  { name: 'High-pressure cleaner hose', unit: 'length', description: 'Wire-braided hose with couplings. State the machine.', aka: ['pressure washer hose', 'HP hose'], made: ['{200|400|500} bar, {10|15|20|30|50} m'] },
+  { name: 'High-pressure cleaner gun', unit: 'piece', description: 'Trigger handle. State the machine.', aka: ['pressure washer gun'], made: ['{200|350|500} bar'] },
+  { name: 'High-pressure cleaner lance', unit: 'piece', description: 'Stainless spray tube. State the machine.', aka: ['pressure washer wand'], made: ['{500|1000|1500|2000} mm'] },
+  { name: 'High-pressure cleaner nozzle', unit: 'piece', description: "Jet matched to the machine's flow. State the model.", aka: ['turbo nozzle', 'dirt blaster'], made: ['{0°|15°|25°|40°|rotating|wet sandblasting}, {200|350|500} bar'] },
+  { name: 'Hold cleaning gun', unit: 'set', description: 'Water and air jet on a tripod that reaches the top of a hold.', aka: ['Combi Jet', 'Maxi Gun', 'Tornado gun'], made: ['{1-1/2"|2"} water inlet'] },
+  { name: 'Hold chemical applicator', unit: 'set', description: 'Air pump, hose and lances for spraying cleaner.', aka: ['chemical spraying kit'], made: ['{6|9|12} m lance'] },
+];

@@ -1,0 +1,30 @@
+const GRIT = '{40|60|80|100|120|150|180|240|320|400}';
+const DISC = '{100 × 16|115 × 22|125 × 22|150 × 22|180 × 22}';
+
+export default [
+  { name: 'Emery cloth', unit: 'sheet', description: 'Cloth-backed abrasive of 230 × 280 mm for metal.', aka: ['emery paper', 'abrasive cloth', 'emery sheet'], made: [`grit ${GRIT}`, 'grit 600'] },
+  { name: 'Emery tape', unit: 'roll', description: 'Abrasive cloth strip for shafts and pipes.', aka: ['emery roll', 'abrasive roll'], made: [`{25|40|50|100} mm × 50 m, grit ${GRIT}`] },
+  { name: 'Sandpaper', unit: 'sheet', description: 'Dry abrasive paper of 230 × 280 mm for wood and paint.', aka: ['sand paper', 'glass paper', 'liha'], made: [`grit ${GRIT}`] },
+  { name: 'Wet and dry abrasive paper', unit: 'sheet', description: 'Waterproof silicon carbide paper for fine finishing.', aka: ['water paper', 'waterproof sandpaper'], made: ['grit {80|120|180|240|320|400|600|800|1000|1200|1500|2000}'] },
+  { name: 'Abrasive hand pad', unit: 'piece', description: 'Non-woven pad for cleaning metal.', aka: ['Scotch-Brite pad'], made: ['{coarse|medium|very fine|ultra fine}'] },
+  { name: 'Grinding disc', unit: 'piece', description: 'Depressed-centre wheel for angle grinders.', aka: ['grinding wheel offset', 'grinder disc'], made: ['for {steel|stainless steel}, {100 × 6 × 16 mm (4")|115 × 6 × 22 mm (4-1/2")|125 × 6 × 22 mm (5")|150 × 6 × 22 mm (6")|180 × 6 × 22 mm (7")|230 × 6 × 22 mm (9")}'] },
+  { name: 'Cutting disc', unit: 'piece', description: 'Reinforced cut-off wheel for grinders and chop saws.', aka: ['cut-off wheel', 'cutting wheel'], made: ['for {steel|stainless steel}, 100 × {1|2.5} × 16 mm (4")', 'for {steel|stainless steel}, 115 × {1|1.6|2.5} × 22 mm (4-1/2")', 'for {steel|stainless steel}, 125 × {1|1.6|2.5} × 22 mm (5")', 'for {steel|stainless steel}, 180 × {1.6|3} × 22 mm (7")', 'for {steel|stainless steel}, 230 × {2|3} × 22 mm (9")', 'for steel, {355 × 3 × 25.4 mm (14")|405 × 3 × 25.4 mm (16")}'] },
+  { name: 'Diamond cutting disc', unit: 'piece', description: 'Cuts tile, cement and GRP.', made: ['{100|115|125|180|230} mm'] },
+  { name: 'Flap disc', unit: 'piece', description: 'Overlapping abrasive flaps that grind and finish.', aka: ['lamellar disc', 'flap disk'], made: [`{aluminium oxide|zirconia}, ${DISC} mm, grit {40|60|80|120}`] },
+  { name: 'Fibre sanding disc', unit: 'piece', description: 'Used on a backing pad to strip rust and paint.', aka: ['sanding disk', 'abrasive disc'], made: [`${DISC} mm, grit {16|24|36|60|80|120}`] },
+  { name: 'Hook and loop sanding disc', unit: 'piece', description: 'Quick-change disc for orbital sanders.', aka: ['Velcro sanding disc'], made: [`{125|150} mm, grit ${GRIT}`] },
+  { name: 'Sanding disc backing pad', unit: 'piece', description: 'Rubber support with nut for fibre discs.', aka: ['rubber pad'], made: ['{100|115|125|180} mm'] },
+  { name: 'Paint stripping disc', unit: 'piece', description: 'Open nylon web that removes coatings and spares the steel.', aka: ['clean and strip disc'], made: ['{100|115|125|180} mm'] },
+  { name: 'Flap wheel', unit: 'piece', description: 'Abrasive flaps on a 6 mm shank for bores.', made: ['{25|40|50|60|80} mm, grit {40|60|80|120}'] },
+  { name: 'Sanding belt', unit: 'piece', description: 'Endless cloth belt for sanders.', made: ['{10 × 330|20 × 520|75 × 533|100 × 610} mm, grit {40|60|80|120}'] },
+  { name: 'Bench grinding wheel', unit: 'piece', description: 'Vitrified wheel with reducing bushes. State the spindle size.', aka: ['grinding stone', 'grindstone'], made: ['{aluminium oxide|green silicon carbide}, {150 × 20|200 × 25|250 × 25|300 × 32} mm, grit {36|46|60|80|120}'] },
+  { name: 'Mounted grinding point', unit: 'piece', description: 'Small stone for die grinders.', aka: ['mounted stone', 'pencil grinder stone'], made: ['{cylinder|cone|ball}, {10|16|20|25|32} mm, 6 mm shank', 'assorted set, {3|6} mm shank'] },
+  { name: 'Sharpening stone', unit: 'piece', description: 'Two-grit stone for edge tools and dressing burrs.', aka: ['oil stone', 'oilstone'], made: ['{100|150|200} mm'] },
+  { name: 'Grinding wheel dresser', unit: 'piece', description: 'Trues and cleans a bench wheel.', made: ['{star wheel|diamond}'] },
+  { name: 'Polishing mop', unit: 'piece', description: 'Wheel for buffing metal.', aka: ['buffing wheel'], made: ['{cotton|felt|sisal}, {100|150|200} mm'] },
+  { name: 'Hand wire brush', unit: 'piece', description: 'Wooden-handled brush for rust and weld slag.', aka: ['steel brush', 'scratch brush'], made: ['{steel|stainless steel|brass}, {2|3|4|5|6} rows', '{steel|stainless steel|brass}, toothbrush type'] },
+  { name: 'Wire cup brush', unit: 'piece', description: 'Angle grinder brush for rust and paint.', aka: ['cup wire brush', 'power brush'], made: ['{crimped|twist knot}, {steel|stainless steel}, {65 mm, M10|75 mm, M10|65 mm, M14|75 mm, M14|100 mm, M14|125 mm, M14|100 mm, 5/8"}', 'crimped, brass, {75 mm, M10|75 mm, M14|100 mm, M14}'] },
+  { name: 'Wire wheel brush', unit: 'piece', description: 'Circular brush for grinders. State the bore.', aka: ['circular wire brush'], made: ['{crimped|twist knot}, {steel|stainless steel}, {100|115|125|150|180|200} mm', 'crimped, brass, {100|150|200} mm'] },
+  { name: 'Wire bevel brush', unit: 'piece', description: 'Dished grinder brush for corners.', aka: ['conical wire brush'], made: ['{crimped|twist knot}, {100 mm, M10|100 mm, M14|115 mm, M14|125 mm, M14}'] },
+  { name: 'Wire end brush', unit: 'piece', description: 'Brush on a 6 mm shank for holes and pits.', aka: ['pencil wire brush'], made: ['{steel|stainless steel|brass}, {12|17|25|30} mm'] },
+];

@@ -1,0 +1,15 @@
+export default [
+  { name: 'Grease gun', unit: 'piece', description: 'Hand gun for cartridges or bulk grease.', aka: ['grease pump', 'hand greaser'], made: ['{lever|pistol grip}, {200|400|500|600} ml'] },
+  { name: 'Bucket grease pump', unit: 'piece', description: 'High-pressure greaser with container and hose.', aka: ['grease bucket', 'grease dispenser'], made: ['{hand|foot} operated, {5|10|16} kg'] },
+  { name: 'Grease gun hose', unit: 'piece', description: 'Flexible extension with 1/8" threads.', aka: ['grease gun flexible'], made: ['{200|300|450|500|750|1000} mm'] },
+  { name: 'Grease gun coupler', unit: 'piece', description: 'End fitting that grips a nipple.', aka: ['grease gun nozzle', 'grease chuck'], made: ['{hydraulic 4-jaw|locking|button head 16 mm|button head 22 mm|pin type|needle}'] },
+  { name: 'Grease nipple', unit: 'piece', description: 'Ball check fitting for a lubrication point.', aka: ['grease fitting', 'Zerk fitting'], made: ['{straight|45°|90°}, {steel|brass|stainless 316}, {M6 × 1|M8 × 1|M8 × 1.25|M10 × 1|M10 × 1.5|1/8" BSP|1/4" BSP|1/8" NPT|1/4" NPT|1/4" UNF}', 'button head, {steel|brass}, {1/8"|1/4"|3/8"} BSP', 'assorted box'] },
+  { name: 'Grease nipple cap', unit: 'pack', description: 'Plastic caps that keep out paint and dirt.', made: ['{red|yellow}, pack of 100'] },
+  { name: 'Oil can', unit: 'piece', description: 'Pump oiler for machinery.', aka: ['oiler', 'oil feeder', 'squirt can'], made: ['{rigid|flexible} spout, {180|250|350|500} ml'] },
+  { name: 'Oil jug', unit: 'piece', description: 'Graduated pourer with spout.', aka: ['oil measure', 'oil pitcher'], made: ['{polyethylene|galvanised}, {1|2|3|5} l'] },
+  { name: 'Oil funnel', unit: 'piece', description: 'Funnel with a strainer for oil and fuel.', aka: ['imbudo'], made: ['{polyethylene|galvanised|stainless steel}, {100|150|200|250|300} mm'] },
+  { name: 'Oil suction gun', unit: 'piece', description: 'Syringe for draining and filling gearboxes.', aka: ['oil syringe'], made: ['{500|1000} ml'] },
+  { name: 'Hand drum pump', unit: 'piece', description: 'Empties 200 l drums.', aka: ['barrel pump', 'rotary hand pump'], made: ['{rotary|lever}, {for oil|for chemicals}'] },
+  { name: 'Siphon pump', unit: 'piece', description: 'Plastic squeeze pump for cans.', aka: ['kerosene pump'], made: ['for {20 l can|200 l drum}'] },
+  { name: 'Drum tap', unit: 'piece', description: 'Screws into a drum bung.', aka: ['drum faucet', 'drum cock'], made: ['{brass|polyethylene}, {3/4"|2"}'] },
+];
