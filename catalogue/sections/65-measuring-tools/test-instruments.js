@@ -1,0 +1,18 @@
+export default [
+  { name: 'Multimeter', unit: 'piece', description: 'Measures voltage, current and resistance.', aka: ['multi tester', 'AVO meter', 'Fluke', 'circuit tester'], made: ['{digital|digital true RMS|analogue}'] },
+  { name: 'Clamp meter', unit: 'piece', description: 'Measures current without opening the circuit.', aka: ['tong tester', 'clamp ammeter', 'amp clamp'], made: ['{AC|AC and DC}, {400|600|1000} A', 'leakage current'] },
+  { name: 'Insulation tester', unit: 'piece', description: 'Measures the insulation resistance of motors and cables.', aka: ['Megger', 'megohmmeter', 'megger tester'], made: ['{digital|analogue}, {500|1000|5000} V'] },
+  { name: 'Voltage tester', unit: 'piece', description: 'Shows whether a conductor is live.', aka: ['test pen', 'phase tester', 'voltage detector', 'tester screwdriver'], made: ['{neon screwdriver|non-contact|two-pole}'] },
+  { name: 'Phase rotation tester', unit: 'piece', description: 'Shows the sequence of a three-phase supply.', aka: ['phase sequence meter'] },
+  { name: 'Loop calibrator', unit: 'piece', description: 'Sources and measures 4–20 mA signals.', aka: ['signal generator', 'process calibrator'] },
+  { name: 'Test lead set', unit: 'set', description: 'Red and black leads with 4 mm plugs.', aka: ['multimeter probes', 'multimeter leads'], made: ['with {probes|crocodile clips}'] },
+  { name: 'Network cable tester', unit: 'piece', description: 'Checks the wiring of RJ45 and RJ11 leads.', aka: ['LAN tester'] },
+  { name: 'Tachometer', unit: 'piece', description: 'Hand instrument for shaft speed.', aka: ['RPM meter', 'rev counter'], made: ['{contact|laser|contact and laser}'] },
+  { name: 'Vibration meter', unit: 'piece', description: 'Hand instrument for the condition of bearings.', aka: ['vibration pen'] },
+  { name: 'Sound level meter', unit: 'piece', description: 'Measures noise in dB(A).', aka: ['noise meter', 'decibel meter'] },
+  { name: 'Light meter', unit: 'piece', description: 'Measures illumination at work places.', aka: ['lux meter'] },
+  { name: 'Ultrasonic thickness gauge', unit: 'piece', description: 'Measures plate and pipe walls from one side.', aka: ['UT gauge'] },
+  { name: 'Ultrasonic leak detector', unit: 'set', description: 'Finds leaks by their sound.', aka: ['hatch tightness tester'], made: ['for {hatch covers|air and steam}'] },
+  { name: 'Mechanics stethoscope', unit: 'piece', description: 'Probe for listening to bearings and valves.', aka: ['listening rod', 'sound stick'] },
+  { name: 'Moisture meter', unit: 'piece', description: 'Hand meter for cargo and dunnage.', made: ['for {timber|grain}'] },
+];

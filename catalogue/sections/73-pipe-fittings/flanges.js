@@ -1,0 +1,16 @@
+const FLANGE_STEELS = '{steel|galvanised|stainless 304|stainless 316}';
+const JIS_BORES = '{10A|15A|20A|25A|32A|40A|50A|65A|80A|100A|125A|150A|200A|250A|300A|350A|400A|450A|500A}';
+const DIN_BORES = '{DN15|DN20|DN25|DN32|DN40|DN50|DN65|DN80|DN100|DN125|DN150|DN200|DN250|DN300|DN350|DN400}';
+const ANSI_BORES = '{1/2"|3/4"|1"|1-1/4"|1-1/2"|2"|2-1/2"|3"|4"|5"|6"|8"|10"|12"|14"|16"}';
+
+export default [
+  { name: 'Slip-on flange', unit: 'piece', description: 'Flange slid over the pipe and fillet welded.', aka: ['pipe flange', 'welding flange', 'plate flange', 'SOP flange', 'flat flange', 'DIN flange'], made: [`${FLANGE_STEELS}, JIS {5K|10K|16K|20K}, ${JIS_BORES}`, `${FLANGE_STEELS}, {PN6|PN10|PN16|PN25|PN40}, ${DIN_BORES}`, `{steel|stainless 304|stainless 316}, ANSI {150|300}, ${ANSI_BORES}`] },
+  { name: 'Blind flange', unit: 'piece', description: 'Solid drilled flange that closes a pipe end.', aka: ['blank flange', 'blanking flange', 'manifold blank'], made: [`{steel|stainless 304|stainless 316}, JIS {5K|10K|16K|20K}, ${JIS_BORES}`, `{steel|stainless 304|stainless 316}, {PN6|PN10|PN16|PN25|PN40}, ${DIN_BORES}`, `{steel|stainless 304|stainless 316}, ANSI {150|300}, ${ANSI_BORES}`] },
+  { name: 'Weld neck flange', unit: 'piece', description: 'Hubbed flange butt welded to the pipe; state the pipe wall.', aka: ['welding neck flange', 'WN flange'], made: [`{steel|stainless 316}, {PN10|PN16|PN25|PN40}, ${DIN_BORES}`, `{steel|stainless 316}, ANSI {150|300|600}, ${ANSI_BORES}`, 'steel, JIS {20K|30K}, {15A|20A|25A|32A|40A|50A|65A|80A|100A|125A|150A|200A}'] },
+  { name: 'Socket weld flange', unit: 'piece', description: 'Flange with a recess for small pressure pipe.', aka: ['SW flange'], made: ['{steel|stainless 316}, JIS {5K|10K|16K|20K}, {15A|20A|25A|32A|40A|50A|65A|80A}', '{steel|stainless 316}, ANSI {150|300|600}, {1/2"|3/4"|1"|1-1/4"|1-1/2"|2"}'] },
+  { name: 'Threaded flange', unit: 'piece', description: 'Flange screwed on where welding is not possible.', aka: ['screwed flange'], made: ['{steel|galvanised|stainless 316}, {PN16|JIS 10K|ANSI 150}, {1/2"|3/4"|1"|1-1/4"|1-1/2"|2"|2-1/2"|3"|4"}'] },
+  { name: 'Spectacle blind', unit: 'piece', description: 'Figure-of-eight plate swung between flanges to isolate a line.', aka: ['spectacle flange', 'spade', 'line blind'], made: ['{steel|stainless 316}, JIS {5K|10K|16K}, {25A|40A|50A|65A|80A|100A|125A|150A|200A|250A|300A}', `{steel|stainless 316}, PN16, ${DIN_BORES}`, `{steel|stainless 316}, ANSI 150, ${ANSI_BORES}`] },
+  { name: 'Hydraulic flange', unit: 'set', description: 'Four-bolt flange with its O-ring and bolts.', aka: ['SAE flange', 'square flange'], made: ['SAE {3000|6000}, {1/2"|3/4"|1"|1-1/4"|1-1/2"|2"}', 'JIS 210K square, {15A|20A|25A|32A|40A|50A}'] },
+  { name: 'Manifold reducer', unit: 'piece', description: 'Flanged spool that matches a cargo or bunker manifold to the hose.', aka: ['bunker reducer', 'cargo reducer', 'flanged reducer'], made: ['{steel|stainless 316}, {ANSI 150|JIS 10K to ANSI 150|PN16 to ANSI 150}, {4" × 3"|6" × 4"|8" × 4"|8" × 6"|10" × 6"|10" × 8"|12" × 8"|12" × 10"|16" × 12"}'] },
+  { name: 'Flange spray shield', unit: 'piece', description: 'Cover that contains spray from a leaking flange.', aka: ['flange guard'], made: ['{DN25|DN40|DN50|DN65|DN80|DN100|DN150|DN200}'] },
+];
