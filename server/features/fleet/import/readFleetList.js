@@ -1,0 +1,60 @@
+import { isValidImo } from '#domain/imo.js';
+import { cellText, isPlaceholder, numberReader, readTable, sortRows } from '#platform/spreadsheets/index.js';
+import { flagOf, FLEET_COLUMNS, FLEET_GUESSES, imoOf } from './fleetColumns.js';
+import { vesselTypeOf } from './vesselTypeOf.js';
+
+const SUMMARY = /^((sub|grand|fleet)[ -]?)?(total|sum|average)s?\b|^\d+ (vessels|ships)$/i;
+
+const tonnage = (cell) =>
+  typeof cell === 'string' ? cell.replace(/^(abt|about|ca)\.? ?| ?(m\/?ts?|t|tons?|tonnes?|dwt)\.?$/gi, '') : cell;
+
+/** A heading fills one cell, and a total has no IMO number. A ship that lacks one still has its particulars. */
+function isShip({ name, imo, type, flag, dwt }) {
+  if (/^\d{6,8}$/.test(imoOf(imo))) return !SUMMARY.test(cellText(name)) || isValidImo(imoOf(imo));
+  if (isPlaceholder(name) || SUMMARY.test(cellText(name))) return false;
+  return (
+    /^\d/.test(cellText(dwt)) || /^\d+$/.test(cellText(imo)) || Boolean(vesselTypeOf(cellText(type)) || flagOf(flag))
+  );
+}
+
+const lacking = (cell, noun) =>
+  isPlaceholder(cell) ? `There is no ${noun}.` : `"${cell}" is not a ${noun} that Hawser can read.`;
+
+function imoProblem(cell, imo, earlierRow) {
+  if (isPlaceholder(cell)) return 'There is no IMO number.';
+  if (!isValidImo(imo)) return `"${cell}" is not a valid IMO number. Check its seven digits.`;
+  return earlierRow && `Row ${earlierRow} has the same IMO number.`;
+}
+
+/**
+ * Reads a fleet list as `{rows: [{row, name, imo, type, flag, dwt, problems}], skipped, layout}`.
+ * What a row does not give is null, with a problem on that field.
+ */
+export async function readFleetList(bytes, choice = {}) {
+  const table = await readTable(bytes, { columns: FLEET_COLUMNS, guesses: FLEET_GUESSES, choice });
+  const readTonnage = numberReader([], { wholeNumbers: true });
+  const rowByImo = new Map();
+
+  return sortRows(table, 'dwt', ({ row, cells }) => {
+    if (!isShip(cells)) return null;
+    const ship = {
+      name: isPlaceholder(cells.name) ? null : cellText(cells.name),
+      imo: isPlaceholder(cells.imo) ? null : imoOf(cells.imo),
+      type: vesselTypeOf(cellText(cells.type)),
+      flag: isPlaceholder(cells.flag) ? null : flagOf(cells.flag),
+      dwt: Math.round(readTonnage(tonnage(cells.dwt)).value) || null,
+    };
+    const messages = {
+      name: !ship.name && 'There is no name.',
+      imo: imoProblem(cells.imo, ship.imo, rowByImo.get(ship.imo)),
+      type: !ship.type && lacking(cells.type, 'ship type'),
+      flag: !ship.flag && lacking(cells.flag, 'flag'),
+      dwt: !ship.dwt && lacking(cells.dwt, 'DWT'),
+    };
+    if (!rowByImo.has(ship.imo)) rowByImo.set(ship.imo, row);
+    return {
+      ...ship,
+      problems: Object.entries(messages).flatMap(([field, message]) => (message ? { field, message } : [])),
+    };
+  });
+}

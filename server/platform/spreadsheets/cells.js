@@ -1,0 +1,31 @@
+const INVISIBLE = /[\p{Cc}\u200b\u200e\u200f\u00ad\ufeff]/gu;
+const PLACEHOLDER = /^([\p{Pd}._?*/]*|#?n\.?\/?a\.?|nil|none|null|tb[acd]|unknown)$/iu;
+
+/** A formula's result without its float noise: 0.30000000000000004 is 0.3. */
+export const withoutNoise = (number) => Number(Number(number.toPrecision(15)).toFixed(9));
+
+/** Every cell is a number, a text on one line, or null. */
+function tidyCell(value) {
+  if (value === null || value === '') return null;
+  if (typeof value === 'number') return withoutNoise(value);
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? null;
+  return String(value).replace(/\s+/g, ' ').replace(INVISIBLE, '').trim().normalize('NFC') || null;
+}
+
+/** A row's tidied cells, up to its last filled one. */
+export function tidyCells(values) {
+  const cells = values.map(tidyCell);
+  cells.length = cells.findLastIndex((cell) => cell !== null) + 1;
+  return cells;
+}
+
+export const cellText = (cell) => String(cell ?? '');
+
+export const filledCells = (cells) => cells.filter((cell) => cellText(cell) !== '');
+
+/** Empty, or what people write to say so: `-`, `N/A`, `nil`. */
+export const isPlaceholder = (cell) => PLACEHOLDER.test(cellText(cell));
+
+/** A, B, … Z, AA, as spreadsheets name their columns. */
+export const columnLetter = (index) =>
+  (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));

@@ -1,0 +1,21 @@
+import { groupThousands } from '#domain/decimal.js';
+import { LIMITS } from '#domain/limits.js';
+import { tooLarge } from '../errors.js';
+
+export const DEFAULT_LIMITS = {
+  bytes: LIMITS.spreadsheetBytes,
+  unpackedBytes: LIMITS.spreadsheetUnpackedBytes,
+  rows: LIMITS.spreadsheetRows,
+};
+
+/** How many filled rows may stand above a table's header. */
+export const HEADER_SEARCH_ROWS = 100;
+export const MOST_COLUMNS = 256;
+export const MOST_SHEETS = 100;
+
+export const megabytes = (bytes) => `${groupThousands(Math.round(bytes / 2 ** 20))} MB`;
+
+export const tooManyRows = (limits) =>
+  tooLarge(`A spreadsheet can have at most ${groupThousands(limits.rows)} rows. Split it into smaller files.`);
+
+export const tooManyColumns = () => tooLarge(`A spreadsheet can have at most ${MOST_COLUMNS} columns.`);
