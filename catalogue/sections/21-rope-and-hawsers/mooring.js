@@ -1,4 +1,4 @@
-const HAWSER = '{40|44|48|52|56|60|64|68|72|80|88|96}';
+const HAWSER = '{40|44|45|48|50|52|55|56|60|64|65|68|70|72|75|80|85|88|96}';
 
 export default [
   { name: 'Polypropylene mooring rope', unit: 'coil', description: 'Floating hawser with a covered eye at each end and a certificate. State the breaking load.', aka: ['PP hawser', 'mooring line', 'mooring hawser'], made: [`{8|12}-strand, ${HAWSER} mm × {110|200|220} m`] },
@@ -13,4 +13,5 @@ export default [
   { name: 'Rope stopper', unit: 'piece', description: 'Holds a fibre mooring line while it is moved to the bitts.', aka: ['mooring stopper'], made: ['{polyester|polypropylene}, {20|24|28|32} mm × 3 m'] },
   { name: 'Chain stopper', unit: 'piece', description: 'Holds a mooring wire while it is moved to the bitts.', aka: ['wire stopper'], made: ['{10|13|16} mm × {2|3} m'] },
   { name: 'Rat guard', unit: 'piece', description: 'Disc fitted on mooring lines to keep rats ashore.', aka: ['rat shield', 'ratguard'], made: ['{galvanised|aluminium|plastic}, {600|900|1000} mm'] },
+  { name: 'Grommet mooring tail', unit: 'piece', description: 'Endless tail with two seized eyes. State the tail design break force.', aka: ['ring tail', 'endless tail'], made: ['{nylon|polyester|mixed fibre}, {48|52|56|60|64|72} mm × {11|22} m'] },
 ];

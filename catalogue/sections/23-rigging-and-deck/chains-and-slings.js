@@ -1,10 +1,10 @@
-const ANCHOR = '{34|38|42|46|50|52|54|56|58|60|62|64|66|68|70|73|76|78|81|84|87|90|92|97|102}';
+const ANCHOR = '{26|28|30|32|34|36|38|40|42|44|46|48|50|52|54|56|58|60|62|64|66|68|70|73|76|78|81|84|87|90|92|97|102}';
 
 export default [
   { name: 'Short link chain', unit: 'm', description: 'Welded general chain, not for lifting.', aka: ['steel chain'], made: ['{galvanised|stainless 316}, {3|4|5|6|8|10|13|16} mm'] },
   { name: 'Long link chain', unit: 'm', description: 'Welded chain for railings and securing.', aka: ['railing chain'], made: ['{galvanised|stainless 316}, {3|4|5|6|8|10|13} mm'] },
   { name: 'Lifting chain', unit: 'm', description: 'Certified alloy chain for slings.', aka: ['alloy chain', 'G80 chain'], made: ['grade 80, {6 mm chain, WLL 1.12 t|8 mm chain, WLL 2 t|10 mm chain, WLL 3.15 t|13 mm chain, WLL 5.3 t|16 mm chain, WLL 8 t|20 mm chain, WLL 12.5 t|22 mm chain, WLL 15 t}'] },
-  { name: 'Chain sling', unit: 'set', description: 'Grade 80 sling with master link, latch hooks and certificate.', aka: ['chain bridle'], made: ['{1|2|4}-leg, {6|8|10|13|16} mm × {1|2|3|4|6} m'] },
+  { name: 'Chain sling', unit: 'set', description: 'Alloy sling with master link, latch hooks and certificate.', aka: ['chain bridle'], made: ['grade 80, {1|2|4}-leg, {6|8|10|13|16} mm × {1|2|3|4|6} m', 'grade 100, {1|2|4}-leg, {6|8|10|13|16} mm × {1|2|3|4|6} m'] },
   { name: 'Stud link anchor chain', unit: 'length', description: 'One 27.5 m shackle of cable. State the classification society.', aka: ['anchor cable', 'shot of chain'], made: [`grade {U2|U3}, ${ANCHOR} mm`] },
   { name: 'Kenter shackle', unit: 'piece', description: 'Detachable link that joins lengths of anchor cable.', aka: ['joining shackle', 'Kenter link'], made: [`grade U3, ${ANCHOR} mm`] },
   { name: 'Anchor end shackle', unit: 'piece', description: 'Joins the cable to the anchor, with class certificate.', aka: ['anchor D shackle'], made: [`grade U3, for ${ANCHOR} mm chain`] },

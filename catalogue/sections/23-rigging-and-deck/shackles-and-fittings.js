@@ -34,4 +34,10 @@ export default [
   { name: 'Wooden pulley block', unit: 'piece', description: 'Wood-shell block for fibre rope.', aka: ['wooden block'], made: ['{single|double|triple}, {100|125|150|175|200|250} mm'] },
   { name: 'Gin wheel', unit: 'piece', description: 'Light open block for hoisting by hand.', aka: ['gin block'], made: ['{150|200|250|300} mm'] },
   { name: 'Halyard block', unit: 'piece', description: 'Small swivel pulley for flag lines and awnings.', aka: ['flag pulley', 'awning pulley'], made: ['{brass|stainless 316}, {25|32|40|50} mm'] },
+  { name: 'JIS shackle', unit: 'piece', description: 'Galvanised Japanese-pattern shackle to JIS B 2801.', made: ['{bow BC|straight SC}, screw pin, {6|8|10|12|14|16|18|20|22|24|26|28|30|32|36|40} mm', '{bow BB|straight SB}, bolt and nut, {20|22|24|26|28|30|32|36|40|44|50} mm'] },
+  { name: 'Swivel hoist ring', unit: 'piece', description: 'Bolt-on lifting point that turns to the load.', aka: ['rotating lifting point', 'RUD eye'], made: ['M{8|10|12|16|20|24|30|36|42|48}'] },
+  { name: 'Duplex wire rope clamp', unit: 'piece', description: 'Flat two-bolt clamp for light wire.', made: ['{zinc plated|stainless 316}, {2|3|4|5|6|8|10} mm'] },
+  { name: 'Wire rope swage terminal', unit: 'piece', description: 'Stainless end for guard wires.', made: ['{eye|fork|threaded stud}, for {3|4|5|6|8|10} mm wire'] },
+  { name: 'Wire rope sheave', unit: 'piece', description: 'Steel sheave for blocks and davits. State the rope and pin sizes.', aka: ['pulley wheel'], made: ['{bronze bush|ball bearing}, {100|150|200|250|300|400} mm'] },
+  { name: 'Horn cleat', unit: 'piece', description: 'Makes fast halyards and boat lines.', aka: ['rope cleat'], made: ['{galvanised|stainless 316}, {100|150|200|250} mm'] },
 ];

@@ -1,11 +1,12 @@
 const COLOUR = '{white|black|light grey|dark grey|signal red|oxide red|orange|yellow|buff|cream|green|light green|blue|light blue}';
+const RAL = '{RAL 1003 signal yellow|RAL 1013 oyster white|RAL 1015 light ivory|RAL 1018 zinc yellow|RAL 1023 traffic yellow|RAL 2004 pure orange|RAL 3000 flame red|RAL 3011 brown red|RAL 3020 traffic red|RAL 5002 ultramarine blue|RAL 5005 signal blue|RAL 5010 gentian blue|RAL 5015 sky blue|RAL 5017 traffic blue|RAL 6001 emerald green|RAL 6002 leaf green|RAL 6011 reseda green|RAL 6019 pastel green|RAL 6029 mint green|RAL 7001 silver grey|RAL 7016 anthracite grey|RAL 7032 pebble grey|RAL 7038 agate grey|RAL 7040 window grey|RAL 8011 nut brown|RAL 9003 signal white|RAL 9005 jet black|RAL 9010 pure white}';
 const DECK = '{oxide red|green|grey|dark grey|black|yellow}';
 
 export default [
-  { name: 'Alkyd gloss paint', unit: 'can', description: 'One-pack enamel for superstructure and fittings. State the maker and shade.', aka: ['marine enamel', 'finish paint', 'topcoat', 'Hempalin', 'Interlac', 'Pilot II', 'pintura'], made: [`${COLOUR}, {1|5|20} l`] },
-  { name: 'Polyurethane topcoat', unit: 'set', description: 'Two-pack finish that keeps its gloss, with hardener.', aka: ['PU paint', 'Hardtop', 'Hempathane', 'Interthane'], made: [`${COLOUR}, {5|20} l`] },
-  { name: 'Epoxy topcoat', unit: 'set', description: 'Hard two-pack finish for decks and topsides, with hardener.', aka: ['epoxy finish paint', 'Intergard', 'Penguard'], made: [`${COLOUR}, {5|20} l`] },
-  { name: 'Acrylic topcoat', unit: 'can', description: 'Quick-drying one-pack finish that recoats easily.', aka: ['acrylic paint', 'Pioner', 'Hempatex'], made: [`${COLOUR}, {5|20} l`] },
+  { name: 'Alkyd gloss paint', unit: 'can', description: 'One-pack enamel for superstructure and fittings. State the maker and shade.', aka: ['marine enamel', 'finish paint', 'topcoat', 'Hempalin', 'Interlac', 'Pilot II', 'pintura'], made: [`${COLOUR}, {1|5|20} l`, `${RAL}, {5|20} l`] },
+  { name: 'Polyurethane topcoat', unit: 'set', description: 'Two-pack finish that keeps its gloss, with hardener.', aka: ['PU paint', 'Hardtop', 'Hempathane', 'Interthane'], made: [`${COLOUR}, {5|20} l`, `${RAL}, {5|20} l`] },
+  { name: 'Epoxy topcoat', unit: 'set', description: 'Hard two-pack finish for decks and topsides, with hardener.', aka: ['epoxy finish paint', 'Intergard', 'Penguard'], made: [`${COLOUR}, {5|20} l`, `${RAL}, {5|20} l`] },
+  { name: 'Acrylic topcoat', unit: 'can', description: 'Quick-drying one-pack finish that recoats easily.', aka: ['acrylic paint', 'Pioner', 'Hempatex'], made: [`${COLOUR}, {5|20} l`, `${RAL}, {5|20} l`] },
   { name: 'Chlorinated rubber paint', unit: 'can', description: 'One-pack finish for older rubber-based systems.', aka: ['CR paint'], made: [`${DECK}, {5|20} l`] },
   { name: 'Deck paint', unit: 'can', description: 'Hard-wearing alkyd for weather decks and floors.', aka: ['floor paint'], made: [`{smooth|non-slip}, ${DECK}, {5|20} l`] },
   { name: 'Boot-top paint', unit: 'can', description: 'Coating for the hull between light and load lines.', aka: ['boottopping', 'hull paint'], made: ['{red|black|green|blue}, {5|20} l'] },
@@ -21,7 +22,7 @@ export default [
   { name: 'Ballast tank coating', unit: 'set', description: 'Light-coloured epoxy for seawater tanks.', aka: ['tank paint'], made: ['{grey|buff}, {5|20} l'] },
   { name: 'Potable water tank coating', unit: 'set', description: 'Solvent-free epoxy approved for drinking water.', aka: ['fresh water tank paint'], made: ['{white|light blue}, {5|15} l'] },
   { name: 'Cargo tank coating', unit: 'set', description: 'Phenolic epoxy for oil and chemical tanks.', made: ['{grey|red|buff}, 20 l'] },
-  { name: 'Heat-resistant paint', unit: 'can', description: 'Silicone paint for exhausts, boilers and steam lines.', aka: ['high temperature paint', 'silver paint'], made: ['{aluminium|black}, {200|400|600} °C, {1|5} l'] },
+  { name: 'Heat-resistant paint', unit: 'can', description: 'Silicone paint for exhausts, boilers and steam lines.', aka: ['high temperature paint', 'silver paint'], made: ['{aluminium|black}, {250|400|600} °C, {1|5} l'] },
   { name: 'Aluminium paint', unit: 'can', description: 'Bright leafing finish for pipes and tanks.', made: ['{1|5|20} l'] },
   { name: 'Bituminous paint', unit: 'can', description: 'Black coating for anchor cable and chain lockers.', aka: ['bitumastic', 'black tar paint'], made: ['{5|20} l'] },
   { name: 'Machinery enamel', unit: 'can', description: 'Oil-resistant gloss for engines. State the Munsell or RAL shade.', aka: ['engine paint'], made: ['{light green|grey|blue|white|red|yellow}, {1|5|20} l'] },

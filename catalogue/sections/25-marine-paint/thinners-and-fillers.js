@@ -8,4 +8,5 @@ export default [
   { name: 'Fairing filler', unit: 'can', description: 'Two-part putty that levels pits before painting.', aka: ['body filler', 'Bondo', 'masilya'], made: ['{epoxy|polyester}, {1|5} kg'] },
   { name: 'Wood filler', unit: 'can', description: 'Sandable paste for holes in joinery.', aka: ['wood putty'], made: ['{500 g|1 kg}'] },
   { name: 'Gelcoat', unit: 'kit', description: 'Surface resin with catalyst for GRP boats.', aka: ['lifeboat gel coat'], made: ['{orange|white}, 1 kg'] },
+  { name: 'Fibreglass repair kit', unit: 'kit', description: 'Resin, hardener and glass mat for lifeboats and GRP boxes.', aka: ['FRP repair kit', 'GRP repair kit'], made: ['{polyester|epoxy}, {500 g|1 kg|5 kg}'] },
 ];

@@ -25,4 +25,6 @@ export default [
   { name: 'Blasting grit', unit: 'bag', description: 'Abrasive for spot blasting steel.', aka: ['sandblasting grit'], made: ['{garnet|copper slag|aluminium oxide}, 25 kg'] },
   { name: 'Abrasive blasting pot', unit: 'set', description: 'Portable blaster with hose and dead-man handle.', aka: ['sandblasting machine'], made: ['{20|40|100|200} l'] },
   { name: 'Blasting nozzle', unit: 'piece', description: 'Carbide venturi nozzle.', aka: ['sandblast nozzle'], made: ['{5|6.5|8|9.5} mm'] },
+  { name: 'Self-adhesive marking character', unit: 'piece', description: 'Weatherproof black vinyl for marking lifebuoys, boats and lockers.', aka: ['letter sticker', 'number sticker'], made: ['letter {A|B|C|D|E|F|G|H|I|J|K|L|M|N|O|P|Q|R|S|T|U|V|W|X|Y|Z}, {50|75|100} mm', 'figure {0|1|2|3|4|5|6|7|8|9}, {50|75|100} mm'] },
+  { name: 'Paint colour chart', unit: 'piece', description: 'Fan of standard shades for matching paint.', aka: ['colour card'], made: ['{RAL|Munsell}'] },
 ];

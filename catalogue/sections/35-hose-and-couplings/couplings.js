@@ -2,6 +2,7 @@ const CAM_TYPE = '{type A, adaptor with female thread|type B, coupler with male 
 const CAM = '{1/2"|3/4"|1"|1-1/4"|1-1/2"|2"|2-1/2"|3"|4"}';
 const END = '{hose tail|male thread|female thread}';
 const FIRE = '{40 mm (1-1/2")|50 mm (2")|65 mm (2-1/2")}';
+const HYDRAULIC = '{1/4"|3/8"|1/2"|5/8"|3/4"|1"|1-1/4"|1-1/2"}';
 
 export default [
   { name: 'Cam and groove coupling', unit: 'piece', description: 'Lever-locked coupling for transfer hose. State BSP or NPT threads.', aka: ['camlock', 'Kamlok', 'cam lock coupling'], made: [`${CAM_TYPE}, {aluminium|brass|stainless 316}, ${CAM}`, `${CAM_TYPE}, {aluminium|stainless 316}, 6"`, `${CAM_TYPE}, polypropylene, {3/4"|1"|1-1/2"|2"|3"}`] },
@@ -26,10 +27,17 @@ export default [
   { name: 'Hose joiner', unit: 'piece', description: 'Double barb for joining or repairing hose.', aka: ['hose mender', 'hose splicer'], made: ['straight, {brass|stainless 316|nylon}, {6 mm (1/4")|8 mm (5/16")|10 mm (3/8")|13 mm (1/2")|16 mm (5/8")|19 mm (3/4")|25 mm (1")|32 mm (1-1/4")|38 mm (1-1/2")|50 mm (2")}', '{tee|Y}, brass, {6|8|10|13|19} mm'] },
   { name: 'Garden hose connector', unit: 'piece', description: 'Click-on fitting for fresh water hose.', aka: ['Gardena connector', 'tap connector'], made: ['{plastic|brass}, {hose end|hose end with stop|tap adaptor}, {1/2"|3/4"}'] },
   { name: 'Hydraulic quick coupling', unit: 'piece', description: 'Self-sealing steel coupling with a female thread.', aka: ['hydraulic quick release'], made: ['{ISO A|ISO B|flat face}, {male|female} half, {1/4"|3/8"|1/2"|3/4"|1"}'] },
-  { name: 'Hydraulic hose end', unit: 'piece', description: 'Crimp insert with ferrule, sized by hose bore.', aka: ['hydraulic hose fitting'], made: ['{BSP|JIC|ORFS|metric 24° cone} female, {straight|45°|90°}, {1/4"|3/8"|1/2"|5/8"|3/4"|1"}', '{BSP|JIC|NPT} male, straight, {1/4"|3/8"|1/2"|5/8"|3/4"|1"|1-1/4"|1-1/2"}'] },
+  { name: 'Hydraulic hose end', unit: 'piece', description: 'Crimp insert with ferrule, sized by hose bore.', aka: ['hydraulic hose fitting'], made: ['{BSP|JIC|ORFS|metric 24° cone} female, {straight|45°|90°}, {1/4"|3/8"|1/2"|5/8"|3/4"|1"}', `{BSP|JIC|NPT} male, straight, ${HYDRAULIC}`] },
   { name: 'Steam hose coupling', unit: 'set', description: 'Ground joint coupling with a bolted clamp.', aka: ['Boss coupling'], made: ['{1/2"|3/4"|1"|1-1/2"|2"}'] },
   { name: 'Lever ring coupling', unit: 'set', description: 'Ball and socket coupling for pump hose.', aka: ['Bauer coupling', 'Perrot coupling'], made: ['{2"|3"|4"|6"}'] },
   { name: 'Hose safety clamp', unit: 'piece', description: 'Bolted two-shell clamp for transfer hose.', made: ['{aluminium|stainless 316}, {25|32|38|50|65|75|100} mm'] },
   { name: 'Tank cleaning hose saddle', unit: 'piece', description: 'Supports a hose at the deck opening.', aka: ['Butterworth saddle'], made: ['for {38|50|65} mm hose'] },
   { name: 'Hose binding machine', unit: 'piece', description: 'Wires couplings into fire hose.', aka: ['fire hose binder'] },
+  { name: 'Flanged hose tail', unit: 'piece', description: 'Joins transfer hose to a flanged line.', aka: ['hose flange adaptor'], made: ['{steel|stainless 316}, JIS {5K|10K}, {25|40|50|65|80|100|150}A', '{steel|stainless 316}, PN16, DN{25|40|50|65|80|100|150}', '{steel|stainless 316}, ANSI 150, {1"|1-1/2"|2"|3"|4"|6"}'] },
+  { name: 'Combination hose nipple', unit: 'piece', description: 'Serrated shank with a male thread for large hose.', aka: ['KC nipple', 'king nipple'], made: [`{zinc plated|stainless 316}, {BSP|NPT}, ${CAM}`] },
+  { name: 'Cam and groove reducer', unit: 'piece', description: 'Coupler and adaptor of different sizes in one body.', aka: ['camlock reducer'], made: ['{aluminium|stainless 316}, {1-1/2" × 1"|2" × 1"|2" × 1-1/2"|2" × 3"|3" × 2"|3" × 4"|4" × 2"|4" × 3"|6" × 4"}'] },
+  { name: 'Hydraulic hose ferrule', unit: 'piece', description: 'Steel crimp sleeve.', made: [`for {1SN|2SN|4SP} hose, ${HYDRAULIC}`] },
+  { name: 'Reusable hydraulic hose fitting', unit: 'piece', description: 'Screw-together end that needs no press.', aka: ['field attachable fitting'], made: ['{BSP|JIC} female, {straight|90°}, {1/4"|3/8"|1/2"|3/4"|1"}'] },
+  { name: 'Suction hose strainer', unit: 'piece', description: 'Keeps debris out of a portable pump.', aka: ['suction basket'], made: ['{galvanised|polypropylene}, {1"|1-1/2"|2"|3"|4"}'] },
+  { name: 'Dry disconnect coupling', unit: 'piece', description: 'Valved coupling that parts without spilling.', aka: ['dry break coupling', 'TODO coupling'], made: ['{aluminium|stainless 316}, {hose|tank} unit, {1"|2"|3"|4"}'] },
 ];

@@ -17,7 +17,7 @@ export default [
   { name: 'Nautical chart', unit: 'sheet', description: 'Paper chart corrected to the day of supply. State its number.', aka: ['BA chart', 'Admiralty chart', 'sea chart'], made: ['{navigational|routeing|gnomonic|security}'] },
   { name: 'Sailing directions', unit: 'book', description: 'Pilot book for one coast. State the NP number.', aka: ['Admiralty pilot'] },
   { name: 'Tide tables', unit: 'book', description: "This year's predictions for one region.", aka: ['Admiralty tide tables', 'ATT'], made: ['volume {1|2|3|4|5|6|7|8}'] },
-  { name: 'List of lights', unit: 'book', description: 'Lights and fog signals of one region. State the volume.', aka: ['ALL', 'Admiralty list of lights'] },
+  { name: 'List of lights', unit: 'book', description: 'Lights and fog signals of one region. State the volume.', aka: ['Admiralty list of lights'] },
   { name: 'List of radio signals', unit: 'book', description: 'Radio services for shipping. State the part.', aka: ['ALRS'], made: ['volume {1|2|3|4|5|6}'] },
   { name: 'Nautical almanac', unit: 'book', description: "This year's astronomical data for sights.", aka: ['NP314', "Brown's almanac"] },
   { name: 'Navigation reference book', unit: 'book', description: 'Current edition for the chart room.', made: ["{Mariner's Handbook NP100|Ocean Passages for the World|chart symbols NP5011|ECDIS symbols NP5012|IALA buoyage NP735|chart catalogue NP131|distance tables|sight reduction tables|nautical tables|annual summary of notices to mariners}"] },

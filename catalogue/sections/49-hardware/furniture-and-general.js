@@ -26,7 +26,6 @@ export default [
   { name: 'Staple gun staples', unit: 'box', description: 'Heavy staples. State the tacker type.', made: ['{6|8|10|12|14} mm'] },
   { name: 'Hook and loop tape', unit: 'roll', description: 'Reclosable fastening strip.', aka: ['Velcro'], made: ['{self-adhesive|sew-on}, {20|25|50} mm × 25 m'] },
   { name: 'Snap fastener kit', unit: 'kit', description: 'Press studs with a setting tool for covers.', aka: ['press stud'], made: ['{brass|stainless steel}'] },
-  { name: 'Spring assortment', unit: 'box', description: 'Mixed small springs.', made: ['{compression|extension|mixed}'] },
   { name: 'Insect screen', unit: 'm', description: 'Fine mesh 1 m wide for doors and vents.', aka: ['mosquito mesh', 'fly screen'], made: ['{fibreglass|aluminium|stainless steel}'] },
   { name: 'Side scuttle glass', unit: 'piece', description: 'Toughened round pane for a porthole.', aka: ['porthole glass'], made: ['{250|300|350|400} mm, {10|12|15} mm thick'] },
   { name: 'Side scuttle gasket', unit: 'm', description: 'Square rubber seal for portholes and windows.', aka: ['porthole rubber'], made: ['{8|10|12|15} mm'] },

@@ -19,4 +19,7 @@ export default [
   { name: 'Non-sparking crowbar', unit: 'piece', description: 'Lever for flammable atmospheres.', made: [`${ALLOY}, {450|600|900|1200} mm`] },
   { name: 'Non-sparking shovel', unit: 'piece', description: 'Shovel for sludge and oil spills.', aka: ['SOPEP shovel', 'brass shovel', 'non spark scoop'], made: [`${ALLOY}, {square|round} point`] },
   { name: 'Non-sparking tool set', unit: 'set', description: 'Assorted safety tools in a case.', aka: ['spark free tool kit'], made: [`${ALLOY}, {12|25|36} pieces`] },
+  { name: 'Non-sparking single open-end spanner', unit: 'piece', description: 'One-ended spanner for flammable atmospheres.', made: [`${ALLOY}, {17|19|22|24|27|30|32|36|41|46|50|55|60} mm`] },
+  { name: 'Non-sparking hexagon key', unit: 'piece', description: 'L-key for flammable atmospheres.', aka: ['non spark Allen key'], made: [`${ALLOY}, {3|4|5|6|8|10|12|14|17|19} mm`] },
+  { name: 'Non-sparking flange wedge', unit: 'piece', description: 'Parts cargo line flanges.', made: [`${ALLOY}, {80|100|150|200} mm`] },
 ];

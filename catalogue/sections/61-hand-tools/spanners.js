@@ -1,5 +1,6 @@
 const PAIRS = '{6 × 7|8 × 9|8 × 10|10 × 11|10 × 12|10 × 13|12 × 13|12 × 14|13 × 17|14 × 15|14 × 17|16 × 17|17 × 19|18 × 19|19 × 22|20 × 22|21 × 23|22 × 24|24 × 27|25 × 28|27 × 30|27 × 32|30 × 32|32 × 36|36 × 41|41 × 46|46 × 50}';
 const INCH_PAIRS = '{1/4" × 5/16"|3/8" × 7/16"|1/2" × 9/16"|5/8" × 11/16"|3/4" × 7/8"|15/16" × 1"|1-1/8" × 1-1/4"}';
+const COMMON = '{8|10|11|12|13|14|17|19|22|24|27|30|32}';
 const HEAVY = '{24|27|30|32|36|38|41|46|50|55|60|65|70|75|80|85|90|95|100|105|110|115|120}';
 
 export default [
@@ -10,8 +11,8 @@ export default [
   { name: 'Single open-end spanner', unit: 'piece', description: 'Heavy one-ended spanner for machinery.', aka: ['single end wrench'], made: ['{10|13|17|19|22|24|27|30|32|36|41|46|50|55|60|65|70|75|80} mm'] },
   { name: 'Double ring spanner', unit: 'piece', description: 'Offset twelve-point rings for recessed nuts.', aka: ['box end wrench', 'offset wrench', 'ring wrench'], made: [`${PAIRS} mm`, `${INCH_PAIRS}`] },
   { name: 'Double ring spanner set', unit: 'set', description: 'Offset ring spanners in a roll or rack.', aka: ['box wrench set'], made: ['{6–22|6–32} mm', '1/4"–1-1/4"'] },
-  { name: 'Ratchet combination spanner', unit: 'piece', description: 'Open end with a fine-tooth ratcheting ring.', aka: ['gear wrench', 'ratcheting wrench'], made: ['{8|10|11|12|13|14|17|19|22|24|27|30|32} mm', 'set of 12, 8–19 mm'] },
-  { name: 'Ring slogging spanner', unit: 'piece', description: 'Short heavy spanner struck with a hammer to free large nuts.', aka: ['striking wrench', 'slugging wrench', 'flogging spanner', 'hammer wrench'], made: [`${HEAVY} mm`] },
+  { name: 'Ratchet combination spanner', unit: 'piece', description: 'Open end with a fine-tooth ratcheting ring.', aka: ['gear wrench', 'ratcheting wrench'], made: [`${COMMON} mm`, 'set of 12, 8–19 mm'] },
+  { name: 'Ring slogging spanner', unit: 'piece', description: 'Short heavy spanner struck with a hammer to free large nuts.', aka: ['striking wrench', 'slugging wrench', 'flogging spanner', 'hammer wrench'], made: [`${HEAVY} mm`, '{1-1/16"|1-1/8"|1-1/4"|1-7/16"|1-1/2"|1-5/8"|1-13/16"|2"|2-3/16"|2-3/8"|2-9/16"|2-3/4"|2-15/16"|3-1/8"}'] },
   { name: 'Open-end slogging spanner', unit: 'piece', description: 'Hammer-struck spanner for large nuts where a ring will not fit.', aka: ['open striking wrench', 'open slugging wrench'], made: [`${HEAVY} mm`] },
   { name: 'Adjustable spanner', unit: 'piece', description: 'Spanner with a worm-driven jaw, sized by length.', aka: ['adjustable wrench', 'shifting spanner', 'shifter', 'Crescent wrench', 'monkey wrench', 'katala'], made: ['{100 mm (4")|150 mm (6")|200 mm (8")|250 mm (10")|300 mm (12")|375 mm (15")|450 mm (18")|600 mm (24")}'] },
   { name: 'Flare nut spanner', unit: 'piece', description: 'Slotted ring for tube unions.', aka: ['line wrench'], made: ['{8 × 10|10 × 12|11 × 13|12 × 14|17 × 19|22 × 24} mm'] },
@@ -30,4 +31,9 @@ export default [
   { name: 'Hexagon key', unit: 'piece', description: 'L-shaped key for socket screws.', aka: ['Allen key', 'Allen wrench', 'hex wrench', 'L key', 'imbus key'], made: ['{short|long} arm, {1.5|2|2.5|3|4|5|6|7|8|10|12|14|17|19|22|24|27} mm', 'short arm, {1/16"|3/32"|1/8"|5/32"|3/16"|1/4"|5/16"|3/8"|1/2"|5/8"|3/4"}'] },
   { name: 'Hexagon key set', unit: 'set', description: 'L-keys in a holder.', aka: ['Allen key set', 'Allen wrench set', 'hex key set'], made: ['{short arm|long arm|ball end|T-handle|folding}, {1.5–10 mm|1/16"–3/8"}', 'long arm, 3–19 mm'] },
   { name: 'Star key set', unit: 'set', description: 'Six-lobe keys in a holder.', aka: ['Torx key set', 'Torx wrench'], made: ['{plain|tamper-proof}, T10–T50'] },
+  { name: 'Single ring spanner', unit: 'piece', description: 'Heavy offset ring for machinery.', aka: ['single box wrench'], made: ['{17|19|22|24|27|30|32|36|41|46|50|55|60|65|70|75|80} mm'] },
+  { name: 'Offset ring slogging spanner', unit: 'piece', description: 'Cranked hammer-struck ring for recessed nuts.', aka: ['offset striking wrench'], made: ['{27|30|32|36|41|46|50|55|60|65|70|75|80} mm'] },
+  { name: 'Insulated spanner', unit: 'piece', description: 'Single-ended spanner tested to IEC 60900 for 1000 V.', aka: ['VDE wrench'], made: [`{open end|ring}, ${COMMON} mm`] },
+  { name: 'Crowfoot spanner', unit: 'piece', description: 'Open end on a square drive for awkward nuts.', aka: ['crows foot wrench'], made: ['3/8" drive, {10|11|12|13|14|17|19|22|24} mm'] },
+  { name: 'T-handle hexagon key', unit: 'piece', description: 'Long key with a cross grip.', aka: ['T Allen key'], made: ['{2|2.5|3|4|5|6|8|10} mm'] },
 ];

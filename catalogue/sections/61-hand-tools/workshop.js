@@ -20,4 +20,5 @@ export default [
   { name: 'Cement trowel', unit: 'piece', description: 'Lays and smooths mortar.', made: ['{pointing|bricklaying|finishing}'] },
   { name: 'Blow lamp', unit: 'piece', description: 'Portable flame for heating and soldering.', aka: ['blow torch', 'gas torch'], made: ['{butane cartridge|kerosene}'] },
   { name: 'Glass suction lifter', unit: 'piece', description: 'Carries panes and smooth floor plates.', aka: ['suction cup'], made: ['{1|2|3} cup'] },
+  { name: "Seaman's knife", unit: 'piece', description: 'Stainless deck knife for rope work.', aka: ['rigging knife', 'sailor knife', 'bosun knife'], made: ['{with sheath|folding with spike}'] },
 ];
