@@ -17,4 +17,10 @@ export default [
   { name: 'Cargo net', unit: 'piece', description: 'Net sling with corner loops for lifting stores.', aka: ['provision net', 'net sling'], made: ['{polypropylene rope|manila rope|webbing|wire rope}, {2 × 2|2.5 × 2.5|3 × 3|4 × 4} m'] },
   { name: 'Drum lifter', unit: 'piece', description: 'Grips a 200 l drum for hoisting.', aka: ['drum hook', 'barrel sling', 'drum clamp'], made: ['{vertical clamp|horizontal chain hooks|webbing}'] },
   { name: 'Plate lifting clamp', unit: 'piece', description: 'Cam clamp for hoisting steel plate, sold by capacity.', aka: ['plate grab'], made: ['{vertical|horizontal}, {0.5|1|2|3|5} t'] },
+  { name: 'Endless webbing sling', unit: 'piece', description: 'Flat polyester loop to EN 1492-1.', aka: ['endless belt sling'], made: ['WLL {1|2|3|4|5} t, {1|2|3|4|5|6} m'] },
+  { name: 'Sling wear sleeve', unit: 'm', description: 'Protects a textile sling at sharp edges.', aka: ['sling protector'], made: ['{polyester|polyurethane}, for {30|60|90|120|150} mm webbing'] },
+  { name: 'Hoist load chain', unit: 'm', description: 'Calibrated spare chain. State the make of the hoist.', aka: ['chain block chain'], made: ['{4 × 12|5 × 15|6 × 18|6.3 × 19|7.1 × 21|8 × 24|9 × 27|10 × 30} mm'] },
+  { name: 'Stainless lifting chain', unit: 'm', description: 'Certified grade 60 chain for wet and corrosive places.', aka: ['pump chain'], made: ['{5|6|8|10|13} mm'] },
+  { name: 'Anchor chain stud', unit: 'piece', description: 'Replacement for a lost stud, fitted under class survey.', made: [`for ${ANCHOR} mm chain`] },
+  { name: 'Stockless anchor', unit: 'piece', description: 'Bower anchor with class certificate. State the pattern that fits the hawse pipe.', aka: ['spare anchor', 'ship anchor'], made: ['{Hall|Spek} type, {1140|1440|1740|2100|2460|2850|3300|3780|4320|4890|5610|6450|7350|8300|9300|10500} kg'] },
 ];

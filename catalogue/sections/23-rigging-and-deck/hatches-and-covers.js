@@ -23,4 +23,6 @@ export default [
   { name: 'Sand', unit: 'bag', description: 'Washed dry sand for mortar and fire boxes.', aka: ['river sand'], made: ['{25|50} kg'] },
   { name: 'Hydrated lime', unit: 'bag', description: 'For limewashing holds before salt or sulphur.', aka: ['slaked lime', 'lime powder'], made: ['25 kg'] },
   { name: 'De-icing salt', unit: 'bag', description: 'Coarse salt for icy decks.', aka: ['road salt'], made: ['25 kg'] },
+  { name: 'Hatch rubber corner piece', unit: 'piece', description: "Moulded joint for hatch packing. State the maker's drawing.", aka: ['hatch corner rubber'], made: ['{flat corner|vertical corner|end piece}, {50 × 30|60 × 30|71 × 32|71 × 40|93 × 50} mm'] },
+  { name: 'Deck equipment cover', unit: 'piece', description: 'Sewn PVC weather cover. State the dimensions.', aka: ['canvas cover'], made: ['for {mooring winch drum|winch controls|compass repeater|searchlight|air vent head|pilot ladder|embarkation ladder|rescue boat|gangway motor}'] },
 ];

@@ -23,4 +23,8 @@ export default [
   { name: 'Wooden wedge', unit: 'piece', description: 'Hardwood wedge for chocking and damage control.', aka: ['hatch wedge'], made: ['{150|200|250|300} mm'] },
   { name: 'Security seal', unit: 'pack', description: 'Numbered one-use seals for hatches, valves and stores.', aka: ['hatch seal', 'container seal', 'ISPS seal', 'numbered seal'], made: ['{plastic pull-tight|steel cable|bolt|lead and wire}, pack of 100'] },
   { name: 'Pallet stretch film', unit: 'roll', description: 'Clinging wrap for pallets and landed goods.', aka: ['shrink wrap', 'stretch wrap'], made: ['{clear|black}, 500 mm × 300 m'] },
+  { name: 'Cargo edge protector', unit: 'piece', description: 'Keeps a strap from chafing on corners.', aka: ['corner protector'], made: ['{plastic|steel}, for {35|50|75} mm strap'] },
+  { name: 'Vehicle lashing strap', unit: 'piece', description: 'Hooked strap with an over-centre buckle for car decks.', aka: ['car lashing'], made: ['{35|50} mm × {2|2.5|3} m'] },
+  { name: 'Wheel chock', unit: 'piece', description: 'Stops vehicles rolling on ro-ro decks.', made: ['{rubber|polyurethane}, for {car|lorry}'] },
+  { name: 'Cargo friction mat', unit: 'roll', description: 'Rubber underlay that stops cargo sliding.', aka: ['anti-slip cargo mat'], made: ['{3|6|8} mm, 250 mm × 5 m'] },
 ];

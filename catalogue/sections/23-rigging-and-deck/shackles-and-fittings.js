@@ -40,4 +40,10 @@ export default [
   { name: 'Wire rope swage terminal', unit: 'piece', description: 'Stainless end for guard wires.', made: ['{eye|fork|threaded stud}, for {3|4|5|6|8|10} mm wire'] },
   { name: 'Wire rope sheave', unit: 'piece', description: 'Steel sheave for blocks and davits. State the rope and pin sizes.', aka: ['pulley wheel'], made: ['{bronze bush|ball bearing}, {100|150|200|250|300|400} mm'] },
   { name: 'Horn cleat', unit: 'piece', description: 'Makes fast halyards and boat lines.', aka: ['rope cleat'], made: ['{galvanised|stainless 316}, {100|150|200|250} mm'] },
+  { name: 'Master link assembly', unit: 'piece', description: 'Grade 80 top ring with two sub-links for three and four-leg slings.', aka: ['quad assembly'], made: ['for {6|8|10|13|16|20} mm chain'] },
+  { name: 'Chain shortening clutch', unit: 'piece', description: 'Grade 80 claw that adjusts a sling leg.', made: [`for ${CHAIN}`] },
+  { name: 'Foundry hook', unit: 'piece', description: 'Wide-throat grade 80 hook.', made: [`for ${CHAIN}`] },
+  { name: 'Solid thimble', unit: 'piece', description: 'Cast thimble for crane wire ends. State the pin size.', made: ['for {16|18|20|22|24|26|28|32|36|40} mm rope'] },
+  { name: 'Fibre rope thimble', unit: 'piece', description: 'Nylon liner for a spliced eye.', aka: ['plastic thimble'], made: ['{6|8|10|12|14|16|18|20|24} mm'] },
+  { name: 'Swivel snap hook', unit: 'piece', description: 'Sprung hook for halyards and lanyards.', aka: ['bolt snap'], made: ['{brass|stainless 316}, {65|75|90|100|120} mm'] },
 ];

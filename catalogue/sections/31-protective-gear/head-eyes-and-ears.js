@@ -12,7 +12,7 @@ export default [
   { name: 'Face shield visor', unit: 'piece', description: 'Spare window. State the make.', made: ['{clear polycarbonate|clear acetate|steel mesh}'] },
   { name: 'Arc flash face shield', unit: 'piece', description: 'Visor with chin guard for switchboard work.', aka: ["electrician's visor"], made: ['class {1|2}'] },
   { name: 'Lens cleaning wipes', unit: 'box', description: 'Anti-fog wipes for eye protection.', made: ['box of 100'] },
-  { name: 'Ear defenders', unit: 'pair', description: 'Hearing protection for engine rooms and chipping.', aka: ['ear muffs', 'earmuff', 'ear protector', 'Peltor'], made: ['{headband|helmet mounted|neckband|folding}, SNR {27|31|35} dB'] },
+  { name: 'Ear defenders', unit: 'pair', description: 'Hearing protection for engine rooms and chipping.', aka: ['ear muffs', 'earmuff', 'ear protector', 'Peltor'], made: ['{headband|helmet mounted|neckband}, SNR {27|31|35} dB', 'folding, SNR {27|31} dB'] },
   { name: 'Ear defender hygiene kit', unit: 'kit', description: 'Spare cushions and foam. State the make.', aka: ['ear muff pads'] },
   { name: 'Ear plugs', unit: 'box', description: 'In-ear hearing protection.', aka: ['earplugs'], made: ['foam, {corded|uncorded}, box of {50|100|200} pairs', 'reusable, corded, box of {10|50} pairs'] },
 ];

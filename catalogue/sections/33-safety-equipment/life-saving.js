@@ -2,7 +2,7 @@ export default [
   { name: 'Lifejacket', unit: 'piece', description: 'SOLAS foam jacket with whistle and reflective tape.', aka: ['life jacket', 'life vest', 'PFD'], made: ['{adult|adult oversize|child|infant}, {with|without} light'] },
   { name: 'Inflatable lifejacket', unit: 'piece', description: 'Gas-inflated jacket for boat crews and overside work.', aka: ['inflatable life vest'], made: ['{automatic|manual|SOLAS twin chamber}, {150|275} N'] },
   { name: 'Lifejacket rearming kit', unit: 'kit', description: 'CO2 cylinder and firing capsule. State the jacket model.', aka: ['lifejacket CO2 cartridge'], made: ['{33|38|60} g'] },
-  { name: 'Lifejacket light', unit: 'piece', description: 'SOLAS flashing light with a five-year battery.', aka: ['life jacket lamp', 'immersion suit light'], made: ['{water-activated|manual}, {lithium|alkaline}'] },
+  { name: 'Lifejacket light', unit: 'piece', description: 'SOLAS flashing light with a five-year battery.', aka: ['life jacket lamp', 'immersion suit light'], made: ['{water-activated|manual}, {lithium|alkaline} battery'] },
   { name: 'Lifejacket whistle', unit: 'piece', description: 'Pealess plastic whistle with cord.', aka: ['signal whistle'] },
   { name: 'Immersion suit', unit: 'piece', description: 'SOLAS insulated neoprene abandonment suit.', aka: ['survival suit', 'gumby suit'], made: ['{worn with lifejacket|built-in buoyancy}, {S|universal|XL|child}'] },
   { name: 'Immersion suit zip wax', unit: 'piece', description: 'Keeps waterproof zips running.', aka: ['zipper lubricant', 'beeswax stick'] },

@@ -40,4 +40,9 @@ export default [
   { name: 'Reusable hydraulic hose fitting', unit: 'piece', description: 'Screw-together end that needs no press.', aka: ['field attachable fitting'], made: ['{BSP|JIC} female, {straight|90°}, {1/4"|3/8"|1/2"|3/4"|1"}'] },
   { name: 'Suction hose strainer', unit: 'piece', description: 'Keeps debris out of a portable pump.', aka: ['suction basket'], made: ['{galvanised|polypropylene}, {1"|1-1/2"|2"|3"|4"}'] },
   { name: 'Dry disconnect coupling', unit: 'piece', description: 'Valved coupling that parts without spilling.', aka: ['dry break coupling', 'TODO coupling'], made: ['{aluminium|stainless 316}, {hose|tank} unit, {1"|2"|3"|4"}'] },
+  { name: 'Flanged cam and groove coupling', unit: 'piece', description: 'Lever coupling half on a pipe flange.', aka: ['camlock flange'], made: ['{coupler|adaptor}, {aluminium|stainless 316}, ANSI 150, {1"|1-1/2"|2"|3"|4"|6"}', '{coupler|adaptor}, {aluminium|stainless 316}, PN16, DN{25|40|50|80|100|150}'] },
+  { name: 'Cam and groove locking arm', unit: 'piece', description: 'Spare lever with pin and ring.', aka: ['camlock handle'], made: ['{brass|stainless steel}, for {1"|1-1/2" to 2-1/2"|3" to 4"|6"} coupler'] },
+  { name: 'Hydraulic test coupling', unit: 'piece', description: 'Capped M16 test point for a gauge hose.', aka: ['Minimess'], made: ['{1/8"|1/4"|3/8"|1/2"} BSP'] },
+  { name: 'Air hose manifold', unit: 'piece', description: 'Splits one air line between several tools.', aka: ['air distributor'], made: ['{2|3|4} outlets, {1/4"|3/8"|1/2"}'] },
+  { name: 'Reducing hose joiner', unit: 'piece', description: 'Brass double barb for two hose sizes.', made: ['{8 × 6|10 × 6|10 × 8|13 × 10|16 × 13|19 × 13|25 × 19} mm'] },
 ];

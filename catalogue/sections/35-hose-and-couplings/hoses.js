@@ -37,4 +37,8 @@ export default [
   { name: 'Hydraulic jack hose', unit: 'piece', description: 'High-pressure hose with couplers for jacks and bolt tensioners.', aka: ['tensioner hose'], made: ['{700|1500|2500} bar, {1|1.5|2|3|5} m'] },
   { name: 'Silicone hose elbow', unit: 'piece', description: 'Reinforced bend for coolant and charge air.', made: ['{45°|90°}, {19|25|32|38|45|51|57|63|76|102} mm'] },
   { name: 'Hose fire sleeve', unit: 'm', description: 'Silicone-coated glass braid over fuel and oil hose.', aka: ['Pyrojacket'], made: ['{13|16|19|25|32|38|50} mm'] },
+  { name: 'Four-spiral hydraulic hose assembly', unit: 'piece', description: 'Tested high-pressure hose for cranes, winches and hatch covers.', aka: ['4SP hose assembly', 'crane hydraulic hose'], made: ['{BSP female|JIC female|metric 24° cone|SAE 3000 flange|SAE 6000 flange} ends, {1/2"|3/4"|1"|1-1/4"|1-1/2"} × {1|1.5|2|2.5|3|4|5} m'] },
+  { name: 'Fuel hose assembly', unit: 'piece', description: 'Fire-resistant type-approved hose with swivel ends for engines and burners.', aka: ['flexible fuel line', 'burner hose'], made: ['{1/4"|3/8"|1/2"|3/4"|1"} × {300|500|750|1000|1500} mm'] },
+  { name: 'Dry bulk hose', unit: 'm', description: 'Abrasion-resistant hose for cement and barite.', aka: ['cement hose'], made: ['{75|100|125|150} mm'] },
+  { name: 'Hot water washdown hose', unit: 'm', description: 'Fat-resistant hose for galleys and provision rooms.', made: ['{13|16|19|25} mm'] },
 ];

@@ -3,7 +3,7 @@ const PACK = '{20|208}';
 export default [
   { name: 'Cylinder oil', unit: 'drum', description: 'SAE 50 oil for two-stroke engines. State the brand in use.', aka: ['cylinder lubricant', 'Mobilgard', 'Alexia', 'Talusia'], made: ['BN {25|40|70|100|140}, 208 l'] },
   { name: 'Crankcase system oil', unit: 'drum', description: 'Circulating oil for crosshead engines.', aka: ['main engine lube oil', 'Melina'], made: ['SAE 30, 208 l'] },
-  { name: 'Trunk piston engine oil', unit: 'drum', description: 'Oil for medium-speed engines. State the brand in use.', aka: ['generator lube oil', 'auxiliary engine oil', 'TPEO'], made: [`SAE {30|40}, BN {12|15|20|30|40}, ${PACK} l`] },
+  { name: 'Trunk piston engine oil', unit: 'drum', description: 'Oil for medium-speed engines. State the brand in use.', aka: ['generator lube oil', 'auxiliary engine oil', 'TPEO'], made: [`SAE {30|40}, BN {12|15}, ${PACK} l`, 'SAE {30|40}, BN {20|30|40}, 208 l'] },
   { name: 'Diesel engine oil', unit: 'can', description: 'Oil for lifeboat and emergency engines.', aka: ['motor oil', 'lube oil', 'Rimula', 'Delvac'], made: ['SAE {5W-30|5W-40|10W-30|10W-40|15W-40|20W-50|30|40}, {1|5|20} l'] },
   { name: 'Outboard engine oil', unit: 'bottle', description: 'Oil for rescue boat motors.', aka: ['2T oil', 'two stroke oil'], made: ['{two-stroke TC-W3|four-stroke 10W-30}, {1|4} l'] },
   { name: 'Hydraulic oil', unit: 'drum', description: 'Anti-wear oil for deck machinery and steering gear.', aka: ['Tellus', 'Hyspin', 'hydraulic fluid'], made: [`{HM|HV high viscosity index|biodegradable}, ISO VG {15|22|32|46|68|100}, ${PACK} l`] },

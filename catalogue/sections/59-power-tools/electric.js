@@ -34,6 +34,6 @@ export default [
   { name: 'Electric drain cleaning machine', unit: 'set', description: 'Rotating spiral for blocked waste pipes.', aka: ['drain snake machine'], made: [`{15|23} m, ${VOLTS}`] },
   { name: 'Power tool carbon brushes', unit: 'pair', description: 'Motor brushes. State the make and model.', aka: ['grinder carbon brush'], made: ['for {angle grinder|drill|saw}'] },
   { name: 'Angle grinder spare part', unit: 'piece', description: 'Replacement fitting. State the make and disc size.', made: ['{lock nut M10|lock nut M14|inner flange|guard|side handle}'] },
-  { name: 'Portable generator', unit: 'piece', description: 'Engine-driven 220 V supply for tools.', aka: ['genset'], made: ['{petrol|diesel}, {2|3|5} kVA'] },
+  { name: 'Portable generator', unit: 'piece', description: 'Engine-driven 220 V supply for tools.', aka: ['genset'], made: ['petrol, {2|3|5} kVA', 'diesel, {3|5} kVA'] },
   { name: 'Portable air compressor', unit: 'piece', description: 'Piston compressor on a receiver.', made: [`{24|50|100} l, ${VOLTS}`] },
 ];

@@ -1,4 +1,4 @@
-const GRIT = '{40|60|80|100|120|150|180|240|320|400}';
+const GRIT = '{40|60|80|100|120|150|180|220|240|320|400}';
 const DISC = '{100 × 16|115 × 22|125 × 22|150 × 22|180 × 22}';
 
 export default [
@@ -27,4 +27,9 @@ export default [
   { name: 'Wire wheel brush', unit: 'piece', description: 'Circular brush for grinders. State the bore.', aka: ['circular wire brush'], made: ['{crimped|twist knot}, {steel|stainless steel}, {100|115|125|150|180|200} mm', 'crimped, brass, {100|150|200} mm'] },
   { name: 'Wire bevel brush', unit: 'piece', description: 'Dished grinder brush for corners.', aka: ['conical wire brush'], made: ['{crimped|twist knot}, {100 mm, M10|100 mm, M14|115 mm, M14|125 mm, M14}'] },
   { name: 'Wire end brush', unit: 'piece', description: 'Brush on a 6 mm shank for holes and pits.', aka: ['pencil wire brush'], made: ['{steel|stainless steel|brass}, {12|17|25|30} mm'] },
+  { name: 'Quick-change abrasive disc', unit: 'piece', description: 'Small twist-on disc for gasket faces.', aka: ['Roloc disc'], made: ['{50|75} mm, grit {36|60|80|120}', '{50|75} mm, non-woven {coarse|medium|fine}'] },
+  { name: 'Self-adhesive abrasive disc', unit: 'piece', description: 'Sticks to valve seat grinders and sanders.', aka: ['valve grinding disc', 'PSA disc'], made: ['{50|80|100|125|150} mm, grit {80|120|180|240|320|500}'] },
+  { name: 'Cup grinding wheel', unit: 'piece', description: 'Flared stone for heavy surface grinding.', aka: ['cup stone'], made: ['{100|125|150} mm, grit {16|24|36}'] },
+  { name: 'Diamond lapping paste', unit: 'tube', description: 'Fine paste for fuel valves and seal faces.', aka: ['diamond compound'], made: ['{1|3|6|9|15|30} µm, 5 g'] },
+  { name: 'Cylinder hone', unit: 'piece', description: 'Breaks the glaze in small bores.', aka: ['Flex-Hone', 'honing tool'], made: ['three-stone, {19–64|32–89|51–177} mm'] },
 ];

@@ -1,6 +1,6 @@
 export default [
   { name: 'Chain block', unit: 'piece', description: 'Hand chain hoist with test certificate, sold by capacity and lift.', aka: ['chain hoist', 'chain fall', 'chain pulley block', 'tal'], made: ['{0.5|1|1.5|2|3|5|10} t, {2.5|3|5|6|8|10|12} m lift'] },
-  { name: 'Lever hoist', unit: 'piece', description: 'Ratchet hoist for lifting and pulling, with test certificate.', aka: ['lever block', 'come along', 'pull lift'], made: ['{0.25|0.5|0.75|1.5|3|6|9} t, {1.5|3|6} m lift'] },
+  { name: 'Lever hoist', unit: 'piece', description: 'Ratchet hoist for lifting and pulling, with test certificate.', aka: ['lever block', 'come along', 'pull lift'], made: ['{0.25|0.5} t, {1.5|3} m lift', '{0.75|1|1.5|2|3|6|9} t, {1.5|3|6} m lift'] },
   { name: 'Spark-resistant chain block', unit: 'piece', description: 'Bronze-coated hoist for hazardous areas.', aka: ['ATEX chain hoist'], made: ['{0.5|1|2|3} t, {3|6} m lift'] },
   { name: 'Wire rope pulling hoist', unit: 'piece', description: 'Lever machine with 20 m of wire.', aka: ['Tirfor', 'grip hoist'], made: ['{0.8|1.6|3.2} t'] },
   { name: 'Beam trolley', unit: 'piece', description: 'Carries a hoist along a beam. State the flange width.', aka: ['hoist trolley'], made: ['{plain|geared}, {0.5|1|2|3|5} t'] },
