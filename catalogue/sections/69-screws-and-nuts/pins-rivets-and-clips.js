@@ -19,6 +19,7 @@ export default [
   { name: 'Circlip assortment', unit: 'set', description: 'Compartment box of retaining rings in mixed sizes.', aka: ['snap ring kit', 'circlip set'], made: ['{external|internal|E-type}'] },
   { name: 'Washer assortment', unit: 'set', description: 'Compartment box of washers in mixed sizes.', aka: ['assorted washers', 'washer kit'], made: ['{flat|spring}, {zinc plated|stainless}'] },
   { name: 'Spring pin assortment', unit: 'set', description: 'Compartment box of slotted pins in mixed sizes.', aka: ['roll pin set'] },
+  { name: 'Spring assortment', unit: 'set', description: 'Compartment box of small compression and extension springs.', aka: ['assorted springs', 'spring kit'] },
   { name: 'Blind rivet assortment', unit: 'set', description: 'Compartment box of blind rivets in mixed sizes.', aka: ['pop rivet set'], made: ['{aluminium|stainless}'] },
   { name: 'Thread repair insert', unit: 'piece', description: 'Stainless wire coil that restores a stripped thread.', aka: ['Helicoil', 'Recoil', 'wire thread insert'], made: ['{M4|M5|M6|M8|M10|M12|M16|M20}, length {1|1.5|2}D'] },
 ];

@@ -13,4 +13,5 @@ export default [
   { name: 'Hydraulic flange', unit: 'set', description: 'Four-bolt flange with its O-ring and bolts.', aka: ['SAE flange', 'square flange'], made: ['SAE {3000|6000}, {1/2"|3/4"|1"|1-1/4"|1-1/2"|2"}', 'JIS 210K square, {15A|20A|25A|32A|40A|50A}'] },
   { name: 'Manifold reducer', unit: 'piece', description: 'Flanged spool that matches a cargo or bunker manifold to the hose.', aka: ['bunker reducer', 'cargo reducer', 'flanged reducer'], made: ['{steel|stainless 316}, {ANSI 150|JIS 10K to ANSI 150|PN16 to ANSI 150}, {4" × 3"|6" × 4"|8" × 4"|8" × 6"|10" × 6"|10" × 8"|12" × 8"|12" × 10"|16" × 12"}'] },
   { name: 'Flange spray shield', unit: 'piece', description: 'Cover that contains spray from a leaking flange.', aka: ['flange guard'], made: ['{DN25|DN40|DN50|DN65|DN80|DN100|DN150|DN200}'] },
+  { name: 'Loose backing flange', unit: 'piece', description: 'Flange that turns freely behind a stub end.', aka: ['lap joint flange', 'backing ring'], made: [`{galvanised|stainless 316}, {PN10|PN16}, ${DIN_BORES}`, `{galvanised|stainless 316}, JIS 10K, ${JIS_BORES}`, `{steel|stainless 316}, ANSI 150, ${ANSI_BORES}`] },
 ];

@@ -14,4 +14,6 @@ export default [
   { name: 'Wafer check valve', unit: 'piece', description: 'Dual-plate non-return valve clamped between flanges.', aka: ['duo check valve', 'wafer non-return valve'], made: [`{cast iron|aluminium bronze|stainless 316}, ${WAFER_SIZES}`] },
   { name: 'Disc check valve', unit: 'piece', description: 'Sprung stainless wafer valve for steam and condensate.', aka: ['Gestra RK', 'disco check valve'], made: ['PN40, DN{15|20|25|32|40|50|65|80|100}'] },
   { name: 'Valve actuator', unit: 'piece', description: 'Quarter-turn drive with an ISO 5211 flange; state the torque.', made: ['{pneumatic double acting|pneumatic spring return|electric 220 V|manual gearbox}, {F05|F07|F10|F12}'] },
+  { name: 'High-performance butterfly valve', unit: 'piece', description: 'Double-offset valve with a PTFE seat, for cargo and steam lines.', aka: ['cargo valve', 'double eccentric butterfly valve'], made: ['{wafer|lug}, {cast steel|stainless 316}, {JIS 10K, 80A|JIS 10K, 100A|JIS 10K, 150A|JIS 10K, 200A|JIS 10K, 250A|JIS 10K, 300A|PN16, DN80|PN16, DN100|PN16, DN150|PN16, DN200|PN16, DN250|PN16, DN300|ANSI 150, 3"|ANSI 150, 4"|ANSI 150, 6"|ANSI 150, 8"|ANSI 150, 10"|ANSI 150, 12"}'] },
+  { name: 'Diaphragm valve', unit: 'piece', description: 'Rubber-lined flanged valve for sewage and chemicals.', aka: ['Saunders valve'], made: ['PN10, DN{25|32|40|50|65|80|100}'] },
 ];

@@ -14,7 +14,7 @@ export default [
   { name: 'Pressure gauge cock', unit: 'piece', description: 'Isolates and vents a gauge.', aka: ['manometer cock'], made: ['{two|three}-way, {brass|stainless 316}, {1/4"|3/8"|1/2"} BSP'] },
   { name: 'Level gauge cock set', unit: 'set', description: 'Upper and lower cocks for a gauge glass.', aka: ['water gauge valve'], made: ['{bronze|steel}, {1/2" BSP|3/4" BSP|DN20|DN25}'] },
   { name: 'Indicator valve', unit: 'piece', description: 'Cylinder pressure cock for a diesel engine; state the engine type.', aka: ['indicator cock'], made: ['for {main|auxiliary} engine'] },
-  { name: 'Self-closing drain valve', unit: 'piece', description: 'Sprung valve for draining water from fuel tanks.', aka: ['spring loaded drain cock', 'F7398'], made: ['{bronze|steel}, {15A|20A|25A}'] },
+  { name: 'Self-closing drain valve', unit: 'piece', description: 'Sprung valve for draining water from fuel tanks.', aka: ['spring loaded drain cock', 'F7398'], made: ['{bronze|steel}, JIS 5K, {15A|20A|25A}'] },
   { name: 'Self-closing sounding cock', unit: 'piece', description: 'Weighted cock for engine-room sounding pipes.', aka: ['sounding pipe valve', 'deadweight cock'], made: ['bronze, {32A|40A|50A|65A}'] },
   { name: 'Automatic air vent', unit: 'piece', description: 'Float valve that releases air from water systems.', aka: ['air release valve'], made: ['{brass|stainless}, {3/8"|1/2"|3/4"|1"} BSP'] },
 ];

@@ -10,7 +10,6 @@ export default [
   { name: 'Battery charger', unit: 'piece', description: 'Automatic mains charger.', aka: ['accumulator charger'], made: ['lead-acid, {12 V|24 V|12/24 V}, {5|10|20|30} A', '{AA and AAA NiMH|18650 lithium-ion}'] },
   { name: 'Battery terminal', unit: 'pair', description: 'Positive and negative clamps for battery posts.', aka: ['battery clamp'], made: ['{brass|lead}, {small|standard} post'] },
   { name: 'Jump leads', unit: 'set', description: 'Heavy cables with clips for starting from a second battery.', aka: ['booster cable', 'jumper cable'], made: ['{25|35|50} mm², {3|5} m'] },
-  { name: 'Battery water', unit: 'can', description: 'Demineralised water for topping up lead-acid cells.', aka: ['distilled water for battery'], made: ['{1|5|20} l'] },
   { name: 'Battery acid', unit: 'can', description: 'Dilute sulphuric acid for dry-charged batteries; dangerous goods.', aka: ['electrolyte'], made: ['{1|5|20} l'] },
   { name: 'Battery hydrometer', unit: 'piece', description: 'Syringe float that shows the charge of a lead-acid cell.', aka: ['acid tester', 'specific gravity tester'] },
   { name: 'Battery tester', unit: 'piece', description: 'Checks the condition of a battery.', aka: ['battery load tester'], made: ['{dry cells|12 V load type|12/24 V digital}'] },

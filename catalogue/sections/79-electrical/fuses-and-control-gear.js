@@ -42,4 +42,8 @@ export default [
   { name: 'Soldering paste', unit: 'tin', description: 'Rosin flux for electrical soldering.', aka: ['solder flux'], made: ['{50|100} g'] },
   { name: 'Desoldering braid', unit: 'roll', description: 'Copper wick that soaks up solder.', aka: ['solder wick'] },
   { name: 'Switchboard insulating mat', unit: 'm', description: 'Ribbed rubber matting to IEC 61111, 1 m wide.', aka: ['electrical rubber mat', 'dielectric mat'], made: ['{class 0, 1000 V|class 1, 7500 V|class 2, 17000 V}'] },
+  { name: 'Variable frequency drive', unit: 'piece', description: 'Speed controller for a three-phase motor on 380–480 V.', aka: ['VFD', 'frequency inverter', 'frequency converter'], made: ['{0.75|1.5|2.2|4|5.5|7.5|11|15|22} kW'] },
+  { name: 'Current transformer', unit: 'piece', description: 'Ring transformer that feeds a panel ammeter.', aka: ['CT'], made: ['{50|100|150|200|300|400|600|1000}/5 A'] },
+  { name: 'Voltage stabiliser', unit: 'piece', description: 'Steadies a 220 V supply for electronics.', aka: ['automatic voltage regulator', 'AVR'], made: ['{500|1000|2000|5000} VA'] },
+  { name: 'Anti-condensation heater', unit: 'piece', description: 'Keeps a panel or an idle motor dry.', aka: ['space heater for motor'], made: ['{110|220} V, {25|50|100} W'] },
 ];

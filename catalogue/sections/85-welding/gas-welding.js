@@ -17,5 +17,4 @@ export default [
   { name: 'Gas cylinder trolley', unit: 'piece', description: 'Trolley with chains for upright cylinders.', aka: ['bottle cart'], made: ['for {one cylinder|two cylinders}'] },
   { name: 'Gas cylinder key', unit: 'piece', description: 'Square key for a cylinder valve.', aka: ['bottle key', 'spindle key'] },
   { name: 'Gas leak detection spray', unit: 'can', description: 'Foams at leaks in gas and air joints.', aka: ['leak finder spray'], made: ['400 ml'] },
-  { name: 'Cartridge blow torch', unit: 'piece', description: 'Self-igniting torch for soldering and heating.', aka: ['blow lamp', 'gas torch'], made: ['for {butane|MAP gas}'] },
 ];
