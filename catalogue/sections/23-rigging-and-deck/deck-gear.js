@@ -24,4 +24,5 @@ export default [
   { name: 'Stainless banding', unit: 'roll', description: 'Strap for fixing signs, hoses and anchor cable marks.', aka: ['Band-It band'], made: ['{6.4|9.5|12.7|16|19} mm × 30 m'] },
   { name: 'Stainless banding buckle', unit: 'box', description: 'Ear-lock buckles for stainless banding.', aka: ['Band-It buckle'], made: ['{6.4|9.5|12.7|16|19} mm, box of 100'] },
   { name: 'Banding tool', unit: 'piece', description: 'Tensions and cuts stainless banding.', aka: ['Band-It tool'] },
+  { name: 'Portable tank cleaning machine', unit: 'piece', description: 'Rotating jet lowered on a bonded hose.', aka: ['Butterworth machine'], made: ['{bronze|stainless 316}, {1-1/2"|2-1/2"} inlet'] },
 ];

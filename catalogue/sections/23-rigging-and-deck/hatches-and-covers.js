@@ -25,4 +25,7 @@ export default [
   { name: 'De-icing salt', unit: 'bag', description: 'Coarse salt for icy decks.', aka: ['road salt'], made: ['25 kg'] },
   { name: 'Hatch rubber corner piece', unit: 'piece', description: "Moulded joint for hatch packing. State the maker's drawing.", aka: ['hatch corner rubber'], made: ['{flat corner|vertical corner|end piece}, {50 × 30|60 × 30|71 × 32|71 × 40|93 × 50} mm'] },
   { name: 'Deck equipment cover', unit: 'piece', description: 'Sewn PVC weather cover. State the dimensions.', aka: ['canvas cover'], made: ['for {mooring winch drum|winch controls|compass repeater|searchlight|air vent head|pilot ladder|embarkation ladder|rescue boat|gangway motor}'] },
+  { name: 'Duct tape', unit: 'roll', description: 'Waterproof cloth tape for temporary repairs.', aka: ['gaffer tape', 'duck tape', 'cloth tape'], made: ['{silver|black|red|yellow}, {50|75|100} mm × 50 m'] },
+  { name: 'Aluminium foil tape', unit: 'roll', description: 'Seals lagging and ducts.', aka: ['aluminum tape'], made: ['{50|75|100} mm × 45 m'] },
+  { name: 'Double-sided tape', unit: 'roll', description: 'Fixes signs, mats and trim.', aka: ['mounting tape'], made: ['{film|foam}, {12|19|25|50} mm'] },
 ];

@@ -1,3 +1,5 @@
+const WEAR = '{S|M|L|XL|XXL|3XL}';
+
 export default [
   { name: 'Full body safety harness', unit: 'piece', description: 'Fall arrest harness to EN 361.', aka: ['safety belt full body', 'fall harness', 'parachute harness'], made: ['{1-point|2-point|4-point with belt|rescue}, {S–M|L–XL|XXL}'] },
   { name: 'Work positioning belt', unit: 'piece', description: 'Waist belt for restraint only, not for fall arrest.', aka: ['safety belt', 'lineman belt'], made: ['{S–M|L–XL}'] },
@@ -11,7 +13,7 @@ export default [
   { name: 'Suspension trauma straps', unit: 'pair', description: 'Foot loops for a person hanging in a harness.' },
   { name: 'Rescue tripod', unit: 'set', description: 'Aluminium stand over a manhole for entry and rescue.', aka: ['confined space tripod'], made: ['{without winch|with 20 m winch|with 30 m winch}'] },
   { name: 'Work vest', unit: 'piece', description: 'Foam buoyancy aid for overside and gangway work.', aka: ['working life vest', 'flotation vest', 'work life jacket'], made: ['{universal|oversize}'] },
-  { name: 'Chemical splash suit', unit: 'piece', description: 'Reusable hooded suit for handling chemicals.', aka: ['chemical protective suit', 'acid suit'], made: ['{PVC one-piece|PVC two-piece|laminate type 3}, {S|M|L|XL|XXL|3XL}'] },
+  { name: 'Chemical splash suit', unit: 'piece', description: 'Reusable hooded suit for handling chemicals.', aka: ['chemical protective suit', 'acid suit'], made: [`{PVC one-piece|PVC two-piece|laminate type 3}, ${WEAR}`] },
   { name: 'Gas-tight chemical suit', unit: 'piece', description: 'Type 1 suit with boots and gloves for chemical and gas carriers.', aka: ['hazmat suit', 'gas suit'], made: ['breathing apparatus {inside|outside}, {M|L|XL|XXL}'] },
   { name: 'Chemical apron', unit: 'piece', description: 'Bib apron for the battery room and chemical dosing.', aka: ['acid apron'], made: ['{PVC|neoprene|rubber}'] },
   { name: 'Chemical gauntlets', unit: 'pair', description: 'Long gloves to EN 374. Match the material to the chemical.', aka: ['chemical resistant gloves', 'acid gloves'], made: ['{butyl|neoprene|nitrile|FKM}, size {8|9|10|11}'] },
@@ -29,4 +31,11 @@ export default [
   { name: 'Lockout device', unit: 'piece', description: 'Holds a valve or switch in the safe position.', aka: ['LOTO device'], made: ['{circuit breaker|plug|ball valve|adjustable cable}', 'handwheel, {25–64|64–127|127–165|165–254} mm'] },
   { name: 'Lockout tag', unit: 'pack', description: 'Write-on warning tags.', aka: ['do not operate tag', 'LOTO tag', 'danger tag'], made: ['pack of {10|25}'] },
   { name: 'Lockout tagout kit', unit: 'kit', description: 'Locks, hasps, tags and devices together.', aka: ['LOTO kit', 'lock out tag out station'], made: ['{electrical|valve|combined}'] },
+  { name: 'High-visibility vest', unit: 'piece', description: 'Fluorescent waistcoat with reflective bands.', aka: ['hi-vis vest', 'reflective vest', 'safety vest', 'reflector vest'], made: [`{yellow|orange}, ${WEAR}`] },
+  { name: 'Disposable coverall', unit: 'piece', description: 'Hooded one-use suit for painting and dirty work.', aka: ['Tyvek suit', 'paper overall', 'disposable boiler suit'], made: [`{polypropylene|type 5/6|type 4 taped seams}, ${WEAR}`] },
+  { name: 'Cut-resistant gloves', unit: 'pair', description: 'Coated knit gloves for sheet metal and wire.', aka: ['anti cut gloves', 'Kevlar gloves'], made: ['level {C|D|F}, size {8|9|10|11}'] },
+  { name: 'Impact-resistant gloves', unit: 'pair', description: 'Gloves with padded backs for mooring and lashing.', aka: ['mechanic gloves', 'anti impact gloves'], made: ['size {8|9|10|11}'] },
+  { name: 'Heat-resistant gloves', unit: 'pair', description: 'Aramid gloves for boilers and hot parts.', aka: ['thermal gloves', 'high temperature gloves'], made: ['to {250|350|500} °C'] },
+  { name: 'Disposable workshop gloves', unit: 'box', description: 'Thick nitrile gloves for oil and paint.', aka: ['disposable nitrile gloves'], made: ['{S|M|L|XL}, box of 100'] },
+  { name: 'Back support belt', unit: 'piece', description: 'Elastic belt for manual handling.', aka: ['lumbar support'], made: ['{M|L|XL|XXL}'] },
 ];
