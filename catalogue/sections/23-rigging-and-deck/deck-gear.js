@@ -19,7 +19,6 @@ export default [
   { name: "Docker's hand hook", unit: 'piece', description: 'Hook for handling bales and cases.', aka: ['bale hook'] },
   { name: 'Cargo sampling bottle', unit: 'piece', description: 'Bottle with a sealable cap for cargo samples.', aka: ['sample bottle'], made: ['{clear glass|amber glass|HDPE}, {250 ml|500 ml|1 l}'] },
   { name: 'Bunker sample bottle', unit: 'box', description: 'Tamper-evident bottles with seals and labels.', aka: ['MARPOL sample bottle', 'fuel sample bottle'], made: ['{750 ml|1 l}, box of 40'] },
-  { name: 'Bunker sample cubitainer', unit: 'piece', description: 'Collapsible container for a drip sampler.', made: ['{5|10} l'] },
   { name: 'Tank sampler', unit: 'piece', description: 'Weighted can for drawing liquid cargo samples.', aka: ['sampling can', 'oil thief'], made: ['{brass|stainless 316}, {bottom|zone|bottle cage}'] },
   { name: 'Stainless banding', unit: 'roll', description: 'Strap for fixing signs, hoses and anchor cable marks.', aka: ['Band-It band'], made: ['{6.4|9.5|12.7|16|19} mm × 30 m'] },
   { name: 'Stainless banding buckle', unit: 'box', description: 'Ear-lock buckles for stainless banding.', aka: ['Band-It buckle'], made: ['{6.4|9.5|12.7|16|19} mm, box of 100'] },

@@ -22,6 +22,5 @@ export default [
   { name: 'Penetrating oil', unit: 'can', description: 'Frees rusted fasteners and drives out moisture.', aka: ['WD-40', 'WD40', 'rust penetrant', 'CRC 5-56', 'releasing spray', 'multi-purpose spray'], made: ['{200|400|500} ml aerosol', '{5|20} l'] },
   { name: 'Kerosene', unit: 'can', description: 'Burning and cleaning oil.', aka: ['paraffin oil', 'gaas'], made: ['{5|20} l'] },
   { name: 'Petrol', unit: 'can', description: 'Unleaded fuel for outboards and portable pumps.', aka: ['gasoline', 'benzin'], made: ['{5|20} l'] },
-  { name: 'Butane gas cartridge', unit: 'can', description: 'Fuel for blow lamps.', aka: ['gas canister'], made: ['{190|220|450} g'] },
   { name: 'Engine starting fluid', unit: 'can', description: 'Ether spray for cold starts.', aka: ['Easy Start', 'quick start spray'], made: ['300 ml'] },
 ];
