@@ -15,6 +15,7 @@ export default [
   { name: 'Visitor pass', unit: 'pack', description: 'Numbered gangway badges with clips.', aka: ['ISPS visitor card', 'visitor ID badge'], made: ['pack of {25|50}'] },
   { name: 'Barrier tape', unit: 'roll', description: 'Non-adhesive tape for cordoning off.', aka: ['warning tape', 'caution tape', 'barricade tape'], made: ['{red and white|yellow and black}, 75 mm × {100|200|500} m'] },
   { name: 'Hazard marking tape', unit: 'roll', description: 'Self-adhesive striped tape for edges and floors.', aka: ['zebra tape', 'tiger tape'], made: ['{red and white|yellow and black}, {50|75|100} mm × 33 m'] },
+  { name: 'Anti-splashing tape', unit: 'roll', description: 'Approved foil wrap that stops oil spray at pipe joints.', aka: ['anti spray tape', 'FN tape', 'spray stop'], made: ['{35|50|100|140|250|500} mm × 10 m'] },
   { name: 'Safety cone', unit: 'piece', description: 'Orange cone for marking hazards.', aka: ['traffic cone'], made: ['{450|750} mm'] },
   { name: 'Plastic barrier chain', unit: 'm', description: 'Light chain for closing off areas.', made: ['{red and white|yellow and black}, {6|8} mm'] },
   { name: 'Ballistic vest', unit: 'piece', description: 'Body armour for high-risk transits, subject to export control.', aka: ['bulletproof vest'], made: ['{M|L|XL}'] },
