@@ -1,0 +1,2 @@
+// Crashlytics has no web client.
+export const recordError = (error) => console.warn(error);

@@ -1,0 +1,38 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { newId } from './newId';
+
+// A file is sent and shared under its name on disk, so each one gets a folder of its own.
+const fileIn = (folder, name) => new File(folder, name.replace(/[/\\:*?"<>|%#\r\n]|^\./g, '_'));
+const keptFolder = (key) => new Directory(Paths.document, 'outbox', key);
+
+/** Makes a temporary file from text or bytes, in the shape that the pickers give. */
+export function createFile({ name, mime, content }) {
+  const folder = new Directory(Paths.cache, newId());
+  folder.create();
+  const file = fileIn(folder, name);
+  file.create();
+  file.write(content);
+  return { name, mime, size: file.size, uri: file.uri };
+}
+
+/** The bytes of queued files. The system may empty a picker's folder at any time; it leaves this one alone. */
+export const keptFiles = {
+  async keep(key, { uri, name }) {
+    keptFolder(key).create({ intermediates: true, idempotent: true });
+    await new File(uri).copy(fileIn(keptFolder(key), name));
+  },
+
+  async open(key, file) {
+    const kept = fileIn(keptFolder(key), file.name);
+    return kept.exists ? { ...file, uri: kept.uri } : null;
+  },
+
+  async remove(key) {
+    if (keptFolder(key).exists) keptFolder(key).delete();
+  },
+};
+
+/** The size is read from the disk, since a picker may leave it out or give that of the original. */
+export const pickedFile = ({ name, mimeType, uri }) => ({ name, mime: mimeType, size: new File(uri).size, uri });
+
+export const readBytes = (file) => new File(file.uri).bytes();

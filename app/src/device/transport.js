@@ -1,0 +1,17 @@
+import { createFile } from './files';
+import { httpRequest } from './httpRequest';
+import { upload } from './upload';
+
+export const transport = {
+  async send({ text, ...call }) {
+    const { content, ...response } = await (call.file ? upload(call) : httpRequest({ ...call, content: text }));
+    return { ...response, text: content };
+  },
+
+  async download({ name, ...call }) {
+    const { content, ...response } = await httpRequest({ ...call, responseType: 'arraybuffer' });
+    const bytes = new Uint8Array(content);
+    if (response.status !== 200) return { ...response, text: new TextDecoder().decode(bytes) };
+    return { ...response, file: createFile({ name, mime: response.header('content-type'), content: bytes }) };
+  },
+};

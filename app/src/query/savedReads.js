@@ -1,0 +1,51 @@
+// In characters. Together they stay well inside Android's 6 MB and a browser's 5 MB, and each inside a 2 MB row.
+const TOTAL_BUDGET = 2_000_000;
+const READ_BUDGET = 600_000;
+
+/** Fills the query cache from `shelf`, and keeps the most recent reads there until the returned function is called. */
+export async function keepReads({ queryClient, shelf, onStorageError }) {
+  const sizes = new Map(); // by query hash, least recently read first
+  let hasReported = false;
+
+  const entries = (await shelf.entries()).sort(([, one], [, other]) => one.updatedAt - other.updatedAt);
+  for (const [hash, { queryKey, data, updatedAt, size }] of entries) {
+    queryClient.setQueryData(queryKey, data, { updatedAt });
+    sizes.set(hash, size);
+  }
+  queryClient.invalidateQueries({ refetchType: 'none' });
+
+  function forget(hash) {
+    sizes.delete(hash);
+    return shelf.remove(hash);
+  }
+
+  function makeRoom() {
+    let excess = [...sizes.values()].reduce((sum, size) => sum + size, -TOTAL_BUDGET);
+    const removals = [];
+    for (const [hash, size] of sizes) {
+      if (excess <= 0) break;
+      excess -= size;
+      removals.push(forget(hash));
+    }
+    return removals;
+  }
+
+  function save({ queryHash, queryKey, state: { data, dataUpdatedAt } }) {
+    const size = JSON.stringify(data).length + 2 * queryHash.length;
+    if (size > READ_BUDGET) return forget(queryHash);
+    sizes.delete(queryHash);
+    sizes.set(queryHash, size);
+    return Promise.all([...makeRoom(), shelf.set(queryHash, { queryKey, data, updatedAt: dataUpdatedAt, size })]);
+  }
+
+  function reportOnce(error) {
+    if (!hasReported) onStorageError(error);
+    hasReported = true;
+  }
+
+  return queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (query.queryKey[0].kind === 'file') return;
+    if (action?.type === 'success') save(query).catch(reportOnce);
+    if (action?.type === 'error' && !action.error.isTemporary) forget(query.queryHash).catch(reportOnce);
+  });
+}
