@@ -5,6 +5,7 @@ export default [
   { name: 'Gel pen', unit: 'piece', description: 'Smooth-writing pen.', aka: ['sign pen', 'rollerball'], made: [`${INKS}, {0.5|0.7} mm`] },
   { name: 'Fineliner pen', unit: 'piece', description: 'Fine waterproof line for drawings and corrections.', aka: ['technical pen', 'drawing pen', 'Rotring'], made: ['{black|red|magenta}, {0.1|0.2|0.3|0.5} mm'] },
   { name: 'Permanent marker', unit: 'piece', description: 'Waterproof ink for most surfaces.', aka: ['marker pen', 'Sharpie', 'Pentel pen', 'magic marker'], made: [`${INKS}, {fine|bullet|chisel} tip`] },
+  { name: 'Paint marker', unit: 'piece', description: 'Oil-based paint pen that writes on steel.', aka: ['paint pen', 'metal marker'], made: ['{white|yellow|red|black|blue|green}, {fine|medium} tip'] },
   { name: 'Whiteboard marker', unit: 'piece', description: 'Wipes off dry.', aka: ['dry erase marker'], made: [`${INKS}, {bullet|chisel} tip`] },
   { name: 'Highlighter', unit: 'piece', description: 'Fluorescent chisel-tipped pen.', aka: ['text marker', 'Stabilo'], made: ['{yellow|green|pink|orange|blue|set of 4}'] },
   { name: 'Felt-tip pens', unit: 'set', description: 'Assorted water-based colours.', aka: ['sketch pens'], made: ['set of {12|24}'] },

@@ -6,6 +6,8 @@ export default [
   { name: 'Cleaning sponge', unit: 'piece', description: 'For dishes and paintwork.', aka: ['dish sponge', 'magic eraser'], made: ['{plain|with scourer|cellulose|melamine|large wash-down}'] },
   { name: 'Scouring pad', unit: 'piece', description: 'Non-woven abrasive pad for pots.', aka: ['Scotch-Brite', 'green pad'], made: ['{light|medium|heavy} duty'] },
   { name: 'Pot scourer', unit: 'piece', description: 'Ball of metal ribbon for burnt pans.', aka: ['steel scrubber', 'wire sponge'], made: ['{stainless|copper|soap-filled steel wool}'] },
+  { name: 'Steel wool', unit: 'roll', description: 'For cleaning and polishing metal.', aka: ['wire wool'], made: ['grade {0000|00|0|1|3}, 200 g'] },
+  { name: 'Silica gel', unit: 'pack', description: 'Keeps lockers and spares dry.', aka: ['desiccant', 'moisture absorber'], made: ['{50 g|500 g|1 kg}'] },
   { name: 'Microfibre cloth', unit: 'piece', description: 'Washable and colour-coded by area.', aka: ['cleaning cloth'], made: ['{blue|red|green|yellow}, {30 × 30|40 × 40} cm'] },
   { name: 'Sponge cloth', unit: 'pack', description: 'Absorbent cloth for worktops.', aka: ['Vileda', 'Wettex'], made: ['pack of {5|10}'] },
   { name: 'Floor cloth', unit: 'piece', description: 'Heavy woven cotton.', aka: ['floor rag'], made: ['{50 × 60|60 × 80} cm'] },

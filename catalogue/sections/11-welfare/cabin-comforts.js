@@ -1,0 +1,7 @@
+export default [
+  { name: 'Ashtray', unit: 'piece', description: 'Non-combustible, for designated smoking rooms.', aka: ['ash tray'], made: ['{self-closing stainless|glass|wall-mounted}'] },
+  { name: 'Wall clock', unit: 'piece', description: 'Battery quartz clock for cabins and messes.', aka: ['cabin clock'], made: ['{250|300} mm'] },
+  { name: 'Alarm clock', unit: 'piece', description: 'Battery clock for the bunk side.', made: ['{analogue|digital}'] },
+  { name: 'Cabin fan', unit: 'piece', description: 'Oscillating fan with a guard.', aka: ['electric fan', 'table fan', 'stand fan'], made: ['{desk|wall|pedestal}, {300|400} mm, {110|220} V'] },
+  { name: 'Hair dryer', unit: 'piece', description: 'Hand-held, with two heat settings.', aka: ['blow dryer'], made: ['{110|220} V'] },
+];
