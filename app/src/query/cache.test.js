@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { QueryObserver } from '@tanstack/react-query';
+import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { memoryStorage } from '../../../test/support/device.js';
+import { itemsWithPreviews } from '../offline/previews';
+import { createShelf } from '../offline/shelf';
+import { queryClient } from './queryClient';
+import { keepReads } from './savedReads';
+import { noteChange, noteSent } from './staleness';
+
+afterEach(() => queryClient.clear());
+
+const keyOf = (path, more) => [{ kind: 'record', path, params: {}, ...more }];
+
+function show(queryKey, data, meta = {}) {
+  const queryFn = vi.fn(async () => data);
+  const observer = new QueryObserver(queryClient, { queryKey, queryFn, meta, initialData: data, staleTime: Infinity });
+  const hide = observer.subscribe(() => {});
+  onTestFinished(hide);
+  return { queryFn, hide, state: () => queryClient.getQueryState(queryKey) };
+}
+
+describe('saved reads', () => {
+  async function keep(storage, onStorageError) {
+    const stop = await keepReads({ queryClient, shelf: createShelf(storage, 'cache'), onStorageError });
+    onTestFinished(stop);
+    return stop;
+  }
+
+  test('come back after a restart with their age, the latest first, within their budget', async () => {
+    const storage = memoryStorage();
+    const stop = await keep(storage);
+    for (let page = 1; page <= 20; page += 1) {
+      queryClient.setQueryData(keyOf(`/${page}`), 'x'.repeat(450_000), { updatedAt: page });
+    }
+    queryClient.setQueryData(keyOf('/huge'), 'x'.repeat(700_000));
+    stop();
+    queryClient.clear();
+
+    await keep(storage);
+    const restored = queryClient.getQueryCache().getAll();
+    expect(restored.map(({ state }) => state.dataUpdatedAt)).toEqual([17, 18, 19, 20]);
+  });
+
+  test('report full storage, once', async () => {
+    const report = vi.fn();
+    await keep(Object.assign(memoryStorage(), { isFull: true }), report);
+    queryClient.setQueryData(keyOf('/one'), 1);
+    queryClient.setQueryData(keyOf('/two'), 2);
+    await expect.poll(() => report).toHaveBeenCalledOnce();
+  });
+});
+
+test('a burst of frames reads again, once, only what is in view and may have changed', async () => {
+  const [changed, other] = [randomUUID(), randomUUID()];
+  const list = show(keyOf('/orders'), {});
+  const itself = show(keyOf(`/orders/${changed}`), {});
+  const another = show(keyOf(`/orders/${other}`), {});
+  const catalogue = show(keyOf('/catalogue'), {}, { isSteady: true });
+  const hidden = show(keyOf('/home'), {});
+  hidden.hide();
+
+  noteChange(changed);
+  noteChange(changed);
+  await expect.poll(() => list.queryFn).toHaveBeenCalled();
+  const reads = [list, itself, another, catalogue, hidden].map(({ queryFn }) => queryFn.mock.calls.length);
+  expect(reads).toEqual([1, 1, 0, 0, 0]);
+  expect(hidden.state().isInvalidated).toBe(true);
+});
+
+describe('a list', () => {
+  const about = (id) => ({ path: `/vessels/${id}`, record: { type: 'vessel', id } });
+  const add = { ...about('new'), creates: true, preview: { name: 'Tern', status: 'idle' } };
+  const rename = { ...about('old'), preview: { name: 'Skua' } };
+  const items = [{ id: 'old', name: 'Gull' }, { id: 'sold' }];
+
+  test('shows unsent records and changes, if they pass its filter', () => {
+    const names = (read) => itemsWithPreviews([items[0]], read, [add, rename]).map(({ name }) => name);
+    expect(names({ type: 'vessel' })).toEqual(['Tern', 'Skua']);
+    expect(names({ type: 'vessel', matches: ({ status }) => status === 'active' })).toEqual(['Skua']);
+    expect(names({ type: 'order' })).toEqual(['Gull']);
+  });
+
+  test('keeps showing them once they are sent, before it is read again', () => {
+    const list = show(keyOf('/vessels', { kind: 'list', type: 'vessel' }), { pages: [{ items, total: 2 }] });
+    list.hide();
+    noteSent(add, { id: 'new', name: 'TERN' });
+    noteSent(rename, null);
+    noteSent({ ...about('sold'), method: 'DELETE' }, null);
+    expect(list.state().data.pages[0].items.map(({ name }) => name)).toEqual(['TERN', 'Skua']);
+    expect(list.state().isInvalidated).toBe(true);
+  });
+});

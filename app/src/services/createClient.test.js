@@ -1,0 +1,66 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createClient } from './createClient';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+function setUp() {
+  const session = { token: vi.fn(() => 'first'), renew: vi.fn(), end: vi.fn() };
+  const wire = {};
+  const send = (call) =>
+    new Promise((resolve, reject) => {
+      call.signal.addEventListener('abort', reject);
+      wire.call = call;
+      wire.answer = (status, text, headers = {}) => resolve({ status, text, header: (name) => headers[name] });
+    });
+  const client = createClient({ baseUrl: '/api', transport: { send }, session });
+  return { session, wire, request: (call) => client.request({ path: '/vessels', ...call }).catch((error) => error) };
+}
+
+test('sends the token and only the filters that are set, as text', () => {
+  const { request, wire } = setUp();
+  request({ params: { q: 'a&b=c', status: '', type: null, page: 2 } });
+  expect(wire.call).toMatchObject({
+    url: '/api/vessels?q=a%26b%3Dc&page=2',
+    headers: { Authorization: 'Bearer first' },
+  });
+});
+
+test('gives up 15 s after the last progress', async () => {
+  const { request, wire } = setUp();
+  const outcome = request({ method: 'POST', file: {} });
+  for (const share of [0.3, 0.6, 0.9]) {
+    vi.advanceTimersByTime(14_999);
+    wire.call.onProgress(share);
+  }
+  expect(wire.call.signal.aborted).toBe(false);
+  vi.advanceTimersByTime(15_000);
+  expect(await outcome).toMatchObject({ code: 'timeout', isTemporary: true });
+});
+
+test("a proxy's error page becomes the same kind of error as the server's", async () => {
+  const { request, wire } = setUp();
+  const outcome = request();
+  wire.answer(502, '<h1>Bad Gateway</h1>');
+  expect(await outcome).toMatchObject({ name: 'ApiError', status: 502, code: 'unexpected', fields: {} });
+});
+
+test('stores a renewed token', async () => {
+  const { request, wire, session } = setUp();
+  const outcome = request();
+  wire.answer(204, '', { 'hawser-token': 'renewed' });
+  expect(await outcome).toBeNull();
+  expect(session.renew).toHaveBeenCalledWith('renewed');
+});
+
+test.each([
+  ['signs out', 'first', 1],
+  ['to an earlier session does not sign the next user out', 'second', 0],
+])('a 401 %s', async (_, tokenNow, signOuts) => {
+  const { request, wire, session } = setUp();
+  const outcome = request();
+  session.token.mockReturnValue(tokenNow);
+  wire.answer(401, '{}');
+  await outcome;
+  expect(session.end).toHaveBeenCalledTimes(signOuts);
+});
