@@ -9,6 +9,6 @@ export default [
   { name: 'V-belt pulley', unit: 'piece', description: 'Cast-iron pulley bored for a taper bush.', aka: ['sheave', 'motor pulley'], made: ['{SPZ|SPA|SPB}, {1|2|3|4} groove, {100|125|140|160|200|250} mm'] },
   { name: 'Taper lock bush', unit: 'piece', description: 'Split bush that clamps a pulley to its shaft.', aka: ['taper bush'], made: ['{1108|1210|1610}, {14|19|20|24|25|28} mm bore', '{2012|2517}, {24|28|32|38|42|48} mm bore'] },
   { name: 'Roller chain', unit: 'm', description: 'Steel transmission chain.', aka: ['drive chain', 'transmission chain'], made: ['{06B|08B|10B|12B|16B|20B|ANSI 35|ANSI 40|ANSI 50|ANSI 60|ANSI 80|ANSI 100}, {simplex|duplex}'] },
-  { name: 'Roller chain link', unit: 'piece', description: 'Joining link for simplex roller chain.', aka: ['chain connecting link', 'chain lock'], made: ['{connecting|offset}, {06B|08B|10B|12B|16B|20B|ANSI 35|ANSI 40|ANSI 50|ANSI 60|ANSI 80|ANSI 100}'] },
+  { name: 'Roller chain link', unit: 'piece', description: 'Joining link for simplex roller chain.', aka: ['drive chain joiner', 'chain lock'], made: ['{connecting|offset}, {06B|08B|10B|12B|16B|20B|ANSI 35|ANSI 40|ANSI 50|ANSI 60|ANSI 80|ANSI 100}'] },
   { name: 'Chain sprocket', unit: 'piece', description: 'Pilot-bored simplex wheel.', aka: ['chain wheel'], made: ['{08B|10B|12B|16B}, {13|15|17|19|21|25|38} teeth'] },
 ];
