@@ -15,4 +15,7 @@ export default [
   { name: 'Ultrasonic leak detector', unit: 'set', description: 'Finds leaks by their sound.', aka: ['hatch tightness tester'], made: ['for {hatch covers|air and steam}'] },
   { name: 'Mechanics stethoscope', unit: 'piece', description: 'Probe for listening to bearings and valves.', aka: ['listening rod', 'sound stick'] },
   { name: 'Moisture meter', unit: 'piece', description: 'Hand meter for cargo and dunnage.', made: ['for {timber|grain}'] },
+  { name: 'Stopwatch', unit: 'piece', description: 'Hand timer for drills and machinery tests.', aka: ['stop watch'], made: ['{digital|mechanical}'] },
+  { name: 'Borescope', unit: 'piece', description: 'Camera on a flexible probe, for cylinders and pipes.', aka: ['endoscope', 'inspection camera'], made: ['{1|3|5} m probe'] },
+  { name: 'Paint thickness gauge', unit: 'piece', description: 'Measures a coat of paint, wet or dry.', aka: ['film thickness gauge', 'DFT gauge', 'WFT gauge', 'Elcometer'], made: ['{wet film comb|digital dry film}'] },
 ];

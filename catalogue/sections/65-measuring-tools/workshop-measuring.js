@@ -38,4 +38,6 @@ export default [
   { name: 'Spring balance', unit: 'piece', description: 'Hanging scale with a hook.', aka: ['hanging scale', 'spring scale'], made: ['{5|10|25|50|100|200} kg'] },
   { name: 'Crane scale', unit: 'piece', description: 'Digital scale hung from a hook.', aka: ['dynamometer', 'load cell'], made: ['{0.5|1|3|5|10} t'] },
   { name: 'Platform scale', unit: 'piece', description: 'Floor scale for stores and gas cylinders.', aka: ['weighing machine'], made: ['{60|150|300} kg'] },
+  { name: 'Scriber', unit: 'piece', description: 'Hard point for marking lines on metal.', aka: ['scribing needle', 'marking scriber'], made: ['{double ended|carbide tipped}'] },
+  { name: 'Engineers blue', unit: 'tube', description: 'Non-drying paste that shows contact on bearings and valve seats.', aka: ['Prussian blue', 'marking blue', 'bearing blue'] },
 ];

@@ -33,4 +33,6 @@ export default [
   { name: 'Inch socket cap screw', unit: 'piece', description: 'Hexagon socket screw with a unified thread.', aka: ['imperial Allen bolt'], made: [`{UNC, alloy steel|UNF, alloy steel|UNC, stainless 304}, ${INCH_SIZES}`] },
   { name: 'Screw plug', unit: 'piece', description: 'Collared plug with a metric fine thread, for sumps and gearboxes.', aka: ['sump plug', 'oil drain plug', 'DIN 910', 'DIN 908'], made: ['{hexagon head|hexagon socket}, {steel|brass|stainless 316}, {M10 × 1|M12 × 1.5|M14 × 1.5|M16 × 1.5|M18 × 1.5|M20 × 1.5|M22 × 1.5|M24 × 1.5|M26 × 1.5|M30 × 1.5}'] },
   { name: 'High tensile bolt with nut', unit: 'piece', description: 'Hexagon bolt with a class 10 nut, for cranes, couplings and foundations.', aka: ['HT bolt and nut', 'high strength bolt'], made: [`steel 10.9, ${BOLT_SIZES}`, `steel 10.9, ${LARGE_BOLT_SIZES}`] },
+  { name: 'Eye bolt', unit: 'piece', description: 'Forged collar eye for lifting motors and covers.', aka: ['lifting eye bolt', 'eyebolt', 'ring bolt', 'DIN 580'], made: ['{zinc plated|stainless 316}, {M6|M8|M10|M12|M14|M16|M20|M24|M30|M36}'] },
+  { name: 'Wall plug', unit: 'pack', description: 'Nylon plug that grips a screw in a drilled hole.', aka: ['Rawlplug', 'screw anchor', 'tox'], made: ['{5|6|8|10} mm, pack of 100'] },
 ];

@@ -22,4 +22,5 @@ export default [
   { name: 'Tab washer', unit: 'piece', description: 'Washer with a tab that is bent up against the nut.', aka: ['locking plate', 'tongued washer'], made: ['{steel|stainless 316}, {M8|M10|M12|M16|M20|M24|M30}'] },
   { name: 'Disc spring washer', unit: 'piece', description: 'Conical washer that keeps a bolt loaded as it heats and cools.', aka: ['Belleville washer', 'conical washer'], made: [`{spring steel|stainless}, ${SMALL_THREADS}`] },
   { name: 'Taper washer', unit: 'piece', description: 'Square wedge washer for the flanges of channels and beams.', aka: ['bevel washer'], made: ['galvanised, {M10|M12|M16|M20|M24}'] },
+  { name: 'Eye nut', unit: 'piece', description: 'Forged lifting eye with a female thread.', aka: ['lifting eye nut', 'ring nut', 'DIN 582'], made: ['{zinc plated|stainless 316}, {M6|M8|M10|M12|M16|M20|M24|M30}'] },
 ];

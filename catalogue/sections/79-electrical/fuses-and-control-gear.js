@@ -46,4 +46,7 @@ export default [
   { name: 'Current transformer', unit: 'piece', description: 'Ring transformer that feeds a panel ammeter.', aka: ['CT'], made: ['{50|100|150|200|300|400|600|1000}/5 A'] },
   { name: 'Voltage stabiliser', unit: 'piece', description: 'Steadies a 220 V supply for electronics.', aka: ['automatic voltage regulator', 'AVR'], made: ['{500|1000|2000|5000} VA'] },
   { name: 'Anti-condensation heater', unit: 'piece', description: 'Keeps a panel or an idle motor dry.', aka: ['space heater for motor'], made: ['{110|220} V, {25|50|100} W'] },
+  { name: 'Soldering iron', unit: 'piece', description: 'Electric iron for wiring and circuit boards.', aka: ['soldering gun', 'solder iron'], made: ['{110|220} V, {30|40|60|100|200} W'] },
+  { name: 'Soldering station', unit: 'piece', description: 'Temperature-controlled iron with a stand.', made: ['{110|220} V'] },
+  { name: 'Desoldering pump', unit: 'piece', description: 'Sprung plunger that sucks up molten solder.', aka: ['solder sucker'] },
 ];

@@ -19,4 +19,5 @@ export default [
   { name: 'Head torch', unit: 'piece', description: 'LED lamp worn on the head or helmet.', aka: ['headlamp', 'head light', 'helmet light', 'head flashlight'], made: ['{standard|explosion-proof}, {3 × AAA|rechargeable}'] },
   { name: 'Pen torch', unit: 'piece', description: 'Pocket inspection torch.', aka: ['penlight'] },
   { name: 'Rechargeable hand searchlight', unit: 'piece', description: 'Long-range portable LED lantern for lookouts.', aka: ['handheld spotlight', 'portable searchlight'] },
+  { name: 'Desk lamp', unit: 'piece', description: 'Adjustable lamp that screws or clamps to a desk.', aka: ['table lamp', 'desk light'], made: ['{LED|E27}, {110|220} V'] },
 ];
