@@ -1,4 +1,6 @@
 const INVISIBLE = /[\p{Cc}\u200b\u200e\u200f\u00ad\ufeff]/gu;
+// As Chinese and Japanese keyboards type digits and Latin letters.
+const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ．]+/g;
 const PLACEHOLDER = /^([\p{Pd}._?*/]*|#?n\.?\/?a\.?|nil|none|null|tb[acd]|unknown)$/iu;
 
 /** A formula's result without its float noise: 0.30000000000000004 is 0.3. */
@@ -9,7 +11,14 @@ function tidyCell(value) {
   if (value === null || value === '') return null;
   if (typeof value === 'number') return withoutNoise(value);
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? null;
-  return String(value).replace(/\s+/g, ' ').replace(INVISIBLE, '').trim().normalize('NFC') || null;
+  return (
+    String(value)
+      .replace(/\s+/g, ' ')
+      .replace(INVISIBLE, '')
+      .replace(FULL_WIDTH, (text) => text.normalize('NFKC'))
+      .trim()
+      .normalize('NFC') || null
+  );
 }
 
 /** A row's tidied cells, up to its last filled one. */

@@ -12,7 +12,8 @@ const spacedWords = (text) =>
     .replace(/['’.]/g, '')
     .replace(/[^\p{L}\p{N}#]+/gu, ' ')
     .trim();
-const ranksOf = (names = []) => new Map(names.map((name, index) => [nameKey(name), -index]).reverse());
+const ranksOf = (names = []) =>
+  new Map(names.flatMap((equals, index) => [equals].flat().map((name) => [nameKey(name), -index])).reverse());
 
 /** Whether most of the filled cells of a column, in the first of these rows, pass `test`. */
 export function mostlyHolds(rows, index, test) {

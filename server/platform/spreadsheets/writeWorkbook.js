@@ -13,7 +13,12 @@ const [NARROWEST, WIDEST] = [8, 60];
 const EXACT_DIGITS = 15;
 
 // The text format keeps "=1+1" and "000101" as they are, also after the user has edited the cell.
-const textCell = (value) => ({ type: String, value: String(value), format: '@' });
+// Excel would read "_x000D_" as an escape, which the library does not guard against.
+const textCell = (value) => ({
+  type: String,
+  value: String(value).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'),
+  format: '@',
+});
 
 function numberCell(value, decimals = 0) {
   const [whole, fraction = ''] = String(value).split('.');

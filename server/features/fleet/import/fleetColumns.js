@@ -1,13 +1,12 @@
 import { findCountry } from '#domain/countries.js';
 import { isValidImo, normaliseImo } from '#domain/imo.js';
-import { cellText } from '#platform/spreadsheets/index.js';
+import { cellText, numberReader } from '#platform/spreadsheets/index.js';
 import { vesselTypeOf } from './vesselTypeOf.js';
 
+export const readWholeNumber = numberReader([], { wholeNumbers: true });
+
 /** Also as a spreadsheet formats it: `9,074,729`, `9074729.0`. */
-export const imoOf = (cell) =>
-  normaliseImo(cellText(cell))
-    .replace(/[.,]0{1,2}$/, '')
-    .replace(/[.,']/g, '');
+export const imoOf = (cell) => readWholeNumber(cell).value ?? normaliseImo(cellText(cell));
 
 /** Also beside a port or a register: "Majuro, Marshall Islands", "Norway (NIS)". */
 export function flagOf(cell) {

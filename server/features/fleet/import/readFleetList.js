@@ -1,6 +1,6 @@
 import { isValidImo } from '#domain/imo.js';
-import { cellText, isPlaceholder, numberReader, readTable, sortRows } from '#platform/spreadsheets/index.js';
-import { flagOf, FLEET_COLUMNS, FLEET_GUESSES, imoOf } from './fleetColumns.js';
+import { cellText, isPlaceholder, readTable, sortRows } from '#platform/spreadsheets/index.js';
+import { flagOf, FLEET_COLUMNS, FLEET_GUESSES, imoOf, readWholeNumber } from './fleetColumns.js';
 import { vesselTypeOf } from './vesselTypeOf.js';
 
 const SUMMARY = /^((sub|grand|fleet)[ -]?)?(total|sum|average)s?\b|^\d+ (vessels|ships)$/i;
@@ -32,7 +32,6 @@ function imoProblem(cell, imo, earlierRow) {
  */
 export async function readFleetList(bytes, choice = {}) {
   const table = await readTable(bytes, { columns: FLEET_COLUMNS, guesses: FLEET_GUESSES, choice });
-  const readTonnage = numberReader([], { wholeNumbers: true });
   const rowByImo = new Map();
 
   return sortRows(table, 'dwt', ({ row, cells }) => {
@@ -42,7 +41,7 @@ export async function readFleetList(bytes, choice = {}) {
       imo: isPlaceholder(cells.imo) ? null : imoOf(cells.imo),
       type: vesselTypeOf(cellText(cells.type)),
       flag: isPlaceholder(cells.flag) ? null : flagOf(cells.flag),
-      dwt: Math.round(readTonnage(tonnage(cells.dwt)).value) || null,
+      dwt: Math.round(readWholeNumber(tonnage(cells.dwt)).value) || null,
     };
     const messages = {
       name: !ship.name && 'There is no name.',

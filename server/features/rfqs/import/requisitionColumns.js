@@ -17,7 +17,7 @@ const NOT_WANTED =
 
 const isCode = (cell) => normaliseItemCode(cellText(cell)) !== null;
 const isUnit = (cell) => knownUnit(cellText(cell)) !== undefined;
-const isWords = (cell) => /\p{L}{3}|\p{Script=Han}/u.test(cellText(cell)) && !isQuantity(cell);
+const isWords = (cell) => /\p{L}{2}|\p{Script=Han}/u.test(cellText(cell)) && !isQuantity(cell);
 
 function isQuantity(cell) {
   const { number, unit } = splitQuantity(cell);
@@ -95,8 +95,10 @@ export const REQUISITION_COLUMNS = {
   },
   remark: {
     label: 'Remark',
-    names: list(`remark, remarks, note, notes, comment, comments, rmk, rmks, observaciones, remarque, remarques,
+    names: [
+      list(`remark, remarks, note, notes, comment, comments, rmk, rmks, observaciones, remarque, remarques,
       bemerkung, bemerkungen, opmerking, merknad, примечание, παρατηρήσεις, 备注`),
+    ],
     like: /\b(remarks?|comments?|notes?)\b/,
   },
   name: {
