@@ -1,0 +1,88 @@
+import { hash, randomBytes } from 'node:crypto';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { Op } from 'sequelize';
+import { daysFromNow } from '#domain/days.js';
+import { Session } from '#models/accounts.js';
+import { selectRows } from '#platform/database/connection.js';
+import { inTransaction } from '#platform/database/transaction.js';
+import { unauthenticated } from '#platform/errors.js';
+import { recheckSockets } from '#platform/realtime/publish.js';
+import { loadSigningSecret } from '#platform/secret.js';
+
+// Outlasts a 30-day passage with no contact. A token that is a day old is renewed when it is used.
+const SESSION_DAYS = 45;
+
+const ACTOR_QUERY = `
+  SELECT u.id AS "userId", u.name, u.staff, u."companyId", u."companyRole", u."vesselId",
+         c.name AS "companyName", CAST(c.roles AS TEXT) AS roles, c.currency, c."timeZone", c."suspendedAt"
+  FROM sessions s JOIN users u ON u.id = s."userId" LEFT JOIN companies c ON c.id = u."companyId"
+  WHERE s."keyHash" = $keyHash`;
+
+let sign;
+let verify;
+
+export async function loadTokenKey() {
+  const key = await loadSigningSecret();
+  sign = createSigner({ key, algorithm: 'HS256', expiresIn: `${SESSION_DAYS}d` });
+  verify = createVerifier({ key, algorithms: ['HS256'] });
+}
+
+const hashOf = (sessionKey) => hash('sha256', sessionKey, 'base64url');
+
+/** Who is calling, read afresh each time: what the token says of roles is only for the app. */
+async function loadActor(sessionKey) {
+  const [row] = await selectRows(ACTOR_QUERY, { keyHash: hashOf(sessionKey) });
+  if (!row) throw unauthenticated('Your session has ended. Sign in again.');
+  const { suspendedAt, ...known } = row;
+  return {
+    ...known,
+    sessionKey,
+    staff: Boolean(row.staff),
+    roles: JSON.parse(row.roles) ?? [],
+    isCrew: row.companyRole === 'crew',
+    suspended: suspendedAt !== null,
+  };
+}
+
+function readClaims(token) {
+  try {
+    return verify(token);
+  } catch {
+    throw unauthenticated();
+  }
+}
+
+export async function authenticate(token) {
+  const { sid, iat } = readClaims(token);
+  return { ...(await loadActor(sid)), needsNewToken: iat * 1000 < daysFromNow(-1) };
+}
+
+/** A new token for a session, with the user's roles as they are now. */
+async function tokenFor(sessionKey) {
+  const { userId, roles, staff } = await loadActor(sessionKey);
+  return sign({ sub: userId, sid: sessionKey, roles, staff });
+}
+
+export async function startSession(userId) {
+  const sessionKey = randomBytes(24).toString('base64url');
+  await Session.create({ keyHash: hashOf(sessionKey), userId, expiresAt: daysFromNow(SESSION_DAYS) });
+  return tokenFor(sessionKey);
+}
+
+export async function renewSession({ sessionKey }) {
+  const where = { keyHash: hashOf(sessionKey) };
+  await inTransaction(() => Session.update({ expiresAt: daysFromNow(SESSION_DAYS) }, { where }));
+  return tokenFor(sessionKey);
+}
+
+async function endSessionsWhere(where) {
+  await Session.destroy({ where });
+  await recheckSockets([where.userId]);
+}
+
+export const endSession = ({ userId, sessionKey }) => endSessionsWhere({ userId, keyHash: hashOf(sessionKey) });
+
+export const endAllSessions = (userId) => endSessionsWhere({ userId });
+
+export const forgetExpiredSessions = () =>
+  inTransaction(() => Session.destroy({ where: { expiresAt: { [Op.lt]: new Date() } } }));

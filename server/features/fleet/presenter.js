@@ -1,0 +1,19 @@
+import { countryName } from '#domain/countries.js';
+
+/** A vessel as anyone who trades with its owner sees it. */
+export const presentVesselParticulars = ({ id, name, imo, type, flag, dwt }) => ({
+  id,
+  name,
+  imo,
+  type,
+  flag,
+  flagName: countryName(flag),
+  dwt,
+});
+
+export const presentVessel = (vessel, actor) => ({
+  ...presentVesselParticulars(vessel),
+  companyId: vessel.companyId,
+  status: vessel.status,
+  actions: actor.isCrew ? [] : ['edit', 'delete'],
+});

@@ -1,0 +1,30 @@
+import { Op } from 'sequelize';
+import { User } from '#models/accounts.js';
+import { Notification } from '#models/notifications.js';
+import { publishEach } from '#platform/realtime/publish.js';
+import { presentNotification } from './presenter.js';
+
+function findUsers({ userIds = [], companyIds = [], crewOf, staff }) {
+  const groups = [
+    { id: userIds },
+    companyIds.length > 0 && { companyId: companyIds, companyRole: { [Op.ne]: 'crew' } },
+    crewOf && { vesselId: crewOf, companyRole: 'crew' },
+    staff && { staff: true },
+  ];
+  return User.findAll({ where: { [Op.or]: groups.filter(Boolean), deletedAt: null }, attributes: ['id'] });
+}
+
+/**
+ * Tells an audience (as `publish` takes it, less the user `except`) of something to act on.
+ * The text names companies and vessels, never a person: it must outlive their account.
+ */
+export async function notify({ except, ...audience }, { kind, title, body, linkedType, linkedId }) {
+  const users = (await findUsers(audience)).filter(({ id }) => id !== except);
+  if (users.length === 0) return;
+  const notifications = await Notification.bulkCreate(
+    users.map(({ id }) => ({ userId: id, kind, title, body, linkedType, linkedId })),
+  );
+  await publishEach(
+    notifications.map((row) => [row.userId, { type: 'notification', notification: presentNotification(row) }]),
+  );
+}

@@ -1,0 +1,15 @@
+import { TimelineEntry } from '#models/timeline.js';
+
+/** Notes a step on a record's timeline. All who see the record see `details`, crew too, so they hold no price. */
+export const addToTimeline = (recordId, actor, action, details) =>
+  TimelineEntry.create({ recordId, userId: actor?.userId, action, details });
+
+/** Oldest first. The name is read now, so that a deleted user's steps show no name of theirs. */
+export async function readTimeline(recordId) {
+  const entries = await TimelineEntry.findAll({
+    where: { recordId },
+    include: [{ association: 'user', attributes: ['name'] }],
+    order: ['at', 'id'],
+  });
+  return entries.map(({ id, action, details, user, at }) => ({ ...details, id, action, by: user?.name ?? null, at }));
+}

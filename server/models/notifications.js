@@ -1,0 +1,18 @@
+import { instant, nullable, text, uuid } from '#platform/database/columns.js';
+import { defineModel } from '#platform/database/connection.js';
+import { orderedId } from '#platform/database/ids.js';
+
+export const Notification = defineModel(
+  'notifications',
+  {
+    id: orderedId(),
+    userId: uuid(),
+    kind: text(),
+    title: text(),
+    body: text(),
+    linkedType: nullable(text()),
+    linkedId: nullable(uuid()),
+    readAt: nullable(instant()),
+  },
+  { updatedAt: false },
+);

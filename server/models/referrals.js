@@ -1,0 +1,18 @@
+import { id, key, nullable, text, uuid } from '#platform/database/columns.js';
+import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { Company, User } from './accounts.js';
+
+export const ReferralCode = defineModel('referral_codes', { code: key(), userId: uuid() }, { timestamps: false });
+
+export const Referral = defineModel('referrals', {
+  id: id(),
+  inviterId: uuid(),
+  inviteeEmail: nullable(text()),
+  inviteeCompanyId: nullable(uuid()),
+  status: text(),
+});
+
+whenDatabaseOpens(() => {
+  Referral.belongsTo(User, { as: 'inviter' });
+  Referral.belongsTo(Company, { as: 'inviteeCompany' });
+});

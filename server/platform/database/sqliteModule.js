@@ -1,0 +1,75 @@
+// The part of the deprecated `sqlite3` package that Sequelize calls, on the API of `node:sqlite`.
+import { resultCode } from './sqliteFile.js';
+
+const ERROR_CODES = { 5: 'SQLITE_BUSY', 10: 'SQLITE_IOERR', 13: 'SQLITE_FULL', 19: 'SQLITE_CONSTRAINT' };
+
+function storable(value) {
+  if (typeof value === 'boolean') return Number(value);
+  return value instanceof Date ? value.toISOString().replace('T', ' ').replace('Z', ' +00:00') : value;
+}
+
+function execute(connection, sql, parameters, wantsRows) {
+  const bound = Object.entries(parameters).filter(([name]) => sql.includes(name));
+  // A statement with its values written in will not come again.
+  const recurs = bound.length > 0 || sql.startsWith('PRAGMA');
+  const statement = recurs ? connection.prepareOnce(sql) : connection.database.prepare(sql);
+  const values = Object.fromEntries(bound.map(([name, value]) => [name, storable(value)]));
+  if (wantsRows || statement.columns().length > 0) return { rows: statement.all(values) };
+  const { changes, lastInsertRowid } = statement.run(values);
+  return { rows: [], changes, lastID: lastInsertRowid };
+}
+
+export function sqliteModule(file) {
+  // Sequelize makes one of these for reading, and a new one for each transaction.
+  class Database {
+    #transaction = null;
+
+    constructor(_storage, _mode, opened) {
+      queueMicrotask(opened);
+    }
+
+    serialize(work) {
+      work();
+    }
+
+    close(closed) {
+      closed?.();
+    }
+
+    all(sql, ...rest) {
+      const done = rest.pop();
+      this.#answer(this.#execute(sql, rest[0] ?? {}, true), done);
+    }
+
+    run(sql, parameters, done) {
+      // Without a callback comes only the foreign-key pragma, which the connection has already.
+      if (done) this.#answer(this.#execute(sql, parameters, false), done);
+    }
+
+    #answer(outcome, done) {
+      outcome.then(
+        (result) => done.call(result, null, result.rows),
+        (error) => done.call({}, Object.assign(error, { code: ERROR_CODES[resultCode(error)] ?? error.code })),
+      );
+    }
+
+    async #execute(sql, parameters, wantsRows) {
+      if (sql.startsWith('BEGIN')) this.#transaction = await file.begin();
+      else if (sql === 'ROLLBACK;') this.#transaction?.end();
+      else if (sql === 'COMMIT;') this.#commit();
+      else if (this.#transaction) return execute(this.#transaction.connection, sql, parameters, wantsRows);
+      else return file.read((connection) => execute(connection, sql, parameters, wantsRows));
+      return { rows: [] };
+    }
+
+    #commit() {
+      try {
+        this.#transaction.connection.database.exec('COMMIT');
+      } finally {
+        this.#transaction.end();
+      }
+    }
+  }
+
+  return { Database };
+}

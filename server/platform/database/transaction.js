@@ -1,0 +1,48 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Sequelize, Transaction } from 'sequelize';
+import { log } from '../log.js';
+import { sequelize } from './connection.js';
+
+const DEADLOCK = '40P01';
+const TRIES = 3;
+
+const current = new AsyncLocalStorage();
+
+Sequelize.useCLS({
+  run: (work) => work(current.getStore()),
+  get: (key) => current.getStore()?.[key],
+  set: (key, value) => void (current.getStore()[key] = value),
+  bind: AsyncLocalStorage.bind,
+});
+
+/**
+ * The `lock` option that holds a row until the commit, while still letting other rows point at it.
+ * Lock in one order: vessel, request, order, company.
+ */
+export const ROW_LOCK = Transaction.LOCK.NO_KEY_UPDATE;
+
+const runLogged = async (effect) => {
+  try {
+    await effect();
+  } catch (err) {
+    log.error({ err }, 'A step after a commit failed');
+  }
+};
+
+/** Runs `work` in a transaction, joining the one that is open. Every write needs one. */
+export async function inTransaction(work) {
+  if (current.getStore()?.transaction) return work();
+  for (let tries = 1; ; tries += 1) {
+    const effects = [];
+    try {
+      const result = await current.run({ effects }, () => sequelize.transaction(() => work()));
+      effects.forEach(runLogged);
+      return result;
+    } catch (error) {
+      if (error.parent?.code !== DEADLOCK || tries === TRIES) throw error;
+    }
+  }
+}
+
+/** Unlike Sequelize's hook of this name, runs `effect` only if the commit succeeds. */
+export const afterCommit = (effect) => void current.getStore().effects.push(effect);

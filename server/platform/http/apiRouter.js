@@ -1,0 +1,67 @@
+import { Router } from 'express';
+import { groupThousands } from '#domain/decimal.js';
+import { inTransaction } from '../database/transaction.js';
+import { notFound } from '../errors.js';
+import { rateLimit } from '../rateLimit.js';
+import { settings } from '../settings.js';
+import { Download } from './Download.js';
+import { writeOnce } from './idempotency.js';
+import { readCall } from './readCall.js';
+import { discardUpload } from './uploads.js';
+
+const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+async function run(route, call, idempotencyKey) {
+  if (route.writes && call.actor && idempotencyKey) return writeOnce(route, call, idempotencyKey);
+  const prepared = route.prepare && (await route.prepare(call));
+  const handle = () => route.handle({ ...call, prepared });
+  return route.writes ? inTransaction(handle) : handle();
+}
+
+function send(response, status, answer) {
+  if (answer instanceof Download) return answer.sendTo(response);
+  return answer === undefined ? response.status(204).end() : response.status(status).json(answer);
+}
+
+/** What one user may send in a minute, over HTTP and the socket together. */
+export const requestLimit = () =>
+  rateLimit({
+    name: 'requests',
+    count: settings.requestsPerMinute,
+    seconds: 60,
+    message: `That is over the limit of ${groupThousands(settings.requestsPerMinute)} requests a minute. Try again shortly.`,
+  });
+
+/** Turns declared routes into an Express router. `sessions` knows whose a token is. */
+export function apiRouter({ routes, sessions, limit }) {
+  async function admit(route, request, response) {
+    if (route.policy.isPublic) return null;
+    const actor = await sessions.authenticate(bearerToken(request));
+    await limit.count(actor.userId);
+    route.policy.enforce(actor, route);
+    if (actor.needsNewToken) response.set('Hawser-Token', await sessions.renew(actor));
+    return actor;
+  }
+
+  const serve = (route) => async (request, response) => {
+    response.set('Cache-Control', 'no-store');
+    try {
+      const actor = await admit(route, request, response);
+      const call = { actor, ...(await readCall(route, request, response)) };
+      const answer = await run(route, call, request.headers['idempotency-key']);
+      await send(response, route.status, route.finish ? await route.finish(answer, call) : answer);
+    } finally {
+      await discardUpload(request);
+    }
+  };
+
+  const router = Router();
+  // `/vessels/import` must be tried before `/vessels/:id`, whichever features declare them.
+  const paramCount = ({ path }) => path.split(':').length;
+  for (const route of routes.toSorted((a, b) => paramCount(a) - paramCount(b))) {
+    router[route.method.toLowerCase()](route.path, serve(route));
+  }
+  return router.use(() => {
+    throw notFound('route');
+  });
+}

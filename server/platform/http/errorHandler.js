@@ -1,0 +1,39 @@
+import { ConnectionError, UniqueConstraintError } from 'sequelize';
+import { LIMITS } from '#domain/limits.js';
+import { ApiError, conflict, notFound, tooLarge, unavailable, unreadable } from '../errors.js';
+import { log } from '../log.js';
+
+const DISK_FULL = ['ENOSPC', 'SQLITE_FULL', '53100'];
+
+function callerFault(error) {
+  if (error instanceof ApiError) return error;
+  if (error instanceof UniqueConstraintError) return conflict('This already exists, or its id is taken.');
+  // The rest are Express's own: a body or an address that it could not read, or a file that it could not find.
+  if (error.status === 413) return tooLarge(`The body is over the limit of ${LIMITS.jsonBodyBytes / 1024 / 1024} MB.`);
+  if (error.status === 404) return notFound('page');
+  if (error.type === 'entity.parse.failed') return unreadable('The body is not valid JSON.');
+  return error.status >= 400 && error.status < 500 ? unreadable('The request could not be read.') : null;
+}
+
+function serverFault(error) {
+  if (DISK_FULL.includes(error.code ?? error.parent?.code)) {
+    return unavailable('The server has run out of disk space, and saved nothing. Try again later.');
+  }
+  if (error instanceof ConnectionError) return unavailable('The database cannot be reached. Try again shortly.');
+  return new ApiError(500, 'internal', 'Something went wrong on our side. Try again.');
+}
+
+/** What the caller is told of any error. One that is not the caller's fault is logged. */
+export function toApiError(error, context) {
+  const refusal = callerFault(error);
+  if (!refusal) log.error({ err: error, ...context }, 'A request failed');
+  return refusal ?? serverFault(error);
+}
+
+export function errorHandler(error, request, response, _next) {
+  if (response.headersSent) return void response.destroy();
+  // The declared path, because the real one may hold a code from a link.
+  const refusal = toApiError(error, { method: request.method, route: request.route?.path });
+  if (refusal.retryAfterSeconds) response.set('Retry-After', String(refusal.retryAfterSeconds));
+  response.status(refusal.status).json({ error: refusal });
+}

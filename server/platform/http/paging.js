@@ -1,0 +1,27 @@
+/** The `limit` and `offset` of a list's page. */
+export const pageWindow = ({ page, pageSize }) => ({ limit: pageSize, offset: (page - 1) * pageSize });
+
+export const listPage = ({ page, pageSize }, items, total) => ({ items, page, pageSize, total });
+
+/** One page of a list that is already in memory. */
+export function slicePage(query, all) {
+  const { limit, offset } = pageWindow(query);
+  return listPage(query, all.slice(offset, offset + limit), all.length);
+}
+
+/** One page of a model's rows. `present` gets all of them at once, so that it can look up what they need together. */
+export async function findPage(model, query, options, present) {
+  const window = pageWindow(query);
+  const rows = await model.findAll({ ...options, ...window });
+  const isLastPage = rows.length < window.limit && (rows.length > 0 || query.page === 1);
+  // A join that does not filter would only slow the count.
+  const include = options.include?.filter((join) => join.required || join.where);
+  const total = isLastPage ? window.offset + rows.length : await model.count({ where: options.where, include });
+  return listPage(query, await present(rows), total);
+}
+
+/** The id settles ties, so that no row shows on two pages or on none. */
+export const NEWEST_FIRST = [
+  ['createdAt', 'DESC'],
+  ['id', 'DESC'],
+];

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { instant, integer, json, key, nullable, text, uuid } from '../database/columns.js';
+import { defineModel } from '../database/connection.js';
+import { afterCommit } from '../database/transaction.js';
+
+/** `userId` is the user whose personal data the payload holds, so that it can go with their account. */
+export const QueuedJob = defineModel(
+  'jobs',
+  { id: key(), name: text(), payload: json(), userId: nullable(uuid()), runAt: instant(), attempts: integer(0) },
+  { timestamps: false },
+);
+
+export const queueChanges = new EventEmitter();
+
+/**
+ * Declares work that is done outside any request, and tried again when it fails. `run(payload)` gets no transaction,
+ * and may run twice after a crash. With `everyMinutes` it comes round by itself; otherwise `enqueue` it in a write.
+ */
+export function job(name, { run, everyMinutes }) {
+  async function enqueue(payload, { runAt = new Date(), userId } = {}) {
+    await QueuedJob.create({ id: randomUUID(), name, payload, userId, runAt });
+    if (runAt <= new Date()) afterCommit(() => queueChanges.emit('due'));
+  }
+  return { name, run, everyMinutes, enqueue };
+}

@@ -1,0 +1,24 @@
+import fs from 'node:fs';
+
+const importDefault = async (url) => (await import(url.href)).default;
+
+/** The default export of each `.js` file in `folder`, in the order of their names. */
+export const importFolder = (folder) =>
+  Promise.all(
+    fs
+      .readdirSync(folder)
+      .filter((name) => name.endsWith('.js') && !name.endsWith('.test.js'))
+      .sort()
+      .map((name) => importDefault(new URL(name, folder))),
+  );
+
+/** The default export of `fileName` from each subfolder of `folder` that has such a file. */
+export const importFromSubfolders = (folder, fileName) =>
+  Promise.all(
+    fs
+      .readdirSync(folder)
+      .sort()
+      .map((name) => new URL(`${name}/${fileName}`, folder))
+      .filter((url) => fs.existsSync(url))
+      .map(importDefault),
+  );

@@ -1,0 +1,33 @@
+import { channelsOf } from './publish.js';
+
+/** The signed-in sockets of this process, by the channels that they hear. */
+export function createListeners() {
+  const byChannel = new Map();
+  const sessions = new Map();
+
+  function remove(socket) {
+    const session = sessions.get(socket);
+    if (!session) return;
+    sessions.delete(socket);
+    for (const channel of channelsOf(session.actor)) {
+      const sockets = byChannel.get(channel);
+      sockets.delete(socket);
+      if (sockets.size === 0) byChannel.delete(channel);
+    }
+  }
+
+  function add(socket, session) {
+    remove(socket);
+    sessions.set(socket, session);
+    for (const channel of channelsOf(session.actor)) {
+      byChannel.set(channel, (byChannel.get(channel) ?? new Set()).add(socket));
+    }
+  }
+
+  return {
+    add,
+    remove,
+    tokenOf: (socket) => sessions.get(socket)?.token,
+    hearing: (channels) => new Set(channels.flatMap((channel) => [...(byChannel.get(channel) ?? [])])),
+  };
+}

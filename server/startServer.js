@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { isIPv6 } from 'node:net';
+import { authenticate, loadTokenKey, renewSession } from '#features/accounts/sessions.js';
+import { closeDatabase, openDatabase } from '#platform/database/connection.js';
+import { migrate } from '#platform/database/migrate.js';
+import { requestLimit } from '#platform/http/apiRouter.js';
+import { createApp } from '#platform/http/createApp.js';
+import { startWorker } from '#platform/jobs/worker.js';
+import { log } from '#platform/log.js';
+import { startSocketServer } from '#platform/realtime/socketServer.js';
+import { settings } from '#platform/settings.js';
+import { loadFeatures } from './loadFeatures.js';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+// Longer than a proxy's own, and a ship pays two round trips for each new connection.
+const KEEP_ALIVE_MS = 75_000;
+
+function localUrl({ address, port }) {
+  if (['0.0.0.0', '::'].includes(address)) return `http://localhost:${port}`;
+  return `http://${isIPv6(address) ? `[${address}]` : address}:${port}`;
+}
+
+async function finishRequests(server) {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await new Promise((closed) => server.close(closed));
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Migrates and serves, by the loaded settings. Gives the local address and the way to stop cleanly. */
+export async function startServer() {
+  log.level = settings.logLevel;
+  const stops = [closeDatabase];
+  async function stop() {
+    while (stops.length > 0) await stops.pop()?.();
+  }
+
+  try {
+    const [{ routes, jobs, frames, pages, starters }] = await Promise.all([loadFeatures(), openDatabase()]);
+    await migrate();
+    await loadTokenKey();
+    for (const start of starters) stops.push(await start());
+
+    const gate = { sessions: { authenticate, renew: renewSession }, limit: requestLimit() };
+    const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp({ routes, pages, ...gate }));
+    stops.push(() => finishRequests(server), await startSocketServer(server, { frames, ...gate }));
+    await once(server.listen(settings.port, settings.host), 'listening');
+
+    const url = localUrl(server.address());
+    Object.assign(settings, { localUrl: url, publicUrl: settings.publicUrl ?? url });
+    stops.push(await startWorker(jobs));
+    return { url, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,51 @@
+// Calls every route as every kind of outsider. The expectations are written in rows/; only the list of routes comes
+// from the server.
+import { beforeAll, expect, it } from 'vitest';
+import { importFolder } from '#platform/modules.js';
+import { useServer } from '#test/useServer.js';
+import { loadFeatures } from '../../server/loadFeatures.js';
+import { CALLERS, createCast } from './cast.js';
+
+useServer();
+
+const rows = (await importFolder(new URL('rows/', import.meta.url))).flatMap(Object.entries);
+
+let sharedCast;
+beforeAll(async () => {
+  sharedCast = await createCast();
+});
+
+it('has one row for each route', async () => {
+  const { routes } = await loadFeatures();
+  expect(rows.map(([signature]) => signature).sort()).toEqual(routes.map(({ signature }) => signature).sort());
+});
+
+it.each(rows)('%s', async (signature, { statuses, arrange, changesCast }) => {
+  const [method, path] = signature.split(' ');
+  let cast;
+  let request;
+
+  async function callAs(pick) {
+    cast ??= changesCast ? await createCast() : sharedCast;
+    request ??= await arrange(cast);
+    const { params = {}, query, secrets = [], body, file, fields } = request;
+    const address = `${path.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`;
+    const answer = await pick({ ...cast, ...request }).call(method, address, { body, file, fields });
+    // A write that went through has used up what was arranged for it.
+    if (method !== 'GET' && answer.status < 300) cast = request = undefined;
+    const text = JSON.stringify(answer.body ?? '');
+    return {
+      status: answer.status < 300 ? 200 : answer.status,
+      leaked: secrets.filter((secret) => text.includes(secret)),
+    };
+  }
+
+  const answers = {};
+  for (const caller of CALLERS) answers[caller] = await callAs((callers) => callers[caller]);
+  expect(answers).toEqual(
+    Object.fromEntries(CALLERS.map((caller, index) => [caller, { status: statuses[index], leaked: [] }])),
+  );
+
+  // Without this, a mistake in the row would pass for a refusal.
+  expect(await callAs(({ as }) => as)).toMatchObject({ status: 200 });
+});

@@ -1,0 +1,37 @@
+import { randomBytes } from 'node:crypto';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+
+const POSTGRES_URL = process.env.HAWSER_TEST_DATABASE_URL;
+
+async function administer(sql) {
+  const { default: pg } = await import('pg');
+  const client = new pg.Client(POSTGRES_URL);
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
+}
+
+/**
+ * The settings of an empty data folder and database, and the way to remove them.
+ * The database is SQLite, or a new one on the PostgreSQL server that HAWSER_TEST_DATABASE_URL names.
+ */
+export async function createScratchStore() {
+  const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hawser-test-'));
+  const database = `hawser_${randomBytes(8).toString('hex')}`;
+  if (POSTGRES_URL) await administer(`CREATE DATABASE ${database}`);
+
+  return {
+    environment: {
+      PORT: '0',
+      HAWSER_DATA_DIR: folder,
+      HAWSER_LOG_LEVEL: 'error',
+      HAWSER_REQUESTS_PER_MINUTE: '100000000',
+      DATABASE_URL: POSTGRES_URL ? new URL(database, POSTGRES_URL).href : '',
+    },
+    async remove() {
+      if (POSTGRES_URL) await administer(`DROP DATABASE ${database} WITH (FORCE)`);
+      await fs.rm(folder, { recursive: true, force: true });
+    },
+  };
+}
