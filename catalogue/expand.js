@@ -1,14 +1,17 @@
 const CHOICE = /\{([^{}]*)\}/;
 
-function expandPattern(pattern) {
-  const choice = CHOICE.exec(pattern);
-  if (!choice) return [pattern];
-  const before = pattern.slice(0, choice.index);
-  const endings = expandPattern(pattern.slice(choice.index + choice[0].length));
-  return choice[1].split('|').flatMap((option) => endings.map((ending) => before + option + ending));
+/** The names that a pattern stands for: `{a|b}` gives one for each choice. */
+export function expandPattern(pattern) {
+  let names = [''];
+  // Splitting leaves plain text, which is a choice of one, between the choices.
+  for (const part of pattern.split(CHOICE)) {
+    const [starts, options] = [names, part.split('|')];
+    names = [];
+    for (const start of starts) for (const option of options) names.push(start + option);
+  }
+  return names;
 }
 
-/** A family's item names. `{a|b}` in a pattern of `made` gives an item for each choice. */
-export function itemNames({ name, made }) {
-  return made ? made.flatMap(expandPattern).map((variant) => `${name}, ${variant}`) : [name];
-}
+export const namePatterns = ({ name, made }) => made?.map((variant) => `${name}, ${variant}`) ?? [name];
+
+export const itemNames = (family) => namePatterns(family).flatMap(expandPattern);

@@ -1,0 +1,86 @@
+/** What a match is worth, by where it is. */
+const WORTH = { name: 1, otherName: 0.85, variant: 0.85, description: 0.3 };
+
+// A word in an item's own name sets it apart from its family, even where the family's other names have it too.
+const LEAST_ITEM_GAIN = 0.05;
+
+/**
+ * Counts which clauses of a query each family and item matches (a bit for each clause) and what that is worth. One
+ * tally serves all searches of an index, so that a search allocates next to nothing. It holds until the next `count`.
+ */
+export class Tally {
+  #familyOfItem;
+  #clauseWorth;
+
+  constructor({ families, items, vocabulary, familyOfItem }) {
+    this.#familyOfItem = familyOfItem;
+    this.#clauseWorth = new Float32Array(families.length);
+    this.termBits = new Int32Array(vocabulary.size);
+    this.termQuality = new Float32Array(vocabulary.size);
+    this.familyBits = new Int32Array(families.length);
+    this.familyScore = new Float32Array(families.length);
+    /** For each family, one more than the position of its best item, or 0 if no item matched by itself. */
+    this.bestItem = new Int32Array(families.length);
+    this.itemBits = new Int32Array(items.length);
+    this.itemScore = new Float32Array(items.length);
+    this.touchedFamilies = [];
+  }
+
+  count(clauses) {
+    for (const counts of [
+      this.termBits,
+      this.termQuality,
+      this.familyBits,
+      this.familyScore,
+      this.bestItem,
+      this.itemBits,
+      this.itemScore,
+    ])
+      counts.fill(0);
+    this.touchedFamilies = [];
+
+    for (const clause of clauses) {
+      this.#clauseWorth.fill(0);
+      for (const { term, quality } of clause.readings) {
+        this.termBits[term.id] |= clause.bit;
+        this.termQuality[term.id] = Math.max(this.termQuality[term.id], quality);
+        if (term.inNames) this.#countFamilies(term.inNames, clause, quality * WORTH.name);
+        if (term.inOtherNames) this.#countFamilies(term.inOtherNames, clause, quality * WORTH.otherName);
+        if (term.inDescriptions) this.#countFamilies(term.inDescriptions, clause, quality * WORTH.description);
+      }
+      for (const { term, quality } of clause.readings) {
+        if (term.inVariants) this.#countItems(term.inVariants, clause, quality * WORTH.variant);
+      }
+      for (const { term, quality } of clause.readings) {
+        if (term.inItemDescriptions) this.#countItems(term.inItemDescriptions, clause, quality * WORTH.description);
+      }
+    }
+  }
+
+  #countFamilies(families, { bit, weight }, worth) {
+    const { familyBits, familyScore, bestItem } = this;
+    const clauseWorth = this.#clauseWorth;
+    for (const family of families) {
+      if (worth <= clauseWorth[family]) continue;
+      if (familyBits[family] === 0 && bestItem[family] === 0) this.touchedFamilies.push(family);
+      familyBits[family] |= bit;
+      familyScore[family] += weight * (worth - clauseWorth[family]);
+      clauseWorth[family] = worth;
+    }
+  }
+
+  #countItems(items, { bit, weight }, worth) {
+    const { familyBits, bestItem, itemBits, itemScore } = this;
+    const [clauseWorth, familyOfItem] = [this.#clauseWorth, this.#familyOfItem];
+    for (let at = 0; at < items.length; at++) {
+      const item = items[at];
+      const family = familyOfItem[item];
+      if (itemBits[item] & bit || clauseWorth[family] === WORTH.name) continue;
+      itemBits[item] |= bit;
+      itemScore[item] += weight * Math.max(worth - clauseWorth[family], worth * LEAST_ITEM_GAIN);
+      const best = bestItem[family];
+      if (best === 0 && familyBits[family] === 0) this.touchedFamilies.push(family);
+      if (best === 0 || itemScore[item] > itemScore[best - 1]) bestItem[family] = item + 1;
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { matchCodes } from './codes.js';
+import { explain } from './explain.js';
+import { countItems, itemsOf, rankFamilies } from './ranking.js';
+import { readQuery } from './readQuery.js';
+import { spreadFamilies } from './spread.js';
+
+function answerFrom(index, text) {
+  const clauses = readQuery(text, index.vocabulary);
+  const matches = rankFamilies(index, clauses);
+  const matched = clauses.filter(({ bit }) => matches[0]?.bits & bit);
+  // Scores of different indexes do not compare, but how much of the query each has understood does.
+  const grasp = matched.reduce((sum, { readings }) => sum + (readings[0].isGuess ? 0.9 : 1), 0);
+  return { index, clauses, matches, grasp };
+}
+
+function groupsOf({ index, matches }, isWanted) {
+  return matches.map((match) => {
+    const wanted = isWanted && itemsOf(index, match).filter(isWanted);
+    return {
+      score: match.score / matches[0].score,
+      category: match.family.category,
+      size: wanted ? wanted.length : countItems(index, match),
+      items: () => wanted ?? itemsOf(index, match),
+    };
+  });
+}
+
+/** How many of `groups`, each an item or `size` items of one section, are in each section. */
+export function countBySection(groups) {
+  const counts = new Map();
+  for (const { category, size = 1 } of groups) counts.set(category, (counts.get(category) ?? 0) + size);
+  return [...counts.keys()].sort().map((category) => ({ category, count: counts.get(category) }));
+}
+
+/**
+ * Searches one or more indexes by code or words. `category` and `codes` (a Set) narrow what is found, and `sections`
+ * counts the matches of all categories.
+ */
+export function search(indexes, text, { category, codes, offset = 0, limit = 20 } = {}) {
+  const byCode = indexes.map((index) => matchCodes(index, text));
+  const coded = byCode.flatMap(({ items }) => items).filter(({ code }) => !codes || codes.has(code));
+
+  const answers = byCode.some(({ onlyCode }) => onlyCode) ? [] : indexes.map((index) => answerFrom(index, text));
+  const bestGrasp = Math.max(...answers.map(({ grasp }) => grasp));
+  const bestAnswers = answers.filter(({ grasp }) => grasp === bestGrasp);
+
+  const listed = new Set(coded);
+  const isWanted =
+    codes || listed.size > 0 ? (item) => !listed.has(item) && (!codes || codes.has(item.code)) : undefined;
+  const groups = bestAnswers
+    .flatMap((answer) => groupsOf(answer, isWanted))
+    .filter(({ size }) => size > 0)
+    .sort((a, b) => b.score - a.score);
+
+  const [shownCoded, shownGroups] = [coded, groups].map((all) =>
+    category ? all.filter((each) => each.category === category) : all,
+  );
+  const end = offset + limit;
+  const { clauses = [], matches = [] } = bestAnswers.at(-1) ?? {};
+  return {
+    items: [...shownCoded.slice(0, end), ...spreadFamilies(shownGroups, end - shownCoded.length)].slice(offset),
+    total: shownGroups.reduce((sum, { size }) => sum + size, shownCoded.length),
+    sections: countBySection([...coded, ...groups]),
+    ...explain(clauses, matches[0]),
+  };
+}
