@@ -21,6 +21,7 @@ export default [
   { name: 'Mozzarella cheese', unit: 'kg', description: 'Melting cheese.', aka: ['pizza cheese'], made: ['{block|grated}'] },
   { name: 'Parmesan cheese', unit: 'kg', description: 'Hard cheese for pasta.', aka: ['Grana Padano'], made: ['{wedge|grated}'] },
   { name: 'Feta cheese', unit: 'kg', description: 'White cheese in brine.', aka: ['white cheese', 'brynza', 'sirene'] },
+  { name: 'Halloumi cheese', unit: 'kg', description: 'Firm brined cheese for grilling.', aka: ['hellim'] },
   { name: 'Blue cheese', unit: 'kg', description: 'Veined table cheese.', aka: ['Gorgonzola', 'Roquefort', 'Danish blue'] },
   { name: 'Soft cheese', unit: 'kg', description: 'Short-life cheese for table and desserts.', made: ['{Brie|Camembert|ricotta|mascarpone}'] },
   { name: 'Cottage cheese', unit: 'kg', description: 'Fresh curd cheese.', aka: ['tvorog', 'quark'] },

@@ -13,6 +13,6 @@ export default [
   { name: 'Loose tea', unit: 'pack', description: 'Leaf tea for the pot.', aka: ['chai', 'tea leaves', 'tea powder'], made: ['{black|green}, {250 g|1 kg}'] },
   { name: 'Chocolate drink powder', unit: 'tin', description: 'For hot or cold milk.', aka: ['Milo', 'Ovaltine', 'Nesquik', 'hot chocolate'], made: ['{plain|malted}, 400 g'] },
   { name: 'Cooking wine', unit: 'bottle', description: 'For sauces and marinades.', aka: ['Shaoxing', 'mirin'], made: ['{red|white|rice}, 750 ml'] },
-  { name: 'Biscuits', unit: 'pack', description: 'Sweet biscuits for coffee time.', aka: ['cookies', 'Oreo'], made: ['{Marie|digestive|butter|chocolate chip|cream-filled|wafer|assorted}, {200|400} g'] },
+  { name: 'Biscuits', unit: 'pack', description: 'Sweet biscuits for coffee time.', aka: ['cookies', 'Oreo', 'wafers'], made: ['{Marie|digestive|butter|chocolate chip|cream-filled|wafer|assorted}, {200|400} g'] },
   { name: 'Crackers', unit: 'pack', description: 'Dry savoury biscuits.', aka: ['SkyFlakes', 'saltines'], made: ['{cream|salted|crispbread|rusks}, 250 g'] },
 ];

@@ -27,6 +27,7 @@ export default [
   { name: 'Pomegranates', unit: 'kg', description: 'Whole fruit that keeps well.', aka: ['anar'], made: ['fresh'] },
   { name: 'Persimmons', unit: 'kg', description: 'Sweet autumn fruit.', aka: ['kaki', 'sharon fruit'], made: ['fresh'] },
   { name: 'Guavas', unit: 'kg', description: 'Firm tropical fruit.', aka: ['bayabas'], made: ['fresh'] },
+  { name: 'Passion fruit', unit: 'kg', description: 'Sharp, scented fruit; ripe when wrinkled.', aka: ['maracuja'], made: ['fresh'] },
   { name: 'Coconut', unit: 'kg', description: 'For curries and baking.', aka: ['niyog', 'nariyal'], made: ['whole, fresh', 'grated, frozen', 'desiccated'] },
   { name: 'Raisins', unit: 'pack', description: 'Dried grapes for baking.', aka: ['sultanas', 'kishmish'], made: ['{dark|golden}, {500 g|1 kg}'] },
   { name: 'Dates', unit: 'pack', description: 'Dried sweet dates.', aka: ['khajur'], made: ['{whole|pitted}, {500 g|1 kg}'] },

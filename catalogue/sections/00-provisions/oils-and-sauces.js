@@ -25,6 +25,6 @@ export default [
   { name: 'Tamarind', unit: 'pack', description: 'Sour pulp for curries.', aka: ['imli', 'sampalok'], made: ['{block|paste}, 400 g'] },
   { name: 'Stock cubes', unit: 'box', description: 'Concentrated broth.', aka: ['bouillon cubes', 'Knorr cubes'], made: ['{chicken|beef|pork|fish|vegetable}, box of 24'] },
   { name: 'Stock powder', unit: 'kg', description: 'Catering broth base.', aka: ['bouillon powder'], made: ['{chicken|beef|vegetable}'] },
-  { name: 'Soup mix', unit: 'pack', description: 'Dried soup base.', aka: ['instant soup'], made: ['{cream of mushroom|chicken|tomato|onion|asparagus|sinigang}'] },
-  { name: 'Sauce mix', unit: 'pack', description: 'Dry seasoning base.', aka: ['Mama Sita'], made: ['{gravy|demi-glace|kare-kare|caldereta|adobo|palabok}'] },
+  { name: 'Soup mix', unit: 'pack', description: 'Dried soup base.', aka: ['instant soup', 'tamarind soup base'], made: ['{cream of mushroom|chicken|tomato|onion|asparagus|sinigang}'] },
+  { name: 'Sauce mix', unit: 'pack', description: 'Dry seasoning base.', aka: ['Mama Sita', 'gravy powder'], made: ['{gravy|demi-glace|kare-kare|caldereta|adobo|palabok}'] },
 ];

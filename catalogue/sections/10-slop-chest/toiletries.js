@@ -15,6 +15,7 @@ export default [
   { name: 'Lip balm', unit: 'piece', description: 'Protects against wind and sun.', aka: ['ChapStick'] },
   { name: 'Talcum powder', unit: 'bottle', description: 'Keeps skin dry.', aka: ['baby powder'], made: ['200 g'] },
   { name: 'Cotton buds', unit: 'box', description: 'Cotton-tipped sticks.', aka: ['Q-tips'], made: ['box of 200'] },
+  { name: 'Sanitary towels', unit: 'pack', description: 'Individually wrapped.', aka: ['sanitary pads', 'sanitary napkins'], made: ['{regular|night}'] },
   { name: 'Nail clippers', unit: 'piece', description: 'Steel lever clippers.', aka: ['nail cutter'], made: ['{finger|toe}'] },
   { name: 'Comb', unit: 'piece', description: 'Plastic hair comb.', made: ['{pocket|barber}'] },
   { name: 'Prepaid phone card', unit: 'piece', description: 'State the network or trading area.', aka: ['top-up card'], made: ['{data SIM|satellite calling|internet voucher}'] },

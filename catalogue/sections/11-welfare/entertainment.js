@@ -1,6 +1,7 @@
 export default [
   { name: 'Television', unit: 'piece', description: 'Multi-system set for 100–240 V.', aka: ['smart TV', 'LED TV'], made: ['{32|43|50|55|65}"'] },
   { name: 'Television wall bracket', unit: 'piece', description: "State the screen's VESA pattern.", aka: ['TV mount'], made: ['{fixed|tilting}, {23–43|40–70}"'] },
+  { name: 'Television antenna', unit: 'piece', description: 'Omnidirectional marine antenna with an amplifier.', aka: ['TV antenna', 'TV aerial'] },
   { name: 'Universal remote control', unit: 'piece', description: 'Replaces a lost handset.', aka: ['TV remote'], made: ['{television|air conditioner}'] },
   { name: 'Media player', unit: 'piece', description: 'Plays films through HDMI.', made: ['{DVD|Blu-ray|USB and streaming}'] },
   { name: 'Sound system', unit: 'set', description: 'For the recreation room.', aka: ['stereo', 'hi-fi'], made: ['{soundbar|home theatre|party speaker|portable Bluetooth speaker}'] },

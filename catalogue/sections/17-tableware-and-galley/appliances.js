@@ -6,7 +6,7 @@ export default [
   { name: 'Rice cooker', unit: 'piece', description: 'Cooks and keeps warm, sized by dry rice.', made: [`{1.8|3.6|5.4} l, ${MAINS}`, '{8|10} l, 220 V'] },
   { name: 'Microwave oven', unit: 'piece', description: "State the ship's frequency and plug.", made: [`{20|25|30} l, ${MAINS}`] },
   { name: 'Toaster', unit: 'piece', description: 'Pop-up toaster for the mess.', aka: ['bread toaster'], made: [`{2|4} slices, ${MAINS}`] },
-  { name: 'Sandwich maker', unit: 'piece', description: 'Hinged non-stick plates.', aka: ['contact grill', 'panini press'], made: [`{toastie|ribbed|waffle}, ${MAINS}`] },
+  { name: 'Sandwich maker', unit: 'piece', description: 'Hinged non-stick plates.', aka: ['contact grill', 'panini press', 'waffle iron'], made: [`{toastie|ribbed|waffle}, ${MAINS}`] },
   { name: 'Coffee maker', unit: 'piece', description: 'For bridge, control room or mess.', aka: ['coffee machine'], made: [`{filter, 12 cups|espresso|bean-to-cup|capsule|percolator}, ${MAINS}`] },
   { name: 'Coffee maker jug', unit: 'piece', description: 'Spare decanter, for which state the machine.', aka: ['coffee carafe'], made: ['glass, {1.25|1.8} l'] },
   { name: 'Blender', unit: 'piece', description: 'For soups, drinks and spice pastes.', aka: ['liquidiser', 'mixie'], made: [`{jug, 1.5 l|jug, 2 l|hand stick|mixer grinder}, ${MAINS}`] },
@@ -30,5 +30,7 @@ export default [
   { name: 'Ironing board', unit: 'piece', description: 'Folding board with a padded cover.' },
   { name: 'Vacuum cleaner', unit: 'piece', description: 'For the accommodation.', aka: ['Hoover'], made: [`{dry, 10 l|wet and dry, 20 l|wet and dry, 30 l}, ${MAINS}`] },
   { name: 'Vacuum cleaner bags', unit: 'pack', description: "State the cleaner's make and model.", aka: ['dust bags', 'Hoover bags'], made: ['{paper|fleece}, pack of 10'] },
+  { name: 'Steam cleaner', unit: 'piece', description: 'Cleans galley tiles and hoods without chemicals.', made: ['220 V'] },
+  { name: 'Floor polishing machine', unit: 'piece', description: 'Single-disc machine for scrubbing and buffing.', aka: ['floor polisher', 'floor scrubber'], made: ['{330|430} mm, 220 V'] },
   { name: 'Electric insect killer', unit: 'piece', description: 'Ultraviolet trap for galley and stores.', aka: ['fly killer', 'bug zapper'], made: [`{grid|glue board}, ${MAINS}`] },
 ];

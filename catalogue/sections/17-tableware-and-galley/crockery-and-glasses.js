@@ -21,6 +21,8 @@ export default [
   { name: 'Beer glass', unit: 'piece', description: 'Heavy-based glass.', aka: ['beer mug'], made: ['{straight|with handle}, {330|500} ml'] },
   { name: 'Spirit glass', unit: 'piece', description: 'Short heavy glass.', aka: ['whisky glass', 'shot glass'], made: ['{50|250} ml'] },
   { name: 'Water jug', unit: 'piece', description: 'Table jug with a handle.', aka: ['pitcher', 'carafe'], made: ['{glass|plastic|stainless}, {1|1.5|2} l'] },
+  { name: 'Insulated water jug', unit: 'piece', description: 'Keeps drinking water cold for a deck party; has a tap.', aka: ['water cooler jug'], made: ['{4|8|19} l'] },
+  { name: 'Ice bucket', unit: 'piece', description: 'Insulated, with a lid and tongs.', made: ['stainless, {1.5|3} l'] },
   { name: 'Milk jug', unit: 'piece', description: 'Small table jug.', aka: ['creamer'], made: ['{porcelain|stainless}, {150|300|600} ml'] },
   { name: 'Teapot', unit: 'piece', description: 'With lid and strainer.', aka: ['tea pot'], made: ['{porcelain|stainless}, {1|1.5|2} l'] },
   { name: 'Coffee pot', unit: 'piece', description: 'Brews without a machine.', aka: ['cafetiere', 'cezve'], made: ['{French press|moka|Turkish}'] },

@@ -17,5 +17,5 @@ export default [
   { name: 'Pizza pan', unit: 'piece', description: 'Shallow round oven pan.', aka: ['pie dish'], made: ['{28|32|36} cm'] },
   { name: 'Gastronorm pan', unit: 'piece', description: 'Standard stainless pan for ovens and bains-marie.', aka: ['GN container', 'hotel pan', 'food pan'], made: ['GN {1/1|2/3|1/2|1/3|1/4|1/6}, {65|100|150} mm deep'] },
   { name: 'Gastronorm lid', unit: 'piece', description: 'Stainless cover with a handle.', aka: ['GN lid'], made: ['GN {1/1|2/3|1/2|1/3|1/4|1/6}'] },
-  { name: 'Chafing dish', unit: 'piece', description: 'Keeps a buffet hot.', aka: ['food warmer'], made: ['GN 1/1, {fuel heated|electric, 220 V}'] },
+  { name: 'Chafing dish', unit: 'piece', description: 'Keeps a buffet hot.', aka: ['food warmer', 'bain-marie'], made: ['GN 1/1, {fuel heated|electric, 220 V}'] },
 ];

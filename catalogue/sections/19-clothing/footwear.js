@@ -13,6 +13,8 @@ export default [
   { name: 'Uniform shoes', unit: 'pair', description: 'Black leather lace-ups.', aka: ['officer shoes'], made: [COMMON_SIZES] },
   { name: 'Slippers', unit: 'pair', description: 'For cabin and shower only.', aka: ['flip-flops', 'sandals', 'tsinelas'], made: [`rubber, ${COMMON_SIZES}`] },
   { name: 'Insoles', unit: 'pair', description: 'Replacement liners for work footwear.', made: [`{foam|felt|gel}, ${COMMON_SIZES}`] },
+  { name: 'Ice grips', unit: 'pair', description: 'Studs that strap over boots on an icy deck.', aka: ['ice cleats', 'shoe spikes'], made: ['{M|L|XL}'] },
+  { name: 'Shoe covers', unit: 'pack', description: 'Disposable covers that keep the accommodation clean in port.', aka: ['overshoes', 'boot covers'], made: ['{plastic|non-woven}, pack of 100'] },
   { name: 'Boot laces', unit: 'pair', description: 'Round braided laces.', aka: ['shoelaces'], made: ['{90|120|150} cm'] },
   { name: 'Shoe polish', unit: 'tin', description: 'Wax polish for leather.', aka: ['Kiwi polish'], made: ['{black|brown|neutral}, 50 ml'] },
 ];

@@ -16,6 +16,7 @@ export default [
   { name: 'Marline spike', unit: 'piece', description: 'Steel spike for splicing wire.', aka: ['marlin spike', 'marlinspike'], made: ['{150|200|250|300|400|450} mm'] },
   { name: 'Splicing fid', unit: 'piece', description: 'Opens the strands of fibre rope.', aka: ['wooden spike'], made: ['{wooden|Swedish hollow}, {175|300|400} mm'] },
   { name: 'Burlap', unit: 'roll', description: 'Jute cloth for covering hold bilge wells.', aka: ['hessian', 'gunny cloth'], made: ['1 m × {25|50|100} m'] },
+  { name: 'Bilge well filter', unit: 'piece', description: "Keeps cargo out of a hold's bilge well and lets water through.", aka: ['bilge well cover', 'bilge blanket'], made: ['{60 × 60|100 × 100} cm'] },
   { name: 'Polythene sheeting', unit: 'roll', description: 'Plastic film for cargo separation and dust protection.', aka: ['plastic sheet', 'Visqueen', 'vinyl sheet'], made: ['{0.05|0.1|0.2} mm, {2|4} m × 50 m'] },
   { name: 'Cargo kraft paper', unit: 'roll', description: 'Strong paper for lining holds.', aka: ['dunnage paper'], made: ['1.2 m × {50|100} m'] },
   { name: 'Cement', unit: 'bag', description: 'Hydraulic cement for cement boxes and spurling pipes. Keep dry.', aka: ['semento'], made: ['{Portland|quick-setting}, {5|20|25} kg', 'Portland, 50 kg'] },

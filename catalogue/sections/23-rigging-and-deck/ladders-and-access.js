@@ -3,6 +3,7 @@ export default [
   { name: 'Embarkation ladder', unit: 'piece', description: 'SOLAS ladder to ISO 5489 for boarding survival craft.', aka: ['lifeboat ladder', 'liferaft ladder'], made: ['{manila|synthetic} side ropes, {6|8|10|12|14|15|16|18|20|22|25|30} m'] },
   { name: "Jacob's ladder", unit: 'piece', description: 'Light rope ladder for overside work and reading draughts.', aka: ['monkey ladder', 'rope ladder', 'Jacobs ladder'], made: ['{wooden|aluminium} rungs, {5|6|8|10|12|15|20} m'] },
   { name: 'Pilot ladder step', unit: 'piece', description: 'Approved replacement with its fixings. State the maker of the ladder.', made: ['{hardwood|rubber|hardwood spreader}'] },
+  { name: 'Bulwark ladder', unit: 'piece', description: 'Aluminium steps with stanchions, from the bulwark to the deck.', aka: ['bulwark steps'], made: ['{1|1.2|1.5} m'] },
   { name: 'Pilot ladder magnet', unit: 'piece', description: "Holds a ladder against the ship's side.", aka: ['hull magnet', 'ladder securing magnet'] },
   { name: 'Manrope', unit: 'piece', description: 'Manila hand rope rigged beside a pilot ladder.', aka: ['man rope', 'pilot manrope'], made: ['{28|32} mm × {10|15|20|25} m'] },
   { name: 'Gangway safety net', unit: 'piece', description: 'Bordered polypropylene net rigged under a gangway.', aka: ['accommodation ladder net'], made: ['{2|3|4} × {5|6|8|10|12|15|20} m'] },

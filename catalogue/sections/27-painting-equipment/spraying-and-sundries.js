@@ -18,7 +18,7 @@ export default [
   { name: "Painter's masking tape", unit: 'roll', description: 'Crepe paper tape for clean paint edges.', aka: ['paper tape'], made: ['{18|24|36|48|72} mm × 50 m'] },
   { name: 'Masking film', unit: 'roll', description: 'Pre-taped film against overspray.', made: ['{550|1100|2400} mm × 25 m'] },
   { name: 'Drop cloth', unit: 'piece', description: 'Protects decks and furniture from paint.', aka: ['dust sheet'], made: ['{cotton|polythene}, 3.6 × 2.7 m'] },
-  { name: 'Stencil set', unit: 'set', description: 'Interlocking stencils for marking.', aka: ['alphabet stencil', 'number stencil'], made: ['{letters|figures}, {brass|plastic}, {20|25|40|50|75|100|150} mm'] },
+  { name: 'Stencil set', unit: 'set', description: 'Interlocking stencils for marking.', aka: ['alphabet stencil', 'number stencil'], made: ['{letters|figures}, {brass|plastic}, {20|25|40|50|75|100|150} mm', 'letters and numbers, {brass|plastic}, {25|50|75|100|150} mm'] },
   { name: 'Wet film comb', unit: 'piece', description: 'Checks the thickness of fresh paint.', aka: ['WFT gauge'], made: ['25–2000 µm'] },
   { name: 'Putty knife', unit: 'piece', description: 'Flexible blade for filling and stripping.', aka: ['filling knife', 'spatula scraper'], made: ['{25|40|50|75|100|150} mm'] },
   { name: 'Paint scraper', unit: 'piece', description: 'Stiff hand blade for loose paint.', made: ['{40|50|65|75|100} mm'] },

@@ -47,6 +47,7 @@ export default [
   { name: 'Smoke detector test spray', unit: 'can', description: 'Aerosol that simulates smoke.', aka: ['smoke tester', 'Solo A5', 'canned smoke'], made: ['{150|250} ml'] },
   { name: 'Fire detector tester', unit: 'piece', description: 'Checks detectors in place.', aka: ['detector test kit'], made: ['{smoke dispenser|heat|flame test lamp|telescopic pole}'] },
   { name: 'Fire damper fusible link', unit: 'piece', description: 'Melts to release a damper.', made: ['{72|96|141} °C'] },
+  { name: 'Sprinkler head', unit: 'piece', description: "Glass bulb head. State the system's maker.", made: ['{pendent|upright}, {68|79|93} °C, 1/2"'] },
   { name: 'Drill smoke machine', unit: 'piece', description: 'Makes harmless smoke for fire drills.', aka: ['smoke generator'], made: ['{110|220} V'] },
   { name: 'Rescue training dummy', unit: 'piece', description: 'Weighted manikin for drills.', aka: ['man overboard dummy'], made: ['{30|50|70} kg'] },
 ];

@@ -23,6 +23,7 @@ export default [
   { name: 'Boat paddle', unit: 'piece', description: 'Buoyant paddle for rescue boats.', made: ['{1.2|1.5} m'] },
   { name: 'Rowlock', unit: 'piece', description: 'Crutch for an oar.', aka: ['oarlock'], made: ['{galvanised|nylon}'] },
   { name: 'Lifeboat painter', unit: 'piece', description: 'Line with eye and toggle.', aka: ['boat painter'], made: ['{14|16|20|24} mm × {30|50} m'] },
+  { name: 'Outboard motor', unit: 'piece', description: 'For a rescue boat or a work boat. State the shaft length and the approval needed.', aka: ['outboard engine'], made: ['{15|25|40} hp'] },
   { name: 'Lifeboat hand bilge pump', unit: 'piece', description: 'Manual diaphragm pump.', made: ['{25|38} mm'] },
   { name: 'Lifeboat drain plug', unit: 'piece', description: 'Plug with chain. State the boat make.' },
   { name: 'Lifeboat seat belt', unit: 'piece', description: 'Harness in contrasting colours. State the boat make.', made: ['{2|4}-point'] },

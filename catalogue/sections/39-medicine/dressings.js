@@ -1,6 +1,6 @@
 export default [
   { name: 'Adhesive plasters', unit: 'box', description: 'Assorted wrapped strips for small cuts.', aka: ['Band-Aid', 'sticking plaster', 'adhesive bandage'], made: ['{fabric|waterproof|blue detectable}, box of {20|100}'] },
-  { name: 'Surgical tape', unit: 'roll', description: 'Holds dressings in place.', aka: ['Micropore', 'Leukoplast', 'medical tape'], made: ['{paper|zinc oxide|silk}, {12.5|25|50} mm × 5 m'] },
+  { name: 'Surgical tape', unit: 'roll', description: 'Holds dressings in place.', aka: ['Micropore', 'Leukoplast', 'medical tape', 'adhesive plaster roll', 'zinc oxide plaster'], made: ['{paper|zinc oxide|silk}, {12.5|25|50} mm × 5 m'] },
   { name: 'Gauze bandage', unit: 'roll', description: 'Conforming bandage that retains a dressing.', aka: ['roller bandage'], made: ['{5|7.5|10|15} cm × 4 m'] },
   { name: 'Elastic bandage', unit: 'roll', description: 'Supports sprains.', aka: ['crepe bandage', 'Ace bandage'], made: ['{5|7.5|10|15} cm × 4.5 m'] },
   { name: 'Triangular bandage', unit: 'piece', description: 'Makes a sling or ties a splint.', aka: ['arm sling'], made: ['{calico|non-woven}'] },
@@ -17,6 +17,7 @@ export default [
   { name: 'Cold pack', unit: 'piece', description: 'Reduces swelling.', aka: ['ice pack', 'ice bag'], made: ['{instant|reusable gel}'] },
   { name: 'Safety pins', unit: 'pack', description: 'Assorted rustless pins for bandages.' },
   { name: 'Splint', unit: 'piece', description: 'Immobilises an injured limb.', aka: ['SAM splint'], made: ['{mouldable|inflatable|vacuum}, {arm|leg}', 'finger', 'traction'] },
+  { name: 'Crutches', unit: 'pair', description: 'Adjustable aluminium crutches.', made: ['{elbow|underarm}'] },
   { name: 'Cervical collar', unit: 'piece', description: 'Adjustable rigid neck support.', aka: ['neck collar', 'neck brace'] },
   { name: 'Joint support', unit: 'piece', description: 'Elastic sleeve for a strained joint.', aka: ['brace'], made: ['{wrist|elbow|knee|ankle}, {M|L|XL}'] },
   { name: 'Tourniquet', unit: 'piece', description: 'State which kind, as they do different jobs.', made: ['{windlass, for bleeding|elastic, for injections}'] },

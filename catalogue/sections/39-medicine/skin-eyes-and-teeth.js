@@ -10,7 +10,7 @@ export default [
   { name: 'Hydrocortisone cream', unit: 'tube', description: 'Mild steroid for rashes.', made: ['1%, {15|30} g'] },
   { name: 'Antifungal cream', unit: 'tube', description: "For athlete's foot and ringworm.", aka: ['Canesten', 'Daktarin', 'Lamisil'], made: ['{clotrimazole 1%|miconazole 2%|terbinafine 1%}'] },
   { name: 'Antibiotic ointment', unit: 'tube', description: 'For infected cuts and skin.', aka: ['Bactroban', 'Fucidin', 'Neosporin'], made: ['{mupirocin 2%|fusidic acid 2%|neomycin and bacitracin}'] },
-  { name: 'Burn cream', unit: 'tube', description: 'For the care of burns.', aka: ['Flamazine', 'burn ointment', 'Burnol'], made: ['{silver sulfadiazine 1%|dexpanthenol 5%}'] },
+  { name: 'Burn cream', unit: 'tube', description: 'For the care of burns.', aka: ['Flamazine', 'burn ointment', 'Burnol', 'burn gel'], made: ['{silver sulfadiazine 1%|dexpanthenol 5%}', 'cooling hydrogel'] },
   { name: 'Antihistamine cream', unit: 'tube', description: 'For insect bites and itching.', aka: ['Fenistil', 'anti-itch cream'], made: ['30 g'] },
   { name: 'Zinc oxide ointment', unit: 'tube', description: 'Protects irritated skin.', made: ['30 g'] },
   { name: 'Haemorrhoid treatment', unit: 'pack', description: 'Soothes piles.', aka: ['Anusol'], made: ['{ointment|suppositories}'] },

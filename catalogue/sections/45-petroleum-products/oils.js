@@ -8,7 +8,7 @@ export default [
   { name: 'Outboard engine oil', unit: 'bottle', description: 'Oil for rescue boat motors.', aka: ['2T oil', 'two stroke oil'], made: ['{two-stroke TC-W3|four-stroke 10W-30}, {1|4} l'] },
   { name: 'Hydraulic oil', unit: 'drum', description: 'Anti-wear oil for deck machinery and steering gear.', aka: ['Tellus', 'Hyspin', 'hydraulic fluid'], made: [`{HM|HV high viscosity index|biodegradable}, ISO VG {15|22|32|46|68|100}, ${PACK} l`] },
   { name: 'Industrial gear oil', unit: 'drum', description: 'Extreme-pressure oil for enclosed gears.', aka: ['Omala', 'Mobilgear', 'purifier gear oil'], made: [`{mineral|synthetic}, ISO VG {68|100|150|220|320|460|680}, ${PACK} l`] },
-  { name: 'Transmission oil', unit: 'can', description: 'Oil for boat gearboxes and drives.', aka: ['gearbox oil', 'automatic transmission fluid'], made: ['{SAE 75W-90|SAE 80W-90|SAE 85W-140|ATF}, {1|5|20} l'] },
+  { name: 'Transmission oil', unit: 'can', description: 'Oil for boat gearboxes and drives.', aka: ['gearbox oil', 'automatic transmission fluid', 'automotive gear oil', 'hypoid gear oil', 'gear oil SAE'], made: ['{SAE 75W-90|SAE 80W-90|SAE 85W-140|ATF}, {1|5|20} l'] },
   { name: 'Turbine oil', unit: 'drum', description: 'Oil for turbines and turbochargers.', aka: ['turbocharger oil'], made: [`ISO VG {32|46|68|100}, ${PACK} l`] },
   { name: 'Air compressor oil', unit: 'can', description: 'Low-deposit oil. State the compressor make.', aka: ['Corena', 'Rarus'], made: ['{mineral|synthetic}, ISO VG {32|46|68|100|150}, {5|20} l'] },
   { name: 'Breathing air compressor oil', unit: 'bottle', description: 'Oil approved for breathing air.', aka: ['Bauer oil'], made: ['{1|5} l'] },
@@ -22,5 +22,5 @@ export default [
   { name: 'Penetrating oil', unit: 'can', description: 'Frees rusted fasteners and drives out moisture.', aka: ['WD-40', 'WD40', 'rust penetrant', 'CRC 5-56', 'releasing spray', 'multi-purpose spray'], made: ['{200|400|500} ml aerosol', '{5|20} l'] },
   { name: 'Kerosene', unit: 'can', description: 'Burning and cleaning oil.', aka: ['paraffin oil', 'gaas'], made: ['{5|20} l'] },
   { name: 'Petrol', unit: 'can', description: 'Unleaded fuel for outboards and portable pumps.', aka: ['gasoline', 'benzin'], made: ['{5|20} l'] },
-  { name: 'Engine starting fluid', unit: 'can', description: 'Ether spray for cold starts.', aka: ['Easy Start', 'quick start spray'], made: ['300 ml'] },
+  { name: 'Engine starting fluid', unit: 'can', description: 'Ether spray for cold starts.', aka: ['Easy Start', 'quick start spray', 'engine starting spray', 'cold start spray'], made: ['300 ml'] },
 ];

@@ -11,7 +11,7 @@ export default [
   { name: 'Key blank', unit: 'piece', description: 'Uncut key. State the lock make and profile.', made: ['for {door cylinder|padlock|furniture lock}'] },
   { name: 'Door lever handle', unit: 'pair', description: 'Handles with spindle and plates.', aka: ['door handle'], made: ['{brass|chrome|stainless steel}, {8|9} mm spindle'] },
   { name: 'Door closer', unit: 'piece', description: 'Hydraulic overhead closer.', aka: ['door check'], made: ['{standard|hold-open} arm, for door to {45|65|85|120} kg'] },
-  { name: 'Door stop', unit: 'piece', description: 'Rubber buffer for a door.', aka: ['door stopper'], made: ['{floor mounted|wall mounted|wedge}'] },
+  { name: 'Door stop', unit: 'piece', description: 'Rubber buffer for a door.', aka: ['door stopper'], made: ['{floor mounted|wall mounted|wedge}', 'magnetic'] },
   { name: 'Door holder', unit: 'piece', description: 'Keeps a door open in a seaway, not for fire doors.', aka: ['door catch'], made: ['{magnetic|spring clip|hook with buffer}'] },
   { name: 'Cabin hook', unit: 'piece', description: 'Hook and eye for holding a door.', aka: ['door hook'], made: ['{brass|stainless steel}, {75|100|150|200} mm'] },
   { name: 'Barrel bolt', unit: 'piece', description: 'Sliding bolt for doors and lockers.', aka: ['tower bolt', 'door bolt', 'slide latch'], made: ['{brass|stainless steel}, {50|75|100|150|200} mm'] },

@@ -2,7 +2,7 @@ const DRUMS = '{25|200} l';
 
 export default [
   { name: 'Degreaser', unit: 'drum', description: 'For engine room plates, machinery and decks.', aka: ['engine room cleaner', 'oil and grease remover', 'Enviroclean', 'Aquabreak'], made: ['{water-based|solvent-based|citrus|quick-separating}, {5|25|200} l'] },
-  { name: 'Rust remover', unit: 'drum', description: 'Phosphoric acid cleaner for rust streaks on paint.', aka: ['Metal Brite', 'rust stain remover', 'Ospho', 'phosphating liquid'], made: ['{liquid|gel}, {5|25} l'] },
+  { name: 'Rust remover', unit: 'drum', description: 'Phosphoric acid cleaner for rust streaks on paint.', aka: ['Metal Brite', 'rust stain remover', 'Ospho', 'phosphating liquid', 'phosphoric acid'], made: ['{liquid|gel}, {5|25} l'] },
   { name: 'Cargo hold cleaner', unit: 'drum', description: 'State the last cargo and the next.', aka: ['hold cleaning chemical', 'Aquatuff'], made: [`{alkaline|high-foam alkaline}, ${DRUMS}`] },
   { name: 'Hold barrier coating', unit: 'drum', description: 'Temporary film that eases cleaning after dirty cargo.', aka: ['hold block', 'Slip Coat'], made: [DRUMS] },
   { name: 'Cement remover', unit: 'drum', description: 'Inhibited acid for cement and lime residue.', aka: ['lime remover'], made: [DRUMS] },
@@ -18,6 +18,8 @@ export default [
   { name: 'Sodium hypochlorite', unit: 'drum', description: 'Liquid chlorine, which weakens in store.', aka: ['chlorine solution'], made: ['12%, {5|25|200} l'] },
   { name: 'Calcium hypochlorite', unit: 'pail', description: 'Strong oxidiser, to stow cool and away from oil.', aka: ['bleaching powder', 'chlorine granules'], made: ['{1|5|25} kg'] },
   { name: 'Acetone', unit: 'can', description: 'Highly flammable cleaning solvent.', made: ['{1|5|20} l'] },
+  { name: 'Methyl ethyl ketone', unit: 'can', description: 'Strong, highly flammable solvent.', aka: ['MEK'], made: ['{1|5} l'] },
+  { name: 'Methylated spirit', unit: 'bottle', description: 'Denatured alcohol for cleaning.', aka: ['denatured alcohol', 'meths'], made: ['{1|5} l'] },
   { name: 'Methanol', unit: 'can', description: 'Toxic flammable solvent for wall wash tests.', aka: ['methyl alcohol'], made: ['{1|2.5|20} l'] },
   { name: 'Isopropyl alcohol', unit: 'can', description: 'Cleaning solvent that leaves no residue.', aka: ['IPA', 'isopropanol'], made: ['99%, {1|5|20} l'] },
   { name: 'Distilled water', unit: 'can', description: 'For batteries and water tests.', aka: ['demineralised water', 'deionised water', 'battery water'], made: ['{1|5|20} l'] },

@@ -1,5 +1,6 @@
 export default [
   { name: 'Carbon remover', unit: 'drum', description: 'Soak for pistons, valves and burner parts.', aka: ['decarboniser', 'Carbonclean'], made: ['{5|25|200} l'] },
+  { name: 'Parts cleaner spray', unit: 'can', description: 'Fast-drying solvent that leaves no film.', aka: ['brake cleaner', 'carburettor cleaner', 'degreaser spray'], made: ['500 ml'] },
   { name: 'Air cooler cleaner', unit: 'drum', description: 'For charge air coolers, by soaking or injection.', aka: ['ACC'], made: ['{25|200} l'] },
   { name: 'Separator disc cleaner', unit: 'drum', description: 'Acid soak for purifier discs.', aka: ['Disclean', 'purifier disc cleaner'], made: ['{5|25} l'] },
   { name: 'Electrical cleaning solvent', unit: 'drum', description: 'For isolated motors and generators.', aka: ['Electrosolve', 'electro cleaner'], made: ['{quick|slow} drying, {5|25} l'] },
@@ -9,7 +10,8 @@ export default [
   { name: 'Cooling water treatment', unit: 'drum', description: 'Corrosion inhibitor, for which state the product in use.', aka: ['Rocor NB', 'Dieselguard', 'jacket water inhibitor'], made: ['{nitrite-borate|organic}, {25|200} l'] },
   { name: 'Antifreeze', unit: 'drum', description: 'Inhibited glycol for lifeboat and emergency engines.', aka: ['engine coolant'], made: ['{ethylene|propylene} glycol, {concentrate|premixed}, {5|20|200} l'] },
   { name: 'Boiler water treatment', unit: 'drum', description: "State the boiler's pressure and the programme in use.", aka: ['Autotreat', 'Combitreat', 'boiler chemical'], made: ['{combined|alkalinity control|phosphate hardness control|sludge conditioner|condensate control}, 25 l'] },
-  { name: 'Oxygen scavenger', unit: 'drum', description: 'Removes oxygen from boiler feed water.', aka: ['oxygen control'], made: ['{sulphite|DEHA|carbohydrazide}, 25 l'] },
+  { name: 'Boiler sludge conditioner', unit: 'pail', description: 'Keeps sludge and oil in suspension for blowdown.', aka: ['boiler coagulant'], made: ['25 l'] },
+  { name: 'Oxygen scavenger', unit: 'drum', description: 'Removes oxygen from boiler feed water.', aka: ['oxygen control', 'hydrazine'], made: ['{sulphite|DEHA|carbohydrazide}, 25 l'] },
   { name: 'Evaporator treatment', unit: 'drum', description: 'Antiscalant for fresh water generators.', aka: ['Vaptreat'], made: ['25 l'] },
   { name: 'Seawater system treatment', unit: 'drum', description: 'Controls marine growth in cooling lines.', aka: ['Bioguard', 'antifoulant'], made: ['25 l'] },
   { name: 'Fuel oil treatment', unit: 'drum', description: "State the fuel's grade and the problem.", aka: ['fuel additive', 'FuelPower'], made: ['{sludge dispersant|combustion improver|demulsifier|lubricity improver|pour point depressant|biocide}, 25 l'] },
@@ -21,6 +23,8 @@ export default [
   { name: 'Mud conditioner', unit: 'drum', description: 'Keeps ballast tank silt in suspension.', aka: ['silt remover'], made: ['{25|200} l'] },
   { name: 'Urea solution', unit: 'drum', description: 'Reagent for exhaust gas catalysts.', aka: ['AdBlue', 'AUS 40', 'SCR urea'], made: ['{32.5|40}%, {20|200} l'] },
   { name: 'Water test kit', unit: 'kit', description: 'State the treatment programme in use.', aka: ['Spectrapak'], made: ['{boiler water|cooling water|potable water|sewage effluent}'] },
+  { name: 'Silver nitrate solution', unit: 'bottle', description: 'Shows salt on cargo and in wall wash samples.', made: ['{2|5|10}%, 250 ml'] },
+  { name: 'Wall wash test kit', unit: 'kit', description: "Tests a chemical tank's wall for chlorides, hydrocarbons and permanganate time." },
   { name: 'Water test reagent', unit: 'pack', description: 'Refill, for which state the kit.', aka: ['test tablets'], made: ['{chloride|alkalinity|phosphate|nitrite|hardness|sulphite|DPD chlorine}'] },
-  { name: 'pH test strips', unit: 'pack', description: 'Dip and compare with the colour chart.', aka: ['litmus paper', 'pH paper'], made: ['pH {0–14|6.5–10|7.5–14}'] },
+  { name: 'pH test strips', unit: 'pack', description: 'Dip and compare with the colour chart.', aka: ['litmus paper', 'pH paper', 'pH test paper'], made: ['pH {0–14|6.5–10|7.5–14}'] },
 ];

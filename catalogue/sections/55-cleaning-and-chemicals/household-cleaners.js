@@ -7,6 +7,7 @@ export default [
   { name: 'Glass cleaner', unit: 'piece', description: 'For windows and mirrors.', aka: ['window cleaner', 'Windex', 'Colin'], made: ['{spray, 500 ml|spray, 750 ml|refill, 5 l}'] },
   { name: 'Toilet cleaner', unit: 'piece', description: 'Choose biological where there is a sewage treatment plant.', aka: ['toilet bowl cleaner', 'Harpic', 'WC cleaner', 'Gamazyme'], made: ['{acidic|biological}, {750 ml|1 l|5 l}'] },
   { name: 'Toilet blocks', unit: 'pack', description: 'Slow-dissolving fresheners.', aka: ['toilet deodoriser', 'urinal cakes'], made: ['{rim|cistern|urinal}'] },
+  { name: 'Urinal screen', unit: 'piece', description: 'Scented mat that keeps the outlet clear.', aka: ['urinal mat'] },
   { name: 'Bathroom cleaner', unit: 'piece', description: 'Lifts soap scum from tiles and basins.', aka: ['tile cleaner', 'sanitary cleaner'], made: ['{750 ml|5 l}'] },
   { name: 'Mould remover', unit: 'piece', description: 'For showers and cold room seals.', aka: ['mildew remover'], made: ['{750 ml|5 l}'] },
   { name: 'Bleach', unit: 'piece', description: 'Chlorine bleach, never to be mixed with acids or ammonia.', aka: ['Clorox', 'Zonrox', 'Domestos', 'Javel'], made: ['{1|2|4|5|20} l'] },

@@ -16,6 +16,7 @@ export default [
   { name: 'Gear puller', unit: 'piece', description: 'Draws off bearings, pulleys and couplings, sized by spread.', aka: ['bearing puller', 'pulley extractor'], made: ['{2|3}-jaw, {75|100|150|200|250|300|375|450} mm'] },
   { name: 'Hydraulic gear puller', unit: 'set', description: 'Two and three-jaw puller with a built-in ram.', aka: ['hydraulic bearing puller'], made: ['{5|10|20|30|50} t'] },
   { name: 'Bearing separator set', unit: 'set', description: 'Split plates that grip behind a bearing.', aka: ['bearing splitter'], made: ['{30–50|50–75|75–105} mm'] },
+  { name: 'Bearing fitting kit', unit: 'set', description: 'Sleeves and impact rings that drive bearings on squarely.', aka: ['bearing mounting tool'], made: ['10–50 mm'] },
   { name: 'Slide hammer puller set', unit: 'set', description: 'Collets for bearings in blind holes.', aka: ['internal bearing puller'], made: ['{8–32|15–58} mm'] },
   { name: 'Flange spreader', unit: 'piece', description: 'Parts pipe flanges to change a gasket.', made: ['{mechanical|hydraulic}'] },
   { name: 'Packing extractor', unit: 'piece', description: 'Flexible corkscrew for drawing gland packing.', aka: ['packing hook', 'packing puller'], made: ['for {6|8|10|12|16} mm packing', 'set of 6'] },

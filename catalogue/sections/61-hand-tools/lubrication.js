@@ -9,7 +9,7 @@ export default [
   { name: 'Oil jug', unit: 'piece', description: 'Graduated pourer with spout.', aka: ['oil measure', 'oil pitcher'], made: ['{polyethylene|galvanised}, {1|2|3|5} l'] },
   { name: 'Oil funnel', unit: 'piece', description: 'Funnel with a strainer for oil and fuel.', aka: ['imbudo'], made: ['{polyethylene|galvanised|stainless steel}, {100|150|200|250|300} mm'] },
   { name: 'Oil suction gun', unit: 'piece', description: 'Syringe for draining and filling gearboxes.', aka: ['oil syringe'], made: ['{500|1000} ml'] },
-  { name: 'Hand drum pump', unit: 'piece', description: 'Empties 200 l drums.', aka: ['barrel pump', 'rotary hand pump'], made: ['{rotary|lever}, {for oil|for chemicals}'] },
+  { name: 'Hand drum pump', unit: 'piece', description: 'Empties 200 l drums.', aka: ['barrel pump', 'rotary hand pump', 'hand oil pump'], made: ['{rotary|lever}, {for oil|for chemicals}'] },
   { name: 'Siphon pump', unit: 'piece', description: 'Plastic squeeze pump for cans.', aka: ['kerosene pump'], made: ['for {20 l can|200 l drum}'] },
   { name: 'Drum tap', unit: 'piece', description: 'Screws into a drum bung.', aka: ['drum faucet', 'drum cock'], made: ['{brass|polyethylene}, {3/4"|2"}'] },
 ];

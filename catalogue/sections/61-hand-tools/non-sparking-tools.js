@@ -11,7 +11,7 @@ export default [
   { name: 'Non-sparking pipe wrench', unit: 'piece', description: 'Pipe wrench for flammable atmospheres.', made: [`${ALLOY}, {250|300|350|450|600|900} mm`] },
   { name: 'Non-sparking socket', unit: 'piece', description: '1/2" drive socket for flammable atmospheres.', made: [`${ALLOY}, ${COMMON} mm`] },
   { name: 'Non-sparking ratchet handle', unit: 'piece', description: 'Socket handle for flammable atmospheres.', made: [`${ALLOY}, {1/2"|3/4"} drive`] },
-  { name: 'Non-sparking hammer', unit: 'piece', description: 'Hammer for tanker decks and tanks.', aka: ['non spark hammer', 'bronze hammer'], made: [`${ALLOY}, {ball pein, 450 g|ball pein, 900 g|chipping, 300 g|chipping, 500 g|sledge, 2 kg|sledge, 3 kg|sledge, 5 kg}`] },
+  { name: 'Non-sparking hammer', unit: 'piece', description: 'Hammer for tanker decks and tanks.', aka: ['non spark hammer', 'bronze hammer', 'brass hammer'], made: [`${ALLOY}, {ball pein, 450 g|ball pein, 900 g|chipping, 300 g|chipping, 500 g|sledge, 2 kg|sledge, 3 kg|sledge, 5 kg}`] },
   { name: 'Non-sparking scraper', unit: 'piece', description: 'Scraper for tanker decks and tanks.', aka: ['brass scraper'], made: [`${ALLOY}, {hand|long handle}, {50|75|100} mm`] },
   { name: 'Non-sparking screwdriver', unit: 'piece', description: 'Driver for flammable atmospheres.', made: [`${ALLOY}, {slotted 6 mm|slotted 8 mm|slotted 10 mm|PH1|PH2|PH3}`] },
   { name: 'Non-sparking pliers', unit: 'piece', description: 'Pliers for flammable atmospheres.', made: [`${ALLOY}, {combination|diagonal cutting|long nose|water pump}`] },

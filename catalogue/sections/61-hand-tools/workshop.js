@@ -1,5 +1,9 @@
 export default [
   { name: 'Bench vice', unit: 'piece', description: "Engineer's vice, sized by jaw width.", aka: ['bench vise', 'parallel vise', 'gato'], made: ['{fixed|swivel} base, {75|100|125|150|200} mm'] },
+  { name: 'Piston ring tool', unit: 'piece', description: 'For compressors and small engines.', made: ['{compressor|expander}, {50–125|90–175} mm'] },
+  { name: 'Parts washer', unit: 'piece', description: 'Solvent tank with a pump and a brush.', aka: ['parts cleaning tank'], made: ['{20|75} l'] },
+  { name: 'Ultrasonic cleaner', unit: 'piece', description: 'Heated bath for filters and injector parts.', aka: ['ultrasonic bath'], made: ['{6|15|30|60} l, 220 V'] },
+  { name: 'Workbench', unit: 'piece', description: 'Steel bench with a drawer, to be bolted down.', aka: ['work table'], made: ['{1200|1500|2000} mm'] },
   { name: 'Pipe vice', unit: 'piece', description: 'Holds pipe for cutting and threading.', aka: ['pipe vise'], made: ['{hinged|chain}, for pipe to {2"|3"|4"|6"}'] },
   { name: 'Drill press vice', unit: 'piece', description: 'Low vice that bolts to a drill table.', aka: ['machine vise'], made: ['{75|100|125|150} mm'] },
   { name: 'G-clamp', unit: 'piece', description: 'Forged screw clamp.', aka: ['C-clamp', 'G cramp'], made: ['{50|75|100|150|200|250|300} mm'] },

@@ -13,7 +13,7 @@ export default [
   { name: 'Countersink bit', unit: 'piece', description: 'HSS cutter for seating flush screws and chamfering holes.', aka: ['countersunk drill', 'chamfer bit'], made: ['90°, {6.3|8.3|10.4|12.4|16.5|20.5|25|31} mm'] },
   { name: 'Counterbore', unit: 'piece', description: 'Piloted cutter that recesses a socket screw head.', aka: ['spot facer'], made: ['for M{4|5|6|8|10|12}'] },
   { name: 'Hole saw', unit: 'piece', description: 'Cup saw for large holes in sheet metal, wood and plastic.', aka: ['hole cutter', 'cup saw', 'holesaw'], made: ['{bi-metal|carbide tipped}, {16|19|20|22|25|27|29|30|32|35|38|40|44|48|51|54|57|60|64|68|70|76|83|89|102} mm', 'bi-metal, {114|127|152} mm'] },
-  { name: 'Hole saw set', unit: 'set', description: 'Bi-metal hole saws with arbors in a case.', aka: ['hole cutter set'], made: ['{19–64|16–76} mm'] },
+  { name: 'Hole saw set', unit: 'set', description: 'Bi-metal hole saws with arbors in a case.', aka: ['hole cutter set'], made: ['bi-metal, {19–64|16–76} mm'] },
   { name: 'Hole saw arbor', unit: 'piece', description: 'Holder with a pilot drill.', aka: ['hole saw mandrel'], made: ['for {14–30|32–152} mm'] },
   { name: 'Annular cutter', unit: 'piece', description: 'Core cutter with a Weldon shank, for magnetic drills.', aka: ['Rotabroach', 'mag drill cutter', 'core drill'], made: ['{14|16|18|20|22|24|26|28|30|32|36|40|50} mm, {25|50} mm deep'] },
   { name: 'Hand reamer', unit: 'piece', description: 'HSS reamer that finishes a hole to H7.', aka: ['parallel reamer'], made: ['{3|4|5|6|7|8|9|10|11|12|13|14|15|16|18|20|22|24|25|28|30} mm'] },

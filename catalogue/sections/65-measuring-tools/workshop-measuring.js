@@ -7,7 +7,7 @@ export default [
   { name: 'Outside micrometer', unit: 'piece', description: 'Screw gauge reading to 0.01 mm or finer.', aka: ['external micrometer', 'screw gauge'], made: ['{mechanical|digital}, {0–25|25–50|50–75|75–100|100–125|125–150|150–175|175–200} mm', 'interchangeable anvils, {0–150|150–300|300–400|400–500|500–600} mm'] },
   { name: 'Inside micrometer', unit: 'set', description: 'Micrometer head with extension rods for bores.', aka: ['internal micrometer', 'stick micrometer'], made: ['{25–50|50–150|50–300|50–500|50–1000} mm'] },
   { name: 'Depth gauge', unit: 'piece', description: 'Measures steps, grooves and wear.', aka: ['depth micrometer', 'depth caliper'], made: ['{vernier|digital|micrometer}, {0–150|0–300} mm'] },
-  { name: 'Dial indicator', unit: 'piece', description: 'Plunger gauge for alignment and run-out, reading to 0.01 mm.', aka: ['dial gauge', 'clock gauge', 'DTI'], made: ['{0–5|0–10|0–25|0–50} mm', 'lever type, 0–0.8 mm', 'digital, 0–12.5 mm'] },
+  { name: 'Dial indicator', unit: 'piece', description: 'Plunger gauge for alignment and run-out, reading to 0.01 mm.', aka: ['dial gauge', 'clock gauge', 'DTI'], made: ['{0–5|0–10|0–25|0–50} mm', 'lever type, 0–0.8 mm', 'digital, 0–12.5 mm', '0–10 mm, with magnetic base'] },
   { name: 'Magnetic base', unit: 'piece', description: 'Switchable stand for a dial indicator.', aka: ['dial gauge stand', 'magnetic stand'], made: ['{rigid|articulated} arm'] },
   { name: 'Cylinder bore gauge', unit: 'set', description: 'Dial gauge for liner wear and ovality.', aka: ['dial bore gauge', 'liner gauge'], made: ['{18–35|35–60|50–160|160–250|250–450} mm'] },
   { name: 'Crankshaft deflection gauge', unit: 'set', description: 'Gauge set between crank webs to check alignment.', aka: ['crank web gauge', 'deflection indicator'], made: ['{dial|digital}'] },
@@ -39,5 +39,4 @@ export default [
   { name: 'Crane scale', unit: 'piece', description: 'Digital scale hung from a hook.', aka: ['dynamometer', 'load cell'], made: ['{0.5|1|3|5|10} t'] },
   { name: 'Platform scale', unit: 'piece', description: 'Floor scale for stores and gas cylinders.', aka: ['weighing machine'], made: ['{60|150|300} kg'] },
   { name: 'Scriber', unit: 'piece', description: 'Hard point for marking lines on metal.', aka: ['scribing needle', 'marking scriber'], made: ['{double ended|carbide tipped}'] },
-  { name: 'Engineers blue', unit: 'tube', description: 'Non-drying paste that shows contact on bearings and valve seats.', aka: ['Prussian blue', 'marking blue', 'bearing blue'] },
 ];

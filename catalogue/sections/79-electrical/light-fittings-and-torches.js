@@ -20,4 +20,7 @@ export default [
   { name: 'Pen torch', unit: 'piece', description: 'Pocket inspection torch.', aka: ['penlight'] },
   { name: 'Rechargeable hand searchlight', unit: 'piece', description: 'Long-range portable LED lantern for lookouts.', aka: ['handheld spotlight', 'portable searchlight'] },
   { name: 'Desk lamp', unit: 'piece', description: 'Adjustable lamp that screws or clamps to a desk.', aka: ['table lamp', 'desk light'], made: ['{LED|E27}, {110|220} V'] },
+  { name: 'LED strip light', unit: 'roll', description: 'Self-adhesive strip; needs a driver.', aka: ['LED tape'], made: ['{warm white|cool white}, {12|24} V, 5 m'] },
+  { name: 'Navigation lantern', unit: 'piece', description: "Type-approved lantern. State the vessel's length.", aka: ['navigation light', 'running light'], made: ['{masthead|port side|starboard side|stern|all-round white|all-round red|all-round green}, {24|220} V'] },
+  { name: 'Chart table lamp', unit: 'piece', description: 'Flexible lamp with a dimmer and a red filter.', aka: ['chart light'], made: ['{24|220} V'] },
 ];

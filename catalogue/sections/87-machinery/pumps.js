@@ -2,6 +2,7 @@ export default [
   { name: 'Centrifugal pump', unit: 'piece', description: 'Close-coupled pump with a 440 V motor; state the head.', aka: ['water pump', 'circulating pump'], made: ['{cast iron|bronze|stainless 316}, {3|5|10|20|30|50} m³/h'] },
   { name: 'Multistage booster pump', unit: 'piece', description: 'Vertical stainless pump for fresh water; state the head.', aka: ['hydrophore pump', 'Grundfos CR'], made: ['{1|3|5|10|15} m³/h'] },
   { name: 'Hot water circulator', unit: 'piece', description: 'Glandless 220 V pump for domestic hot water.', aka: ['circulation pump'], made: ['{DN25|DN32}, {4|6|8} m head'] },
+  { name: 'Electric water heater', unit: 'piece', description: 'Storage heater for a pantry or a washroom.', aka: ['geyser'], made: ['{15|30|50|80} l, 220 V'] },
   { name: 'Gear pump', unit: 'piece', description: 'Motor-driven pump for fuel and lubricating oil.', aka: ['oil transfer pump'], made: ['{0.5|1|2|3|5|10} m³/h'] },
   { name: 'Hydraulic gear pump', unit: 'piece', description: 'Bare pump for a power pack; state rotation, shaft and flange.', made: ['{4|6|8|11|14|16|19|22} cm³/rev'] },
   { name: 'Progressive cavity pump', unit: 'piece', description: 'Screw pump for sludge and bilge water.', aka: ['Mono pump', 'sludge pump'], made: ['{1|2.5|5|10} m³/h'] },

@@ -10,6 +10,8 @@ export default [
   { name: 'Refrigerant access valve', unit: 'piece', description: 'Service port with a copper tail.', aka: ['Schrader valve', 'charging valve'], made: ['{1/4"|5/16"} SAE'] },
   { name: 'Defrost heater', unit: 'piece', description: 'Sheathed element for a cold room evaporator; state the length.', made: ['220 V, {500|800|1000|1500} W'] },
   { name: 'Defrost timer', unit: 'piece', description: 'Starts the defrost cycle of a cold room.', made: ['{mechanical|digital}'] },
+  { name: 'Cold room strip curtain', unit: 'm', description: 'Clear PVC strip that stays flexible in the cold.', aka: ['PVC strip curtain'], made: ['{200 × 2|300 × 3} mm'] },
+  { name: 'Cold room door gasket', unit: 'm', description: 'Soft seal for provision room doors. Send a sample of the profile.', aka: ['freezer door seal', 'fridge door gasket'] },
   { name: 'Evaporator fan motor', unit: 'piece', description: 'Shaded-pole motor for refrigerators and coolers.', aka: ['condenser fan motor'], made: ['220 V, {5|10|16|25|34} W'] },
   { name: 'Fin comb', unit: 'piece', description: 'Straightens the fins of coolers and condensers.', aka: ['fin straightener'] },
   { name: 'Oil burner nozzle', unit: 'piece', description: 'Pressure-jet nozzle for boilers and incinerators.', aka: ['boiler nozzle', 'atomiser'], made: ['{1|1.5|2|2.5|3|4|5|6|8|10|12|15} US gal/h, {45°|60°|80°}'] },
@@ -19,5 +21,4 @@ export default [
   { name: 'Glow plug', unit: 'piece', description: 'Starting heater for small diesels; state the engine.', aka: ['heater plug'], made: ['{12|24} V'] },
   { name: 'Engine starter motor', unit: 'piece', description: 'Starter for a boat or emergency engine; state the engine.', aka: ['self starter'], made: ['{12|24} V'] },
   { name: 'Engine alternator', unit: 'piece', description: 'Belt-driven battery charging alternator; state the engine.', aka: ['dynamo'], made: ['{12|24} V, {35|55|80} A'] },
-  { name: 'Engine starting spray', unit: 'can', description: 'Ether spray for cold diesels.', aka: ['Easy Start', 'starting fluid'], made: ['300 ml'] },
 ];

@@ -1,27 +1,30 @@
 import { withPrefix } from './sortedLists.js';
-import { letterBits, termsWithinTypos } from './typos.js';
+import { createTypoFinder } from './typos.js';
 import { wordRoot } from './words.js';
 
-const MOST_COMPLETIONS = 40;
-const MOST_CORRECTIONS = 4;
+const COMPLETIONS_PER_LETTER = 6;
+const MOST_CORRECTIONS = 12;
 
-const namingUses = ({ inNames, inOtherNames }) => (inNames?.length ?? 0) + (inOtherNames?.length ?? 0);
-const mostUsed = (terms, count) => terms.sort((a, b) => b.uses - a.uses).slice(0, count);
-
-function addTo(map, key, value) {
-  if (map.has(key)) map.get(key).push(value);
-  else map.set(key, [value]);
+/** About how many families have the term in some name. */
+function countUses({ inNames, inOtherNames, inVariants }, familyOfItem) {
+  let uses = (inNames?.length ?? 0) + (inOtherNames?.length ?? 0);
+  for (let at = 0; at < inVariants?.length; at++) {
+    if (at === 0 || familyOfItem[inVariants[at]] !== familyOfItem[inVariants[at - 1]]) uses++;
+  }
+  return uses;
 }
+
+const mostUsed = (terms, count) => terms.sort((a, b) => b.uses - a.uses).slice(0, count);
 
 /**
  * Every word and size of a catalogue. A term lists where it occurs: the positions of families in `inNames`,
- * `inOtherNames` and `inDescriptions`, and those of items in `inVariants` and `inItemDescriptions`.
+ * `inOtherNames` and `inDescriptions`, and those of items in `inVariants`, `twiceInVariants` and `inItemDescriptions`.
  */
 export class Vocabulary {
   #terms = new Map();
   #pairs = new Map();
   #byRoot = new Map();
-  #byLength = new Map();
+  #findTypos;
   #sortedWords = [];
 
   get size() {
@@ -40,13 +43,13 @@ export class Vocabulary {
         id: this.#terms.size,
         key,
         spelling,
-        letters: 0,
         uses: 0,
         namesAThing: false,
         inNames: null,
         inOtherNames: null,
         inDescriptions: null,
         inVariants: null,
+        twiceInVariants: null,
         inItemDescriptions: null,
       };
       this.#terms.set(key, term);
@@ -60,14 +63,14 @@ export class Vocabulary {
   }
 
   /** Call once, after the last `add`. */
-  finish() {
+  finish(familyOfItem) {
     const words = [...this.#terms.values()].filter((term) => term.spelling);
+    for (const term of this.#terms.values()) term.uses = countUses(term, familyOfItem);
     for (const term of words) {
-      term.letters = letterBits(term.key);
-      term.uses = namingUses(term) + Math.ceil(Math.log2(1 + (term.inVariants?.length ?? 0)));
-      addTo(this.#byRoot, wordRoot(term.key), term);
-      addTo(this.#byLength, term.key.length, term);
+      const root = wordRoot(term.key);
+      this.#byRoot.set(root, (this.#byRoot.get(root) ?? []).concat(term));
     }
+    this.#findTypos = createTypoFinder(words);
     this.#sortedWords = words.sort((a, b) => (a.spelling < b.spelling ? -1 : 1));
   }
 
@@ -84,15 +87,11 @@ export class Vocabulary {
     const inBritish = prefix.replace(/(?<=...i)z/, 's');
     return mostUsed(
       [...new Set([prefix, inBritish])].flatMap((start) => withPrefix(this.#sortedWords, 'spelling', start)),
-      MOST_COMPLETIONS,
+      COMPLETIONS_PER_LETTER * prefix.length,
     );
   }
 
   correctionsOf(word, typos) {
-    const found = [];
-    for (let length = word.length - typos; length <= word.length + typos; length++) {
-      found.push(...termsWithinTypos(word, this.#byLength.get(length) ?? [], typos));
-    }
-    return mostUsed(found, MOST_CORRECTIONS);
+    return mostUsed(this.#findTypos(word, typos), MOST_CORRECTIONS);
   }
 }

@@ -1,8 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { labelsOf, termsOfToken } from './labels.js';
-import { findSynonyms } from './synonyms.js';
+import { readName, readTerms } from './labels.js';
 import { Tally } from './Tally.js';
-import { tokenise } from './tokens.js';
 import { Vocabulary } from './Vocabulary.js';
 
 const ITEMS_PER_TURN = 4000;
@@ -11,6 +9,7 @@ function post(terms, field, position) {
   for (const term of terms) {
     const positions = (term[field] ??= []);
     if (positions[positions.length - 1] !== position) positions.push(position);
+    else if (field === 'inVariants') (term.twiceInVariants ??= []).push(position);
   }
 }
 
@@ -20,15 +19,8 @@ function createReader(vocabulary) {
   return (text) => {
     let piece = known.get(text);
     if (!piece) {
-      const tokens = tokenise(text);
-      const phrases = findSynonyms(tokens).filter(({ length }) => length > 1);
-      piece = {
-        terms: [
-          ...tokens.flatMap((token) => termsOfToken(token, vocabulary)),
-          ...phrases.map(({ sharedTerm }) => vocabulary.add(sharedTerm)),
-        ],
-        hasSize: tokens.some((token) => token.size),
-      };
+      const { terms, tokens } = readTerms(text, vocabulary);
+      piece = { terms, hasSize: tokens.some((token) => token.size) };
       known.set(text, piece);
     }
     return piece;
@@ -36,9 +28,13 @@ function createReader(vocabulary) {
 }
 
 function addFamily({ families, items, vocabulary }, read, { name, aka = [], description, items: members }) {
-  const labels = [name, ...aka].flatMap((text, position) => labelsOf(text, position > 0, vocabulary));
-  for (const { parts, isOtherName } of labels)
-    post(parts.flat(), isOtherName ? 'inOtherNames' : 'inNames', families.length);
+  const labels = [];
+  for (const text of [name, ...aka]) {
+    const isOtherName = labels.length > 0;
+    const named = readName(text, isOtherName, vocabulary);
+    post(named.terms, isOtherName ? 'inOtherNames' : 'inNames', families.length);
+    labels.push(...named.labels);
+  }
   if (description) post(read(description).terms, 'inDescriptions', families.length);
 
   const family = {
@@ -74,10 +70,10 @@ export async function buildIndex(families) {
     pausedAt = index.items.length;
     await letOthersRun();
   }
-  index.vocabulary.finish();
 
   const familyOfItem = new Int32Array(index.items.length);
   index.families.forEach(({ start, end }, position) => familyOfItem.fill(position, start, end));
+  index.vocabulary.finish(familyOfItem);
   const positionByCode = new Map();
   index.items.forEach(({ code }, position) => positionByCode.set(code, position));
   const itemsInCodeOrder = index.items.toSorted((a, b) => (a.code < b.code ? -1 : 1));

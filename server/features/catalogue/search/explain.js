@@ -4,8 +4,7 @@ import { hasNumberBetween } from './sortedLists.js';
 const JOINER = /^(| ?x ?|[/-])$/;
 
 const isInFamily = (term, { labels, start, end }) =>
-  labels.some(({ parts }) => parts.some((terms) => terms.includes(term))) ||
-  hasNumberBetween(term.inVariants ?? [], start, end);
+  labels.some(({ termIds }) => termIds.includes(term.id)) || hasNumberBetween(term.inVariants ?? [], start, end);
 
 /** A mistyped or shortened word as the best match has it, and any other as it was typed. */
 function spellOut({ token, readings }, family) {

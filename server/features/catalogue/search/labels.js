@@ -12,28 +12,34 @@ function headOf(tokens, text) {
   return words.findLast((token) => !COLLECTIONS.has(token.word)) ?? words.at(-1);
 }
 
-export const termsOfToken = (token, vocabulary) =>
-  token.word ? [vocabulary.add(token.word, token.text)] : sizeTerms(token.size).map((key) => vocabulary.add(key));
+/** Adds a text's words, sizes and phrases to the vocabulary. */
+export function readTerms(text, vocabulary) {
+  const tokens = tokenise(text);
+  const tokenTerms = tokens.map(({ text, word, size }) =>
+    word ? [vocabulary.add(word, text)] : sizeTerms(size).map((key) => vocabulary.add(key)),
+  );
+  const phrases = findSynonyms(tokens).filter(({ length }) => length > 1);
+  const terms = phrases.map(({ sharedTerm }) => vocabulary.add(sharedTerm)).concat(...tokenTerms);
+  return { tokens, tokenTerms, phrases, terms };
+}
 
 /**
- * A label is one way to call a family: `parts` has the terms of each of its words, and `head` is the position of its
- * noun. A name gives one label, and one more for each phrase in it that has synonyms.
+ * A label is one way to call a family: `termIds` has a term for each of its words and numbers, and `head` is the
+ * position of its noun. A name gives one label, and one more for each phrase in it that has synonyms.
  */
-export function labelsOf(text, isOtherName, vocabulary) {
-  const tokens = tokenise(text);
-  const parts = tokens.map((token) => termsOfToken(token, vocabulary));
+export function readName(text, isOtherName, vocabulary) {
+  const { tokens, tokenTerms, phrases, terms } = readTerms(text, vocabulary);
+  const termIds = tokenTerms.map(([first]) => first.id);
   const head = tokens.indexOf(headOf(tokens, text));
-  if (head >= 0) parts[head][0].namesAThing = true;
+  if (head >= 0) tokenTerms[head][0].namesAThing = true;
   tokens.forEach((token, position) => {
     if (token.word && tokens[position + 1]?.word) vocabulary.addPair(token, tokens[position + 1]);
   });
 
-  const rephrased = findSynonyms(tokens)
-    .filter(({ length }) => length > 1)
-    .map(({ start, length, sharedTerm }) => ({
-      parts: parts.toSpliced(start, length, [vocabulary.add(sharedTerm)]),
-      head: head < start ? head : Math.max(start, head - length + 1),
-      isOtherName,
-    }));
-  return [{ parts, head, isOtherName }, ...rephrased];
+  const rephrased = phrases.map(({ start, length, sharedTerm }) => ({
+    termIds: termIds.toSpliced(start, length, vocabulary.get(sharedTerm).id),
+    head: head < start ? head : Math.max(start, head - length + 1),
+    isOtherName,
+  }));
+  return { terms, labels: [{ termIds, head, isOtherName }, ...rephrased] };
 }

@@ -6,56 +6,76 @@ const OTHER_NAME = 0.92;
 
 export const bitsOf = (clauses) => clauses.reduce((bits, { bit }) => bits | bit, 0);
 
-export function weightOfBits(clauses, bits) {
+function weightOfBits(clauses, bits) {
   let total = 0;
   for (const { bit, weight } of clauses) if (bits & bit) total += weight;
   return total;
 }
 
+const isShared = (bits) => (bits & (bits - 1)) !== 0;
+
 /** How well the query names the thing that a label names: all of its words, and above all its noun. */
-function judgeLabel({ parts, head, isOtherName }, clauses, { termBits, termQuality }, match) {
-  let [bits, found, covered, headQuality] = [0, 0, 0, 0];
-  for (let position = 0; position < parts.length; position++) {
-    let quality = 0;
-    for (const { id } of parts[position]) {
-      if (termBits[id] === 0) continue;
-      quality = Math.max(quality, termQuality[id]);
-      bits |= termBits[id];
-    }
-    if (quality > 0) found++;
-    covered += quality;
-    if (position === head) headQuality = quality;
+function judgeLabel({ termIds, head, isOtherName }, clauses, { termBits, termQuality }, match) {
+  let bits = 0;
+  let found = 0;
+  let covered = 0;
+  let headQuality = 0;
+  for (let position = 0; position < termIds.length; position++) {
+    const id = termIds[position];
+    // One typed word answers for one word of the label, unless several of them mean the same term.
+    if ((termBits[id] & ~bits) === 0 && !isShared(termBits[id])) continue;
+    bits |= termBits[id];
+    found++;
+    covered += termQuality[id];
+    if (position === head) headQuality = termQuality[id];
   }
   if (found === 0) return;
 
-  const share = covered / parts.length;
-  const isWhole = found === parts.length;
+  const share = covered / termIds.length;
+  const isWhole = found === termIds.length;
   const fit = 0.35 * share + 0.4 * headQuality + (isWhole ? 0.25 * share : 0);
-  match.naming = Math.max(match.naming, fit * weightOfBits(clauses, bits) * (isOtherName ? OTHER_NAME : 1));
+  const explained =
+    (weightOfBits(clauses, bits) * covered) / found + 0.5 * weightOfBits(clauses, match.itemBits & ~bits);
+  match.naming = Math.max(match.naming, fit * explained * (isOtherName ? OTHER_NAME : 1));
   match.isNamed ||= isWhole || (headQuality > 0 && share >= 0.5);
 }
 
 function scoreFamilies({ families, tally }, clauses) {
-  const { touchedFamilies, familyBits, familyScore, bestItem, itemBits, itemScore } = tally;
-  const itemBitsOf = (position) => (bestItem[position] ? itemBits[bestItem[position] - 1] : 0);
-  const worthOf = (position) => familyScore[position] + (bestItem[position] ? itemScore[bestItem[position] - 1] : 0);
+  const { touchedFamilies, familyBits } = tally;
+  const richest = touchedFamilies.reduce((best, position) =>
+    tally.worthOf(position) > tally.worthOf(best) ? position : best,
+  );
+  const richestBits = familyBits[richest] | tally.itemBitsOf(richest);
+  const leastWorth = tally.worthOf(richest) * WORTH_NAMING;
 
-  const richest = touchedFamilies.reduce((best, position) => (worthOf(position) > worthOf(best) ? position : best));
-  const richestBits = familyBits[richest] | itemBitsOf(richest);
-  const leastWorth = worthOf(richest) * WORTH_NAMING;
+  const rareBits = bitsOf(clauses.filter(({ isRare }) => isRare));
+  const typeNumberBits = bitsOf(clauses.filter(({ isRare, token }) => isRare && token.size));
 
   const matches = [];
   for (const position of touchedFamilies) {
-    const bits = familyBits[position] | itemBitsOf(position);
-    if (worthOf(position) < leastWorth && (bits & richestBits) !== richestBits) continue;
+    const bits = familyBits[position] | tally.itemBitsOf(position);
+    if (tally.worthOf(position) < leastWorth && (bits & richestBits) !== richestBits) continue;
     const family = families[position];
-    const match = { family, bits, itemBits: itemBitsOf(position), naming: 0, isNamed: false, score: 0 };
-    for (const label of family.labels) judgeLabel(label, clauses, tally, match);
+    const match = { family, bits, itemBits: tally.itemBitsOf(position), naming: 0, isNamed: false, score: 0 };
+    match.naming = 0.6 * weightOfBits(clauses, match.itemBits & rareBits);
+    if (familyBits[position]) for (const label of family.labels) judgeLabel(label, clauses, tally, match);
     // Of two equal matches, the product that is made in more sizes is likely the more common.
-    match.score = worthOf(position) + 0.7 * match.naming + 0.002 * Math.log(family.end - family.start);
+    match.score = tally.worthOf(position) + 0.7 * match.naming + 0.002 * Math.log(family.end - family.start);
+    // Whoever types a type number wants that type, whatever brand stands beside it.
+    if (typeNumberBits & ~bits) match.score *= 0.7;
     matches.push(match);
   }
   return matches;
+}
+
+/** Where the best match leaves out part of the query, the best product that has that part comes right after it. */
+function liftOtherReading(ranked) {
+  const [best] = ranked;
+  const position = ranked.findIndex(
+    ({ bits, isNamed, score }) => isNamed && bits & ~best.bits && score >= best.score * CLOSE_ENOUGH,
+  );
+  if (position > 0) ranked.splice(1, 0, { ...ranked.splice(position, 1)[0], score: best.score });
+  return ranked;
 }
 
 /**
@@ -68,7 +88,8 @@ export function rankFamilies(index, clauses) {
 
   const wordBits = bitsOf(clauses.filter(({ token }) => token.word));
   // A size alone does not make a product the one that the words ask for.
-  const matches = scoreFamilies(index, clauses).filter(({ bits }) => wordBits === 0 || bits & wordBits);
+  const tellingBits = wordBits | bitsOf(clauses.filter(({ isRare }) => isRare));
+  const matches = scoreFamilies(index, clauses).filter(({ bits }) => wordBits === 0 || bits & tellingBits);
   if (matches.length === 0) return [];
 
   const best = matches.reduce((a, b) => (b.score > a.score ? b : a));
@@ -77,7 +98,9 @@ export function rankFamilies(index, clauses) {
     const isAnotherSize = family.hasSizes && (lacks & ~wordBits) !== 0;
     return lacks === 0 || (score >= best.score * CLOSE_ENOUGH && !isAnotherSize);
   };
-  return matches.filter(isWorthShowing).sort((a, b) => b.score - a.score || a.family.start - b.family.start);
+  return liftOtherReading(
+    matches.filter(isWorthShowing).sort((a, b) => b.score - a.score || a.family.start - b.family.start),
+  );
 }
 
 export function countItems({ tally }, { family, itemBits }) {

@@ -2,6 +2,7 @@ import { matchCodes } from './codes.js';
 import { explain } from './explain.js';
 import { countItems, itemsOf, rankFamilies } from './ranking.js';
 import { readQuery } from './readQuery.js';
+import { countBySection, inSection } from './sections.js';
 import { spreadFamilies } from './spread.js';
 
 function answerFrom(index, text) {
@@ -25,13 +26,6 @@ function groupsOf({ index, matches }, isWanted) {
   });
 }
 
-/** How many of `groups`, each an item or `size` items of one section, are in each section. */
-export function countBySection(groups) {
-  const counts = new Map();
-  for (const { category, size = 1 } of groups) counts.set(category, (counts.get(category) ?? 0) + size);
-  return [...counts.keys()].sort().map((category) => ({ category, count: counts.get(category) }));
-}
-
 /**
  * Searches one or more indexes by code or words. `category` and `codes` (a Set) narrow what is found, and `sections`
  * counts the matches of all categories.
@@ -52,9 +46,7 @@ export function search(indexes, text, { category, codes, offset = 0, limit = 20 
     .filter(({ size }) => size > 0)
     .sort((a, b) => b.score - a.score);
 
-  const [shownCoded, shownGroups] = [coded, groups].map((all) =>
-    category ? all.filter((each) => each.category === category) : all,
-  );
+  const [shownCoded, shownGroups] = [inSection(coded, category), inSection(groups, category)];
   const end = offset + limit;
   const { clauses = [], matches = [] } = bestAnswers.at(-1) ?? {};
   return {

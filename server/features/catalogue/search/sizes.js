@@ -5,7 +5,7 @@ const UNIT_ROWS = [
   ['mm', 1000, 'm mt mts mtr mtrs metre metres meter meters'],
   ['in', 1, '" in inch inches'],
   ['ft', 1, 'ft feet foot'],
-  ['mm2', 1, 'mm2 sqmm mmsq sq'],
+  ['mm2', 1, 'mm2 sqmm mmsq'],
   ['ml', 1, 'ml cc'],
   ['ml', 10, 'cl'],
   ['ml', 1000, 'l lt lts ltr ltrs lit litre litres liter liters'],
@@ -28,7 +28,7 @@ const UNIT_ROWS = [
   ['bar', 10, 'mpa'],
   ['psi', 1, 'psi'],
   ['nm', 1, 'nm'],
-  ['deg', 1, '°c ° deg degc degree degrees'],
+  ['deg', 1, '°c ° c deg degc degree degrees'],
   ['%', 1, '% percent'],
   ['pcs', 1, 'pc pcs pce piece pieces nos ea'],
 ];
@@ -41,6 +41,9 @@ export const UNIT_BY_SPELLING = new Map(
 
 /** Marks that stand before their number: a metric thread, a nominal bore, a pressure class. */
 export const UNIT_BY_MARK = { m: 'thread', dn: 'dn', nb: 'dn', pn: 'pn' };
+
+/** Whether a part of another size would not fit, where another pack size would still do. */
+export const mustFit = ({ unit }) => ['mm', 'in', 'thread', 'dn', 'a'].includes(unit);
 
 // A pipe of DN50 is also called 50A and 2".
 // prettier-ignore
@@ -55,10 +58,14 @@ const inAnyUnit = (number) => measured(number, '*');
 const withoutUnit = (number) => measured(number, '-');
 const inSequence = ({ follows, number }) => measured(number, `after ${follows}`);
 
-/** The terms under which an item's size is indexed. */
+/** The terms under which an item's size is indexed, the main one first. */
 export function sizeTerms(size) {
-  const terms = [size.unit ? measured(size.amount, size.unit) : withoutUnit(size.number), inAnyUnit(size.number)];
-  return size.follows ? [...terms, inSequence(size)] : terms;
+  const terms = [inAnyUnit(size.number)];
+  if (size.unit) terms.unshift(measured(size.amount, size.unit));
+  // The 4 of "A4" is a weaker match for a typed 4 than that of "4 rings".
+  else if (!size.isInWord) terms.push(withoutUnit(size.number));
+  if (size.follows) terms.push(inSequence(size));
+  return terms;
 }
 
 function otherNamesOfSize({ amount, unit }) {
@@ -67,14 +74,23 @@ function otherNamesOfSize({ amount, unit }) {
   const inInches = BORE_IN_INCHES.has(bore) ? [measured(BORE_IN_INCHES.get(bore), 'in')] : [];
   switch (unit) {
     case 'mm':
-      return [measured(amount, 'thread'), ...asBore, ...inInches, measured(amount / 25, 'in')];
+      return [measured(amount, 'thread'), ...asBore, ...(amount >= 15 ? inInches : []), measured(amount / 25, 'in')];
     case 'in': {
-      const millimetres = [bore, amount * 25, Math.round(amount * 25.4), amount > 4 && Math.round(amount * 5.08) * 5];
+      const millimetres = [
+        bore >= 15 && bore,
+        amount * 25,
+        Math.round(amount * 25.4),
+        amount > 4 && Math.round(amount * 5.08) * 5,
+      ];
       return [...asBore, ...millimetres.filter(Boolean).map((each) => measured(each, 'mm'))];
     }
     case 'dn':
     case 'a':
       return [...asBore, ...inInches, measured(amount, 'mm')];
+    case 'ft':
+      return [measured(amount * 300, 'mm')];
+    case 'lb':
+      return [450, 500].map((grams) => measured(amount * grams * 1000, 'mg'));
     case 'thread':
       return [measured(amount, 'mm')];
     default:
@@ -93,6 +109,7 @@ export function sizeReadings(size) {
     : [
         [withoutUnit(size.number), 1],
         [inAnyUnit(size.number), 0.95],
+        [measured(size.number, 'mm'), 0.9],
       ];
   if (!size.follows) return readings;
   return [[inSequence(size), 1], ...readings.map(([term, quality]) => [term, quality * 0.85])];

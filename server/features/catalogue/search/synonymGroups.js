@@ -48,7 +48,7 @@ canned, tinned, in tin, tin, can
 minced, ground, mince
 frozen, frz, frzn
 dried, dry
-boneless, bnls, bl
+boneless, bnls, bl, b less
 prawn, shrimp
 aubergine, eggplant, brinjal
 courgette, zucchini
@@ -56,7 +56,7 @@ coriander, cilantro
 biscuit, cookie
 sweets, candy
 assortment, assorted, asstd, asst, mixed
-set, kit
+set, kit, assortment
 adhesive, glue
 jointing, gasket
 non return, check, nr
@@ -93,4 +93,21 @@ schedule, sch
 wll, swl
 number, no, nr
 large, big
+tablets, tabs
+mounted, mtd
+greased, greasy
+quick setting, quick drying, fast drying, rapid
+normally closed, nc
+pork, pig
+fillet, filet
+hardback, hard cover, hardcover, hardbound
+diaphragm, membrane
+zip, ziploc, ziplock, zipper
+trotters, feet
+second, 2nd
+first, 1st
+square, sq
+flame retardant, fire retardant, fire resistant, flame resistant, fr
+mutton, lamb
+chequer, chequered, checker, checkered
 `;

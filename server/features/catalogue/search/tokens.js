@@ -1,6 +1,6 @@
 import { foldText } from '#domain/foldText.js';
 import { UNIT_BY_MARK, UNIT_BY_SPELLING } from './sizes.js';
-import { FILLER_WORDS, LINKING_WORDS, wordKey } from './words.js';
+import { FILLER_WORDS, LINKING_WORDS, NUMBER_WORDS, wordKey } from './words.js';
 
 // prettier-ignore
 const SIGNS = {
@@ -16,7 +16,8 @@ function tidy(text) {
     .replace(SIGN, (sign) => SIGNS[sign])
     .replace(/([1-9]\d{0,2}),(?=\d00(?!\d))/g, '$1') // 1,500
     .replace(/(?<![\d,])(\d+),(?=\d+(?![\d,]))/g, '$1.') // 2,5
-    .replace(/\b(c\/w|w\/o)\b|\bw\//g, ' with ')
+    .replace(/\bw\/o\b/g, 'without')
+    .replace(/\bc\/w\b|\bw\//g, ' with ')
     .replace(/sq\.? ?mm\b/g, 'sqmm')
     .replace(/(\d ?v)(?=[ad]c\b)/g, '$1 ') // 24VDC
     .replace(/\b([2-6])xl\b/g, (_, count) => `${'x'.repeat(count)}l`)
@@ -26,15 +27,17 @@ function tidy(text) {
 const UNIT = [...UNIT_BY_SPELLING.keys()].sort((a, b) => b.length - a.length).join('|');
 const UNIT_END = String.raw`(?:(?<![a-z])|(?![a-z])|(?=x ?\d))`;
 const MARK = `(?:(${Object.keys(UNIT_BY_MARK).join('|')})[ -]?)?`;
-const FRACTION = String.raw`(?:(\d)[ .-]+)?([1-6]?[13579])/(2|4|8|16|32|64)(?!\d)`;
+const FRACTION = String.raw`(?:(?<![a-wyz])(\d)[ .-]+)?([1-6]?[13579])/(2|4|8|16|32|64)(?!\d)`;
 const DECIMAL = String.raw`(\d+(?:\.\d+)?)`;
 // After a space, the M of "8.8 M12" and the V of "B52 V-belt" are no units.
 const MEASURE = String.raw`(?:(${UNIT})${UNIT_END}|[ -](${UNIT})${UNIT_END}(?!\d|-[a-z]))?`;
 const TOKEN = new RegExp(String.raw`${MARK}(?:${FRACTION}|${DECIMAL})${MEASURE}|(\p{L}+)`, 'gu');
 
-function readSize([, mark, whole = 0, above, below, decimal, unit, spacedUnit]) {
-  const number = decimal ? Number(decimal) : Number(whole) + above / below;
-  const measure = mark ? { unit: UNIT_BY_MARK[mark], factor: 1 } : UNIT_BY_SPELLING.get(unit ?? spacedUnit);
+function readSize([, mark, whole = 0, above, below, decimal, unit, spacedUnit, letters]) {
+  const number = NUMBER_WORDS.get(letters) ?? (decimal ? Number(decimal) : Number(whole) + above / below);
+  const measure = mark
+    ? { unit: UNIT_BY_MARK[mark], factor: 1 }
+    : UNIT_BY_SPELLING.get(unit ?? spacedUnit ?? (below && 'in'));
   return { number, unit: measure?.unit, amount: measure && Math.round(number * measure.factor * 1e6) / 1e6 };
 }
 
@@ -44,9 +47,18 @@ function sequenceBefore(previous, gap) {
   return previous && /^ ?[x/-] ?$/.test(gap) ? String(previous.size.number) : undefined;
 }
 
+/** In "40 × 30 cm" the 40 is in centimetres too. */
+function shareCentimetres(tokens) {
+  for (const { size } of tokens.toReversed()) {
+    if (!size || size.unit) return;
+    Object.assign(size, { unit: 'mm', amount: size.number * 10 });
+    if (!size.follows) return;
+  }
+}
+
 /**
- * Splits text into tokens, each with its `text` and either a `word` or a `size`, `{number, unit?, amount?, follows?}`.
- * `isAside` marks what comes after "for" or "with", and `gap` is what stood between a token and the one before it.
+ * Splits text into tokens, each with its `text` and either a `word` or a `size`, `{number, unit?, amount?, follows?,
+ * isInWord}`. `isAside` marks what comes after "for" or "with", and `gap` is what stood between a token and the one before it.
  */
 export function tokenise(rawText) {
   const text = tidy(rawText);
@@ -54,7 +66,8 @@ export function tokenise(rawText) {
   let end = 0;
   let isAside = false;
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
-    const word = match.at(-1) && wordKey(match[0]);
+    const letters = match.at(-1);
+    const word = letters && !NUMBER_WORDS.has(letters) ? wordKey(letters) : undefined;
     if (FILLER_WORDS.has(word) || (word === 'x' && tokens.at(-1)?.size)) continue;
     const gap = text.slice(end, match.index);
     end = TOKEN.lastIndex;
@@ -63,7 +76,10 @@ export function tokenise(rawText) {
       isAside = tokens.length > 0;
       continue;
     }
-    const size = word ? undefined : { ...readSize(match), follows: sequenceBefore(tokens.at(-1), gap) };
+    const size = word
+      ? undefined
+      : { ...readSize(match), follows: sequenceBefore(tokens.at(-1), gap), isInWord: gap === '' && tokens.length > 0 };
+    if (match[0].endsWith('cm') && size?.follows) shareCentimetres(tokens);
     tokens.push({ text: match[0], gap, isAside, word, size });
   }
   return tokens;

@@ -1,5 +1,5 @@
 /** A bit for each letter in the word. Comparing these rules out most words before any distance is worked out. */
-export function letterBits(word) {
+function letterBits(word) {
   let bits = 0;
   for (let position = 0; position < word.length; position++) bits |= 1 << (word.charCodeAt(position) % 30);
   return bits;
@@ -28,13 +28,29 @@ function isWithin(a, b, allowed, fromA = 0, fromB = 0) {
   );
 }
 
-/** Those of `terms`, each `{key, letters}`, that are at most `typos` slips away from `word`. */
-export function termsWithinTypos(word, terms, typos) {
-  const typed = letterBits(word);
-  return terms.filter(
-    ({ key, letters }) =>
-      !hasMoreBitsThan(typed & ~letters, typos) &&
-      !hasMoreBitsThan(letters & ~typed, typos) &&
-      isWithin(word, key, typos),
-  );
+/** Whether `word` has all letters of the term but one, or the same letters: the likeliest slips by far. */
+export const isLikelySlip = (word, { key }) =>
+  word[0] === key[0] && (key.length > word.length || letterBits(key) === letterBits(word));
+
+/** Gives a function that finds those of `terms` whose key is at most `typos` slips away from a word. */
+export function createTypoFinder(terms) {
+  const byLength = [];
+  for (const term of terms) {
+    const shelf = (byLength[term.key.length] ??= { terms: [], letters: [] });
+    shelf.terms.push(term);
+    shelf.letters.push(letterBits(term.key));
+  }
+
+  return (word, typos) => {
+    const typed = letterBits(word);
+    const found = [];
+    byLength.slice(Math.max(0, word.length - typos), word.length + typos + 1).forEach((shelf) => {
+      const { letters } = shelf;
+      for (let at = 0; at < letters.length; at++) {
+        if (hasMoreBitsThan(typed & ~letters[at], typos) || hasMoreBitsThan(letters[at] & ~typed, typos)) continue;
+        if (isWithin(word, shelf.terms[at].key, typos)) found.push(shelf.terms[at]);
+      }
+    });
+    return found;
+  };
 }

@@ -34,12 +34,17 @@ export const wordKey = (word) =>
     .replace('sulph', 'sulf');
 
 /** What "weld", "welder", "welded" and "welding" have in common. */
-export const wordRoot = (key) => key.replace(/(?<=...)(ing|ed|er|or|en|al|e)$/, '').replace(/(.)\1$/, '$1');
+export const wordRoot = (key) => key.replace(/(?<=...)(ing|ed|er|or|en|al|e)$/, '');
+
+/** "two-way" and "2 way" are the same. */
+export const NUMBER_WORDS = new Map(
+  ['two', 'three', 'four', 'five', 'six', 'seven', 'eight'].map((word, position) => [word, position + 2]),
+);
 
 const keysOf = (words) => new Set(words.trim().split(/\s+/).map(wordKey));
 
 /** What follows one of these says what the thing is for or comes with, and is not the thing itself. */
-export const LINKING_WORDS = keysOf('for with without including incl suitable fits');
+export const LINKING_WORDS = keysOf('for with including incl suitable fits');
 
 /** Words of a requisition line that say nothing about the goods. */
 export const FILLER_WORDS = keysOf(`

@@ -1,0 +1,48 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { itemNames } from './expand.js';
+import { readLedger } from './ledger.js';
+
+const SECTIONS_FOLDER = new URL('sections/', import.meta.url);
+
+export const SEALS_FILE = new URL('codes/seals.json', import.meta.url);
+
+async function readSection(folderName) {
+  const folder = new URL(`${folderName}/`, SECTIONS_FOLDER);
+  const files = readdirSync(folder)
+    .filter((file) => file.endsWith('.js'))
+    .sort();
+  const topics = await Promise.all(files.map((file) => import(new URL(file, folder).href)));
+  const category = folderName.slice(0, 2);
+  const ledgerFile = new URL(`codes/${category}.txt`, import.meta.url);
+  const ledger = existsSync(ledgerFile) ? readFileSync(ledgerFile, 'utf8') : '';
+  return { category, families: topics.flatMap((topic) => topic.default), ledger, ledgerFile };
+}
+
+/** Each section as it is written: `{category, families, ledger, ledgerFile}`. */
+export const readSections = () =>
+  Promise.all(
+    readdirSync(SECTIONS_FOLDER)
+      .filter((name) => /^\d\d-/.test(name))
+      .sort()
+      .map(readSection),
+  );
+
+/** The starter catalogue's families, each with its `items`. An item is left out until the ledger has a code for it. */
+export async function loadStarterFamilies() {
+  return (await readSections()).flatMap(({ category, families, ledger }) => {
+    const codeByName = readLedger(ledger);
+    return families
+      .map((family) => {
+        const { unit, description } = family;
+        const items = itemNames(family).map((name) => ({
+          code: codeByName.get(name),
+          name,
+          category,
+          unit,
+          description,
+        }));
+        return { ...family, items: items.filter(({ code }) => code) };
+      })
+      .filter(({ items }) => items.length > 0);
+  });
+}
