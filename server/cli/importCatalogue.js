@@ -1,0 +1,62 @@
+import { readFile } from 'node:fs/promises';
+import { groupThousands } from '#domain/decimal.js';
+import { importItems } from '#features/catalogue/commands/importItems.js';
+import { readCatalogueFile } from '#features/catalogue/readCatalogueFile.js';
+import { ApiError } from '#platform/errors.js';
+import { OperatorError } from '#platform/OperatorError.js';
+import { withDatabase } from './withDatabase.js';
+
+const LISTED_ROWS = 50;
+const PROGRESS_STEP = 20_000;
+
+const counted = (count, noun) => `${groupThousands(count)} ${noun}${count === 1 ? '' : 's'}`;
+const refusal = (reason) => new OperatorError(`Nothing was imported. ${reason}`);
+
+function listRows(rows, { check }) {
+  const listed = check ? rows : rows.slice(0, LISTED_ROWS);
+  const lines = listed.map(({ place, message, text }) => `  ${place}: ${message ?? text}`);
+  const rest = rows.length - listed.length;
+  return lines.concat(rest > 0 ? `  and ${groupThousands(rest)} more, which --check lists.` : []).join('\n');
+}
+
+async function read(file, options) {
+  try {
+    return await readCatalogueFile(await readFile(file), options);
+  } catch (error) {
+    if (error instanceof ApiError) throw refusal(error.message);
+    if (error.syscall) throw refusal(`The file ${file} cannot be read (${error.code}).`);
+    throw error;
+  }
+}
+
+function reportReading({ layouts, skipped, fields }, options) {
+  for (const layout of layouts) {
+    const columns = layout.columns.map(({ letter, heading, field }) => `${heading ?? letter} (${field ?? 'not used'})`);
+    console.log(`Columns${layout.sheet ? ` of the sheet "${layout.sheet}"` : ''}: ${columns.join(', ')}`);
+  }
+  if (!fields.includes('unit')) console.log('With no column of units, new items are counted by the piece.');
+  if (skipped.length > 0) console.log(`Passed over ${counted(skipped.length, 'row')}:\n${listRows(skipped, options)}`);
+}
+
+export async function importCatalogue(file, options) {
+  console.log(`Reading ${file}`);
+  const reading = await read(file, options);
+  const { items, problems, fields } = reading;
+  reportReading(reading, options);
+  if (problems.length > 0)
+    throw refusal(`Correct ${counted(problems.length, 'problem')} and try again:\n${listRows(problems, options)}`);
+  if (items.length === 0) throw refusal('The file has no items.');
+
+  if (options.check) {
+    for (const { code, name, unit, description } of items) console.log([code, name, unit, description].join(' | '));
+    return console.log(`${counted(items.length, 'item')} can be imported. Nothing was saved.`);
+  }
+
+  const onProgress = (saved) =>
+    saved % PROGRESS_STEP === 0 && console.log(`  ${groupThousands(saved)} of ${groupThousands(items.length)}`);
+  console.log(`Saving ${counted(items.length, 'item')}`);
+  const { added, updated } = await withDatabase(() => importItems(items, { fields, onProgress }));
+  console.log(
+    `Imported ${counted(items.length, 'item')}: ${groupThousands(added)} added, ${groupThousands(updated)} updated.`,
+  );
+}

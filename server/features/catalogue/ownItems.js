@@ -1,0 +1,58 @@
+import { LRUCache } from 'lru-cache';
+import { CompanyItem } from '#models/catalogue.js';
+import { selectRows } from '#platform/database/connection.js';
+import { buildIndex } from './search/buildIndex.js';
+import { findByCode } from './search/codes.js';
+import { groupItems } from './search/groupItems.js';
+
+// A change made by this process shows at once, and one made by another after at most this long.
+const CHECK_MS = 1000;
+
+const indexByCompany = new LRUCache({
+  maxSize: 100_000,
+  sizeCalculation: ({ index }) => 20 + (index?.items.length ?? 0),
+});
+
+export const forgetOwnIndex = (companyId) => indexByCompany.delete(companyId);
+
+async function readVersion(companyId) {
+  const rows = await selectRows('SELECT COUNT(*), MAX("updatedAt") FROM company_items WHERE "companyId" = $companyId', {
+    companyId,
+  });
+  return JSON.stringify(rows);
+}
+
+/** The IMPA codes that a company has used with its own descriptions, as items. `codes` narrows them. */
+export async function readOwnItems(companyId, codes) {
+  const rows = await CompanyItem.findAll({
+    where: { companyId, ...(codes && { code: codes }) },
+    order: ['code'],
+    raw: true,
+  });
+  return rows.map(({ code, name, unit }) => ({
+    code,
+    name,
+    category: code.slice(0, 2),
+    unit,
+    description: '',
+    isOwn: true,
+  }));
+}
+
+async function buildOwnIndex(companyId, catalogue) {
+  const items = (await readOwnItems(companyId)).filter(({ code }) => !findByCode(catalogue, code));
+  return items.length > 0 ? buildIndex(groupItems(items)) : null;
+}
+
+/** The search index of those of a company's own items that `catalogue` lacks, or null if there are none. */
+export async function ownIndex(companyId, catalogue) {
+  const kept = indexByCompany.get(companyId);
+  const isOfThisCatalogue = kept?.catalogue.deref() === catalogue;
+  if (isOfThisCatalogue && performance.now() - kept.checkedAt < CHECK_MS) return kept.index;
+
+  const checkedAt = performance.now();
+  const version = await readVersion(companyId);
+  const index = isOfThisCatalogue && kept.version === version ? kept.index : await buildOwnIndex(companyId, catalogue);
+  indexByCompany.set(companyId, { index, version, checkedAt, catalogue: new WeakRef(catalogue) });
+  return index;
+}

@@ -1,0 +1,64 @@
+import { sectionTitle } from '#domain/catalogueSections.js';
+import { isImpaCode, normaliseItemCode, splitImpaCode } from '#domain/itemCodes.js';
+import { notFound } from '#platform/errors.js';
+import { listPage, pageWindow } from '#platform/http/paging.js';
+import { currentCatalogue } from './currentCatalogue.js';
+import { ownIndex, readOwnItems } from './ownItems.js';
+import { browse, familyOf } from './search/browse.js';
+import { findByCode } from './search/codes.js';
+import { search } from './search/search.js';
+import { suggest } from './search/suggest.js';
+
+const MOST_OTHER_SIZES = 100;
+
+async function indexesOf(companyId) {
+  const catalogue = await currentCatalogue();
+  const own = companyId && (await ownIndex(companyId, catalogue));
+  return own ? [own, catalogue] : [catalogue];
+}
+
+function unknownCodeIn(text, indexes) {
+  const code = normaliseItemCode(text) ?? splitImpaCode(text).code;
+  return isImpaCode(code) && !indexes.some((index) => findByCode(index, code)) ? code : null;
+}
+
+/** A page of the catalogue and of the company's own IMPA codes: those that match `q`, or else all. */
+export async function searchCatalogue(companyId, query) {
+  const { q, category } = query;
+  const indexes = await indexesOf(companyId);
+  const options = { category, ...pageWindow(query) };
+  const { items, total, ...findings } = q ? search(indexes, q, options) : browse(indexes, options);
+  return { ...listPage(query, items, total), ...findings, unknownCode: q ? unknownCodeIn(q, indexes) : null };
+}
+
+export async function listSections(companyId) {
+  const { sections } = browse(await indexesOf(companyId), { limit: 0 });
+  const items = sections.map(({ category, count }) => ({ category, title: sectionTitle(category), count }));
+  return listPage({ page: 1, pageSize: 100 }, items, items.length);
+}
+
+/** The items that have these codes, by code. With a `companyId`, also that company's own IMPA codes. */
+export async function findItems(codes, companyId) {
+  const catalogue = await currentCatalogue();
+  const lacking = codes.filter((code) => isImpaCode(code) && !findByCode(catalogue, code));
+  const own = companyId && lacking.length > 0 ? await readOwnItems(companyId, lacking) : [];
+  const items = [...codes.flatMap((code) => findByCode(catalogue, code) ?? []), ...own];
+  return new Map(items.map((item) => [item.code, item]));
+}
+
+/** An item with the other sizes and kinds of its product: of a large family, those nearest to it. */
+export async function readItem(companyId, typedCode) {
+  const code = normaliseItemCode(typedCode);
+  const item = (await findItems([code], companyId)).get(code);
+  if (!item) throw notFound('item');
+  const family = item.isOwn ? [item] : familyOf(await currentCatalogue(), item);
+  const start = Math.max(
+    0,
+    Math.min(family.indexOf(item) - MOST_OTHER_SIZES / 2, family.length - 1 - MOST_OTHER_SIZES),
+  );
+  const others = family.filter((other) => other !== item).slice(start, start + MOST_OTHER_SIZES);
+  return { ...item, otherSizes: others.map(({ code, name, unit }) => ({ code, name, unit })) };
+}
+
+/** Up to three items that a line's description surely means, best first. */
+export const suggestItems = async (description) => suggest(await currentCatalogue(), description);
