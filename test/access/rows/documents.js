@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { addDocument } from '#features/documents/commands/addDocument.js';
+import { guardDocuments } from '#features/documents/policy.js';
+import { inTransaction } from '#platform/database/transaction.js';
+import { row } from '../cast.js';
+
+// Everyone may see this record, so only the rule of who added a document protects it.
+guardDocuments('noticeboard', () => ({}));
+
+async function ownersDocument({ owner }) {
+  const file = { name: 'Notice.pdf', mime: 'application/pdf', size: 1, storageKey: randomUUID() };
+  const { id } = await inTransaction(() =>
+    addDocument({ userId: owner.user.id, companyId: owner.company.id }, file, {
+      parentType: 'noticeboard',
+      parentId: randomUUID(),
+    }),
+  );
+  return { as: owner, params: { id } };
+}
+
+// signed out, stranger, rival supplier, crew, wrong role
+export default { 'DELETE /documents/:id': row([401, 403, 403, 403, 403], ownersDocument) };
