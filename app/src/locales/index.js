@@ -1,9 +1,7 @@
 import './pluralRules';
-import { createInstance } from 'i18next';
+import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
-
-export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   lng: 'en',

@@ -11,6 +11,7 @@ export const colors = {
   soft: '#4B5563',
   faint: '#666A73',
   inverse: '#FFFFFF',
+  grey: '#4B5563',
   navy: '#0033A0',
   green: '#047857',
   amber: '#9A6307',
@@ -22,7 +23,7 @@ export const colors = {
 
 /** A status colour and the pale ground on which it keeps a contrast of 4.5. */
 export const tones = {
-  grey: { color: colors.soft, ground: colors.well },
+  grey: { color: colors.grey, ground: colors.well },
   navy: { color: colors.navy, ground: '#EEF2FF' },
   green: { color: colors.green, ground: '#ECFDF5' },
   amber: { color: colors.amber, ground: '#FFFBEB' },
@@ -47,11 +48,14 @@ export const fonts = {
 };
 
 export const type = {
+  poster: { fontFamily: fonts.title, fontSize: 52, lineHeight: 57, letterSpacing: -1.2 },
   display: { fontFamily: fonts.title, fontSize: 32, lineHeight: 37, letterSpacing: -0.6 },
   figure: { fontFamily: fonts.title, fontSize: 28, lineHeight: 32, letterSpacing: -0.5 },
   title: { fontFamily: fonts.title, fontSize: 24, lineHeight: 29, letterSpacing: -0.5 },
   heading: { fontFamily: fonts.heading, fontSize: 16, lineHeight: 22 },
   large: { fontFamily: fonts.text, fontSize: 17, lineHeight: 24 },
+  // Below 16 px, Safari on a phone zooms in on a field.
+  field: { fontFamily: fonts.text, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.text, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: fonts.text, fontSize: 12, lineHeight: 17 },
   overline: {

@@ -1,0 +1,32 @@
+import { isValidElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, Stack } from '../layout/Stack';
+import { Text } from '../text/Text';
+
+const hasValue = (fact) => fact && (fact.value || fact.value === 0);
+
+/** Labels with their values on the right. A fact without a value is left out. */
+export function Facts({ items }) {
+  return (
+    <Stack gap={8}>
+      {items.filter(hasValue).map(({ label, value, mono, strong }, index) => (
+        <Row key={index} gap={16} align="start">
+          <Text tone={strong ? 'ink' : 'soft'} strong={strong} style={styles.label}>
+            {label}
+          </Text>
+          <Stack grow align="end">
+            {isValidElement(value) ? (
+              value
+            ) : (
+              <Text align="right" mono={mono} strong={strong} selectable style={styles.value}>
+                {value}
+              </Text>
+            )}
+          </Stack>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ label: { maxWidth: '50%' }, value: { maxWidth: '100%' } });

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { colors, radius, sizes } from '../../theme';
+import { Row } from '../layout/Stack';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+import { windowInsets } from './Panel';
+
+const ABOVE_THE_ACTION_BAR = 88;
+
+function Message({ icon, ground, isVisible, text1 }) {
+  if (!isVisible) return null;
+  return (
+    <Row gap={10} style={[styles.toast, { backgroundColor: ground }]}>
+      <Icon name={icon} tone="inverse" />
+      <Text tone="inverse" style={styles.text}>
+        {text1}
+      </Text>
+    </Row>
+  );
+}
+
+const config = {
+  success: (props) => <Message icon="checkmark-circle" ground={colors.ink} {...props} />,
+  info: (props) => <Message icon="information-circle" ground={colors.ink} {...props} />,
+  error: (props) => <Message icon="warning" ground={colors.red} {...props} />,
+};
+
+export function ToastHost() {
+  return (
+    <View role="status" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Toast
+        config={config}
+        position="bottom"
+        swipeable={false}
+        bottomOffset={ABOVE_THE_ACTION_BAR + windowInsets.bottom}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Above react-native-web's modals, which lie at 9999.
+  layer: { zIndex: 10_000, overflow: 'hidden', pointerEvents: 'none' },
+  toast: {
+    maxWidth: 480,
+    marginHorizontal: sizes.gutter,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: radius.control,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+});
