@@ -10,6 +10,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { writeServiceWorker } from './serviceWorker.js';
 
 const SOURCES = [
   'app/app.config.js',
@@ -40,7 +41,8 @@ const filesIn = (place) =>
 function fingerprintSources() {
   const inlinedSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   const hash = createHash('sha256').update(JSON.stringify(inlinedSettings.sort()));
-  const files = SOURCES.map((source) => path.join(root, source))
+  const files = SOURCES.concat(process.env.HAWSER_PUSH_SERVICE ?? [])
+    .map((source) => path.resolve(root, source))
     .filter(existsSync)
     .flatMap(filesIn);
   for (const file of files.filter((name) => !name.endsWith('.test.js'))) {
@@ -85,6 +87,7 @@ if (!isBuilt(fingerprint, quick)) {
   // Built aside, so that a failed build leaves the last good one.
   const folder = path.join(appFolder, '.expo', 'web-export');
   exportApp(folder, quick);
+  await writeServiceWorker(folder);
   await Promise.all(
     filesIn(folder)
       .filter((file) => COMPRESSIBLE.test(file))

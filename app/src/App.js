@@ -1,10 +1,35 @@
-import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 import './locales';
-import { type } from './theme';
+import { hide as hideSplash, preventAutoHideAsync as holdSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost, ToastHost } from './components';
+import { ErrorBoundary } from './device/ErrorBoundary';
+import { AppNavigation } from './navigation/AppNavigation';
+import { DataProvider } from './session/DataProvider';
+import { useSession } from './session/session';
 import { useFontsReady } from './theme/fonts';
 
+holdSplash();
+
 export function App() {
-  const { t } = useTranslation();
-  return useFontsReady() ? <Text style={type.title}>{t('appName')}</Text> : null;
+  const hasFonts = useFontsReady();
+  const isReady = useSession(({ status }) => status !== 'starting') && hasFonts;
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  return (
+    <>
+      <StatusBar style="dark" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ConfirmHost />
+        <DataProvider>
+          <ErrorBoundary>{isReady && <AppNavigation />}</ErrorBoundary>
+        </DataProvider>
+      </SafeAreaProvider>
+      <ToastHost />
+    </>
+  );
 }

@@ -20,6 +20,7 @@ import quotes from './quotes.json';
 import referral from './referral.json';
 import requests from './requests.json';
 import rewards from './rewards.json';
+import shell from './shell.json';
 import staff from './staff.json';
 import threads from './threads.json';
 import tickets from './tickets.json';
@@ -48,6 +49,7 @@ export const en = {
   referral,
   requests,
   rewards,
+  shell,
   staff,
   threads,
   tickets,

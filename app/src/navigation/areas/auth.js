@@ -1,1 +1,8 @@
-export const auth = {};
+export const auth = {
+  load: () => import('../../screens/auth'),
+  screens: {
+    SignIn: { path: 'sign-in', phases: ['signedOut'] },
+    SignUp: { path: 'sign-up', phases: ['signedOut'] },
+    CompanySetup: { path: 'welcome', phases: ['setup'], forNewcomers: true },
+  },
+};

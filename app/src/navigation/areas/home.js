@@ -1,1 +1,6 @@
-export const home = {};
+export const home = {
+  load: () => import('../../screens/home'),
+  screens: {
+    Home: { path: '', menu: { icon: 'grid', tabFor: ['everyone'] } },
+  },
+};

@@ -19,33 +19,36 @@ import { quotes } from './quotes';
 import { referral } from './referral';
 import { requests } from './requests';
 import { rewards } from './rewards';
+import { shell } from './shell';
 import { staff } from './staff';
 import { threads } from './threads';
 import { tickets } from './tickets';
 
+/** Tabs and menus list their entries in this order. */
 export const areas = {
-  assistant,
-  auth,
-  banners,
+  home,
+  fleet,
   catalogue,
+  requests,
+  quotes,
+  compare,
+  orders,
+  invoices,
+  banners,
+  freight,
   charter,
   companies,
-  compare,
-  consultations,
   documents,
-  fleet,
-  freight,
-  home,
-  invoices,
+  threads,
+  assistant,
+  rewards,
+  referral,
+  consultations,
+  tickets,
   notifications,
-  orders,
   outbox,
   profile,
-  quotes,
-  referral,
-  requests,
-  rewards,
   staff,
-  threads,
-  tickets,
+  auth,
+  shell,
 };

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { PasswordField, TextField } from '../../components';
+import { useSignUpForm } from '../../hooks/auth';
+import { AuthLayout, OtherWay } from './AuthLayout';
+import { SubmitButton } from './SubmitButton';
+
+export function SignUpScreen({ navigation }) {
+  const { t } = useTranslation('auth');
+  const form = useSignUpForm();
+  const { control, submit } = form;
+
+  return (
+    <AuthLayout title={t('signUp.title')}>
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        icon="person"
+        autoComplete="name"
+        label={t('signUp.name')}
+        onSubmit={() => form.setFocus('email')}
+      />
+      <TextField
+        control={control}
+        name="email"
+        kind="email"
+        icon="mail"
+        label={t('email')}
+        placeholder={t('emailExample')}
+        onSubmit={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        isNew
+        label={t('password')}
+        hint={t('signUp.passwordHint')}
+        onSubmit={submit}
+      />
+      <SubmitButton form={form} label={t('signUp.submit')} />
+      <OtherWay question={t('signUp.known')} label={t('signUp.toSignIn')} onPress={() => navigation.popTo('SignIn')} />
+    </AuthLayout>
+  );
+}

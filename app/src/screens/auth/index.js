@@ -1,0 +1,3 @@
+export { CompanySetupScreen } from './CompanySetupScreen';
+export { SignInScreen } from './SignInScreen';
+export { SignUpScreen } from './SignUpScreen';

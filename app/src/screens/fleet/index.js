@@ -1,0 +1,2 @@
+export { FleetScreen } from './FleetScreen';
+export { AddVesselScreen, EditVesselScreen } from './VesselFormScreen';
