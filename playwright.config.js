@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+const chromiumOnPath = () =>
+  process.env.PATH.split(path.delimiter)
+    .flatMap((folder) => CHROMIUM_NAMES.map((name) => path.join(folder, name)))
+    .find(existsSync);
+
+const project = (name, width, height) => ({ name, use: { viewport: { width, height }, hasTouch: width < 1024 } });
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.js',
+  globalSetup: './test/browser/support/buildApp.js',
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.HAWSER_CHROMIUM ?? chromiumOnPath() },
+  },
+  projects: [
+    project('phone', 390, 844),
+    project('desk', 1440, 900),
+    ...(process.env.ALL_WIDTHS ? [project('small', 320, 640), project('tablet', 820, 1180)] : []),
+  ],
+});
