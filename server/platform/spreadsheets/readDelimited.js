@@ -7,6 +7,7 @@ import { HEADER_SEARCH_ROWS, MOST_COLUMNS, tooManyColumns, tooManyRows } from '.
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_CHARACTERS = 32 * 1024;
+const ROWS_IN_EXCEL = 2 ** 20;
 const NO_QUOTES = '\0';
 
 const notASpreadsheet = () => invalidField('file', 'This is not a spreadsheet. Choose an .xlsx or a .csv file.');
@@ -43,7 +44,8 @@ function filledRows(text, delimiter, check = () => {}) {
   parseRows(text, delimiter, (values) => {
     row += 1;
     const cells = tidyCells(values);
-    if (cells.length) check(rows.push({ row, cells, width: values.length }), cells.length);
+    if (cells.length) rows.push({ row, cells, width: values.length });
+    check({ filled: rows.length, empty: row - rows.length, columns: cells.length });
   });
   return rows;
 }
@@ -66,14 +68,14 @@ export function readDelimited(bytes, limits, headerScore) {
   const text = decode(bytes)
     .replace(/\r+\n?/g, '\n')
     .replace(/^\ufeff+/, '');
-  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const sample = text.slice(0, SAMPLE_CHARACTERS).split('\n', 2 * HEADER_SEARCH_ROWS).join('\n');
   if (sample.includes('\0') || sample.startsWith('%PDF-')) throw notASpreadsheet();
   if (/^\s*<(!doctype|html|table|\?xml)/i.test(sample)) {
     throw invalidField('file', 'This is a web page or an XML file. Open it in Excel and Save as .xlsx.');
   }
-  const rows = filledRows(text, chooseDelimiter(sample, headerScore), (rowCount, columnCount) => {
-    if (rowCount > limits.rows + HEADER_SEARCH_ROWS) throw tooManyRows(limits);
-    if (columnCount > MOST_COLUMNS) throw tooManyColumns();
+  const rows = filledRows(text, chooseDelimiter(sample, headerScore), ({ filled, empty, columns }) => {
+    if (filled > limits.rows + HEADER_SEARCH_ROWS || empty > ROWS_IN_EXCEL) throw tooManyRows(limits);
+    if (columns > MOST_COLUMNS) throw tooManyColumns();
   });
   return [{ name: null, hidden: false, rows }];
 }

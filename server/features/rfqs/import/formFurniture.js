@@ -13,7 +13,8 @@ const SECTION_WORDS = new Set(
   `deck engine room cabin galley bridge saloon catering electrical safety medical general stationery nautical
   provision provisions bonded bond slop chest fresh frozen dry dairy meat fish fruit fruits vegetables beverages
   store stores spare spares parts consumables equipment items supplies materials products goods tools hand paints
-  chemicals cleaning mooring welding ppe lsa ffa department dept section miscellaneous misc other others and`.split(
+  chemicals cleaning mooring welding ppe lsa ffa fire fighting life saving navigation
+  accommodation steward lubricants gases canned groceries bakery spices poultry seafood department dept section miscellaneous misc other others and`.split(
     /\s+/,
   ),
 );
