@@ -36,12 +36,12 @@ export async function sendOverHttp({ method, url, headers, text, file, fields, s
 }
 
 /** A killed app gets no further, so from then on its calls to `target` never return. */
-const untilKilled = (target, life) =>
+const untilKilled = (target, run) =>
   new Proxy(target, {
     get:
       (_, name) =>
       (...args) =>
-        life.isOver ? new Promise(() => {}) : target[name](...args),
+        run.isKilled ? new Promise(() => {}) : target[name](...args),
   });
 
 /** A phone or a browser. Its storage outlives each run of the app, and several runs at once are tabs. */
@@ -60,9 +60,14 @@ export function createDevice({ baseUrl = '', send = sendOverHttp } = {}) {
 
     /** Starts the app's real queue and client for one user. As in the app, a 401 stops the queue. */
     async run({ userId, token, waitAfter = () => 0 }) {
-      const life = { isOver: false };
       const store = createStore(() => ({ writes: [], progress: {} }));
-      const run = { isSignedOut: false, refusals: [], storageErrors: [], writes: () => store.getState().writes };
+      const run = {
+        isKilled: false,
+        isSignedOut: false,
+        refusals: [],
+        storageErrors: [],
+        writes: () => store.getState().writes,
+      };
 
       function end() {
         run.isSignedOut = true;
@@ -70,7 +75,7 @@ export function createDevice({ baseUrl = '', send = sendOverHttp } = {}) {
       }
 
       function kill() {
-        life.isOver = true;
+        run.isKilled = true;
         queue.stop();
       }
 
@@ -78,8 +83,8 @@ export function createDevice({ baseUrl = '', send = sendOverHttp } = {}) {
       const queue = createQueue({
         userId,
         store,
-        storage: untilKilled(device.storage, life),
-        files: untilKilled(files, life),
+        storage: untilKilled(device.storage, run),
+        files: untilKilled(files, run),
         request: createClient({ baseUrl, transport: { send }, session }).request,
         newId: randomUUID,
         isOnline: () => device.isOnline,

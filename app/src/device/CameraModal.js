@@ -57,7 +57,7 @@ export function CameraModal({ isAllowed, onDone }) {
             {isUnavailable ? (
               <Button kind="secondary" label={t('camera.openSettings')} onPress={openSettings} />
             ) : (
-              <Button label={t('camera.take')} loading={state === 'busy'} onPress={shoot} />
+              <Button label={t('camera.take')} busy={state === 'busy'} onPress={shoot} />
             )}
             <Button kind="secondary" label={t('camera.close')} onPress={close} />
           </View>

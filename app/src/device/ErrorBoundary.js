@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState } from '../components';
+import { EmptyState } from '../components';
 import { colors, sizes } from '../theme';
 import { recordError } from './crashReports';
 import { restartApp } from './restartApp';
@@ -12,11 +12,12 @@ function CrashScreen({ onRetry }) {
     <View role="main" style={styles.page}>
       <EmptyState
         icon="warning"
+        tone="red"
         title={t('crash.title')}
         message={t('crash.message')}
         action={{ label: t('crash.home'), onPress: restartApp }}
+        secondary={{ label: t('crash.retry'), onPress: onRetry }}
       />
-      <Button kind="secondary" label={t('crash.retry')} onPress={onRetry} />
     </View>
   );
 }

@@ -7,9 +7,11 @@ import { keptFiles } from '../device/files';
 import { newId } from '../device/newId';
 import { workStorage } from '../device/storage';
 import { inOneTab, onOtherTabChange } from '../device/tabs';
-import { noteSent, refreshAll } from '../query/staleness';
+import { noteChange, noteSent, refreshAll } from '../query/staleness';
 import { isOnline, onOnlineChange } from '../realtime/online';
+import { ApiError } from '../services/ApiError';
 import { client } from '../services/client';
+import { tokenStore } from '../session/token';
 import { createQueue } from './createQueue';
 import { reportStorageError } from './reportStorageError';
 
@@ -20,6 +22,19 @@ export const useQueuedWrites = () => useQueue((state) => state.writes);
 
 let queue;
 
+async function requestAs(userId, call) {
+  if (tokenStore.getState().userId !== userId) throw ApiError.local('cancelled');
+  return client.request(call);
+}
+
+/** What another tab has sent loses its preview here, so its record is read again. */
+async function followOtherTab(reload) {
+  const before = useQueue.getState().writes;
+  await reload();
+  const left = new Set(useQueue.getState().writes.map(({ id }) => id));
+  for (const { id, record } of before) if (!left.has(id)) noteChange(record?.id);
+}
+
 /** Starts a user's queue on this device, and resolves to the function that stops it. */
 export async function openQueue(userId) {
   queue = createQueue({
@@ -27,7 +42,7 @@ export async function openQueue(userId) {
     store: useQueue,
     storage: workStorage,
     files: keptFiles,
-    request: client.request,
+    request: (call) => requestAs(userId, call),
     newId,
     isOnline,
     inOneTab,
@@ -44,7 +59,7 @@ export async function openQueue(userId) {
     stop,
     onOnlineChange(wake),
     focusManager.subscribe((isFocused) => isFocused && wake()),
-    onOtherTabChange(`hawser:queue:${userId}:`, reload),
+    onOtherTabChange(`hawser:queue:${userId}:`, () => followOtherTab(reload)),
   ];
   return () => stops.forEach((end) => end());
 }

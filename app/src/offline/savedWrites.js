@@ -2,7 +2,7 @@ import { ApiError } from '../services/ApiError';
 import { createDraftVersions } from './draftVersions';
 import { createShelf } from './shelf';
 import { takeTurns } from './takeTurns';
-import { byOrder, subjectOf, subjectsBefore, waitsFor } from './writeOrder';
+import { byOrder, heldByDiscarding, subjectOf, subjectsBefore } from './writeOrder';
 
 const asRefusal = ({ status, code, message, fields }) => ({ status, code, message, fields });
 
@@ -85,12 +85,10 @@ export function createSavedWrites({ userId, storage, files, newId, onChange }) {
     if (write) await save({ ...write, refusal: error && asRefusal(error) });
   }
 
-  /** What was to follow a discarded change goes back to the user: a Send must not go out without its edit. */
   async function discard(id) {
     const write = find(id);
     if (!write) return;
-    const followers = write.file && !write.creates ? [] : writes.filter((other) => waitsFor(other, write));
-    for (const follower of followers) {
+    for (const follower of heldByDiscarding(write, writes)) {
       await setRefusal(follower.id, ApiError.local('earlier_discarded', { label: write.label }));
     }
     await remove(write);

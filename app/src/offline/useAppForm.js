@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { newId } from '../device/newId';
 import { ApiError } from '../services/ApiError';
 import { setDraft, useDrafts } from './drafts';
@@ -38,6 +39,7 @@ const queuedWrite = (isIt) => useQueue.getState().writes.find(isIt);
  * where nothing may be kept on the device. See docs/app-data.md.
  */
 export function useAppForm({ schema, defaultValues, write, call, draft, onDone }) {
+  const { t } = useTranslation('outbox');
   const writeId = useRoute().params?.writeId;
   const [start] = useState(() => {
     const reopened = write && queuedWrite(({ id }) => id === writeId);
@@ -97,5 +99,7 @@ export function useAppForm({ schema, defaultValues, write, call, draft, onDone }
     }
   }
 
-  return { ...form, submit, isSubmitting: formState.isSubmitting, refusal };
+  // The field at fault may be out of sight of the button.
+  const reminder = Object.keys(formState.errors).length > 0 ? t('checkFields') : null;
+  return { ...form, submit, isSubmitting: formState.isSubmitting, refusal: refusal ?? reminder };
 }

@@ -20,3 +20,7 @@ export function stoppedWrites(writes, isStopped) {
   }
   return new Set(stopped.map(({ id }) => id));
 }
+
+/** What goes back to the user if a write is discarded: a Send may go out without a photo, but not without its edit. */
+export const heldByDiscarding = (write, writes) =>
+  write.file && !write.creates ? [] : writes.filter((other) => waitsFor(other, write));

@@ -42,6 +42,15 @@ describe('saved reads', () => {
     expect(restored.map(({ state }) => state.dataUpdatedAt)).toEqual([17, 18, 19, 20]);
   });
 
+  test('give up searches before anything else', async () => {
+    const storage = memoryStorage();
+    await keep(storage);
+    queryClient.setQueryData(keyOf('/vessels'), 'Polar Tern');
+    for (const q of 'shackle') queryClient.setQueryData(keyOf('/catalogue', { params: { q } }), 'x'.repeat(450_000));
+    expect(storage.rows.size).toBe(5);
+    expect([...storage.rows.keys()][0]).toContain('/vessels');
+  });
+
   test('report full storage, once', async () => {
     const report = vi.fn();
     await keep(Object.assign(memoryStorage(), { isFull: true }), report);

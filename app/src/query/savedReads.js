@@ -2,6 +2,9 @@
 const TOTAL_BUDGET = 2_000_000;
 const READ_BUDGET = 600_000;
 
+// Searches go first, or an hour in the catalogue would push out the fleet and the orders.
+const isSearch = ([hash]) => 'q' in JSON.parse(hash)[0].params;
+
 /** Fills the query cache from `shelf`, and keeps the most recent reads there until the returned function is called. */
 export async function keepReads({ queryClient, shelf, onStorageError }) {
   const sizes = new Map(); // by query hash, least recently read first
@@ -22,7 +25,8 @@ export async function keepReads({ queryClient, shelf, onStorageError }) {
   function makeRoom() {
     let excess = [...sizes.values()].reduce((sum, size) => sum + size, -TOTAL_BUDGET);
     const removals = [];
-    for (const [hash, size] of sizes) {
+    const oldestFirst = [...sizes].slice(0, -1);
+    for (const [hash, size] of new Set([...oldestFirst.filter(isSearch), ...oldestFirst])) {
       if (excess <= 0) break;
       excess -= size;
       removals.push(forget(hash));

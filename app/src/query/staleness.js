@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 
 // One action on the server sends several frames; they are answered with one round of reads.
@@ -17,6 +18,7 @@ async function readAgain(query) {
 /** Marks every read stale, which costs nothing until it is next shown, and repeats the chosen ones that are in view. */
 function markStale(isChosen) {
   queryClient.invalidateQueries({ predicate: mayChange, refetchType: 'none' });
+  if (!focusManager.isFocused()) return;
   queryClient.getQueryCache().findAll({ type: 'active', predicate: mayChange }).filter(isChosen).forEach(readAgain);
 }
 

@@ -1,1 +1,4 @@
-export const outbox = {};
+export const outbox = {
+  load: () => import('../../screens/outbox'),
+  screens: { Outbox: { path: 'outbox' } },
+};

@@ -1,0 +1,96 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as crashlytics from '@react-native-firebase/crashlytics';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { shareAsync } from 'expo-sharing';
+import { createRef } from 'react';
+import { Platform, Share, Text } from 'react-native';
+import { serverUrl } from '../config';
+import { pasteText } from './clipboard';
+import { ErrorBoundary } from './ErrorBoundary';
+import { shareFile, shareText } from './share';
+import { cacheShelf, workStorage } from './storage';
+import { WebView } from './WebView';
+
+const mockInject = jest.fn();
+
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(() => 'project'),
+  recordError: jest.fn(),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('react-native-webview', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+  function NativeWebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ injectJavaScript: mockInject }));
+    return <View {...props} />;
+  }
+  return { WebView: NativeWebView };
+});
+
+test('text and files go to the share sheet, which the user may dismiss', async () => {
+  const share = jest.spyOn(Share, 'share');
+  share.mockResolvedValueOnce({ action: Share.sharedAction }).mockResolvedValueOnce({ action: Share.dismissedAction });
+  expect([await shareText('Join me'), await shareText('Join me')]).toEqual(['shared', 'dismissed']);
+
+  await shareFile({ uri: 'file:///1.pdf', mime: 'application/pdf', name: 'Invoice 1.pdf' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///1.pdf', expect.objectContaining({ mimeType: 'application/pdf' }));
+});
+
+test('a denied clipboard pastes nothing', async () => {
+  getStringAsync.mockRejectedValue(new Error('Denied'));
+  expect(await pasteText()).toBe('');
+});
+
+test('the WebView stays on our server, and passes text both ways as text', () => {
+  const [view, onMessage] = [createRef(), jest.fn()];
+  render(<WebView ref={view} path="/staff" title="Staff Console" onMessage={onMessage} />);
+  const page = screen.getByLabelText('Staff Console');
+  expect(page.props).toMatchObject({ source: { uri: `${serverUrl}/staff` }, originWhitelist: [serverUrl] });
+
+  fireEvent(page, 'message', { nativeEvent: { data: 'ready' } });
+  expect(onMessage).toHaveBeenCalledWith('ready');
+  view.current.post('"); leave("');
+  expect(mockInject).toHaveBeenCalledWith(String.raw`window.postMessage("\"); leave(\""); true;`);
+});
+
+describe('storage', () => {
+  test('when full, gives up cached reads for unsent work', async () => {
+    await cacheShelf('user').set('vessels', []);
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+    await workStorage.setItem('write', 'typed');
+    expect(await AsyncStorage.getAllKeys()).toEqual(['write']);
+  });
+
+  test('refuses a row only where it could not be read back', async () => {
+    const [{ status }] = await Promise.allSettled([workStorage.setItem('write', 'ø'.repeat(1_100_000))]);
+    expect(status).toBe(Platform.select({ android: 'rejected', ios: 'fulfilled' }));
+  });
+});
+
+describe('a crash', () => {
+  test('is reported, and the screen offers a way on', () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const error = new Error('Broken');
+    const Page = jest.fn(() => {
+      throw error;
+    });
+    render(<Page />, { wrapper: ErrorBoundary });
+    expect(crashlytics.recordError).toHaveBeenCalledWith('project', error);
+
+    Page.mockReturnValue(<Text>Fleet</Text>);
+    fireEvent.press(screen.getByText('Try again'));
+    expect(screen.getByText('Fleet')).toBeOnTheScreen();
+  });
+
+  test('goes unreported in a build without Firebase files, which still runs', () => {
+    crashlytics.getCrashlytics.mockImplementationOnce(() => {
+      throw new Error("No Firebase App '[DEFAULT]' has been created");
+    });
+    jest.isolateModules(() => jest.requireActual('./crashReports').recordError(new Error('Broken')));
+    expect(crashlytics.getCrashlytics).toHaveBeenCalledTimes(1);
+    expect(crashlytics.recordError).not.toHaveBeenCalled();
+  });
+});
