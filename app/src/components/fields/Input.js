@@ -25,7 +25,13 @@ export function Input({ label, icon, suffix, trailing, invalid, mono, align, wid
         placeholderTextColor={colors.faint}
         onFocus={trackFocus(true, onFocus)}
         onBlur={trackFocus(false, onBlur)}
-        style={[styles.input, mono && styles.mono, rest.multiline && styles.multiline, align && { textAlign: align }]}
+        style={[
+          styles.input,
+          mono && styles.mono,
+          rest.multiline && styles.multiline,
+          rest.rows && { minHeight: sizes.touch },
+          align && { textAlign: align },
+        ]}
         {...rest}
       />
       {Boolean(suffix) && (

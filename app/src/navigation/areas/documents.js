@@ -1,1 +1,4 @@
-export const documents = {};
+export const documents = {
+  load: () => import('../../screens/documents'),
+  screens: { Document: { path: 'document', parent: 'Home' } },
+};
