@@ -80,6 +80,18 @@ export const percent = decimal({ decimals: DECIMALS.percent, below: 1000, zero: 
 export const money = decimal({ decimals: DECIMALS.anyCurrency, below: LIMITS.payableBelow });
 export const moneyOrZero = decimal({ decimals: DECIMALS.anyCurrency, below: LIMITS.payableBelow, zero: true });
 
+/** The length is checked first, so that a list far over its limit is refused without reading each entry. */
+export const listOf = (entry, maxLength, message) =>
+  z.pipe(
+    z.transform((value, context) => {
+      if (Array.isArray(value) && value.length > maxLength) {
+        context.issues.push({ code: 'too_big', origin: 'array', maximum: maxLength, input: value, message });
+      }
+      return value;
+    }),
+    z.array(entry).check(z.maxLength(maxLength)),
+  );
+
 export const reasonSchema = z.object({ reason: text(500) });
 
 /** The query string of a list: its page and the list's own filters, each of which may be left out. */

@@ -25,3 +25,7 @@ export const NEWEST_FIRST = [
   ['createdAt', 'DESC'],
   ['id', 'DESC'],
 ];
+
+/** A condition from the filters of a list that the caller did give. */
+export const givenFilters = (filters) =>
+  Object.fromEntries(Object.entries(filters).filter(([, value]) => value != null));

@@ -1,0 +1,67 @@
+import * as z from 'zod/mini';
+import { currencyDecimals, isCurrencyCode } from '../currencies.js';
+import { LIMITS } from '../limits.js';
+import { parseMoney } from '../money.js';
+import {
+  currency,
+  day,
+  id,
+  listOf,
+  moneyOrZero,
+  optional,
+  optionalText,
+  percent,
+  quantity,
+  text,
+  tidied,
+  unitPrice,
+  wholeNumber,
+} from './fields.js';
+
+const line = tidied(
+  // What was typed before a line was marked "not available" no longer counts.
+  (value) => (value?.available === false ? { ...value, unitPrice: null, qty: null, substitute: null } : value),
+  z
+    .object({
+      rfqLineId: id,
+      available: z._default(z.boolean(), true),
+      unitPrice: optional(unitPrice),
+      qty: optional(quantity),
+      // What is offered instead. A plain `true` leaves that to the note.
+      substitute: z.optional(
+        tidied((value) => (typeof value === 'boolean' ? (value && 'Substitute') || null : value), optionalText(300)),
+      ),
+      note: optionalText(500),
+    })
+    .check(
+      z.refine((offered) => !offered.available || Boolean(offered.unitPrice), {
+        path: ['unitPrice'],
+        error: 'Give a price, or mark the line as not available.',
+      }),
+    ),
+);
+
+function checkChargeDecimals({ value: quote, issues }) {
+  if (!isCurrencyCode(quote.currency)) return;
+  quote.charges.forEach(({ amount }, index) => {
+    if (parseMoney(amount, quote.currency) !== null) return;
+    const message = `${quote.currency} has ${currencyDecimals(quote.currency)} decimals.`;
+    issues.push({ code: 'custom', path: ['charges', index, 'amount'], message, input: amount });
+  });
+}
+
+export const quoteSchema = z
+  .object({
+    id: z.optional(id),
+    currency,
+    validUntil: day,
+    leadDays: wholeNumber(0, 999),
+    deliveryTerms: optionalText(200),
+    note: optionalText(2000),
+    taxPercent: optional(percent),
+    charges: z._default(listOf(z.object({ label: text(100), amount: moneyOrZero }), 20), []),
+    lines: listOf(line, LIMITS.requestLines).check(
+      z.refine((lines) => lines.some(({ available }) => available), 'Price at least one line.'),
+    ),
+  })
+  .check(z.check(checkChargeDecimals));

@@ -1,0 +1,61 @@
+import { formatMoney, formatQuantity, formatUnitPrice } from '#domain/money.js';
+import { isAtRisk, orderLife } from '#domain/orders.js';
+import { portName } from '#domain/ports.js';
+import { party, presentParty } from '#features/accounts/presenter.js';
+import { presentVesselParticulars } from '#features/fleet/presenter.js';
+import { presentTotals } from '#features/quotes/totals.js';
+
+/** The `include` that `presentOrderSummary` needs. */
+export const ORDER_PARTS = [
+  'vessel',
+  'portCall',
+  party('buyer'),
+  party('supplier'),
+  { association: 'rfq', attributes: ['reference', 'title', 'buyerReference', 'requiredBy'] },
+];
+
+export const presentOrderSummary = (order, side) => ({
+  id: order.id,
+  reference: order.reference,
+  status: order.status,
+  rfqId: order.rfqId,
+  rfqReference: order.rfq.reference,
+  title: order.rfq.title,
+  buyerReference: order.rfq.buyerReference,
+  quoteId: order.quoteId,
+  buyerId: order.buyerId,
+  buyer: presentParty(order.buyer),
+  supplierId: order.supplierId,
+  supplier: presentParty(order.supplier),
+  vesselId: order.vesselId,
+  vessel: presentVesselParticulars(order.vessel),
+  port: order.port,
+  portName: portName(order.port),
+  requiredBy: order.rfq.requiredBy,
+  expectedOn: order.expectedOn,
+  deliveredOn: order.deliveredOn,
+  atRisk: isAtRisk(order, order.portCall),
+  lineCount: order.lineCount,
+  linesDelivered: order.linesDelivered,
+  createdAt: order.createdAt,
+  side,
+  actions: orderLife.actions(side, order),
+  ...(side !== 'crew' && { ...presentTotals(order), deliveryTerms: order.deliveryTerms }),
+});
+
+/** Without a `currency`, as for crew, the line has no prices. */
+export const presentOrderLine = (line, currency) => ({
+  rfqLineId: line.rfqLineId,
+  itemCode: line.itemCode,
+  name: line.name,
+  description: line.description,
+  unit: line.unit,
+  remark: line.remark,
+  substitute: line.substitute,
+  qty: formatQuantity(line.qty),
+  qtyOffered: formatQuantity(line.qtyOffered),
+  qtyOrdered: formatQuantity(line.qtyOrdered),
+  qtyDelivered: formatQuantity(line.qtyDelivered),
+  unitPrice: currency && formatUnitPrice(line.unitPrice, currency),
+  amount: currency && formatMoney(line.amount, currency),
+});

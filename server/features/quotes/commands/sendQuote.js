@@ -1,0 +1,105 @@
+import { countOf } from '#domain/countOf.js';
+import { LIMITS } from '#domain/limits.js';
+import {
+  displayMoney,
+  formatMoney,
+  lineAmount,
+  parseMoney,
+  parsePercent,
+  parseQuantity,
+  parseUnitPrice,
+} from '#domain/money.js';
+import { rfqLife } from '#domain/rfqs.js';
+import { notify } from '#features/notifications/notify.js';
+import { earnPoints } from '#features/points/points.js';
+import { findRfqLines } from '#features/rfqs/lines.js';
+import { findRfq, rfqSide } from '#features/rfqs/policy.js';
+import { Quote, QuoteLine } from '#models/quotes.js';
+import { insertRows } from '#platform/database/plainRows.js';
+import { ROW_LOCK } from '#platform/database/transaction.js';
+import { assertAllowed, conflict, forbidden, invalidField } from '#platform/errors.js';
+import { storedTotals } from '../totals.js';
+import { settleRequest } from './settleRequest.js';
+
+const NOT_AVAILABLE = { available: false, unitPrice: null, qty: null, amount: null };
+
+function priced(answer, requested, currency) {
+  const unitPrice = parseUnitPrice(answer.unitPrice);
+  const qty = parseQuantity(answer.qty) ?? requested.qty;
+  return { available: true, unitPrice, qty, amount: lineAmount(unitPrice, qty, currency) };
+}
+
+/** A row for each line of the request. One that the quote does not name is not available. */
+function offeredLines(requestedLines, { lines, currency }) {
+  const answers = new Map(requestedLines.map(({ id }) => [id, null]));
+  lines.forEach((line, index) => {
+    if (!answers.has(line.rfqLineId))
+      throw invalidField(`lines.${index}.rfqLineId`, 'This line is not on the request.');
+    if (answers.get(line.rfqLineId)) throw invalidField(`lines.${index}.rfqLineId`, 'This line is quoted twice.');
+    answers.set(line.rfqLineId, line);
+  });
+  return requestedLines.map((requested) => {
+    const answer = answers.get(requested.id);
+    return {
+      position: requested.position,
+      rfqLineId: requested.id,
+      substitute: answer?.substitute ?? null,
+      note: answer?.note ?? null,
+      ...(answer?.available ? priced(answer, requested, currency) : NOT_AVAILABLE),
+    };
+  });
+}
+
+/** Withdraws the supplier's last quote, if any, and gives the new one's place among the request's quotes. */
+async function makeWay(rfq, supplierId) {
+  const latest = await Quote.findAll({ where: { rfqId: rfq.id, isLatest: true }, order: [['arrival', 'DESC']] });
+  const previous = latest.find(({ supplierCompanyId }) => supplierCompanyId === supplierId);
+  if (!previous && latest.length >= LIMITS.quotingSuppliers) {
+    throw conflict(`This request already has quotes from ${LIMITS.quotingSuppliers} suppliers, which is the limit.`);
+  }
+  await previous?.update({ isLatest: false, withdrawnAt: previous.withdrawnAt ?? new Date() });
+  return { arrival: (latest[0]?.arrival ?? 0) + 1, revision: (previous?.revision ?? 0) + 1 };
+}
+
+export async function sendQuote(actor, rfqId, { lines: answers, ...fields }) {
+  const rfq = await findRfq(actor, rfqId, { lock: ROW_LOCK });
+  if (rfqSide(actor, rfq) !== 'supplier') throw forbidden('You cannot quote on your own request.');
+  assertAllowed(rfqLife, 'quote', 'supplier', rfq);
+
+  const { currency } = fields;
+  const lines = offeredLines(await findRfqLines(rfqId), { lines: answers, currency });
+  const terms = {
+    ...fields,
+    taxPercent: parsePercent(fields.taxPercent),
+    charges: fields.charges.map(({ label, amount }) => ({
+      label,
+      amount: formatMoney(parseMoney(amount, currency), currency),
+    })),
+  };
+  const quote = await Quote.create({
+    ...terms,
+    ...storedTotals(terms, lines),
+    ...(await makeWay(rfq, actor.companyId)),
+    rfqId,
+    supplierCompanyId: actor.companyId,
+  });
+  await insertRows(
+    QuoteLine,
+    lines.map((line) => ({ ...line, quoteId: quote.id })),
+  );
+  await settleRequest(rfq);
+
+  await earnPoints(actor, 'quote_sent', `${rfqId}:${actor.companyId}`);
+  const pricedCount = lines.filter(({ available }) => available).length;
+  await notify(
+    { companyIds: [rfq.buyerCompanyId] },
+    {
+      kind: 'quotes',
+      title: `${quote.revision > 1 ? 'Revised' : 'New'} quote from ${actor.companyName}`,
+      body: `${rfq.reference}: ${displayMoney(quote.payable, currency)} for ${pricedCount} of ${countOf(lines.length, 'line')}.`,
+      linkedType: 'rfq',
+      linkedId: rfqId,
+    },
+  );
+  return quote;
+}

@@ -1,0 +1,56 @@
+import { dayOf, todayIn } from '#domain/days.js';
+import { findVessel, visibleVessels } from '#features/fleet/policy.js';
+import { PortCall } from '#models/fleet.js';
+import { Rfq } from '#models/rfqs.js';
+import { nextReference } from '#platform/database/counters.js';
+import { ROW_LOCK } from '#platform/database/transaction.js';
+import { invalidField, notFound } from '#platform/errors.js';
+import { announceChange } from '#platform/realtime/publish.js';
+import { buyingSide } from '../policy.js';
+import { lockDraft } from './lockDraft.js';
+import { replaceInvitations } from './replaceInvitations.js';
+import { replaceLines } from './replaceLines.js';
+
+async function detailsOfPortCall(actor, { portCallId, vesselId, requiredBy }) {
+  const call = await PortCall.findByPk(portCallId, {
+    include: { association: 'vessel', where: visibleVessels(actor) },
+  });
+  if (!call) throw notFound('port call');
+  if (vesselId && vesselId !== call.vesselId) throw invalidField('portCallId', 'This port call is another vessel’s.');
+  // A ship that is already alongside needs her stores by the day she sails.
+  const day = dayOf(call.eta) < todayIn(actor.timeZone) ? dayOf(call.etd) : dayOf(call.eta);
+  return { vesselId: call.vesselId, port: call.port, requiredBy: requiredBy ?? day };
+}
+
+/** Fills in what a port call gives, and locks the vessel, so that it is not deleted from under the draft. */
+async function withVessel(actor, fields) {
+  const details = { ...fields, ...(fields.portCallId && (await detailsOfPortCall(actor, fields))) };
+  if (actor.isCrew) details.vesselId ??= actor.vesselId;
+  if (details.vesselId) await findVessel(actor, details.vesselId, { lock: ROW_LOCK });
+  return details;
+}
+
+async function save(rfq, { lines, invitedSupplierIds, ...details }) {
+  rfq.set({
+    ...details,
+    version: rfq.version + 1,
+    ...(lines && { lineCount: lines.length, openLineCount: lines.length }),
+  });
+  if (!details.portCallId && (rfq.changed('vesselId') || rfq.changed('port'))) rfq.portCallId = null;
+  await rfq.save();
+  if (lines) await replaceLines(rfq, lines);
+  if (invitedSupplierIds) await replaceInvitations(rfq, invitedSupplierIds);
+  await announceChange(buyingSide(rfq), 'rfq', rfq.id);
+  return rfq;
+}
+
+export async function createDraft(actor, { id, ...fields }) {
+  const details = await withVessel(actor, fields);
+  const reference = await nextReference('RFQ', actor.companyId);
+  return save(Rfq.build({ id, reference, buyerCompanyId: actor.companyId, createdById: actor.userId }), details);
+}
+
+export async function changeDraft(actor, id, { version, ...fields }) {
+  const details = await withVessel(actor, fields);
+  return save(await lockDraft(actor, id, 'edit', version), details);
+}

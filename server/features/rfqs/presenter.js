@@ -1,0 +1,48 @@
+import { formatQuantity } from '#domain/money.js';
+import { portName } from '#domain/ports.js';
+import { rfqLife } from '#domain/rfqs.js';
+import { party, presentParty } from '#features/accounts/presenter.js';
+import { presentVesselParticulars } from '#features/fleet/presenter.js';
+
+/** The `include` that `presentRfqSummary` needs. */
+export const RFQ_PARTS = ['vessel', party('buyer')];
+
+export const presentRfqSummary = (rfq, side) => ({
+  id: rfq.id,
+  reference: rfq.reference,
+  status: rfq.status,
+  title: rfq.title,
+  buyerReference: rfq.buyerReference,
+  buyerCompanyId: rfq.buyerCompanyId,
+  buyer: presentParty(rfq.buyer),
+  vesselId: rfq.vesselId,
+  vessel: rfq.vessel && presentVesselParticulars(rfq.vessel),
+  port: rfq.port,
+  portName: rfq.port && portName(rfq.port),
+  requiredBy: rfq.requiredBy,
+  quoteBy: rfq.quoteBy,
+  timeZone: rfq.timeZone,
+  openToAll: rfq.openToAll,
+  lineCount: rfq.lineCount,
+  openLineCount: rfq.openLineCount,
+  sentAt: rfq.sentAt,
+  side,
+  actions: rfqLife.actions(side, rfq),
+  ...(side !== 'supplier' && {
+    version: rfq.version,
+    portCallId: rfq.portCallId,
+    quoteCount: rfq.quoteCount,
+    updatedAt: rfq.updatedAt,
+  }),
+});
+
+export const presentRfqLine = ({ id, itemCode, name, description, qty, unit, remark, ordered }) => ({
+  id,
+  itemCode,
+  name,
+  description,
+  qty: qty && formatQuantity(qty),
+  unit,
+  remark,
+  ordered,
+});

@@ -1,0 +1,67 @@
+import { boolean, day, id, instant, integer, nullable, scaled, text, uuid } from '#platform/database/columns.js';
+import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { Company } from './accounts.js';
+import { PortCall, Vessel } from './fleet.js';
+
+export const Rfq = defineModel('rfqs', {
+  id: id(),
+  reference: text(),
+  buyerCompanyId: uuid(),
+  createdById: uuid(),
+  status: text('draft'),
+  version: integer(0),
+  vesselId: nullable(uuid()),
+  portCallId: nullable(uuid()),
+  port: nullable(text()),
+  requiredBy: nullable(day()),
+  quoteBy: nullable(day()),
+  title: nullable(text()),
+  buyerReference: nullable(text()),
+  lineCount: integer(0),
+  // Lines that are on no live order.
+  openLineCount: integer(0),
+  // Suppliers whose latest quote is not withdrawn.
+  quoteCount: integer(0),
+  // These three are fixed on Send.
+  sentAt: nullable(instant()),
+  timeZone: nullable(text()),
+  openToAll: boolean(),
+});
+
+export const RfqLine = defineModel(
+  'rfq_lines',
+  {
+    id: id(),
+    rfqId: uuid(),
+    position: integer(),
+    itemCode: nullable(text()),
+    // The catalogue's name when the line was written, or else the description.
+    name: text(),
+    description: text(),
+    qty: nullable(scaled()),
+    unit: text(),
+    remark: nullable(text()),
+  },
+  { timestamps: false },
+);
+
+/** Where one supplier stands with a request. */
+export const RfqSupplier = defineModel(
+  'rfq_suppliers',
+  {
+    rfqId: { ...uuid(), primaryKey: true },
+    supplierId: { ...uuid(), primaryKey: true },
+    invited: boolean(),
+    openedAt: nullable(instant()),
+    declinedAt: nullable(instant()),
+    declineReason: nullable(text()),
+  },
+  { timestamps: false },
+);
+
+whenDatabaseOpens(() => {
+  Rfq.belongsTo(Company, { as: 'buyer', foreignKey: 'buyerCompanyId' });
+  Rfq.belongsTo(Vessel, { as: 'vessel' });
+  Rfq.belongsTo(PortCall, { as: 'portCall' });
+  RfqSupplier.belongsTo(Company, { as: 'supplier' });
+});

@@ -1,0 +1,21 @@
+import { quoteFields } from '#test/supply.js';
+import { row } from '../cast.js';
+import { onTrade, ordered, quoted } from '../trade.js';
+
+const hidingWinner = ({ secrets }, { supplier }) => ({
+  secrets: [...secrets, supplier.company.id, supplier.company.name],
+});
+
+// signed out, stranger, rival supplier, crew, wrong role
+export default {
+  'GET /inbox': row([401, 200, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq', hidingWinner)),
+  'POST /rfqs/:id/quotes': row(
+    [401, 404, 200, 403, 403],
+    onTrade(quoted, 'supplier', 'rfq', ({ rfq }) => ({ body: quoteFields(rfq) })),
+  ),
+  'GET /rfqs/:id/quotes': row([401, 404, 200, 403, 403], onTrade(ordered, 'owner', 'rfq', hidingWinner)),
+  'GET /quotes/:id': row([401, 404, 404, 403, 403], onTrade(quoted, 'owner', 'quote')),
+  'POST /quotes/:id/withdraw': row([401, 404, 404, 403, 403], onTrade(quoted, 'supplier', 'quote')),
+  'POST /rfqs/:id/cancel': row([401, 404, 403, 403, 403], onTrade(quoted, 'owner', 'rfq')),
+  'POST /rfqs/:id/close': row([401, 404, 403, 403, 403], onTrade(ordered, 'owner', 'rfq')),
+};
