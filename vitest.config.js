@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     include: ['{app/src,catalogue,dev,domain,server,test}/**/*.test.js'],
     exclude: ['**/*.native.test.js', '**/node_modules/**'],
+    // Node runs the server's files as they are, several times sooner than Vite would hand them over.
+    server: { deps: { external: [/^(?!.*\/app\/src\/).*\/(catalogue|domain|server)\/(?!.*\.test\.js).*\.js$/] } },
     setupFiles: ['test/support/setup.js'],
     testTimeout: 40_000,
     hookTimeout: 40_000,
