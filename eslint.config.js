@@ -8,7 +8,7 @@ import globals from 'globals';
 /** A feature imports only from those before it. */
 const FEATURE_ORDER = [
   ...['timeline', 'points', 'notifications', 'documents', 'threads', 'operator'],
-  ...['accounts', 'catalogue', 'fleet', 'referrals', 'rewards', 'consultations'],
+  ...['accounts', 'catalogue', 'fleet', 'referrals', 'colleagues', 'rewards', 'consultations'],
   ...['rfqs', 'quotes', 'orders', 'deliveries', 'invoices', 'freight', 'charter'],
   ...['reviews', 'tickets', 'banners'],
   ...['companies', 'voyages', 'home', 'assistant', 'erasure', 'staff'],

@@ -37,6 +37,8 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 /** The instant `count` days from now; a negative count looks back. */
 export const daysFromNow = (count) => new Date(Date.now() + count * DAY_MS);
 
+export const minutesFromNow = (count) => new Date(Date.now() + count * 60_000);
+
 export const isDay = (text) =>
   /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 

@@ -20,5 +20,12 @@ export const LIMITS = {
   failedSignIns: 10,
   failedSignInMinutes: 15,
   signUpsPerHour: 200,
+  codeMinutes: 60,
+  codeTries: 5,
+  codesPerHour: 5,
+  resetCallsPerHour: 200,
+  freshSignInMinutes: 15,
+  invitationDays: 7,
+  invitationsPerDay: 200,
   idempotencyDays: 90,
 };

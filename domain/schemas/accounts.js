@@ -6,7 +6,7 @@ import { country } from './countryField.js';
 import { currency, id, optionalText, text } from './fields.js';
 import { REQUIRED } from './messages.js';
 
-const typedEmail = text(254).check(z.toLowerCase());
+export const typedEmail = text(254).check(z.toLowerCase());
 
 export const email = typedEmail.check(
   z.regex(/^[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+$/, 'Give an address such as name@company.com.'),

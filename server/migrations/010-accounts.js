@@ -56,6 +56,7 @@ export default {
       companyRole: nullable(text()),
       vesselId: nullable(uuid()),
       pushToken: nullable(text()),
+      pushSession: nullable(text()),
       mutedKinds: json(),
       deletedAt: nullable(instant()),
       ...timestamps(),
@@ -64,6 +65,7 @@ export default {
     await schema.addIndex('users', ['companyId']);
     await schema.addIndex('users', ['staff']);
     await schema.addIndex('users', ['vesselId']);
+    await schema.addIndex('users', ['pushToken']);
 
     await schema.createTable('sessions', {
       keyHash: key(),

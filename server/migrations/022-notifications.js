@@ -12,9 +12,11 @@ export default {
       linkedType: nullable(text()),
       linkedId: nullable(uuid()),
       readAt: nullable(instant()),
+      mailAt: nullable(instant()),
       createdAt: instant(),
     });
     await schema.addIndex('notifications', ['userId', 'createdAt']);
     await schema.addIndex('notifications', ['userId', 'readAt']);
+    await schema.addIndex('notifications', ['mailAt']);
   },
 };

@@ -44,6 +44,8 @@ export const User = defineModel('users', {
   // The one vessel that a crew member works for.
   vesselId: nullable(uuid()),
   pushToken: nullable(text()),
+  // The `keyHash` of the session that gave the token. The token goes when that session ends.
+  pushSession: nullable(text()),
   mutedKinds: json([]),
   deletedAt: nullable(instant()),
 });
@@ -52,6 +54,27 @@ export const User = defineModel('users', {
 export const Session = defineModel(
   'sessions',
   { keyHash: key(), userId: uuid(), expiresAt: instant() },
+  { updatedAt: false },
+);
+
+// Resets a password or confirms an address. `sentTo` is null for one that the operator handed over.
+export const AccountCode = defineModel(
+  'account_codes',
+  {
+    id: id(),
+    userId: uuid(),
+    purpose: text(),
+    codeHash: text(),
+    sentTo: nullable(text()),
+    tries: integer(0),
+    expiresAt: instant(),
+  },
+  { timestamps: false },
+);
+
+export const SocialIdentity = defineModel(
+  'social_identities',
+  { issuer: key(), subject: key(), userId: uuid() },
   { updatedAt: false },
 );
 

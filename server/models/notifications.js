@@ -13,6 +13,8 @@ export const Notification = defineModel(
     linkedType: nullable(text()),
     linkedId: nullable(uuid()),
     readAt: nullable(instant()),
+    // When it goes out by e-mail if it is still unread. Null once that is settled.
+    mailAt: nullable(instant()),
   },
   { updatedAt: false },
 );

@@ -26,6 +26,10 @@ const environmentSchema = z.object({
   HAWSER_REQUESTS_PER_MINUTE: z._default(wholeNumber(1, Number.MAX_SAFE_INTEGER), 1200),
   HAWSER_LOG_LEVEL: z._default(z.enum(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
   HAWSER_MAIL_FROM: text,
+  HAWSER_SUPPORT_CONTACT: text,
+  HAWSER_SIGN_IN_PROVIDERS: z.optional(
+    z.string().check(z.regex(/^\w+( *, *\w+)*$/, 'Give names such as Google,Microsoft.')),
+  ),
   HAWSER_STARTER_CATALOGUE: onOrOff(true),
   HAWSER_S3_BUCKET: text,
   HAWSER_S3_ENDPOINT: address(/^https?$/, 'https://s3.example.com'),
@@ -53,6 +57,27 @@ function proxyTrust(value) {
   return /^\d+$/.test(value) ? Number(value) : value;
 }
 
+const issuer = z
+  .url()
+  .check(z.regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1)[:/])/, 'Give an address such as https://id.example.com.'));
+
+function signInProvider(name, environment) {
+  const variable = (part) => `HAWSER_SIGN_IN_${name.toUpperCase()}_${part}`;
+  const schema = z.object({
+    [variable('ISSUER')]: issuer,
+    [variable('CLIENT_ID')]: z.string(),
+    [variable('CLIENT_SECRET')]: z.string(),
+  });
+  const values = parseEnvironment(schema, environment);
+  return {
+    id: name.toLowerCase(),
+    name: name.replaceAll('_', ' '),
+    issuer: values[variable('ISSUER')],
+    clientId: values[variable('CLIENT_ID')],
+    clientSecret: values[variable('CLIENT_SECRET')],
+  };
+}
+
 const moduleUrl = (file) => file && pathToFileURL(path.resolve(file)).href;
 
 /** This process's settings, filled by `loadSettings` before anything else runs. */
@@ -66,6 +91,10 @@ export function loadSettings(environment) {
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.HAWSER_MAIL_FROM,
+    supportContact: values.HAWSER_SUPPORT_CONTACT,
+    signInProviders: (values.HAWSER_SIGN_IN_PROVIDERS?.match(/\w+/g) ?? []).map((name) =>
+      signInProvider(name, environment),
+    ),
     dataDir: path.resolve(values.HAWSER_DATA_DIR),
     publicUrl: values.HAWSER_PUBLIC_URL?.replace(/\/+$/, ''),
     hasPublicUrl: Boolean(values.HAWSER_PUBLIC_URL),

@@ -2,11 +2,11 @@
 // from the server.
 import { beforeAll, expect, it } from 'vitest';
 import { importFolder } from '#platform/modules.js';
-import { useServer } from '#test/useServer.js';
+import { useConnectedServer } from '#test/useConnectedServer.js';
 import { loadFeatures } from '../../server/loadFeatures.js';
 import { CALLERS, createCast } from './cast.js';
 
-useServer();
+useConnectedServer();
 
 const rows = (await importFolder(new URL('rows/', import.meta.url))).flatMap(Object.entries);
 

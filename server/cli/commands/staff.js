@@ -1,12 +1,10 @@
+import { describeAccount } from '../describeAccount.js';
 import { withDatabase } from '../withDatabase.js';
 
 const change = (staff, outcome) => (email) =>
   withDatabase(async () => {
     const { setStaff } = await import('#features/accounts/commands/setStaff.js');
-    const user = await setStaff(email, staff);
-    // Anyone can sign up with any address, so the operator should see whose account this is.
-    console.log(`${user.name} <${user.email}> ${outcome}.`);
-    console.log(`  Company: ${user.company?.name ?? 'none yet'}\n  Signed up: ${user.createdAt.toISOString()}`);
+    console.log(describeAccount(await setStaff(email, staff), outcome));
   });
 
 export default (program) => {

@@ -1,14 +1,19 @@
 import { countryName } from '#domain/countries.js';
 
-export const presentUser = ({ id, name, email, phone, staff, companyId, companyRole, vesselId }) => ({
-  id,
-  name,
-  email,
-  phone,
-  staff,
-  companyId,
-  companyRole,
-  vesselId,
+/** A user as they see themselves. */
+export const presentUser = (user) => ({
+  id: user.id,
+  name: user.name,
+  email: user.email,
+  emailConfirmed: Boolean(user.emailConfirmedAt),
+  phone: user.phone,
+  hasPassword: Boolean(user.passwordHash),
+  staff: user.staff,
+  companyId: user.companyId,
+  companyRole: user.companyRole,
+  vesselId: user.vesselId,
+  pushToken: user.pushToken,
+  mutedKinds: user.mutedKinds,
 });
 
 /** The `include` that loads what `presentParty` needs, and no more. */

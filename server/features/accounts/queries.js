@@ -1,6 +1,8 @@
 import { cast, col, Op, where } from 'sequelize';
 import { pointsBalance } from '#features/points/points.js';
 import { Company, User } from '#models/accounts.js';
+import { OperatorError } from '#platform/OperatorError.js';
+import { settings } from '#platform/settings.js';
 import { presentCompany, presentUser } from './presenter.js';
 
 /** A condition on companies: those that have `role` and can trade. */
@@ -15,8 +17,22 @@ export const readCompany = async (id) =>
     await Company.findByPk(id, { include: { association: 'supplyPorts', separate: true, order: ['position'] } }),
   );
 
+export const readUser = async (id) => presentUser(await User.findByPk(id));
+
 export const readMe = async ({ userId, companyId }) => ({
-  user: presentUser(await User.findByPk(userId)),
+  user: await readUser(userId),
   company: companyId && (await readCompany(companyId)),
   points: await pointsBalance(userId),
 });
+
+export const readSignInOptions = () => ({
+  providers: settings.signInProviders.map(({ id, name }) => ({ id, name })),
+  sendsMail: Boolean(settings.smtpUrl),
+  supportContact: settings.supportContact ?? null,
+});
+
+export async function findUserForOperator(email) {
+  const user = await User.findOne({ where: { email: email.trim().toLowerCase() }, include: 'company' });
+  if (!user) throw new OperatorError(`No account has the address ${email}. Sign up in the app first.`);
+  return user;
+}

@@ -1,41 +1,77 @@
-import { signInSchema, signUpSchema } from '#domain/schemas/accounts.js';
 import { companyChangesSchema } from '#domain/schemas/companyChanges.js';
-import { anyone, office, signedIn } from '#platform/http/policies.js';
+import {
+  emailChangeSchema,
+  emailConfirmationSchema,
+  passwordChangeSchema,
+  userChangesSchema,
+} from '#domain/schemas/profile.js';
+import { office, signedIn } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
+import { authRoutes } from './authRoutes.js';
+import { tryCode } from './codes.js';
 import { changeCompany } from './commands/changeCompany.js';
-import { checkPassword, signIn } from './commands/signIn.js';
-import { admitSignUp, signUp } from './commands/signUp.js';
-import { readCompany, readMe } from './queries.js';
-import { endSession, renewSession } from './sessions.js';
+import { changeEmail } from './commands/changeEmail.js';
+import { changePassword } from './commands/changePassword.js';
+import { changeUser } from './commands/changeUser.js';
+import { askForConfirmation, confirmEmail } from './commands/confirmEmail.js';
+import { proveIdentity } from './commands/proveIdentity.js';
+import { hashPassword } from './passwords.js';
+import { readCompany, readMe, readUser } from './queries.js';
+import { renewSession } from './sessions.js';
+
+// Read after the write, so that the push token is no part of a stored answer.
+const withUser = (_, { actor }) => readUser(actor.userId);
 
 export default [
-  route('POST /auth/signup', {
-    summary: 'Create an account',
-    answer: '`{token, user}`',
-    policy: anyone,
-    body: signUpSchema,
-    status: 201,
-    prepare: ({ body, ip }) => admitSignUp(body, ip),
-    handle: ({ body, prepared }) => signUp(body, prepared),
-  }),
-  route('POST /auth/login', {
-    summary: 'Sign in',
-    answer: '`{token, user}`',
-    policy: anyone,
-    body: signInSchema,
-    prepare: ({ body, ip }) => checkPassword(body, ip),
-    handle: ({ prepared }) => signIn(prepared),
-  }),
-  route('POST /auth/logout', {
-    summary: 'End this session, and its open sockets',
-    policy: signedIn,
-    handle: ({ actor }) => endSession(actor),
-  }),
+  ...authRoutes,
   route('GET /me', {
     summary: 'Read your account',
     answer: '`{user, company, points}`',
     policy: signedIn,
     handle: ({ actor }) => readMe(actor),
+  }),
+  route('PATCH /me', {
+    summary: 'Change your name, phone, push token or the kinds of notification that you have switched off',
+    answer: 'The user.',
+    policy: signedIn,
+    body: userChangesSchema,
+    handle: ({ actor, body }) => changeUser(actor, body),
+    finish: withUser,
+  }),
+  route('POST /me/password', {
+    summary: 'Change your password, and end your other sessions',
+    answer: 'The user.',
+    policy: signedIn,
+    body: passwordChangeSchema,
+    async prepare(call) {
+      await proveIdentity(call);
+      return hashPassword(call.body.newPassword);
+    },
+    handle: ({ actor, prepared }) => changePassword(actor, prepared),
+    finish: withUser,
+  }),
+  route('POST /me/email', {
+    summary: 'Change your e-mail address',
+    answer: 'The user.',
+    policy: signedIn,
+    body: emailChangeSchema,
+    prepare: proveIdentity,
+    handle: ({ actor, body }) => changeEmail(actor, body.email),
+    finish: withUser,
+  }),
+  route('POST /me/email/code', {
+    summary: 'E-mail a new code that confirms your address',
+    policy: signedIn,
+    handle: ({ actor }) => askForConfirmation(actor),
+  }),
+  route('POST /me/email/confirm', {
+    summary: 'Confirm your e-mail address with a code',
+    answer: 'The user.',
+    policy: signedIn,
+    body: emailConfirmationSchema,
+    prepare: ({ actor, body }) => tryCode(actor.userId, 'confirm_email', body.code),
+    handle: ({ actor, prepared }) => confirmEmail(actor, prepared),
+    finish: withUser,
   }),
   route('PATCH /company', {
     summary: 'Change your company’s details, supply ports or exchange rates',

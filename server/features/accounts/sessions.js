@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { Op } from 'sequelize';
 import { daysFromNow } from '#domain/days.js';
-import { Session } from '#models/accounts.js';
+import { Session, User } from '#models/accounts.js';
 import { selectRows } from '#platform/database/connection.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { unauthenticated } from '#platform/errors.js';
@@ -27,7 +27,7 @@ export async function loadTokenKey() {
   verify = createVerifier({ key, algorithms: ['HS256'] });
 }
 
-const hashOf = (sessionKey) => hash('sha256', sessionKey, 'base64url');
+export const hashOf = (secret) => hash('sha256', secret, 'base64url');
 
 /** Who is calling, read afresh each time: what the token says of roles is only for the app. */
 async function loadActor(sessionKey) {
@@ -75,14 +75,28 @@ export async function renewSession({ sessionKey }) {
   return tokenFor(sessionKey);
 }
 
-async function endSessionsWhere(where) {
-  await Session.destroy({ where });
-  await recheckSockets([where.userId]);
+const NO_PUSH = { pushToken: null, pushSession: null };
+
+/** `keyHash` is a condition that picks among the user's sessions. */
+async function endSessions(userId, keyHash) {
+  await User.update(NO_PUSH, { where: { id: userId, pushSession: keyHash } });
+  await Session.destroy({ where: { userId, keyHash } });
+  await recheckSockets([userId]);
 }
 
-export const endSession = ({ userId, sessionKey }) => endSessionsWhere({ userId, keyHash: hashOf(sessionKey) });
+export const endSession = ({ userId, sessionKey }) => endSessions(userId, hashOf(sessionKey));
 
-export const endAllSessions = (userId) => endSessionsWhere({ userId });
+export const endOtherSessions = ({ userId, sessionKey }) => endSessions(userId, { [Op.ne]: hashOf(sessionKey) });
 
-export const forgetExpiredSessions = () =>
-  inTransaction(() => Session.destroy({ where: { expiresAt: { [Op.lt]: new Date() } } }));
+export const endAllSessions = (userId) => endSessions(userId, { [Op.ne]: null });
+
+/** A device's pushes are for whoever signed in on it last, and only while that session lasts. */
+export async function setPushToken({ userId, sessionKey }, pushToken) {
+  if (pushToken) await User.update(NO_PUSH, { where: { pushToken } });
+  await User.update(pushToken ? { pushToken, pushSession: hashOf(sessionKey) } : NO_PUSH, { where: { id: userId } });
+}
+
+export async function forgetExpiredSessions() {
+  const expired = await Session.findAll({ where: { expiresAt: { [Op.lt]: new Date() } } });
+  for (const { userId, keyHash } of expired) await inTransaction(() => endSessions(userId, keyHash));
+}

@@ -2,7 +2,9 @@ import { Op } from 'sequelize';
 import { User } from '#models/accounts.js';
 import { Notification } from '#models/notifications.js';
 import { publishEach } from '#platform/realtime/publish.js';
+import { mailTimeFor } from './mail.js';
 import { presentNotification } from './presenter.js';
+import { queuePushes } from './push.js';
 
 function findUsers({ userIds = [], companyIds = [], crewOf, staff }) {
   const groups = [
@@ -11,7 +13,10 @@ function findUsers({ userIds = [], companyIds = [], crewOf, staff }) {
     crewOf && { vesselId: crewOf, companyRole: 'crew' },
     staff && { staff: true },
   ];
-  return User.findAll({ where: { [Op.or]: groups.filter(Boolean), deletedAt: null }, attributes: ['id'] });
+  return User.findAll({
+    where: { [Op.or]: groups.filter(Boolean), deletedAt: null },
+    attributes: ['id', 'emailConfirmedAt', 'pushToken', 'mutedKinds'],
+  });
 }
 
 /**
@@ -21,9 +26,20 @@ function findUsers({ userIds = [], companyIds = [], crewOf, staff }) {
 export async function notify({ except, ...audience }, { kind, title, body, linkedType, linkedId }) {
   const users = (await findUsers(audience)).filter(({ id }) => id !== except);
   if (users.length === 0) return;
+  // A kind that is switched off still goes on the list.
+  const wants = (user) => !user.mutedKinds.includes(kind);
   const notifications = await Notification.bulkCreate(
-    users.map(({ id }) => ({ userId: id, kind, title, body, linkedType, linkedId })),
+    users.map((user) => ({
+      userId: user.id,
+      kind,
+      title,
+      body,
+      linkedType,
+      linkedId,
+      mailAt: wants(user) ? mailTimeFor(user) : null,
+    })),
   );
+  await queuePushes(notifications.filter((_, index) => users[index].pushToken && wants(users[index])));
   await publishEach(
     notifications.map((row) => [row.userId, { type: 'notification', notification: presentNotification(row) }]),
   );

@@ -18,9 +18,10 @@ export const queueChanges = new EventEmitter();
  * and may run twice after a crash. With `everyMinutes` it comes round by itself; otherwise `enqueue` it in a write.
  */
 export function job(name, { run, everyMinutes }) {
-  async function enqueue(payload, { runAt = new Date(), userId } = {}) {
-    await QueuedJob.create({ id: randomUUID(), name, payload, userId, runAt });
+  async function enqueueEach(payloads, { runAt = new Date(), userId } = {}) {
+    if (payloads.length === 0) return;
+    await QueuedJob.bulkCreate(payloads.map((payload) => ({ id: randomUUID(), name, payload, userId, runAt })));
     if (runAt <= new Date()) afterCommit(() => queueChanges.emit('due'));
   }
-  return { name, run, everyMinutes, enqueue };
+  return { name, run, everyMinutes, enqueueEach, enqueue: (payload, options) => enqueueEach([payload], options) };
 }

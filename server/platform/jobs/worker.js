@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { minutesFromNow } from '#domain/days.js';
 import { inTransaction, ROW_LOCK } from '../database/transaction.js';
 import { log } from '../log.js';
 import { queueChanges, QueuedJob } from './job.js';
@@ -10,7 +11,6 @@ const LEASE_MINUTES = 5;
 // With waits that double up to an hour, this is about two days.
 const MAX_ATTEMPTS = 56;
 
-const inMinutes = (minutes) => new Date(Date.now() + minutes * 60_000);
 const backoffMinutes = (attempts) => Math.min(60, 2 ** attempts / 12);
 
 async function claimNext(names) {
@@ -19,18 +19,18 @@ async function claimNext(names) {
   if (!(await QueuedJob.findOne({ ...due, attributes: ['id'], raw: true }))) return null;
   return inTransaction(async () => {
     const row = await QueuedJob.findOne({ ...due, lock: ROW_LOCK, skipLocked: true });
-    return row?.update({ runAt: inMinutes(LEASE_MINUTES), attempts: row.attempts + 1 });
+    return row?.update({ runAt: minutesFromNow(LEASE_MINUTES), attempts: row.attempts + 1 });
   });
 }
 
 async function perform(row, { run, everyMinutes }) {
-  let next = everyMinutes && { runAt: inMinutes(everyMinutes), attempts: 0 };
+  let next = everyMinutes && { runAt: minutesFromNow(everyMinutes), attempts: 0 };
   try {
     await run(row.payload);
   } catch (err) {
     const triesAgain = row.attempts < MAX_ATTEMPTS;
     log.warn({ err, job: row.name, attempts: row.attempts, triesAgain }, 'A job failed');
-    if (triesAgain) next = { runAt: inMinutes(backoffMinutes(row.attempts)) };
+    if (triesAgain) next = { runAt: minutesFromNow(backoffMinutes(row.attempts)) };
   }
   await inTransaction(() => (next ? row.update(next) : row.destroy()));
 }
@@ -40,7 +40,7 @@ export async function startWorker(jobs) {
   const byName = new Map(jobs.map((job) => [job.name, job]));
   const recurring = jobs
     .filter((job) => job.everyMinutes)
-    .map(({ name }) => ({ id: name, name, payload: {}, runAt: inMinutes(1) }));
+    .map(({ name }) => ({ id: name, name, payload: {}, runAt: minutesFromNow(1) }));
   await inTransaction(() => QueuedJob.bulkCreate(recurring, { ignoreDuplicates: true }));
 
   const lanes = new Set();

@@ -1,3 +1,4 @@
+import { forgetNotifications } from '#features/notifications/commands/forgetNotifications.js';
 import { User } from '#models/accounts.js';
 import { conflict } from '#platform/errors.js';
 import { recheckSockets } from '#platform/realtime/publish.js';
@@ -6,4 +7,11 @@ export async function joinCompany(userId, { companyId, companyRole, vesselId = n
   const [joined] = await User.update({ companyId, companyRole, vesselId }, { where: { id: userId, companyId: null } });
   if (!joined) throw conflict('You already belong to a company.');
   await recheckSockets([userId]);
+}
+
+/** Gives a user another role, vessel or company. What they were told goes if they may no longer see its records. */
+export async function moveUser(user, place) {
+  await user.update(place);
+  if (!user.companyId || user.companyRole === 'crew') await forgetNotifications(user.id);
+  await recheckSockets([user.id]);
 }

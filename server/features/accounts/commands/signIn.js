@@ -29,10 +29,12 @@ export async function checkPassword({ email, password }, ip) {
   return user;
 }
 
+export const openAccount = async (user) => ({ token: await startSession(user.id), user: presentUser(user) });
+
 export async function signIn(checked) {
   // A password that was changed while this one was being checked must not open a session.
   const user =
     checked && (await User.findOne({ where: { id: checked.id, passwordHash: checked.passwordHash }, lock: ROW_LOCK }));
   if (!user) throw unauthenticated('The e-mail address or the password is wrong.');
-  return { token: await startSession(user.id), user: presentUser(user) };
+  return openAccount(user);
 }

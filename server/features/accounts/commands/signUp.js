@@ -2,9 +2,9 @@ import { LIMITS } from '#domain/limits.js';
 import { User } from '#models/accounts.js';
 import { conflict } from '#platform/errors.js';
 import { rateLimit } from '#platform/rateLimit.js';
+import { mailCode } from '../codeMail.js';
 import { hashPassword } from '../passwords.js';
-import { presentUser } from '../presenter.js';
-import { startSession } from '../sessions.js';
+import { openAccount } from './signIn.js';
 
 const signUps = rateLimit({
   name: 'sign-ups',
@@ -19,11 +19,15 @@ export async function admitSignUp({ password }, ip) {
   return hashPassword(password);
 }
 
-export async function signUp({ name, email }, passwordHash) {
-  if (await User.count({ where: { email } })) {
-    const message = 'This e-mail address already has an account. Sign in instead.';
-    throw conflict(message, { fields: { email: message } });
-  }
-  const user = await User.create({ name, email, passwordHash });
-  return { token: await startSession(user.id), user: presentUser(user) };
+export async function assertEmailIsFree(email, advice) {
+  if (!(await User.count({ where: { email } }))) return;
+  const message = `This e-mail address already has an account. ${advice}`;
+  throw conflict(message, { fields: { email: message } });
+}
+
+export async function signUp({ name, email, emailConfirmedAt }, passwordHash) {
+  await assertEmailIsFree(email, 'Sign in instead.');
+  const user = await User.create({ name, email, emailConfirmedAt, passwordHash });
+  if (!emailConfirmedAt) await mailCode(user.id, 'confirm_email');
+  return openAccount(user);
 }

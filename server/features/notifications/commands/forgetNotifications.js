@@ -1,0 +1,3 @@
+import { Notification } from '#models/notifications.js';
+
+export const forgetNotifications = (userId) => Notification.destroy({ where: { userId } });

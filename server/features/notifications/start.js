@@ -1,0 +1,1 @@
+export { loadPushSender as default } from './push.js';
