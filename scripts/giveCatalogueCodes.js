@@ -1,7 +1,7 @@
 // Gives the starter catalogue's new items the next free codes of their sections. See docs/catalogue.md.
 import { readFileSync, writeFileSync } from 'node:fs';
-import { readSections, SEALS_FILE } from '../catalogue/index.js';
-import { extendLedger, keepsSeal, readLedger, sealOf } from '../catalogue/ledger.js';
+import { readSections, SEALS_FILE } from '#catalogue/index.js';
+import { extendLedger, keepsSeal, readLedger, sealOf } from '#catalogue/ledger.js';
 
 const seals = new Map(JSON.parse(readFileSync(SEALS_FILE, 'utf8')));
 const sections = await readSections();

@@ -1,14 +1,16 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { loadStarterFamilies } from '#catalogue/index.js';
+import { isStarterCode } from '#domain/itemCodes.js';
 import { selectRows } from '#platform/database/connection.js';
 import { nextNumber } from '#platform/database/counters.js';
 import { settings } from '#platform/settings.js';
-// eslint-disable-next-line no-restricted-imports -- this is the data folder, not the feature of the same name
-import { loadStarterFamilies } from '../../../catalogue/index.js';
 import { buildIndex } from './search/buildIndex.js';
 import { groupItems } from './search/groupItems.js';
 
 const IMPORTS = 'catalogue imports';
-const ROWS_PER_READ = 10_000;
+const ROWS_PER_READ = 2000;
 
+let starterFamilies;
 let current;
 let loadedRevision;
 
@@ -22,21 +24,26 @@ async function readRevision() {
 
 async function readImportedItems() {
   const items = [];
+  // All sizes of a product have the same unit and description, which need be in memory only once.
+  const texts = new Map();
+  const shared = (text) => texts.get(text) ?? texts.set(text, text).get(text);
   let rows;
   do {
     rows = await selectRows(
       `SELECT code, name, unit, description FROM catalogue_items WHERE code > $after ORDER BY code LIMIT ${ROWS_PER_READ}`,
       { after: items.at(-1)?.code ?? '' },
     );
-    for (const { code, name, unit, description } of rows)
-      items.push({ code, name, category: code.slice(0, 2), unit, description });
+    for (const { code, name, unit, description } of rows) {
+      items.push({ code, name, category: code.slice(0, 2), unit: shared(unit), description: shared(description) });
+    }
+    await letOthersRun();
   } while (rows.length === ROWS_PER_READ);
   return items;
 }
 
 function withoutReplaced(families, importedItems) {
-  if (importedItems.length === 0) return families;
-  const replaced = new Set(importedItems.map(({ code }) => code));
+  const replaced = new Set(importedItems.map(({ code }) => code).filter(isStarterCode));
+  if (replaced.size === 0) return families;
   return families
     .map((family) => ({ ...family, items: family.items.filter(({ code }) => !replaced.has(code)) }))
     .filter(({ items }) => items.length > 0);
@@ -45,9 +52,9 @@ function withoutReplaced(families, importedItems) {
 async function load() {
   const revision = await readRevision();
   const imported = await readImportedItems();
-  const starter = settings.starterCatalogue ? await loadStarterFamilies() : [];
+  starterFamilies ??= settings.starterCatalogue ? await loadStarterFamilies() : [];
   // The operator's items come first, so that they win a tie.
-  const index = await buildIndex([...groupItems(imported), ...withoutReplaced(starter, imported)]);
+  const index = await buildIndex([...groupItems(imported), ...withoutReplaced(starterFamilies, imported)]);
   loadedRevision = revision;
   return index;
 }

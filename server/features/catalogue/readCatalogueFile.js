@@ -64,17 +64,7 @@ const COLUMNS = {
   },
   details: {
     label: 'Details',
-    names: [
-      'long description',
-      'details',
-      'specification',
-      'specifications',
-      'spec',
-      'explanation',
-      'remarks',
-      'remark',
-      'notes',
-    ],
+    names: ['long description', 'details', 'specification', 'specifications', 'spec', 'explanation'],
   },
   size: { label: 'Size', names: ['size', 'dimensions'] },
   unit: {

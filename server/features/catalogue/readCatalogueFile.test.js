@@ -42,9 +42,9 @@ describe('a list as people save it', () => {
   });
 });
 
-it('puts a size in the name, and further wording in the description', async () => {
+it('puts a size in the name, details in the description, and private notes nowhere', async () => {
   const { items } = await read(
-    'Code,Name,Size,Description,Remarks\n230104,Bow shackle,16 mm,Galvanised,With certificate\n',
+    'Code,Name,Size,Description,Details,Notes\n230104,Bow shackle,16 mm,Galvanised,With certificate,Ask for a discount\n',
   );
   expect(items).toEqual([
     { code: '230104', name: 'Bow shackle, 16 mm', unit: 'piece', description: 'Galvanised · With certificate' },

@@ -3,7 +3,7 @@ import { refreshCatalogue } from './currentCatalogue.js';
 
 const CHECK_MS = 500;
 
-/** Loads the catalogue while the server starts to answer, and keeps it up with imports. A search waits for the load. */
+/** Loads the catalogue just after the start, unless a search asks for it sooner, and keeps it up with imports. */
 export default function watchCatalogue() {
   let refreshing;
   function refresh() {
@@ -12,7 +12,6 @@ export default function watchCatalogue() {
       .finally(() => (refreshing = undefined));
   }
 
-  refresh();
   const timer = setInterval(refresh, CHECK_MS);
   return async () => {
     clearInterval(timer);

@@ -1,4 +1,4 @@
-import { withPrefix } from './sortedLists.js';
+import { between } from './sortedLists.js';
 import { createTypoFinder } from './typos.js';
 import { wordRoot } from './words.js';
 
@@ -86,7 +86,9 @@ export class Vocabulary {
   completionsOf(prefix) {
     const inBritish = prefix.replace(/(?<=...i)z/, 's');
     return mostUsed(
-      [...new Set([prefix, inBritish])].flatMap((start) => withPrefix(this.#sortedWords, 'spelling', start)),
+      [...new Set([prefix, inBritish])].flatMap((start) =>
+        between(this.#sortedWords, start, `${start}\uffff`, ({ spelling }) => spelling),
+      ),
       COMPLETIONS_PER_LETTER * prefix.length,
     );
   }

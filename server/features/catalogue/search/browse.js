@@ -1,4 +1,4 @@
-import { findByCode } from './codes.js';
+import { findByCode, positionOfCode } from './codes.js';
 import { countBySection, inSection } from './sections.js';
 import { spreadFamilies } from './spread.js';
 
@@ -11,9 +11,9 @@ const familyGroups = ({ families, items }) =>
   }));
 
 /** All items of the family that `item` belongs to. */
-export function familyOf({ families, items, familyOfItem, positionByCode }, item) {
-  const { start, end } = families[familyOfItem[positionByCode.get(item.code)]];
-  return items.slice(start, end);
+export function familyOf(index, item) {
+  const { start, end } = index.families[index.familyOfItem[positionOfCode(index, item.code)]];
+  return index.items.slice(start, end);
 }
 
 /** Like `search`, with nothing typed: one item of each product before a second of any, or the `codes` in their order. */

@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { sortCodes } from './codes.js';
 import { readName, readTerms } from './labels.js';
 import { Tally } from './Tally.js';
 import { Vocabulary } from './Vocabulary.js';
@@ -74,8 +75,5 @@ export async function buildIndex(families) {
   const familyOfItem = new Int32Array(index.items.length);
   index.families.forEach(({ start, end }, position) => familyOfItem.fill(position, start, end));
   index.vocabulary.finish(familyOfItem);
-  const positionByCode = new Map();
-  index.items.forEach(({ code }, position) => positionByCode.set(code, position));
-  const itemsInCodeOrder = index.items.toSorted((a, b) => (a.code < b.code ? -1 : 1));
-  return { ...index, familyOfItem, positionByCode, itemsInCodeOrder, tally: new Tally({ ...index, familyOfItem }) };
+  return { ...index, familyOfItem, sortedCodes: sortCodes(index.items), tally: new Tally({ ...index, familyOfItem }) };
 }

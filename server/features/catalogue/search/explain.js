@@ -1,10 +1,10 @@
-import { hasNumberBetween } from './sortedLists.js';
+import { between } from './sortedLists.js';
 
 // What ties two tokens into one, as in "E27" and "M12 x 50".
 const JOINER = /^(| ?x ?|[/-])$/;
 
 const isInFamily = (term, { labels, start, end }) =>
-  labels.some(({ termIds }) => termIds.includes(term.id)) || hasNumberBetween(term.inVariants ?? [], start, end);
+  labels.some(({ termIds }) => termIds.includes(term.id)) || between(term.inVariants ?? [], start, end).length > 0;
 
 /** A mistyped or shortened word as the best match has it, and any other as it was typed. */
 function spellOut({ token, readings }, family) {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { loadStarterFamilies } from '../../../../catalogue/index.js';
+import { loadStarterFamilies } from '#catalogue/index.js';
 import { buildIndex } from './buildIndex.js';
 import { search } from './search.js';
 

@@ -32,13 +32,13 @@ function groupsOf({ index, matches }, isWanted) {
  */
 export function search(indexes, text, { category, codes, offset = 0, limit = 20 } = {}) {
   const byCode = indexes.map((index) => matchCodes(index, text));
-  const coded = byCode.flatMap(({ items }) => items).filter(({ code }) => !codes || codes.has(code));
+  const coded = [].concat(...byCode.map(({ items }) => items)).filter(({ code }) => !codes || codes.has(code));
 
   const answers = byCode.some(({ onlyCode }) => onlyCode) ? [] : indexes.map((index) => answerFrom(index, text));
   const bestGrasp = Math.max(...answers.map(({ grasp }) => grasp));
   const bestAnswers = answers.filter(({ grasp }) => grasp === bestGrasp);
 
-  const listed = new Set(coded);
+  const listed = new Set(answers.length > 0 ? coded : []);
   const isWanted =
     codes || listed.size > 0 ? (item) => !listed.has(item) && (!codes || codes.has(item.code)) : undefined;
   const groups = bestAnswers
@@ -52,7 +52,7 @@ export function search(indexes, text, { category, codes, offset = 0, limit = 20 
   return {
     items: [...shownCoded.slice(0, end), ...spreadFamilies(shownGroups, end - shownCoded.length)].slice(offset),
     total: shownGroups.reduce((sum, { size }) => sum + size, shownCoded.length),
-    sections: countBySection([...coded, ...groups]),
+    sections: countBySection(coded.concat(groups)),
     ...explain(clauses, matches[0]),
   };
 }

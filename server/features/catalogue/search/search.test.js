@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { itemNames } from '../../../../catalogue/expand.js';
+import { itemNames } from '#catalogue/expand.js';
 import { buildIndex } from './buildIndex.js';
 import { groupItems } from './groupItems.js';
 import { search } from './search.js';

@@ -1,21 +1,16 @@
-/** The first position in a sorted list at which `isBefore` no longer holds. */
-function firstPosition(list, isBefore) {
-  let [low, high] = [0, list.length];
+/** The part of a sorted list from `start` up to, but not including, `end`. */
+export function between(list, start, end, keyOf = (entry) => entry) {
+  return list.slice(firstFrom(list, start, keyOf), firstFrom(list, end, keyOf));
+}
+
+/** The position of the first entry of a sorted list that is not below `key`. */
+function firstFrom(list, key, keyOf) {
+  let low = 0;
+  let high = list.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (isBefore(list[middle])) low = middle + 1;
+    if (keyOf(list[middle]) < key) low = middle + 1;
     else high = middle;
   }
   return low;
 }
-
-/** Those of `records`, which are sorted by `field`, in which it starts with `prefix`. */
-export function withPrefix(records, field, prefix) {
-  const [start, end] = [prefix, `${prefix}\uffff`].map((text) =>
-    firstPosition(records, (record) => record[field] < text),
-  );
-  return records.slice(start, end);
-}
-
-export const hasNumberBetween = (numbers, start, end) =>
-  numbers[firstPosition(numbers, (number) => number < start)] < end;

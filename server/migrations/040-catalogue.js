@@ -1,7 +1,7 @@
 import { key, reference, text, timestamps } from '#platform/database/columns.js';
 
 export default {
-  name: '025-catalogue',
+  name: '040-catalogue',
   async up({ context: schema }) {
     await schema.createTable('catalogue_items', { code: key(), name: text(), unit: text(), description: text() });
 
