@@ -1,6 +1,7 @@
 /**
  * Exports the web app to app/dist, unless that already holds these sources.
- * `--quick` leaves out tree shaking, which Metro cannot cache, and compresses less: for work on the screens.
+ * `--quick` compresses less, for work on the screens.
+ * Expo's tree shaking stays off: it takes minutes on every build and leaves the first load the same size.
  */
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
@@ -58,13 +59,12 @@ function isBuilt(fingerprint, quick) {
   return built.fingerprint === fingerprint && (quick || !built.quick);
 }
 
-function exportApp(folder, quick) {
+function exportApp(folder) {
   const expo = createRequire(path.join(appFolder, 'package.json')).resolve('expo/bin/cli');
-  const treeShaking = quick ? {} : { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
   const { status } = spawnSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: appFolder,
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, ...treeShaking, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   if (status !== 0) {
     console.error('The web app could not be built.');
@@ -86,7 +86,7 @@ if (!isBuilt(fingerprint, quick)) {
   console.log('Building the web app. The first time takes a minute or two.');
   // Built aside, so that a failed build leaves the last good one.
   const folder = path.join(appFolder, '.expo', 'web-export');
-  exportApp(folder, quick);
+  exportApp(folder);
   await writeServiceWorker(folder);
   await Promise.all(
     filesIn(folder)
