@@ -16,11 +16,18 @@ function withImage(source, work) {
 
 // The entry that points to EXIF's GPS block (tag 0x8825, one value), in both byte orders.
 const GPS_ENTRY = /882500(04|0d)00000001|2588(04|0d)0001000000/;
+// IPTC's city and place within it.
+const PLACE_ENTRY = /1c025[ac]/;
 const PLACE_WORDS = /GPS|Location|photoshop:City|Raw profile type (exif|APP1|xmp)/i;
 
-function needsCleaning({ orientation = 1, exif, xmp, comments = [] }) {
+function needsCleaning({ orientation = 1, exif, iptc, xmp, comments = [] }) {
   const notes = [xmp, ...comments.map(({ keyword }) => keyword)].join();
-  return orientation > 1 || GPS_ENTRY.test(exif?.toString('hex')) || PLACE_WORDS.test(notes);
+  return (
+    orientation > 1 ||
+    GPS_ENTRY.test(exif?.toString('hex')) ||
+    PLACE_ENTRY.test(iptc?.toString('hex')) ||
+    PLACE_WORDS.test(notes)
+  );
 }
 
 /** Writes an upright copy without metadata to `target` and gives true, if the photo is turned or says where it was taken. */
