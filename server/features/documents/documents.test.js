@@ -1,30 +1,27 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import sharp from 'sharp';
-import { beforeAll, expect, it, vi } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { LIMITS } from '#domain/limits.js';
+import { notFound } from '#platform/errors.js';
+import { office } from '#platform/http/policies.js';
 import { QueuedJob } from '#platform/jobs/job.js';
 import { settings } from '#platform/settings.js';
 import { createColleague, createOwner, createSupplier } from '#test/accounts.js';
 import { blankImage, pdfFile, photoFile } from '#test/files.js';
 import { openSocket } from '#test/socket.js';
 import { useServer } from '#test/useServer.js';
+import { documentRoutes } from './documentRoutes.js';
 import jobs from './jobs.js';
+import routes from './routes.js';
 
 // This feature knows no record that has documents, so the test brings one: a crate, seen by the companies listed.
-const crates = vi.hoisted(() => new Map());
-vi.mock('../../loadFeatures.js', async (original) => {
-  const { documentRoutes } = await import('./documentRoutes.js');
-  const { notFound } = await import('#platform/errors.js');
-  const { office } = await import('#platform/http/policies.js');
-  function access({ companyId }, id) {
-    if (!crates.get(id)?.audience.companyIds.includes(companyId)) throw notFound('crate');
-    return crates.get(id);
-  }
-  const features = await (await original()).loadFeatures();
-  const crateRoutes = documentRoutes('/crates/:id/documents', { parentType: 'crate', policy: office(), access });
-  return { loadFeatures: () => ({ ...features, routes: [...features.routes, ...crateRoutes] }) };
-});
+const crates = new Map();
+function access({ companyId }, id) {
+  if (!crates.get(id)?.audience.companyIds.includes(companyId)) throw notFound('crate');
+  return crates.get(id);
+}
+routes.push(...documentRoutes('/crates/:id/documents', { parentType: 'crate', policy: office(), access }));
 
 const server = useServer();
 
