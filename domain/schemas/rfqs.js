@@ -1,29 +1,14 @@
 import * as z from 'zod/mini';
 import { groupThousands } from '../decimal.js';
-import { normaliseItemCode } from '../itemCodes.js';
 import { LIMITS } from '../limits.js';
 import { RFQ_STATUSES } from '../rfqs.js';
-import { normaliseUnit } from '../units.js';
-import { day, id, listOf, listQuery, optional, optionalText, quantity, text, wholeNumber } from './fields.js';
+import { day, id, listOf, listQuery, optional, optionalText, text, wholeNumber } from './fields.js';
 import { port } from './portField.js';
+import { RFQ_TEXT_LENGTHS, rfqLineSchema } from './rfqLine.js';
 
 const version = z.optional(wholeNumber(0, 1_000_000_000));
 
-const line = z
-  .object({
-    id: z.optional(id),
-    itemCode: optional(text(20).check(z.overwrite((typed) => normaliseItemCode(typed) ?? typed))),
-    description: optionalText(1000),
-    qty: optional(quantity),
-    unit: optional(text(40).check(z.overwrite(normaliseUnit))),
-    remark: optionalText(1000),
-  })
-  .check(
-    z.refine(({ itemCode, description }) => Boolean(itemCode || description), {
-      path: ['description'],
-      error: 'Give a code or a description.',
-    }),
-  );
+const supplierIds = listOf(id, 200);
 
 /** Everything may be left out, because a draft may be incomplete. */
 export const rfqChangesSchema = z.object({
@@ -33,11 +18,11 @@ export const rfqChangesSchema = z.object({
   port: optional(port),
   requiredBy: optional(day),
   quoteBy: optional(day),
-  title: optionalText(120),
-  buyerReference: optionalText(60),
-  invitedSupplierIds: z.optional(listOf(id, 200)),
+  title: optionalText(RFQ_TEXT_LENGTHS.title),
+  buyerReference: optionalText(RFQ_TEXT_LENGTHS.buyerReference),
+  invitedSupplierIds: z.optional(supplierIds),
   lines: z.optional(
-    listOf(line, LIMITS.requestLines, `A request has at most ${groupThousands(LIMITS.requestLines)} lines.`),
+    listOf(rfqLineSchema, LIMITS.requestLines, `A request has at most ${groupThousands(LIMITS.requestLines)} lines.`),
   ),
 });
 
@@ -45,6 +30,12 @@ export const rfqSchema = z.extend(rfqChangesSchema, { id: z.optional(id) });
 
 export const sendRfqSchema = z.object({ version });
 
+export const inviteSuppliersSchema = z.object({ supplierIds });
+
 export const endRfqSchema = z.object({ reason: optionalText(500) });
 
 export const rfqListQuery = listQuery({ q: text(100), status: z.enum(RFQ_STATUSES), vesselId: id });
+
+export const supplierListQuery = listQuery({ q: text(100), port });
+
+export const rfqThreadQuery = z.object({ supplierId: optional(id) });

@@ -4,6 +4,7 @@ import {
   id,
   instant,
   integer,
+  key,
   nullable,
   reference,
   scaled,
@@ -22,7 +23,7 @@ export default {
       status: text(),
       version: integer(),
       vesselId: nullable(reference('vessels')),
-      portCallId: nullable(reference('port_calls')),
+      portCallId: nullable(reference('port_calls', 'SET NULL')),
       port: nullable(text()),
       requiredBy: nullable(day()),
       quoteBy: nullable(day()),
@@ -31,15 +32,20 @@ export default {
       lineCount: integer(),
       openLineCount: integer(),
       quoteCount: integer(),
+      draftedByCrew: boolean(),
+      handedOverAt: nullable(instant()),
+      linkCode: text(),
       sentAt: nullable(instant()),
       timeZone: nullable(text()),
       openToAll: boolean(),
+      toldSupplierCount: integer(),
       ...timestamps(),
     });
     await schema.addIndex('rfqs', ['buyerCompanyId', 'createdAt', 'id']);
     await schema.addIndex('rfqs', ['vesselId', 'status']);
     await schema.addIndex('rfqs', ['status', 'requiredBy']);
     await schema.addIndex('rfqs', ['portCallId']);
+    await schema.addIndex('rfqs', ['linkCode'], { unique: true });
 
     await schema.createTable('rfq_lines', {
       id: id(),
@@ -58,10 +64,19 @@ export default {
       rfqId: { ...reference('rfqs', 'CASCADE'), primaryKey: true },
       supplierId: { ...reference('companies'), primaryKey: true },
       invited: boolean(),
+      picked: boolean(),
+      joinedByLink: boolean(),
+      threadId: nullable(reference('threads', 'SET NULL')),
       openedAt: nullable(instant()),
       declinedAt: nullable(instant()),
       declineReason: nullable(text()),
     });
     await schema.addIndex('rfq_suppliers', ['supplierId', 'invited', 'rfqId']);
+
+    await schema.createTable('item_matches', {
+      companyId: { ...reference('companies'), primaryKey: true },
+      descriptionHash: key(),
+      itemCode: text(),
+    });
   },
 };

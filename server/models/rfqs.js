@@ -1,7 +1,10 @@
-import { boolean, day, id, instant, integer, nullable, scaled, text, uuid } from '#platform/database/columns.js';
+import { randomBytes } from 'node:crypto';
+import { boolean, day, id, instant, integer, key, nullable, scaled, text, uuid } from '#platform/database/columns.js';
 import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
 import { Company } from './accounts.js';
 import { PortCall, Vessel } from './fleet.js';
+
+export const newLinkCode = () => randomBytes(16).toString('hex');
 
 export const Rfq = defineModel('rfqs', {
   id: id(),
@@ -22,10 +25,15 @@ export const Rfq = defineModel('rfqs', {
   openLineCount: integer(0),
   // Suppliers whose latest quote is not withdrawn.
   quoteCount: integer(0),
-  // These three are fixed on Send.
+  draftedByCrew: boolean(),
+  handedOverAt: nullable(instant()),
+  // The secret of the invitation link.
+  linkCode: text(newLinkCode),
+  // These four are fixed on Send.
   sentAt: nullable(instant()),
   timeZone: nullable(text()),
   openToAll: boolean(),
+  toldSupplierCount: integer(0),
 });
 
 export const RfqLine = defineModel(
@@ -51,11 +59,23 @@ export const RfqSupplier = defineModel(
   {
     rfqId: { ...uuid(), primaryKey: true },
     supplierId: { ...uuid(), primaryKey: true },
+    // Picked by the buyer, or come by the invitation link.
     invited: boolean(),
+    picked: boolean(),
+    joinedByLink: boolean(),
+    // The private thread with the buyer, from when the request is sent.
+    threadId: nullable(uuid()),
     openedAt: nullable(instant()),
     declinedAt: nullable(instant()),
     declineReason: nullable(text()),
   },
+  { timestamps: false },
+);
+
+/** The code that a company last chose for a description. */
+export const ItemMatch = defineModel(
+  'item_matches',
+  { companyId: { ...uuid(), primaryKey: true }, descriptionHash: key(), itemCode: text() },
   { timestamps: false },
 );
 

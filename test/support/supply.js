@@ -22,6 +22,8 @@ export async function draftRequest(owner, fields) {
 
 export const sendRequest = async (owner, fields) => owner.post(`/rfqs/${(await draftRequest(owner, fields)).id}/send`);
 
+export const linkCodeOf = ({ invitationLink }) => invitationLink.split('/').pop();
+
 /** `prices` has one for each line of the request, with null for "not available". */
 export const quoteFields = (rfq, prices = rfq.lines.map(() => '12.50'), fields) => ({
   currency: 'USD',

@@ -32,6 +32,7 @@ export const presentRfqSummary = (rfq, side) => ({
     version: rfq.version,
     portCallId: rfq.portCallId,
     quoteCount: rfq.quoteCount,
+    handedOverAt: rfq.handedOverAt,
     updatedAt: rfq.updatedAt,
   }),
 });

@@ -1,23 +1,77 @@
+import { party } from '#features/accounts/presenter.js';
+import { readTimeline } from '#features/timeline/timeline.js';
+import { Order } from '#models/orders.js';
 import { Rfq, RfqSupplier } from '#models/rfqs.js';
 import { containsWords } from '#platform/database/textSearch.js';
+import { invalidField } from '#platform/errors.js';
 import { findPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
+import { invitationLinkOf, takesNewcomers } from './invitationLink.js';
 import { findLinesWithOrders } from './lines.js';
 import { findRfq, ownRfqs, rfqSide } from './policy.js';
 import { presentRfqLine, presentRfqSummary, RFQ_PARTS } from './presenter.js';
+import { readStandings } from './suppliers.js';
+import { presentThread, readRfqThread } from './threads.js';
 
-export const findInvitedIds = async (rfqId) =>
-  (await RfqSupplier.findAll({ where: { rfqId, invited: true } })).map(({ supplierId }) => supplierId);
+const SEARCHED = ['reference', 'title', 'buyerReference', 'vessel.name'];
 
-export function listRfqs(actor, { q, status, vesselId, ...page }) {
-  const where = [
-    ownRfqs(actor),
-    givenFilters({ status, vesselId }),
-    containsWords(['reference', 'title', 'buyerReference'], q),
-  ];
-  return findPage(Rfq, page, { where, include: RFQ_PARTS, order: NEWEST_FIRST }, (rfqs) =>
-    rfqs.map((rfq) => presentRfqSummary(rfq, rfqSide(actor, rfq))),
-  );
+export async function listRfqs(actor, { q, status, vesselId, ...page }) {
+  const all = [ownRfqs(actor), givenFilters({ vesselId })];
+  const options = {
+    where: [...all, givenFilters({ status }), containsWords(SEARCHED, q)],
+    // An empty `where` keeps the join in the count, which a search by the vessel's name needs.
+    include: [{ association: 'vessel', required: false, where: q ? {} : undefined }, party('buyer')],
+    order: NEWEST_FIRST,
+  };
+  const present = (rfqs) => rfqs.map((rfq) => presentRfqSummary(rfq, rfqSide(actor, rfq)));
+  const groups = await Rfq.count({ where: all, group: ['status'] });
+  return {
+    ...(await findPage(Rfq, page, options, present)),
+    counts: Object.fromEntries(groups.map((group) => [group.status, group.count])),
+  };
 }
+
+async function readOrders({ id, openLineCount, lineCount }) {
+  if (openLineCount === lineCount) return [];
+  const orders = await Order.findAll({
+    attributes: ['id', 'reference', 'status', 'lineCount'],
+    where: { rfqId: id },
+    include: party('supplier'),
+    order: ['reference'],
+  });
+  return orders.map((order) => ({
+    id: order.id,
+    reference: order.reference,
+    status: order.status,
+    lineCount: order.lineCount,
+    supplierName: order.supplier.name,
+  }));
+}
+
+const readProgress = async (rfq) => ({
+  orders: await readOrders(rfq),
+  timeline: rfq.status === 'draft' ? [] : await readTimeline(rfq.id),
+});
+
+const PARTS_BY_SIDE = {
+  crew: (_actor, rfq) => readProgress(rfq),
+
+  async buyer(actor, rfq) {
+    const suppliers = await readStandings(actor, rfq);
+    return {
+      ...(await readProgress(rfq)),
+      suppliers,
+      invitedSupplierIds: suppliers.filter(({ picked }) => picked).map(({ id }) => id),
+      toldSupplierCount: rfq.toldSupplierCount,
+      invitationLink: takesNewcomers(rfq) ? invitationLinkOf(rfq) : null,
+    };
+  },
+
+  async supplier(actor, rfq) {
+    const own = await RfqSupplier.findOne({ where: { rfqId: rfq.id, supplierId: actor.companyId } });
+    const { invited = false, openedAt = null, declinedAt = null, declineReason = null, threadId } = own ?? {};
+    return { invited, openedAt, declinedAt, declineReason, ...(await presentThread(actor, threadId)) };
+  },
+};
 
 export async function readRfq(actor, id) {
   const rfq = await findRfq(actor, id, { include: RFQ_PARTS });
@@ -25,6 +79,12 @@ export async function readRfq(actor, id) {
   return {
     ...presentRfqSummary(rfq, side),
     lines: (await findLinesWithOrders(id)).map(presentRfqLine),
-    ...(side !== 'supplier' && { invitedSupplierIds: await findInvitedIds(id) }),
+    ...(await PARTS_BY_SIDE[side](actor, rfq)),
   };
+}
+
+export async function readThreadOf(actor, id, { supplierId }) {
+  const isBuyer = rfqSide(actor, await findRfq(actor, id)) === 'buyer';
+  if (isBuyer && !supplierId) throw invalidField('supplierId', 'Name the supplier.');
+  return readRfqThread(actor, id, isBuyer ? supplierId : actor.companyId);
 }

@@ -2,6 +2,7 @@ import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
 import { addToTimeline } from '#features/timeline/timeline.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { buyingSide } from '../policy.js';
+import { everyoneOn } from '../suppliers.js';
 
 /** Keeps a locked request's status and counts in step with its quotes and orders. */
 export async function recordProgress(rfq, { quoteCount, orderedLineCount }) {
@@ -16,4 +17,5 @@ export async function recordProgress(rfq, { quoteCount, orderedLineCount }) {
 export async function recordEnd(actor, rfq, status, reason) {
   await rfq.update({ status });
   await addToTimeline(rfq.id, actor, status, { reason });
+  await announceChange(await everyoneOn(rfq), 'rfq', rfq.id);
 }

@@ -6,6 +6,7 @@ import { findItems } from '#features/catalogue/queries.js';
 import { RfqLine } from '#models/rfqs.js';
 import { insertRows } from '#platform/database/plainRows.js';
 import { invalidField } from '#platform/errors.js';
+import { rememberMatches } from '../matches.js';
 
 function assertUsableCode({ itemCode, description }, position) {
   if (!isImpaCode(itemCode)) {
@@ -24,7 +25,10 @@ function assertUsableCode({ itemCode, description }, position) {
 /** Each line keeps its own copy of the item's name and unit, so that a catalogue change never alters a document. */
 export async function replaceLines(rfq, lines) {
   const items = await findItems(lines.map(({ itemCode }) => itemCode).filter(Boolean), rfq.buyerCompanyId);
+  const ids = new Set();
   const rows = lines.map((line, position) => {
+    if (line.id && ids.has(line.id)) throw invalidField(`lines.${position}.id`, 'Two lines have this id.');
+    ids.add(line.id);
     const item = items.get(line.itemCode);
     if (line.itemCode && !item) assertUsableCode(line, position);
     return {
@@ -43,8 +47,10 @@ export async function replaceLines(rfq, lines) {
 
   await RfqLine.destroy({ where: { rfqId: rfq.id } });
   await insertRows(RfqLine, rows);
-  await rememberItemCodes(
+  const coded = rows.filter(({ itemCode }) => itemCode);
+  await rememberItemCodes(rfq.buyerCompanyId, coded);
+  await rememberMatches(
     rfq.buyerCompanyId,
-    rows.filter(({ itemCode }) => itemCode),
+    coded.filter(({ itemCode, description }) => description !== items.get(itemCode)?.name),
   );
 }

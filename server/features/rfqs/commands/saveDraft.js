@@ -1,4 +1,5 @@
-import { dayOf, todayIn } from '#domain/days.js';
+import { todayIn } from '#domain/days.js';
+import { requiredByFor } from '#domain/rfqs.js';
 import { findVessel, visibleVessels } from '#features/fleet/policy.js';
 import { PortCall } from '#models/fleet.js';
 import { Rfq } from '#models/rfqs.js';
@@ -7,8 +8,8 @@ import { ROW_LOCK } from '#platform/database/transaction.js';
 import { invalidField, notFound } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { buyingSide } from '../policy.js';
-import { lockDraft } from './lockDraft.js';
-import { replaceInvitations } from './replaceInvitations.js';
+import { replaceInvitations } from './inviteSuppliers.js';
+import { lockRfq } from './lockRfq.js';
 import { replaceLines } from './replaceLines.js';
 
 async function detailsOfPortCall(actor, { portCallId, vesselId, requiredBy }) {
@@ -17,9 +18,11 @@ async function detailsOfPortCall(actor, { portCallId, vesselId, requiredBy }) {
   });
   if (!call) throw notFound('port call');
   if (vesselId && vesselId !== call.vesselId) throw invalidField('portCallId', 'This port call is another vessel’s.');
-  // A ship that is already alongside needs her stores by the day she sails.
-  const day = dayOf(call.eta) < todayIn(actor.timeZone) ? dayOf(call.etd) : dayOf(call.eta);
-  return { vesselId: call.vesselId, port: call.port, requiredBy: requiredBy ?? day };
+  return {
+    vesselId: call.vesselId,
+    port: call.port,
+    requiredBy: requiredBy ?? requiredByFor(call, todayIn(actor.timeZone)),
+  };
 }
 
 /** Fills in what a port call gives, and locks the vessel, so that it is not deleted from under the draft. */
@@ -47,10 +50,11 @@ async function save(rfq, { lines, invitedSupplierIds, ...details }) {
 export async function createDraft(actor, { id, ...fields }) {
   const details = await withVessel(actor, fields);
   const reference = await nextReference('RFQ', actor.companyId);
-  return save(Rfq.build({ id, reference, buyerCompanyId: actor.companyId, createdById: actor.userId }), details);
+  const author = { buyerCompanyId: actor.companyId, createdById: actor.userId, draftedByCrew: actor.isCrew };
+  return save(Rfq.build({ id, reference, ...author }), details);
 }
 
 export async function changeDraft(actor, id, { version, ...fields }) {
   const details = await withVessel(actor, fields);
-  return save(await lockDraft(actor, id, 'edit', version), details);
+  return save(await lockRfq(actor, id, 'edit', version), details);
 }

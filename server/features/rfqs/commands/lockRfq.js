@@ -3,8 +3,8 @@ import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, conflict } from '#platform/errors.js';
 import { findRfq, rfqSide } from '../policy.js';
 
-/** Locks a draft for `action`. With a `version`, it must still be as the caller last saw it. */
-export async function lockDraft(actor, id, action, version) {
+/** Locks a request for `action`. With a `version`, it must still be as the caller last saw it. */
+export async function lockRfq(actor, id, action, version) {
   const rfq = await findRfq(actor, id, { lock: ROW_LOCK });
   assertAllowed(rfqLife, action, rfqSide(actor, rfq), rfq);
   if (version !== undefined && version !== rfq.version) {

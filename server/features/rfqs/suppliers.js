@@ -1,0 +1,74 @@
+import { literal, Op } from 'sequelize';
+import { party, presentParty } from '#features/accounts/presenter.js';
+import { tradingAs } from '#features/accounts/queries.js';
+import { unreadCounts } from '#features/threads/queries.js';
+import { Company } from '#models/accounts.js';
+import { Quote } from '#models/quotes.js';
+import { RfqSupplier } from '#models/rfqs.js';
+import { sequelize } from '#platform/database/connection.js';
+import { containsWords } from '#platform/database/textSearch.js';
+import { findPage } from '#platform/http/paging.js';
+
+const otherSuppliers = (buyerId) => ({ ...tradingAs('supplier'), id: { [Op.ne]: buyerId } });
+
+const serves = (port) =>
+  literal(
+    `EXISTS (SELECT 1 FROM supply_ports p WHERE p."companyId" = companies.id AND p.port = ${sequelize.escape(port ?? '')})`,
+  );
+
+// Three imagined reviews of four stars, so that one of five does not outrank a hundred of 4.8.
+const STEADY_RATING = literal('("ratingStars" + 12.0) / ("ratingCount" + 3)');
+
+export async function findSupplierIdsAtPort(buyerId, port) {
+  const where = [otherSuppliers(buyerId), serves(port)];
+  return (await Company.findAll({ attributes: ['id'], where, raw: true })).map(({ id }) => id);
+}
+
+/** Whom a buyer can invite: those who serve the port first, then the best rated. */
+export async function listSuppliers({ companyId }, { q, port, ...page }) {
+  const atPort = new Set(port ? await findSupplierIdsAtPort(companyId, port) : []);
+  const options = {
+    where: [otherSuppliers(companyId), containsWords(['name'], q)],
+    order: [[serves(port), 'DESC'], [STEADY_RATING, 'DESC'], 'name', 'id'],
+  };
+  const present = (company) => ({ ...presentParty(company), servesPort: atPort.has(company.id) });
+  return { ...(await findPage(Company, page, options, (rows) => rows.map(present))), atPortCount: atPort.size };
+}
+
+export const findSupplierIds = async (where) =>
+  (await RfqSupplier.findAll({ attributes: ['supplierId'], where, raw: true })).map(({ supplierId }) => supplierId);
+
+/** An audience: the buying side, and each supplier that was invited or has opened the sent request. */
+export const everyoneOn = async (rfq) => ({
+  companyIds: [rfq.buyerCompanyId, ...(rfq.sentAt ? await findSupplierIds({ rfqId: rfq.id }) : [])],
+  crewOf: rfq.vesselId,
+});
+
+function standingOf({ declinedAt, openedAt }, quote) {
+  if (quote && !quote.withdrawnAt) return { standing: 'quoted', since: quote.createdAt };
+  if (declinedAt) return { standing: 'declined', since: declinedAt };
+  if (quote) return { standing: 'withdrawn', since: quote.withdrawnAt };
+  return { standing: openedAt ? 'opened' : 'invited', since: openedAt };
+}
+
+/** For the buyer alone: where each supplier stands with a request. */
+export async function readStandings(actor, rfq) {
+  const rows = await RfqSupplier.findAll({
+    where: { rfqId: rfq.id },
+    include: party('supplier'),
+    order: [['supplier', 'name'], 'supplierId'],
+  });
+  const attributes = ['supplierCompanyId', 'createdAt', 'withdrawnAt'];
+  const quotes = rfq.sentAt ? await Quote.findAll({ attributes, where: { rfqId: rfq.id, isLatest: true } }) : [];
+  const quoteOf = new Map(quotes.map((quote) => [quote.supplierCompanyId, quote]));
+  const unread = await unreadCounts(actor, rows.map(({ threadId }) => threadId).filter(Boolean));
+  return rows.map((row) => ({
+    ...presentParty(row.supplier),
+    ...standingOf(row, quoteOf.get(row.supplierId)),
+    picked: row.picked,
+    joinedByLink: row.joinedByLink,
+    declineReason: row.declineReason,
+    threadId: row.threadId,
+    unreadMessages: unread.get(row.threadId) ?? 0,
+  }));
+}
