@@ -9,7 +9,7 @@ export default [
   { name: 'Grapefruit', unit: 'kg', description: 'Large breakfast citrus.', made: ['{pink|white}, fresh'] },
   { name: 'Pomelo', unit: 'kg', description: 'Thick-skinned citrus that keeps for weeks.', aka: ['suha'], made: ['fresh'] },
   { name: 'Pears', unit: 'kg', description: 'Supplied firm to ripen aboard.', aka: ['nashi'], made: ['{green|Asian}, fresh'] },
-  { name: 'Grapes', unit: 'kg', description: 'Table grapes in bunches.', aka: ['ubas'], made: ['{green|red|black}, fresh'] },
+  { name: 'Grapes', unit: 'kg', description: 'Table grapes in bunches.', aka: ['ubas'], made: ['{green|red|black}, fresh', '{green|red} seedless, fresh'] },
   { name: 'Watermelon', unit: 'kg', description: 'Whole red-fleshed melons.', aka: ['pakwan'], made: ['fresh'] },
   { name: 'Melon', unit: 'kg', description: 'Whole sweet melons.', aka: ['sweet melon', 'honey melon', 'muskmelon'], made: ['{honeydew|cantaloupe|Galia}, fresh'] },
   { name: 'Pineapple', unit: 'kg', description: 'Whole fruit with crown.', aka: ['ananas', 'pinya'], made: ['fresh'] },

@@ -3,7 +3,7 @@ export default [
   { name: 'Flattened rice', unit: 'kg', description: 'Rice flakes for breakfast.', aka: ['poha', 'pinipig'] },
   { name: 'Spaghetti', unit: 'pack', description: 'Long durum wheat pasta.', made: ['{500 g|1 kg|5 kg}'] },
   { name: 'Pasta', unit: 'pack', description: 'Dried durum wheat shapes.', made: ['{macaroni|penne|fusilli|farfalle|tagliatelle|lasagne|vermicelli}, 500 g', '{macaroni|penne|fusilli}, 5 kg', '{elbow macaroni|rigatoni|linguine|fettuccine|shells|orzo|cannelloni}, 500 g'] },
-  { name: 'Noodles', unit: 'pack', description: 'Dried Asian noodles.', aka: ['pancit canton', 'bihon', 'sotanghon'], made: ['{egg|rice|glass|udon|soba|misua}, 500 g'] },
+  { name: 'Noodles', unit: 'pack', description: 'Dried Asian noodles.', aka: ['pancit canton', 'bihon', 'sotanghon', 'rice vermicelli'], made: ['{egg|rice|glass|udon|soba|misua}, 500 g'] },
   { name: 'Instant noodles', unit: 'carton', description: 'Single servings for night watches.', aka: ['ramen', 'Maggi', 'Indomie', 'Lucky Me'], made: ['{chicken|beef|seafood|vegetable|masala}, {40 packets|24 cups}'] },
   { name: 'Buckwheat', unit: 'kg', description: 'Roasted groats.', aka: ['grechka', 'kasha'] },
   { name: 'Grains', unit: 'kg', description: 'For porridge, soup and side dishes.', aka: ['groats'], made: ['{pearl barley|millet|bulgur|couscous|quinoa}'] },

@@ -1,6 +1,6 @@
 export default [
   { name: 'Canned tomatoes', unit: 'can', description: 'Plum tomatoes in juice.', aka: ['tinned tomatoes'], made: ['{whole peeled|chopped}, {400 g|800 g|2.5 kg}'] },
-  { name: 'Tomato paste', unit: 'can', description: 'Double concentrate.', aka: ['tomato puree'], made: ['{70 g|400 g|800 g|2.2 kg}'] },
+  { name: 'Tomato paste', unit: 'can', description: 'Double concentrate.', aka: ['tomato puree', 'canned tomato paste'], made: ['{70 g|400 g|800 g|2.2 kg}'] },
   { name: 'Pasta sauce', unit: 'jar', description: 'Ready-made sauce.', aka: ['spaghetti sauce', 'passata'], made: ['{tomato|bolognese|sweet Filipino style}, 500 g', 'pesto, 190 g'] },
   { name: 'Baked beans', unit: 'can', description: 'White beans in tomato sauce.', aka: ['pork and beans'], made: ['{415 g|2.6 kg}'] },
   { name: 'Canned pulses', unit: 'can', description: 'Cooked, in brine.', aka: ['tinned beans'], made: ['{red kidney beans|white beans|chickpeas|fava beans}, {400 g|2.5 kg}'] },

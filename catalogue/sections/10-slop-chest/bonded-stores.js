@@ -14,7 +14,7 @@ export default [
   { name: 'Soft drink', unit: 'case', description: 'Carbonated drinks.', aka: ['Coca-Cola', 'Coke', 'Pepsi', 'Sprite', 'Fanta', '7Up', 'soda'], made: ['{cola|diet cola|lemon-lime|orange|tonic water|soda water|ginger ale}, {24 × 330 ml cans|6 × 1.5 l}'] },
   { name: 'Energy drink', unit: 'case', description: 'Caffeinated drink in cans.', aka: ['Red Bull'], made: ['{regular|sugar-free}, 24 × 250 ml'] },
   { name: 'Sports drink', unit: 'case', description: 'Isotonic drink for hot work.', aka: ['Gatorade', 'Pocari Sweat', 'electrolyte drink'], made: ['24 × 500 ml'] },
-  { name: 'Chocolate bar', unit: 'piece', description: 'Keep cool.', aka: ['Snickers', 'Mars', 'KitKat', 'Toblerone'], made: ['{milk|dark|white|nut|caramel|wafer}, {50|100} g'] },
+  { name: 'Chocolate bar', unit: 'piece', description: 'Keep cool.', aka: ['Snickers', 'Mars', 'KitKat', 'Toblerone'], made: ['{milk|peanut and caramel|wafer|dark|white|nut|caramel}, {50|100} g'] },
   { name: 'Sweets', unit: 'pack', description: 'Bagged confectionery.', aka: ['candy'], made: ['{boiled|toffees|mints|fruit gums}, {200 g|1 kg}'] },
   { name: 'Chewing gum', unit: 'pack', description: 'Sugar-free pellets.', aka: ['Orbit'], made: ['{peppermint|spearmint|fruit}'] },
   { name: 'Potato crisps', unit: 'pack', description: 'Savoury snack.', aka: ['potato chips', 'Pringles', 'Lays'], made: ['{salted|paprika|sour cream|barbecue|cheese}, 150 g'] },

@@ -3,7 +3,7 @@ const COLOURS = '{white|light blue|navy|green|beige}';
 export default [
   { name: 'Bath towel', unit: 'piece', description: 'Cotton terry towel for cabins.', aka: ['shower towel', 'bath sheet'], made: [`${COLOURS}, {60 × 120|70 × 140|90 × 150} cm`] },
   { name: 'Hand towel', unit: 'piece', description: 'Cotton terry towel for the washbasin.', aka: ['face towel'], made: [`${COLOURS}, {40 × 70|50 × 100} cm`] },
-  { name: 'Face cloth', unit: 'piece', description: 'Small terry square.', aka: ['flannel', 'washcloth'], made: [`${COLOURS}, 30 × 30 cm`] },
+  { name: 'Face cloth', unit: 'piece', description: 'Small terry square.', aka: ['flannel', 'washcloth', 'face towel'], made: [`${COLOURS}, 30 × 30 cm`] },
   { name: 'Bath mat', unit: 'piece', description: 'Heavy washable terry mat.', aka: ['foot towel', 'bathroom rug'], made: [`cotton, ${COLOURS}, 50 × 80 cm`] },
   { name: 'Bathrobe', unit: 'piece', description: 'Terry gown with belt.', aka: ['dressing gown'], made: ['{M|L|XL|2XL}'] },
   { name: 'Tea towel', unit: 'piece', description: 'For drying dishes and glasses.', aka: ['dish towel', 'galley towel', 'kitchen towel', 'glass cloth'], made: ['{cotton check|linen|waffle}, 50 × 70 cm'] },

@@ -3,7 +3,7 @@ const MAINS = '{110|220} V';
 export default [
   { name: 'Electric kettle', unit: 'piece', description: 'Cordless, with boil-dry cut-out.', aka: ['water kettle'], made: [`{1.7|2.5} l, ${MAINS}`] },
   { name: 'Water boiler', unit: 'piece', description: 'Urn with a tap for the pantry.', aka: ['tea urn', 'hot water dispenser', 'thermo pot'], made: [`{5|10|20} l, ${MAINS}`] },
-  { name: 'Rice cooker', unit: 'piece', description: 'Cooks and keeps warm, sized by dry rice.', made: [`{1.8|3.6|5.4} l, ${MAINS}`, '{8|10} l, 220 V'] },
+  { name: 'Rice cooker', unit: 'piece', description: 'Cooks and keeps warm, sized by dry rice.', made: [`{1.8|2.8|3.6|4.2|5.4} l, ${MAINS}`, '{8|10} l, 220 V'] },
   { name: 'Microwave oven', unit: 'piece', description: "State the ship's frequency and plug.", made: [`{20|25|30} l, ${MAINS}`] },
   { name: 'Toaster', unit: 'piece', description: 'Pop-up toaster for the mess.', aka: ['bread toaster'], made: [`{2|4} slices, ${MAINS}`] },
   { name: 'Sandwich maker', unit: 'piece', description: 'Hinged non-stick plates.', aka: ['contact grill', 'panini press', 'waffle iron'], made: [`{toastie|ribbed|waffle}, ${MAINS}`] },

@@ -1,5 +1,5 @@
-const SIZES = 'size {37|38|39|40|41|42|43|44|45|46|47|48}';
-const COMMON_SIZES = 'size {39|40|41|42|43|44|45|46}';
+const SIZES = 'size {37 (UK 4)|38 (UK 5)|39 (UK 6)|40 (UK 6.5)|41 (UK 7)|42 (UK 8)|43 (UK 9)|44 (UK 10)|45 (UK 10.5)|46 (UK 11)|47 (UK 12)|48 (UK 13)}';
+const COMMON_SIZES = 'size {39 (UK 6)|40 (UK 6.5)|41 (UK 7)|42 (UK 8)|43 (UK 9)|44 (UK 10)|45 (UK 10.5)|46 (UK 11)}';
 
 export default [
   { name: 'Safety shoes', unit: 'pair', description: 'Low leather shoes with oil-resistant soles, in European sizes.', aka: ['working shoes', 'work shoes'], made: [`{lace-up|slip-on}, {steel|composite} toe, {S1P|S3}, ${SIZES}`] },

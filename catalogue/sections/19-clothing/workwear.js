@@ -1,7 +1,7 @@
 const SIZES = '{S|M|L|XL|2XL|3XL|4XL}';
 
 export default [
-  { name: 'Boiler suit', unit: 'piece', description: 'Long-sleeved one-piece work suit, for which state any company logo.', aka: ['coverall', 'overall', 'boilersuit', 'working clothes'], made: ['{cotton|polycotton}, {plain|reflective tape}, {orange|navy|royal blue|white|red|grey}, {XS|S|M|L|XL|2XL|3XL|4XL|5XL}'] },
+  { name: 'Boiler suit', unit: 'piece', description: 'Long-sleeved one-piece work suit, for which state any company logo.', aka: ['coverall', 'overall', 'boilersuit', 'working clothes'], made: ['{cotton|polycotton}, {plain|reflective tape}, {orange|navy|royal blue|white|red|grey}, {XS (40–42)|S (44–46)|M (48–50)|L (52–54)|XL (56–58)|2XL (60–62)|3XL (64–66)|4XL|5XL}'] },
   { name: 'Short-sleeved boiler suit', unit: 'piece', description: 'Light cotton suit for the tropics.', aka: ['summer coverall', 'tropical overall'], made: [`{orange|navy|white}, ${SIZES}`] },
   { name: 'Flame-retardant boiler suit', unit: 'piece', description: 'Antistatic suit with reflective tape for tankers and hot work.', aka: ['FR coverall', 'Nomex coverall', 'fire retardant overall'], made: [`{treated cotton|aramid}, {orange|navy|red}, ${SIZES}`] },
   { name: 'Winter boiler suit', unit: 'piece', description: 'Quilt-lined suit for cold deck work.', aka: ['insulated coverall', 'thermal overall', 'winter coverall'], made: [`{orange|navy|red}, ${SIZES}`] },

@@ -13,7 +13,7 @@ export default [
   { name: 'Cotton rope', unit: 'coil', description: 'Soft rope for bell ropes, fancy work and clothes lines.', aka: ['sash cord', 'cotton cord'], made: ['{4|6|8|10|12} mm × 100 m'] },
   { name: 'HMPE rope', unit: 'm', description: 'Floating 12-strand rope as strong as wire of its size.', aka: ['Dyneema rope', 'Spectra rope', 'UHMWPE rope'], made: ['12-strand, {6|8|10|12|14|16|18|20} mm'] },
   { name: 'Flag halyard', unit: 'coil', description: 'Braided line that does not twist, for hoisting flags and shapes.', aka: ['flag line', 'signal halyard', 'flag rope'], made: ['{polyester|nylon|cotton}, {5|6|8|10} mm × {100|200} m'] },
-  { name: 'Heaving line', unit: 'piece', description: 'Light line thrown ashore to pass a mooring rope.', aka: ['throwing line', 'hiving line'], made: ['{braided polypropylene|braided nylon|manila}, {8|10|12} mm × {30|40|50} m'] },
+  { name: 'Heaving line', unit: 'piece', description: 'Light line thrown ashore to pass a mooring rope.', aka: ['throwing line', 'hiving line'], made: ['{braided polypropylene|braided nylon|manila}, {8|10|12} mm × {30|40|50} m', 'braided polypropylene, with monkey fist, 10 mm × {30|40|50} m'] },
   { name: 'Heaving line ball', unit: 'piece', description: 'Soft throwing weight for the end of a heaving line, with no metal inside.', aka: ['monkey fist', "monkey's fist"], made: ['{rubber|knotted rope|sand-filled pouch}'] },
   { name: 'Tarred marline', unit: 'roll', description: 'Tarred line for seizing and serving.', aka: ['spunyarn', 'houseline', 'marlin twine'], made: ['{2|3|4} mm, {500 g|1 kg}'] },
   { name: 'Whipping twine', unit: 'roll', description: 'Waxed twine that keeps rope ends from fraying.', aka: ['waxed thread'], made: ['polyester, {0.8|1|1.5} mm × 100 m'] },

@@ -8,7 +8,7 @@ export default [
   { name: 'Manrope', unit: 'piece', description: 'Manila hand rope rigged beside a pilot ladder.', aka: ['man rope', 'pilot manrope'], made: ['{28|32} mm × {10|15|20|25} m'] },
   { name: 'Gangway safety net', unit: 'piece', description: 'Bordered polypropylene net rigged under a gangway.', aka: ['accommodation ladder net'], made: ['{2|3|4} × {5|6|8|10|12|15|20} m'] },
   { name: 'Aluminium gangway', unit: 'piece', description: 'Portable gangway with stanchions, hand ropes and roller.', aka: ['wharf ladder', 'brow'], made: ['{3|4|5|6|8|10|12} m'] },
-  { name: 'Step ladder', unit: 'piece', description: 'Self-standing folding ladder.', aka: ['stepladder', 'A-frame ladder', 'folding ladder'], made: ['{aluminium|fibreglass}, {0.9|1.2|1.5|1.8|2.4|3} m'] },
+  { name: 'Step ladder', unit: 'piece', description: 'Self-standing folding ladder.', aka: ['stepladder', 'A-frame ladder', 'folding ladder'], made: ['{aluminium|fibreglass}, {0.9|1.2|1.5|1.8|2|2.4|3} m'] },
   { name: 'Extension ladder', unit: 'piece', description: 'Sliding ladder, sized by its extended length.', aka: ['telescopic ladder'], made: ['aluminium, {4|5|6|7|8|10|12} m'] },
   { name: 'Straight ladder', unit: 'piece', description: 'Single-section ladder with non-slip feet.', made: ['aluminium, {2|3|4|5|6} m'] },
   { name: "Bosun's chair", unit: 'piece', description: 'Seat for working aloft or overside.', aka: ['boatswain chair', 'bosun chair'], made: ['{wooden seat|webbing with back support}'] },

@@ -1,7 +1,7 @@
 const WEAR = '{S|M|L|XL|XXL|3XL}';
 
 export default [
-  { name: 'Full body safety harness', unit: 'piece', description: 'Fall arrest harness to EN 361.', aka: ['safety belt full body', 'fall harness', 'parachute harness', 'safety belt'], made: ['{1-point|2-point|4-point with belt|rescue}, {S–M|L–XL|XXL}', '2-point with shock absorber lanyard, {S–M|L–XL|XXL}'] },
+  { name: 'Full body safety harness', unit: 'piece', description: 'Fall arrest harness to EN 361.', aka: ['safety belt full body', 'fall harness', 'parachute harness', 'safety belt'], made: ['{1-point|2-point|4-point with belt|rescue}, {S–M|L–XL|XXL}', '2-point with shock absorber lanyard, {S–M|L–XL|XXL}', '2-point with twin shock absorber lanyard, {S–M|L–XL|XXL}'] },
   { name: 'Work positioning belt', unit: 'piece', description: 'Waist belt for restraint only, not for fall arrest.', aka: ['safety belt', 'lineman belt'], made: ['{S–M|L–XL}'] },
   { name: 'Energy-absorbing lanyard', unit: 'piece', description: 'Fall arrest lanyard to EN 355.', aka: ['shock absorber lanyard', 'safety lanyard'], made: ['{single|twin} leg, {snap|scaffold} hook, {1.5|1.8|2} m'] },
   { name: 'Restraint lanyard', unit: 'piece', description: 'Keeps the wearer back from an edge.', made: ['{rope|webbing}, {1|1.5|2} m'] },

@@ -7,7 +7,7 @@ export default [
   { name: 'Rapid test kit', unit: 'box', description: 'Single-use tests, for which state the shelf life needed.', made: ['{malaria|COVID-19 antigen|pregnancy|dengue}'] },
   { name: 'Urine test strips', unit: 'pack', description: 'For protein, glucose and blood.', aka: ['Multistix'], made: ['pack of {50|100}'] },
   { name: 'Drug test kit', unit: 'kit', description: 'Screens crew under a drug and alcohol policy.', aka: ['drug screening'], made: ['{urine|saliva}, {6|10|12} panel'] },
-  { name: 'Disposable syringe', unit: 'box', description: 'Sterile, with a Luer tip.', made: ['{1|2|5|10|20|50} ml'] },
+  { name: 'Disposable syringe', unit: 'box', description: 'Sterile, with a Luer tip.', made: ['{1|2|5|10|20|50} ml', '{1|2|5|10} ml, with needle'] },
   { name: 'Hypodermic needle', unit: 'box', description: 'Sterile, with a Luer hub.', aka: ['injection needle'], made: ['{18|19|21|23|25}G'] },
   { name: 'Intravenous cannula', unit: 'piece', description: 'Sterile, with an injection port.', aka: ['IV catheter', 'Venflon'], made: ['{16|18|20|22}G'] },
   { name: 'Infusion set', unit: 'set', description: 'Sterile drip line with a roller clamp.', aka: ['IV giving set'] },

@@ -23,7 +23,7 @@ export default [
   { name: 'Mouse pad', unit: 'piece', description: 'With a non-slip base.', aka: ['mouse mat'] },
   { name: 'Computer monitor', unit: 'piece', description: 'State the video input needed.', aka: ['PC screen'], made: ['{19|22|24|27}"'] },
   { name: 'Computer', unit: 'piece', description: 'Office computer. State the specification and keyboard language.', aka: ['PC', 'notebook computer'], made: ['{laptop|desktop}'] },
-  { name: 'Computer cable', unit: 'piece', description: 'Moulded lead for office equipment.', made: ['{HDMI|VGA|USB printer|USB-C|USB extension}, {1|2|3} m'] },
+  { name: 'Computer cable', unit: 'piece', description: 'Moulded lead for office equipment.', made: ['{HDMI|VGA|USB printer|USB-C|USB extension}, {1|2|3} m', 'Cat6 LAN patch, {1|2|3|5|10|20} m'] },
   { name: 'USB hub', unit: 'piece', description: 'Adds ports to a computer.', made: ['{4|7} ports'] },
   { name: 'Power bank', unit: 'piece', description: 'Portable battery with USB outlets.', made: ['{10000|20000} mAh'] },
   { name: 'USB charger', unit: 'piece', description: 'Mains adaptor for phones and tablets. State the plug.', aka: ['phone charger'], made: ['{20|65} W'] },

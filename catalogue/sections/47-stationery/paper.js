@@ -1,5 +1,5 @@
 export default [
-  { name: 'Copy paper', unit: 'ream', description: 'White paper for printers and copiers, 500 sheets to a ream.', aka: ['printer paper', 'photocopy paper', 'bond paper', 'Xerox paper'], made: ['{A4|A3|letter|legal}, {80|75|70} gsm', '{A5|B4}, 80 gsm'] },
+  { name: 'Copy paper', unit: 'ream', description: 'White paper for printers and copiers, 500 sheets to a ream.', aka: ['A4', 'printer paper', 'photocopy paper', 'bond paper', 'Xerox paper'], made: ['{A4|A3|letter|legal}, {80|75|70} gsm', '{A5|B4}, 80 gsm'] },
   { name: 'Coloured paper', unit: 'ream', description: 'Tinted 80 gsm paper for forms and notices.', made: ['{A4|A3}, {yellow|blue|green|pink|assorted}'] },
   { name: 'Card paper', unit: 'pack', description: 'Stiff white sheets for certificates.', aka: ['cardstock', 'Bristol board'], made: ['{A4|A3}, {160|200|250} gsm'] },
   { name: 'Photo paper', unit: 'pack', description: 'Coated for inkjet printers.', made: ['{glossy|matt}, {A4|10 × 15 cm}'] },

@@ -2,7 +2,7 @@ const DRUMS = '{25|200} l';
 
 export default [
   { name: 'Degreaser', unit: 'drum', description: 'For engine room plates, machinery and decks.', aka: ['engine room cleaner', 'oil and grease remover', 'Enviroclean', 'Aquabreak'], made: ['{water-based|solvent-based|citrus|quick-separating}, {5|25|200} l'] },
-  { name: 'Rust remover', unit: 'drum', description: 'Phosphoric acid cleaner for rust streaks on paint.', aka: ['Metal Brite', 'rust stain remover', 'Ospho', 'phosphating liquid', 'phosphoric acid'], made: ['{liquid|gel}, {5|25} l'] },
+  { name: 'Rust remover', unit: 'drum', description: 'Phosphoric acid cleaner for rust streaks on paint.', aka: ['Metal Brite', 'rust stain remover', 'Ospho', 'phosphating liquid', 'phosphoric acid'], made: ['{liquid|gel}, {5|25} l', 'spray, 500 ml'] },
   { name: 'Cargo hold cleaner', unit: 'drum', description: 'State the last cargo and the next.', aka: ['hold cleaning chemical', 'Aquatuff'], made: [`{alkaline|high-foam alkaline}, ${DRUMS}`] },
   { name: 'Hold barrier coating', unit: 'drum', description: 'Temporary film that eases cleaning after dirty cargo.', aka: ['hold block', 'Slip Coat'], made: [DRUMS] },
   { name: 'Cement remover', unit: 'drum', description: 'Inhibited acid for cement and lime residue.', aka: ['lime remover'], made: [DRUMS] },

@@ -16,7 +16,7 @@ export default [
   { name: 'Seawater system treatment', unit: 'drum', description: 'Controls marine growth in cooling lines.', aka: ['Bioguard', 'antifoulant'], made: ['25 l'] },
   { name: 'Fuel oil treatment', unit: 'drum', description: "State the fuel's grade and the problem.", aka: ['fuel additive', 'FuelPower'], made: ['{sludge dispersant|combustion improver|demulsifier|lubricity improver|pour point depressant|biocide}, 25 l'] },
   { name: 'Soot remover', unit: 'pail', description: 'Loosens deposits in boilers and economisers.', made: ['{powder, 25 kg|liquid, 25 l}'] },
-  { name: 'Sewage plant treatment', unit: 'pail', description: 'Keeps a biological plant working.', aka: ['STP chemical'], made: ['{bacteria sachets|chlorine tablets|dechlorination tablets|defoamer}'] },
+  { name: 'Sewage plant treatment', unit: 'pail', description: 'Keeps a biological plant working.', aka: ['STP chemical'], made: ['{biological sachets|biological tablets|chlorine tablets|dechlorination tablets|defoamer}'] },
   { name: 'Vacuum pipe descaler', unit: 'piece', description: 'Dissolves scale in toilet lines.', aka: ['toilet descaler'], made: ['gel, {1|5|20} l'] },
   { name: 'Drinking water treatment', unit: 'piece', description: 'Must be approved for potable water.', aka: ['potable water chemical'], made: ['{chlorine tablets, 1 kg|corrosion stabiliser, 25 l|remineralising granules, 25 kg}'] },
   { name: 'Ballast water neutraliser', unit: 'bag', description: 'Removes residual oxidant before discharge.', aka: ['BWTS neutraliser'], made: ['sodium {thiosulphate|metabisulphite|sulphite}, 25 kg'] },

@@ -1,5 +1,5 @@
 export default [
-  { name: 'Slotted screwdriver', unit: 'piece', description: 'Flat tip, sized by tip width and blade length.', aka: ['flat screwdriver', 'minus screwdriver', 'flat head screwdriver'], made: ['{3 × 75|4 × 100|5.5 × 100|5.5 × 150|6.5 × 38|6.5 × 100|6.5 × 150|8 × 150|8 × 200|10 × 200|10 × 300|12 × 250} mm'] },
+  { name: 'Slotted screwdriver', unit: 'piece', description: 'Flat tip, sized by tip width and blade length.', aka: ['flat screwdriver', 'minus screwdriver', 'flat head screwdriver'], made: ['{3 × 75|4 × 100|5.5 × 100|5.5 × 150|6 × 100|6 × 150|6.5 × 38|6.5 × 100|6.5 × 150|8 × 150|8 × 200|10 × 200|10 × 300|12 × 250} mm'] },
   { name: 'Cross-head screwdriver', unit: 'piece', description: 'Cross tip, sized by point and blade length.', aka: ['Phillips screwdriver', 'plus screwdriver', 'Pozidriv screwdriver'], made: ['{PH|PZ}{0 × 75|1 × 75|1 × 100|2 × 38|2 × 100|2 × 150|2 × 300|3 × 150|4 × 200} mm'] },
   { name: 'Star screwdriver', unit: 'piece', description: 'Tip for six-lobe screws.', aka: ['Torx screwdriver'], made: ['T{6|8|10|15|20|25|27|30|40}'] },
   { name: 'Screwdriver set', unit: 'set', description: 'Assorted slotted and cross-head drivers.', aka: ['screw driver set'], made: ['{6|8|12} pieces'] },

@@ -29,7 +29,7 @@ export default [
   { name: 'Basin wrench', unit: 'piece', description: 'Reaches tap nuts behind a basin.', aka: ['faucet wrench'] },
   { name: 'Drum plug wrench', unit: 'piece', description: 'Opens both bungs of an oil drum.', aka: ['drum key', 'bung wrench', 'drum opener'], made: ['{steel|bronze}'] },
   { name: 'Hexagon key', unit: 'piece', description: 'L-shaped key for socket screws.', aka: ['Allen key', 'Allen wrench', 'hex wrench', 'L key', 'imbus key'], made: ['{short|long} arm, {1.5|2|2.5|3|4|5|6|7|8|10|12|14|17|19|22|24|27} mm', 'short arm, {1/16"|3/32"|1/8"|5/32"|3/16"|1/4"|5/16"|3/8"|1/2"|5/8"|3/4"}'] },
-  { name: 'Hexagon key set', unit: 'set', description: 'L-keys in a holder.', aka: ['Allen key set', 'Allen wrench set', 'hex key set'], made: ['{short arm|long arm|ball end|T-handle|folding}, {1.5–10 mm|1/16"–3/8"}', 'long arm, 3–19 mm'] },
+  { name: 'Hexagon key set', unit: 'set', description: 'L-keys in a holder.', aka: ['Allen key set', 'Allen wrench set', 'hex key set', 'metric Allen keys'], made: ['{short arm|long arm|ball end|T-handle|folding}, {1.5–10 mm|1/16"–3/8"}', 'long arm, 3–19 mm'] },
   { name: 'Star key set', unit: 'set', description: 'Six-lobe keys in a holder.', aka: ['Torx key set', 'Torx wrench'], made: ['{plain|tamper-proof}, T10–T50'] },
   { name: 'Single ring spanner', unit: 'piece', description: 'Heavy offset ring for machinery.', aka: ['single box wrench'], made: ['{17|19|22|24|27|30|32|36|41|46|50|55|60|65|70|75|80} mm'] },
   { name: 'Offset ring slogging spanner', unit: 'piece', description: 'Cranked hammer-struck ring for recessed nuts.', aka: ['offset striking wrench'], made: ['{27|30|32|36|41|46|50|55|60|65|70|75|80} mm'] },

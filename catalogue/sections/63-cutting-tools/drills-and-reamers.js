@@ -8,7 +8,7 @@ export default [
   { name: 'Masonry drill bit', unit: 'piece', description: 'Carbide-tipped drill for cement and deck covering.', aka: ['concrete drill bit', 'hammer drill bit'], made: ['{straight shank|SDS-plus}, {4|5|6|8|10|12|14|16|20} mm'] },
   { name: 'Wood drill bit', unit: 'piece', description: 'Bit for clean holes in timber.', aka: ['auger bit', 'spade bit'], made: ['{auger|flat}, {8|10|12|16|20|22|25|32} mm', 'brad point, {3|4|5|6|8|10|12} mm'] },
   { name: 'Tile and glass drill bit', unit: 'piece', description: 'Spear-point carbide bit for washroom tiles.', aka: ['ceramic drill'], made: ['{4|5|6|8|10} mm'] },
-  { name: 'Centre drill', unit: 'piece', description: 'Short HSS drill that starts a 60° centre in lathe work.', aka: ['center drill', 'Slocombe drill'], made: ['{1|1.6|2|2.5|3.15|4|5|6.3} mm'] },
+  { name: 'Centre drill', unit: 'piece', description: 'Short HSS drill that starts a 60° centre in lathe work.', aka: ['center drill', 'Slocombe drill'], made: ['{1|1.6|2|2.5|3.15|4|5|6.3} mm', 'no. {1|2|3|4|5}'] },
   { name: 'Step drill bit', unit: 'piece', description: 'Stepped HSS cone for holes in sheet and panels.', aka: ['cone drill', 'Unibit'], made: ['{4–12|4–20|4–32|6–38} mm'] },
   { name: 'Countersink bit', unit: 'piece', description: 'HSS cutter for seating flush screws and chamfering holes.', aka: ['countersunk drill', 'chamfer bit'], made: ['90°, {6.3|8.3|10.4|12.4|16.5|20.5|25|31} mm'] },
   { name: 'Counterbore', unit: 'piece', description: 'Piloted cutter that recesses a socket screw head.', aka: ['spot facer'], made: ['for M{4|5|6|8|10|12}'] },

@@ -1,5 +1,5 @@
 const SHAPES = '{straight union|elbow|tee|bulkhead union}';
-const RING_SIZES = '{6 mm L|8 mm L|10 mm L|12 mm L|15 mm L|18 mm L|22 mm L|28 mm L|35 mm L|42 mm L|6 mm S|8 mm S|10 mm S|12 mm S|14 mm S|16 mm S|20 mm S|25 mm S|30 mm S|38 mm S} series';
+const RING_SIZES = '{6 mm (6L)|8 mm (8L)|10 mm (10L)|12 mm (12L)|15 mm (15L)|18 mm (18L)|22 mm (22L)|28 mm (28L)|35 mm (35L)|42 mm (42L)|6 mm (6S)|8 mm (8S)|10 mm (10S)|12 mm (12S)|14 mm (14S)|16 mm (16S)|20 mm (20S)|25 mm (25S)|30 mm (30S)|38 mm (38S)}';
 const STUDS = '{6 mm × 1/8"|6 mm × 1/4"|6 mm × 3/8"|8 mm × 1/8"|8 mm × 1/4"|8 mm × 3/8"|8 mm × 1/2"|10 mm × 1/4"|10 mm × 3/8"|10 mm × 1/2"|12 mm × 1/4"|12 mm × 3/8"|12 mm × 1/2"}';
 const PLASTIC_SIZES = '{20|25|32|40|50|63} mm';
 

@@ -4,7 +4,7 @@ export default [
   { name: 'Gas welding and cutting set', unit: 'set', description: 'Shank, cutting attachment, tips and spanner in a case.', aka: ['oxy-acetylene kit', 'gas cutting set', 'Unitor Combi'], made: [`oxygen and ${FUELS}`] },
   { name: 'Gas cutting torch', unit: 'piece', description: 'Hand torch for flame cutting steel.', aka: ['gas cutter', 'cutting blowpipe', 'burning torch'], made: [`${FUELS}, {460|900} mm`] },
   { name: 'Gas welding torch', unit: 'piece', description: 'Oxy-acetylene shank for welding and brazing tips.', aka: ['welding blowpipe', 'brazing torch'], made: ['{light|heavy} duty'] },
-  { name: 'Cutting nozzle', unit: 'piece', description: 'Nozzle chosen by plate thickness; state the torch maker.', aka: ['cutting tip', 'gas cutting torch tip'], made: [`${FUELS}, for {3–6|5–12|10–75|70–100|90–150} mm plate`] },
+  { name: 'Cutting nozzle', unit: 'piece', description: 'Nozzle chosen by plate thickness; state the torch maker.', aka: ['cutting tip', 'gas cutting torch tip'], made: [`${FUELS}, {no. 1, for 3–6|no. 2, for 5–12|no. 3, for 10–75|no. 4, for 70–100|no. 5, for 90–150} mm plate`] },
   { name: 'Gas welding tip', unit: 'piece', description: 'Swaged oxy-acetylene tip; state the torch maker.', aka: ['welding nozzle', 'welding neck'], made: ['{40|80|230|400|650|1000|1250} l/h'] },
   { name: 'Heating nozzle', unit: 'piece', description: 'Multi-flame tip for freeing and bending.', aka: ['rosebud', 'heating torch'], made: [`${FUELS}`] },
   { name: 'Nozzle cleaner set', unit: 'set', description: 'Wire reamers for gas tips.', aka: ['tip cleaner', 'cleaning needles'] },

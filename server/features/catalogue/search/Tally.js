@@ -1,6 +1,9 @@
 /** What a match is worth, by where it is. */
 const WORTH = { name: 1, otherName: 0.85, variant: 0.85, usedVariant: 0.8, description: 0.3 };
 
+// What a family's own name says, or a synonym of it, holds for all of its items.
+const IN_ITS_NAME = 0.9;
+
 // A word in an item's own name sets it apart from its family, even where the family's other names have it too.
 const LEAST_ITEM_GAIN = 0.05;
 
@@ -100,7 +103,7 @@ export class Tally {
     for (let at = 0; at < items.length; at++) {
       const item = items[at];
       const family = familyOfItem[item];
-      if (itemBits[item] & bit || clauseWorth[family] === WORTH.name || worth < itemWorth[family] * AS_GOOD) continue;
+      if (itemBits[item] & bit || clauseWorth[family] > IN_ITS_NAME || worth < itemWorth[family] * AS_GOOD) continue;
       if (worth > itemWorth[family]) itemWorth[family] = worth;
       itemBits[item] |= bit;
       itemScore[item] += weight * Math.max(worth - clauseWorth[family], worth * LEAST_ITEM_GAIN) + (mustFit ? FIT : 0);

@@ -27,7 +27,10 @@ function judgeLabel({ termIds, head, isOtherName }, clauses, { termBits, termQua
     bits |= termBits[id];
     found++;
     covered += termQuality[id];
-    if (position === head) headQuality = termQuality[id];
+    if (position !== head) continue;
+    // "Curtain with rings" does not ask for curtain rings.
+    if (clauses.every(({ bit, token }) => token.isAside || (termBits[id] & bit) === 0)) return;
+    headQuality = termQuality[id];
   }
   if (found === 0) return;
 

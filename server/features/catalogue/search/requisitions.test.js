@@ -26,6 +26,10 @@ it.each([
   ['screw drivr flat', /^Slotted screwdriver/],
   ['penne rigate', /^Pasta, penne/],
   ['pls supply onions red 50 kgs', /^Onions, red/],
+  ['6305 2Z', /^Deep groove ball bearing, 6305 ZZ$/],
+  ['safety helmet c/w chin strap', /^Safety helmet,/],
+  ['plate mild steel 10mm 4x8 ft', /^Mild steel plate, 10 mm, 1220 × 2440 mm/],
+  ['on', /^Onions/],
   ['wd40', /^Penetrating oil/],
 ])('"%s" finds %s first', (line, name) => {
   expect(search([index], line).items[0].name).toMatch(name);

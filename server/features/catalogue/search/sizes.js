@@ -88,7 +88,7 @@ function otherNamesOfSize({ amount, unit }) {
     case 'a':
       return [...asBore, ...inInches, measured(amount, 'mm')];
     case 'ft':
-      return [measured(amount * 300, 'mm')];
+      return [300, 305].map((millimetres) => measured(amount * millimetres, 'mm'));
     case 'lb':
       return [450, 500].map((grams) => measured(amount * grams * 1000, 'mg'));
     case 'thread':

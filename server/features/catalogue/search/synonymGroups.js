@@ -91,8 +91,19 @@ self adhesive, sticky
 clear, transparent
 schedule, sch
 wll, swl
-number, no, nr
 large, big
+zz, 2z
+2rs, 2rs1, 2rsh, 2rsr, ddu, llu
+double, twin
+grated, shredded
+head, hd
+bearing, brg
+valve, vlv, vv
+biological, bio
+karabiner, carabiner
+smoke lens, dark, tinted
+black, blk
+white, wht
 tablets, tabs
 mounted, mtd
 greased, greasy

@@ -18,6 +18,7 @@ function tidy(text) {
     .replace(/(?<![\d,])(\d+),(?=\d+(?![\d,]))/g, '$1.') // 2,5
     .replace(/\bw\/o\b/g, 'without')
     .replace(/\bc\/w\b|\bw\//g, ' with ')
+    .replace(/\b(no|nr|number)\.? ?(?=\d)/g, '')
     .replace(/sq\.? ?mm\b/g, 'sqmm')
     .replace(/(\d ?v)(?=[ad]c\b)/g, '$1 ') // 24VDC
     .replace(/\b([2-6])xl\b/g, (_, count) => `${'x'.repeat(count)}l`)
@@ -47,11 +48,11 @@ function sequenceBefore(previous, gap) {
   return previous && /^ ?[x/-] ?$/.test(gap) ? String(previous.size.number) : undefined;
 }
 
-/** In "40 × 30 cm" the 40 is in centimetres too. */
-function shareCentimetres(tokens) {
+/** In "40 × 30 cm" the 40 is in centimetres too, and in "4 × 8 ft" the 4 is in feet. */
+function shareUnit(tokens, { unit, factor }) {
   for (const { size } of tokens.toReversed()) {
     if (!size || size.unit) return;
-    Object.assign(size, { unit: 'mm', amount: size.number * 10 });
+    Object.assign(size, { unit, amount: size.number * factor });
     if (!size.follows) return;
   }
 }
@@ -79,7 +80,7 @@ export function tokenise(rawText) {
     const size = word
       ? undefined
       : { ...readSize(match), follows: sequenceBefore(tokens.at(-1), gap), isInWord: gap === '' && tokens.length > 0 };
-    if (match[0].endsWith('cm') && size?.follows) shareCentimetres(tokens);
+    if (size?.follows && /(cm|ft)$/.test(match[0])) shareUnit(tokens, UNIT_BY_SPELLING.get(match[0].slice(-2)));
     tokens.push({ text: match[0], gap, isAside, word, size });
   }
   return tokens;

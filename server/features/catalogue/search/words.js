@@ -31,10 +31,12 @@ export const wordKey = (word) =>
     .replace(/(?<=...[iy])z(?=e|ing|ation)/, 's')
     .replace(/(?<=...)our(?=$|ed|ing|less)/, 'or')
     .replace(/(?<=.[bt])re(?=$|glass)/, 'er')
+    .replace(/lite$/, 'light')
     .replace('sulph', 'sulf');
 
 /** What "weld", "welder", "welded" and "welding" have in common. */
-export const wordRoot = (key) => key.replace(/(?<=...)(ing|ed|er|or|en|al|e)$/, '');
+export const wordRoot = (key) =>
+  key.replace(/([bdgmnpt])\1(?=(ing|ed)$)/, '$1').replace(/(?<=...)(ing|ed|er|or|en|al|e)$/, '');
 
 /** "two-way" and "2 way" are the same. */
 export const NUMBER_WORDS = new Map(
@@ -49,7 +51,7 @@ export const LINKING_WORDS = keysOf('for with including incl suitable fits');
 /** Words of a requisition line that say nothing about the goods. */
 export const FILLER_WORDS = keysOf(`
   the an and or of in on at to by as from per is are be it its this that any we our
-  please pls kindly need needed required require urgent urgently asap supply send approx approximately about
+  please pls kindly need needed required require urgent urgently asap send approx approximately about
   etc eg ie qty quantity each type size sizes dia diam diameter equivalent equiv similar same
-  good best quality brand make maker model genuine original new sample attached ref impa issa use used only
+  good best quality brand make maker model genuine new attached ref impa issa use used only
 `);
