@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { CompanyItem } from '#models/catalogue.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { createOwner, createUser, signedOut } from '#test/accounts.js';
+import { placeOrder } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 import { rememberItemCodes } from './commands/rememberItemCodes.js';
 import { findItems, suggestItems } from './queries.js';
@@ -111,6 +112,29 @@ describe('an IMPA code that the catalogue lacks', () => {
     );
     await expect.poll(async () => (await find({ q: '550101' })).total, { timeout: 20_000, interval: 200 }).toBe(1);
   });
+});
+
+it('lists what the company has bought, the latest first, without cancelled orders', async () => {
+  const buyer = await createOwner();
+  const [shackle, rope, hammer] = await Promise.all(
+    ['bow shackle 16 mm', 'manila rope', 'claw hammer'].map(async (q) => (await find({ q })).items[0]),
+  );
+  const order = (...lines) =>
+    placeOrder({ owner: buyer, request: { lines: lines.map((line) => ({ qty: '2', unit: 'piece', ...line })) } });
+  const bought = async (query, client = buyer) =>
+    (await find({ bought: true, ...query }, client)).items.map(({ code }) => code);
+
+  await order({ itemCode: rope.code }, { itemCode: '239902', description: 'Hatch cleat' }, { description: 'Seal kit' });
+  const { supplier } = await order({ itemCode: shackle.code });
+  const { order: unwanted } = await order({ itemCode: hammer.code });
+  await buyer.post(`/orders/${unwanted.id}/cancel`, { reason: 'Found one on board' });
+
+  expect(await bought()).toEqual([shackle.code, rope.code, '239902']);
+  expect(await bought({ category: '21' })).toEqual([rope.code]);
+  expect(await bought({ q: 'shackles' })).toEqual([shackle.code]);
+  expect(await bought({ q: 'cleat' })).toEqual(['239902']);
+  expect(await bought({}, supplier)).toEqual([]);
+  expect(await bought({}, await createUser())).toEqual([]);
 });
 
 it('suggests items only for a line that surely means them', async () => {

@@ -1,5 +1,6 @@
 import { sectionTitle } from '#domain/catalogueSections.js';
 import { isImpaCode, normaliseItemCode, splitImpaCode } from '#domain/itemCodes.js';
+import { selectRows } from '#platform/database/connection.js';
 import { notFound } from '#platform/errors.js';
 import { listPage, pageWindow } from '#platform/http/paging.js';
 import { currentCatalogue } from './currentCatalogue.js';
@@ -10,11 +11,26 @@ import { search } from './search/search.js';
 import { suggest } from './search/suggest.js';
 
 const MOST_OTHER_SIZES = 100;
+const RECENT_ORDERS = 500;
 
 async function indexesOf(companyId) {
   const catalogue = await currentCatalogue();
   const own = companyId && (await ownIndex(companyId, catalogue));
   return own ? [own, catalogue] : [catalogue];
+}
+
+/** The codes on a company's recent orders, the latest first. */
+async function boughtCodes(companyId) {
+  const rows = await selectRows(
+    `SELECT line."itemCode" AS code
+     FROM (SELECT id, "createdAt" FROM orders WHERE "buyerId" = $companyId AND status <> 'cancelled'
+           ORDER BY "createdAt" DESC LIMIT ${RECENT_ORDERS}) AS recent
+     JOIN order_lines AS line ON line."orderId" = recent.id
+     WHERE line."itemCode" IS NOT NULL
+     GROUP BY line."itemCode" ORDER BY MAX(recent."createdAt") DESC, code`,
+    { companyId },
+  );
+  return new Set(rows.map(({ code }) => code));
 }
 
 function unknownCodeIn(text, indexes) {
@@ -24,9 +40,9 @@ function unknownCodeIn(text, indexes) {
 
 /** A page of the catalogue and of the company's own IMPA codes: those that match `q`, or else all. */
 export async function searchCatalogue(companyId, query) {
-  const { q, category } = query;
+  const { q, category, bought } = query;
   const indexes = await indexesOf(companyId);
-  const options = { category, ...pageWindow(query) };
+  const options = { category, codes: bought ? await boughtCodes(companyId) : undefined, ...pageWindow(query) };
   const { items, total, ...findings } = q ? search(indexes, q, options) : browse(indexes, options);
   return { ...listPage(query, items, total), ...findings, unknownCode: q ? unknownCodeIn(q, indexes) : null };
 }

@@ -8,7 +8,7 @@ import { listSections, readItem, searchCatalogue } from './queries.js';
 
 export default [
   route('GET /catalogue', {
-    summary: 'Search the catalogue by code or words, or browse it',
+    summary: 'Search the catalogue by code or words, browse it, or list what your company has bought',
     answer:
       'A list of `{code, name, category, unit, description}`, best first, with `sections`, `understood`, `corrected`, `ignored` and `unknownCode`.',
     policy: signedIn,
