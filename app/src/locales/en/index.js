@@ -11,6 +11,7 @@ import documents from './documents.json';
 import fleet from './fleet.json';
 import freight from './freight.json';
 import home from './home.json';
+import imports from './imports.json';
 import invoices from './invoices.json';
 import notifications from './notifications.json';
 import orders from './orders.json';
@@ -40,6 +41,7 @@ export const en = {
   fleet,
   freight,
   home,
+  imports,
   invoices,
   notifications,
   orders,
