@@ -9,7 +9,7 @@ import globals from 'globals';
 const FEATURE_ORDER = [
   ...['timeline', 'points', 'notifications', 'documents', 'threads', 'operator'],
   ...['accounts', 'catalogue', 'fleet', 'referrals', 'colleagues', 'rewards', 'consultations'],
-  ...['rfqs', 'quotes', 'orders', 'deliveries', 'invoices', 'freight', 'charter'],
+  ...['rfqs', 'quotes', 'orders', 'deliveries', 'invoices', 'bids', 'freight', 'charter'],
   ...['reviews', 'tickets', 'banners'],
   ...['companies', 'voyages', 'home', 'assistant', 'erasure', 'staff'],
 ];

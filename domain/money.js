@@ -52,5 +52,7 @@ export const convertMoney = (amount, { from, to, rate, taxPercent }) =>
     HUNDRED_PERCENT * SAME_CURRENCY_RATE * powerOfTen(currencyDecimals(from)),
   );
 
+export const convertUnitPrice = (price, rate) => divideRounded(price * rate, SAME_CURRENCY_RATE);
+
 export const isWithinPayableLimit = (amount, currency) =>
   amount < BigInt(LIMITS.payableBelow) * powerOfTen(currencyDecimals(currency));

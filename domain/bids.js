@@ -1,0 +1,25 @@
+import { hasExpired } from './expiry.js';
+import { stateTable } from './stateTable.js';
+
+/**
+ * The life of a sealed bid, in its own trade's words. It is `live` until the `bidder` withdraws or revises it, its
+ * last day ends, or the `asker` chooses (`take`) one bid, which has then `won` while the others have `lost`.
+ */
+export function bidLife(words) {
+  const { noun, asker, bidder, take, live, won } = words;
+  const table = stateTable(noun, {
+    [take]: { by: [asker], from: [live], done: won, unless: ({ obstacle }) => obstacle },
+    withdraw: { by: [bidder], from: [live], done: 'withdrawn' },
+  });
+  const statusOf = ({ status, validUntil, timeZone }) =>
+    status === live && hasExpired(validUntil, timeZone) ? 'expired' : status;
+  return { ...words, table, statusOf, isLive: (bid) => statusOf(bid) === live };
+}
+
+/** The bids with the lowest `measure`. One with no measure is not ranked, and a lone bid has beaten nothing. */
+export function lowestBids(bids, measure) {
+  const ranked = bids.filter((bid) => measure(bid) !== null);
+  if (ranked.length < 2) return [];
+  const lowest = ranked.map(measure).reduce((least, value) => (value < least ? value : least));
+  return ranked.filter((bid) => measure(bid) === lowest);
+}

@@ -1,0 +1,34 @@
+import { Op } from 'sequelize';
+import { laycanHasPassed } from '#domain/charter.js';
+import { normalisePort } from '#domain/ports.js';
+import { CharterRequest } from '#models/charter.js';
+import { Vessel } from '#models/fleet.js';
+import { nextReference } from '#platform/database/counters.js';
+import { invalidField } from '#platform/errors.js';
+import { idleVessels } from '../availability.js';
+import { offerCommands } from '../market.js';
+
+export async function postCharterRequest({ companyId, timeZone }, fields) {
+  if (laycanHasPassed({ ...fields, timeZone })) throw invalidField('laycanTo', 'This laycan has already passed.');
+  const request = await CharterRequest.create({
+    ...fields,
+    reference: await nextReference('CHR', companyId),
+    chartererId: companyId,
+    timeZone,
+    loadPort: normalisePort(fields.loadPort),
+    dischargePort: normalisePort(fields.dischargePort),
+  });
+  const owners = await Vessel.findAll({
+    where: { ...idleVessels(request), companyId: { [Op.ne]: companyId } },
+    attributes: ['companyId'],
+    group: ['companyId'],
+    raw: true,
+  });
+  await offerCommands.tell(
+    owners.map((owner) => owner.companyId),
+    request,
+    'A new cargo fits your idle vessel',
+  );
+  await offerCommands.refresh(companyId, request);
+  return request;
+}

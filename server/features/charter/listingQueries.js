@@ -1,0 +1,57 @@
+import { Op } from 'sequelize';
+import { normalisePort } from '#domain/ports.js';
+import { party } from '#features/accounts/presenter.js';
+import { CharterInvitation, CharterListing } from '#models/charter.js';
+import { notFound } from '#platform/errors.js';
+import { findPage } from '#platform/http/paging.js';
+import { idleVessels } from './availability.js';
+import { findOwnCharterRequest } from './policy.js';
+import { presentListing } from './presenter.js';
+
+const SOONEST_FIRST = ['openDate', 'id'];
+
+export const listingParts = (vesselConditions) => [{ association: 'vessel', where: vesselConditions }, party('owner')];
+
+/** A vessel stays open from its day on, so only the end of a range of days rules any out. */
+export function listListings(actor, { type, minDwt, maxDwt, port, to, ...page }) {
+  const where = {
+    status: 'open',
+    ...(port && { openPort: normalisePort(port) }),
+    ...(to && { openDate: { [Op.lte]: to } }),
+  };
+  const include = listingParts(idleVessels({ minDwt, maxDwt, vesselType: type }));
+  return findPage(CharterListing, page, { where, include, order: SOONEST_FIRST }, (listings) =>
+    listings.map((listing) => presentListing(listing, actor)),
+  );
+}
+
+/** Once it has left the market a listing is its owner's alone, so that it does not tell who won a request. */
+export async function readListing(actor, id) {
+  const listing = await CharterListing.findByPk(id, { include: listingParts() });
+  const presented = listing && presentListing(listing, actor);
+  if (!presented?.isOnMarket && listing?.ownerId !== actor.companyId) throw notFound('listing');
+  return presented;
+}
+
+/** The options that find other companies' listings of the right size and type, open by the end of the laycan. */
+export const fitting = (request, where) => ({
+  where: {
+    ...where,
+    status: 'open',
+    ownerId: { [Op.ne]: request.chartererId },
+    openDate: { [Op.lte]: request.laycanTo },
+  },
+  include: listingParts(idleVessels(request)),
+  order: SOONEST_FIRST,
+});
+
+export async function listFittingListings(actor, requestId, page) {
+  const request = await findOwnCharterRequest(actor, requestId);
+  const invitations = await CharterInvitation.findAll({ where: { requestId }, attributes: ['vesselId'], raw: true });
+  return findPage(CharterListing, page, fitting(request), (listings) =>
+    listings.map((listing) => ({
+      ...presentListing(listing, actor),
+      isInvited: invitations.some(({ vesselId }) => vesselId === listing.vesselId),
+    })),
+  );
+}

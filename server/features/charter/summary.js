@@ -1,0 +1,37 @@
+import { CharterInvitation, CharterListing, Fixture } from '#models/charter.js';
+import { stillOpen } from './availability.js';
+import { describeRequest, fixtureParties, offerQueries } from './market.js';
+
+async function unansweredInvitations(actor) {
+  const invitations = await CharterInvitation.findAll({
+    where: { ownerId: actor.companyId, requestId: offerQueries.bidOnBy(actor.companyId, false) },
+    include: [{ association: 'request', where: stillOpen(actor) }],
+    order: ['createdAt'],
+  });
+  const requests = new Map(invitations.map(({ request }) => [request.id, request]));
+  return [...requests].map(([linkedId, request]) => ({
+    type: 'charter_invitation',
+    linkedType: 'charter_request',
+    linkedId,
+    subject: describeRequest(request),
+  }));
+}
+
+/** For Home and the assistant: an office user's open counts, and what needs them today. */
+export async function summariseCharter(actor) {
+  const { companyId } = actor;
+  const { open, received, sent, toCompare } = await offerQueries.summarise(actor, stillOpen(actor));
+  return {
+    counts: {
+      requests: open,
+      offersReceived: received,
+      offersSent: sent,
+      listings: await CharterListing.count({ where: { ownerId: companyId, status: 'open' } }),
+      fixtures: await Fixture.count({ where: { ...fixtureParties.involving(companyId), status: 'fixed' } }),
+    },
+    needs: [
+      ...toCompare.map((need) => ({ type: 'charter_offers_to_compare', ...need })),
+      ...(await unansweredInvitations(actor)),
+    ],
+  };
+}

@@ -1,0 +1,45 @@
+import { Company } from '#models/accounts.js';
+import { FreightRequest, Shipment } from '#models/freight.js';
+import { forbidden, notFound } from '#platform/errors.js';
+import { shipmentParties } from './market.js';
+
+/** A company with the forwarder's role may only ship, and have switched quoting off. */
+export const quotesFreight = async ({ roles, companyId }) =>
+  roles.includes('forwarder') && (await Company.count({ where: { id: companyId, quotesFreight: true } })) > 0;
+
+export async function assertQuotesFreight(actor) {
+  if (!(await quotesFreight(actor))) throw forbidden('Switch on “We quote freight” in your company’s details first.');
+}
+
+export const requestSide = (actor, request) => (request.shipperId === actor.companyId ? 'shipper' : 'forwarder');
+
+/** A request is seen by its shipper and by everyone who quotes freight. */
+export async function findFreightRequest(actor, id, options) {
+  const request = await FreightRequest.findByPk(id, options);
+  const isVisible = request && (request.shipperId === actor.companyId || (await quotesFreight(actor)));
+  if (!isVisible) throw notFound('freight request');
+  return request;
+}
+
+/** Staff are a side only while there is a dispute. */
+export const shipmentSide = (actor, shipment) =>
+  shipmentParties.sideOf(actor, shipment) ?? (actor.staff && shipment.status === 'disputed' ? 'staff' : undefined);
+
+export async function findShipment(actor, id, options) {
+  const shipment = await Shipment.findByPk(id, options);
+  if (!shipment || !shipmentSide(actor, shipment)) throw notFound('shipment');
+  return shipment;
+}
+
+export async function shipmentDocumentAccess(actor, id) {
+  const shipment = await findShipment(actor, id);
+  const { status } = shipment;
+  return {
+    shipment,
+    audience: shipmentParties.audienceOf(shipment),
+    cannotAdd:
+      (status === 'cancelled' && 'This shipment is cancelled.') ||
+      (shipmentSide(actor, shipment) === 'staff' && 'Only the shipper and the forwarder add documents.'),
+    cannotRemove: ['disputed', 'closed'].includes(status) && `The documents of a ${status} shipment stay with it.`,
+  };
+}

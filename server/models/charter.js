@@ -1,0 +1,78 @@
+import { day, id, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
+import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { Company } from './accounts.js';
+import { bidColumns } from './bidColumns.js';
+import { Vessel } from './fleet.js';
+
+export const CharterListing = defineModel('charter_listings', {
+  id: id(),
+  vesselId: uuid(),
+  ownerId: uuid(),
+  status: text('open'),
+  openPort: text(),
+  openDate: day(),
+  note: nullable(text()),
+});
+
+export const CharterRequest = defineModel('charter_requests', {
+  id: id(),
+  reference: text(),
+  chartererId: uuid(),
+  timeZone: text(),
+  status: text('open'),
+  cargo: text(),
+  loadPort: text(),
+  dischargePort: text(),
+  laycanFrom: day(),
+  laycanTo: day(),
+  minDwt: integer(),
+  maxDwt: integer(),
+  vesselType: nullable(text()),
+  cargoTonnes: nullable(integer()),
+  durationDays: nullable(integer()),
+  note: nullable(text()),
+});
+
+export const CharterInvitation = defineModel(
+  'charter_invitations',
+  { id: id(), requestId: uuid(), vesselId: uuid(), ownerId: uuid() },
+  { updatedAt: false },
+);
+
+export const CharterOffer = defineModel('charter_offers', {
+  ...bidColumns(),
+  vesselId: uuid(),
+  rate: scaled(),
+  rateBasis: text(),
+  terms: nullable(text()),
+});
+
+export const Fixture = defineModel('fixtures', {
+  id: id(),
+  reference: text(),
+  requestId: uuid(),
+  offerId: uuid(),
+  vesselId: uuid(),
+  ownerId: uuid(),
+  chartererId: uuid(),
+  fixedBy: uuid(),
+  status: text('fixed'),
+  laycanFrom: day(),
+  laycanTo: day(),
+  // As they were when it was fixed, so that a later change to the vessel never alters the recap.
+  vesselParticulars: json(),
+});
+
+whenDatabaseOpens(() => {
+  CharterListing.belongsTo(Vessel, { as: 'vessel' });
+  CharterListing.belongsTo(Company, { as: 'owner' });
+  CharterRequest.belongsTo(Company, { as: 'charterer' });
+  CharterInvitation.belongsTo(CharterRequest, { as: 'request' });
+  CharterOffer.belongsTo(Company, { as: 'bidder' });
+  CharterOffer.belongsTo(Vessel, { as: 'vessel' });
+  CharterOffer.belongsTo(CharterRequest, { as: 'request' });
+  Fixture.belongsTo(CharterRequest, { as: 'request' });
+  Fixture.belongsTo(CharterOffer, { as: 'offer' });
+  Fixture.belongsTo(Company, { as: 'owner' });
+  Fixture.belongsTo(Company, { as: 'charterer' });
+});
