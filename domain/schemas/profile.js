@@ -31,7 +31,7 @@ export const resetRequestSchema = z.object({ email });
 
 export const passwordResetSchema = z.object({ email: typedEmail, code, password: newPassword });
 
-export const accountDeletionSchema = z.object({ password: presentPassword });
+export const identityProofSchema = z.object({ password: presentPassword });
 
 export const socialStartSchema = z.object({ returnTo: z.enum(['web', 'app']) });
 

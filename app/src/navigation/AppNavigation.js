@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, findFocusedRoute, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Row, Stack, useIsDesk } from '../components';
 import { useSession } from '../session/session';
 import { colors } from '../theme';
@@ -10,6 +10,7 @@ import { areas } from './areas';
 import { AreaScreen } from './AreaScreen';
 import { DirectoryContext } from './DirectoryContext';
 import { forgetOpenedLink, linkingFor, stateOnEntering } from './links';
+import { listenForPushTaps, openTappedPush } from './pushTaps';
 import { onUnhandledAction, rootNavigation } from './root';
 import { directory, phaseOf, screens, screensWhere, TABS } from './screens';
 import { Sidebar } from './Sidebar';
@@ -55,7 +56,10 @@ function PhaseNavigation({ phase, followsAddress }) {
       ref={rootNavigation}
       theme={theme}
       documentTitle={documentTitle}
-      onReady={() => forgetOpenedLink(phase)}
+      onReady={() => {
+        forgetOpenedLink(phase);
+        openTappedPush();
+      }}
       onUnhandledAction={onUnhandledAction}
       {...start}
     >
@@ -74,6 +78,7 @@ export function AppNavigation() {
   const phase = useSession(phaseOf);
   const [openingPhase, setOpeningPhase] = useState(phase);
   if (openingPhase && phase !== openingPhase) setOpeningPhase(null);
+  useEffect(() => listenForPushTaps(), []);
   return (
     <DirectoryContext value={directory}>
       <PhaseNavigation key={phase} phase={phase} followsAddress={phase === openingPhase} />

@@ -1,13 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListCard, ListRow } from '../components';
+import { Icon, ListCard, ListRow, Row } from '../components';
 
 export function MenuCard({ entries }) {
   const navigation = useNavigation();
   if (entries.length === 0) return null;
   return (
     <ListCard>
-      {entries.map(({ name, icon, label }) => (
-        <ListRow key={name} icon={icon} title={label} onPress={() => navigation.navigate(name)} />
+      {entries.map(({ name, icon, label, Badge }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={label}
+          label={label}
+          trailing={
+            Badge && (
+              <Row>
+                <Badge />
+                <Icon name="chevron-forward" size={18} />
+              </Row>
+            )
+          }
+          onPress={() => navigation.navigate(name)}
+        />
       ))}
     </ListCard>
   );

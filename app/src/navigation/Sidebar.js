@@ -53,6 +53,7 @@ export function Sidebar({ focusedName }) {
             <Text strong grow tone={tone} lines={1}>
               {entry.label}
             </Text>
+            {entry.Badge && <entry.Badge />}
           </MenuLink>
         );
       });

@@ -51,6 +51,8 @@ function stateForLink(path, phase) {
 
 export const linkingFor = (phase) => ({
   prefixes: [createURL('/')],
+  // On a phone, the sign-in that opened a provider's page takes its answer.
+  filter: (url) => !url.includes('://sign-in/return'),
   config,
   getStateFromPath: (path) => stateForLink(path, phase),
 });

@@ -18,6 +18,7 @@ export function useMenu() {
     name,
     href: `/${path}`,
     icon: menu.icon,
+    Badge: menu.Badge,
     group: menu.group ?? 'work',
     label: t(`${area}:menu.${name}`),
     tabLabel: t([`${area}:tab.${name}`, `${area}:menu.${name}`]),

@@ -5,7 +5,8 @@ import { refreshAll } from './staleness';
 
 const IDLE = { isSending: false, progress: 0, error: null };
 
-function useExchange(exchange) {
+/** The state of `exchange(args, controls)`, which may be several calls. */
+export function useExchange(exchange) {
   const [state, setState] = useState(IDLE);
   const controller = useRef(null);
 

@@ -67,6 +67,12 @@ export async function adoptToken(token, knownProfile) {
   }
 }
 
+/** Shows the `user` or `company` that a write has answered with, without waiting for the next read. */
+export function updateProfile(parts) {
+  const { status, ...profile } = useSession.getState();
+  userData?.setProfile({ ...profile, ...parts });
+}
+
 export async function signIn(credentials) {
   const { token } = await authService.signIn(credentials);
   await adoptToken(token);

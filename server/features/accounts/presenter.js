@@ -1,4 +1,5 @@
 import { countryName } from '#domain/countries.js';
+import { settings } from '#platform/settings.js';
 
 /** A user as they see themselves. */
 export const presentUser = (user) => ({
@@ -6,6 +7,7 @@ export const presentUser = (user) => ({
   name: user.name,
   email: user.email,
   emailConfirmed: Boolean(user.emailConfirmedAt),
+  canConfirmEmail: !user.emailConfirmedAt && Boolean(settings.smtpUrl),
   phone: user.phone,
   hasPassword: Boolean(user.passwordHash),
   staff: user.staff,

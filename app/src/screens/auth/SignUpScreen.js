@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { PasswordField, TextField } from '../../components';
 import { useSignUpForm } from '../../hooks/auth';
 import { AuthLayout, OtherWay } from './AuthLayout';
+import { EmailField } from './EmailField';
+import { ProviderButtons } from './ProviderButtons';
 import { SubmitButton } from './SubmitButton';
 
-export function SignUpScreen({ navigation }) {
+export function SignUpScreen({ route, navigation }) {
   const { t } = useTranslation('auth');
-  const form = useSignUpForm();
+  const form = useSignUpForm(route.params?.email);
   const { control, submit } = form;
 
   return (
@@ -20,15 +22,7 @@ export function SignUpScreen({ navigation }) {
         label={t('signUp.name')}
         onSubmit={() => form.setFocus('email')}
       />
-      <TextField
-        control={control}
-        name="email"
-        kind="email"
-        icon="mail"
-        label={t('email')}
-        placeholder={t('emailExample')}
-        onSubmit={() => form.setFocus('password')}
-      />
+      <EmailField control={control} onSubmit={() => form.setFocus('password')} />
       <PasswordField
         control={control}
         name="password"
@@ -38,6 +32,7 @@ export function SignUpScreen({ navigation }) {
         onSubmit={submit}
       />
       <SubmitButton form={form} label={t('signUp.submit')} />
+      <ProviderButtons />
       <OtherWay question={t('signUp.known')} label={t('signUp.toSignIn')} onPress={() => navigation.popTo('SignIn')} />
     </AuthLayout>
   );

@@ -1,0 +1,3 @@
+export { NotificationScreen } from './NotificationScreen';
+export { NotificationSettingsScreen } from './NotificationSettingsScreen';
+export { NotificationsScreen } from './NotificationsScreen';

@@ -1,0 +1,22 @@
+import { t } from 'i18next';
+
+const record = (id) => ({ type: 'notification', id });
+
+export const notificationsService = {
+  list: (params) => ({ path: '/notifications', params, type: 'notification' }),
+  get: (id) => ({ path: `/notifications/${id}`, ...record(id) }),
+  unread: () => ({ path: '/notifications/unread' }),
+  markRead: ({ id, title }) => ({
+    method: 'POST',
+    path: `/notifications/${id}/read`,
+    record: record(id),
+    preview: { readAt: new Date().toISOString() },
+    label: t('notifications:outbox.read', { title }),
+  }),
+  markAllRead: (upToId) => ({
+    method: 'POST',
+    path: '/notifications/read',
+    body: { upToId },
+    label: t('notifications:markAllRead'),
+  }),
+};
