@@ -25,8 +25,12 @@ export const useCompanySetupForm = (referralCode = '') =>
 
 const enter = async (call) => adoptToken((await call).token);
 
-export const useResetRequestForm = (email, onDone) =>
-  useAppForm({ schema: resetRequestSchema, defaultValues: { email }, call: authService.askForReset, onDone });
+export const useResetRequestForm = (typedEmail, onSent) =>
+  useAppForm({
+    schema: resetRequestSchema,
+    defaultValues: { email: typedEmail },
+    call: ({ email }) => authService.askForReset(email).then(() => onSent(email)),
+  });
 
 export const usePasswordResetForm = (email) =>
   useAppForm({

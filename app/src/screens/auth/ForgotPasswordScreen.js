@@ -9,7 +9,7 @@ import { SubmitButton } from './SubmitButton';
 export function ForgotPasswordScreen({ route, navigation }) {
   const { t } = useTranslation('auth');
   const options = useSignInOptions();
-  const enterCode = () => navigation.navigate('ResetPassword', { email: form.getValues('email').trim() || undefined });
+  const enterCode = (email) => navigation.navigate('ResetPassword', { email: email || undefined });
   const form = useResetRequestForm(route.params?.email ?? '', enterCode);
 
   return (
@@ -28,7 +28,11 @@ export function ForgotPasswordScreen({ route, navigation }) {
                 {t('forgot.ask', { whom: supportContact ?? t('forgot.operator') })}
               </Notice>
             )}
-            <Button kind={sendsMail ? 'secondary' : 'primary'} label={t('forgot.haveCode')} onPress={enterCode} />
+            <Button
+              kind={sendsMail ? 'secondary' : 'primary'}
+              label={t('forgot.haveCode')}
+              onPress={() => enterCode(form.getValues('email'))}
+            />
           </>
         )}
       </Loaded>
