@@ -15,6 +15,11 @@ export function createFile({ name, mime, content }) {
   return { name, mime, size: file.size, uri: file.uri };
 }
 
+export function releaseFile({ uri }) {
+  const folder = new File(uri).parentDirectory;
+  if (folder.exists) folder.delete();
+}
+
 /** The bytes of queued files. The system may empty a picker's folder at any time; it leaves this one alone. */
 export const keptFiles = {
   async keep(key, { uri, name }) {

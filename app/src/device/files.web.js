@@ -5,6 +5,8 @@ export function createFile({ name, mime, content }) {
   return { name, mime, size: blob.size, uri: URL.createObjectURL(blob), blob };
 }
 
+export const releaseFile = ({ uri }) => URL.revokeObjectURL(uri);
+
 export const keptFiles = {
   // A picked file only points at the disk, where it may be moved or changed, so its bytes are copied.
   keep: async (key, { blob }) => set(key, await blob.arrayBuffer()),

@@ -24,7 +24,13 @@ const addDraft = (vesselId) => ({
 const edit = (body) => ({ method: 'PATCH', path: '/rfqs/draft-1', body, record });
 const autosave = (body) => ({ ...edit(body), merges: true });
 const sendDraft = (version) => ({ method: 'POST', path: '/rfqs/draft-1/send', body: { version }, record });
-const photo = { method: 'POST', path: '/rfqs/draft-1/documents', file: { name: 'a.jpg', bytes: [1, 2] }, record };
+const photo = {
+  method: 'POST',
+  path: '/rfqs/draft-1/documents',
+  file: { name: 'a.jpg', bytes: [1, 2] },
+  record: { type: 'document', id: 'photo-1' },
+  creates: true,
+};
 
 function setUp(respond = () => answer(200)) {
   const calls = [];

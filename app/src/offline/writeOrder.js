@@ -1,11 +1,18 @@
 /** What a write is about: its record, or for a setting such as `PATCH /company`, its path. */
 export const subjectOf = (write) => write.record?.id ?? write.path;
 
-/** The subjects that a new write must wait for: its own, those it lists, and each queued record whose id it names. */
+const textOf = (write) => write.path + JSON.stringify(write.body ?? null);
+
+/**
+ * The subjects that a new write must wait for: its own, those it lists, each queued record whose id it names, and what
+ * was put under its own record, such as a request's photos before its Send.
+ */
 export function subjectsBefore(write, queued) {
-  const text = write.path + JSON.stringify(write.body ?? null);
-  const named = queued.map(({ record }) => record?.id).filter((id) => id && text.includes(id));
-  return [...new Set([subjectOf(write), ...(write.dependsOn ?? []), ...named])];
+  const text = textOf(write);
+  const isNamed = ({ record }) => record && text.includes(record.id);
+  const isUnderIt = ({ path }) => write.record && !write.merges && path.includes(write.record.id);
+  const earlier = queued.filter((other) => isNamed(other) || isUnderIt(other));
+  return [...new Set([subjectOf(write), ...(write.dependsOn ?? []), ...earlier.map(subjectOf)])];
 }
 
 export const byOrder = (one, other) => one.order - other.order || one.createdAt - other.createdAt;
@@ -22,5 +29,7 @@ export function stoppedWrites(writes, isStopped) {
 }
 
 /** What goes back to the user if a write is discarded: a Send may go out without a photo, but not without its edit. */
-export const heldByDiscarding = (write, writes) =>
-  write.file && !write.creates ? [] : writes.filter((other) => waitsFor(other, write));
+export function heldByDiscarding(write, writes) {
+  const needsIt = (other) => !write.file || (write.creates && textOf(other).includes(write.record.id));
+  return writes.filter((other) => waitsFor(other, write) && needsIt(other));
+}

@@ -77,6 +77,15 @@ test('a burst of frames reads again, once, only what is in view and may have cha
   expect(hidden.state().isInvalidated).toBe(true);
 });
 
+test('a read that began before a change is repeated, and one that began after it is not', async () => {
+  const [before, after] = [show(keyOf('/orders'), {}), show(keyOf('/home'), {})];
+  queryClient.refetchQueries({ queryKey: keyOf('/orders') });
+  noteChange(randomUUID());
+  queryClient.refetchQueries({ queryKey: keyOf('/home') });
+  await expect.poll(() => before.queryFn).toHaveBeenCalledTimes(2);
+  expect(after.queryFn).toHaveBeenCalledOnce();
+});
+
 describe('a list', () => {
   const about = (id) => ({ path: `/vessels/${id}`, record: { type: 'vessel', id } });
   const add = { ...about('new'), creates: true, preview: { name: 'Tern', status: 'idle' } };

@@ -1,46 +1,52 @@
 import { focusManager } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 
-// One action on the server sends several frames; they are answered with one round of reads.
-const GATHER_FOR_MS = 250;
+// One action brings an answer and several frames; together they set off one round of reads.
+const GATHER_FOR_MS = 100;
 const RECORD_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
-const changedIds = new Set();
-const mayChange = (query) => !query.meta?.isSteady;
+const cache = queryClient.getQueryCache();
+const changesSeenBy = new WeakMap(); // by query: how many changes were known when it last asked the server
+let changeCount = 0;
+let gathered = [];
+
+const isBehind = (query) => !query.meta?.isSteady && changesSeenBy.get(query) !== changeCount;
+
+cache.subscribe(({ query, action }) => {
+  if (action?.type === 'fetch' && !action.meta?.fetchMore) changesSeenBy.set(query, changeCount);
+  if (action?.type === 'success' && !action.manual && isBehind(query)) query.invalidate();
+});
 
 async function readAgain(query) {
-  const filter = { predicate: (other) => other === query };
-  // An answer that is already on its way may be older than the change, but on a slow link it is worth waiting for.
-  if (query.state.fetchStatus === 'fetching') await queryClient.refetchQueries(filter, { cancelRefetch: false });
-  await queryClient.invalidateQueries(filter, { cancelRefetch: false });
+  const refetchIfBehind = () =>
+    queryClient.refetchQueries({ predicate: (other) => other === query && isBehind(query) }, { cancelRefetch: false });
+  // An answer that is already on its way is older than the change, but on a slow link it is worth waiting for.
+  if (query.state.fetchStatus === 'fetching') await refetchIfBehind();
+  await refetchIfBehind();
 }
 
-/** Marks every read stale, which costs nothing until it is next shown, and repeats the chosen ones that are in view. */
-function markStale(isChosen) {
-  queryClient.invalidateQueries({ predicate: mayChange, refetchType: 'none' });
+function readWhatIsInView() {
+  const tests = gathered;
+  gathered = [];
   if (!focusManager.isFocused()) return;
-  queryClient.getQueryCache().findAll({ type: 'active', predicate: mayChange }).filter(isChosen).forEach(readAgain);
+  const behind = cache.findAll({ type: 'active', predicate: isBehind });
+  behind.filter((query) => tests.some((isTouched) => isTouched(query))).forEach(readAgain);
+}
+
+/** Marks every read stale, which costs nothing until it is next shown, and repeats the touched ones that are in view. */
+function markStale(isTouched) {
+  changeCount += 1;
+  queryClient.invalidateQueries({ predicate: isBehind, refetchType: 'none' });
+  if (gathered.push(isTouched) === 1) setTimeout(readWhatIsInView, GATHER_FOR_MS);
 }
 
 export const refreshAll = () => markStale(() => true);
 
-/** A list or a summary may gain any record. A page about one record is read again only if it names a changed one. */
-function isTouched({ queryKey: [{ path }], state }) {
-  if (!RECORD_ID.test(path)) return true;
-  const text = path + JSON.stringify(state.data);
-  return [...changedIds].some((id) => id && text.includes(id));
-}
-
-/** The server says that a record has changed. */
-export function noteChange(id) {
-  if (changedIds.size === 0) {
-    setTimeout(() => {
-      markStale(isTouched);
-      changedIds.clear();
-    }, GATHER_FOR_MS);
-  }
-  changedIds.add(id);
-}
+/** A record has changed. Any list or summary may gain it; a page about one record is touched only if it names it. */
+export const noteChange = (id) =>
+  markStale(
+    ({ queryKey: [{ path }], state }) => !RECORD_ID.test(path) || (path + JSON.stringify(state.data)).includes(id),
+  );
 
 function listAfter({ method, creates, record }, fields, { queryKey: [{ params }], meta, state: { data } }) {
   const isIt = ({ id }) => id === record.id;
@@ -72,7 +78,7 @@ export function noteSent(write, answer) {
   const fields = record && answer?.id === record.id ? answer : previewed;
   const isRemoved = method === 'DELETE' && path.endsWith(record?.id);
   if (fields || isRemoved) {
-    for (const query of queryClient.getQueryCache().getAll()) {
+    for (const query of cache.getAll()) {
       const data = dataAfter(write, isRemoved ? undefined : fields, query);
       if (data) queryClient.setQueryData(query.queryKey, data, { updatedAt: query.state.dataUpdatedAt });
     }

@@ -1,9 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { toast } from '../components/overlays/toast';
+import { releaseFile } from '../device/files';
 import { shareFile } from '../device/share';
 import { client } from '../services/client';
+import { queryClient } from './queryClient';
 import { useDownload } from './useCall';
 import { useRead } from './useRead';
+
+// A fetched file goes with its read: once it has been out of view for a while, and at sign-out.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'removed' && query.queryKey[0].kind === 'file' && query.state.data) releaseFile(query.state.data);
+});
 
 /** A picture or document behind the session, `{path, name}`, as a local file whose `uri` can be shown. */
 export function useFile(read) {
