@@ -7,6 +7,7 @@ import { LIMITS } from './limits.js';
 export const DECIMALS = { quantity: 3, unitPrice: 6, rate: 12, percent: 4, anyCurrency: 3 };
 
 const HUNDRED_PERCENT = 100n * powerOfTen(DECIMALS.percent);
+const ONE_UNIT = powerOfTen(DECIMALS.quantity);
 
 export const SAME_CURRENCY_RATE = powerOfTen(DECIMALS.rate);
 
@@ -53,6 +54,23 @@ export const convertMoney = (amount, { from, to, rate, taxPercent }) =>
   );
 
 export const convertUnitPrice = (price, rate) => divideRounded(price * rate, SAME_CURRENCY_RATE);
+
+/** A unit price, taxed and converted, for showing. From one whole unit up it is rounded like an amount. */
+export function comparedUnitPrice(price, { to, rate, taxPercent }) {
+  if (rate === SAME_CURRENCY_RATE && !taxPercent) return price;
+  const exact = price * (HUNDRED_PERCENT + (taxPercent ?? 0n)) * rate;
+  const divisor = HUNDRED_PERCENT * SAME_CURRENCY_RATE;
+  const isSmall = exact < divisor * powerOfTen(DECIMALS.unitPrice);
+  const step = isSmall ? 1n : powerOfTen(DECIMALS.unitPrice - currencyDecimals(to));
+  return divideRounded(exact, divisor * step) * step;
+}
+
+/** The price of one unit, from the price of a pack of `packSize` units, less a percentage. */
+export const netUnitPrice = (price, { packSize, discount }) =>
+  divideRounded(price * ONE_UNIT * (HUNDRED_PERCENT - (discount ?? 0n)), (packSize ?? ONE_UNIT) * HUNDRED_PERCENT);
+
+/** The least quantity in whole packs that is not short. */
+export const inWholePacks = (quantity, packSize) => ((quantity + packSize - 1n) / packSize) * packSize;
 
 export const isWithinPayableLimit = (amount, currency) =>
   amount < BigInt(LIMITS.payableBelow) * powerOfTen(currencyDecimals(currency));

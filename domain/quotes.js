@@ -3,6 +3,10 @@ import { hasExpired } from './expiry.js';
 import { documentTotals, parseMoney } from './money.js';
 import { stateTable } from './stateTable.js';
 
+export const INBOX_SCOPES = ['invited', 'my_ports'];
+
+export const INBOX_STATES = ['new', 'quoted', 'won', 'lost', 'declined'];
+
 /** How a stored quote stands now. Expiry is worked out here, on every read, so that it never waits for a job. */
 export function quoteStanding({ status, validUntil, withdrawnAt }, timeZone) {
   const expired = hasExpired(validUntil, timeZone);

@@ -2,11 +2,13 @@ import * as z from 'zod/mini';
 import { currencyDecimals, isCurrencyCode } from '../currencies.js';
 import { LIMITS } from '../limits.js';
 import { parseMoney } from '../money.js';
+import { INBOX_SCOPES, INBOX_STATES } from '../quotes.js';
 import {
   currency,
   day,
   id,
   listOf,
+  listQuery,
   moneyOrZero,
   optional,
   optionalText,
@@ -17,6 +19,9 @@ import {
   unitPrice,
   wholeNumber,
 } from './fields.js';
+import { tableChoiceSchema } from './tableChoice.js';
+
+export const MAX_CHARGES = 20;
 
 const line = tidied(
   // What was typed before a line was marked "not available" no longer counts.
@@ -41,6 +46,8 @@ const line = tidied(
     ),
 );
 
+const charge = z.object({ label: text(100), amount: moneyOrZero });
+
 function checkChargeDecimals({ value: quote, issues }) {
   if (!isCurrencyCode(quote.currency)) return;
   quote.charges.forEach(({ amount }, index) => {
@@ -59,9 +66,26 @@ export const quoteSchema = z
     deliveryTerms: optionalText(200),
     note: optionalText(2000),
     taxPercent: optional(percent),
-    charges: z._default(listOf(z.object({ label: text(100), amount: moneyOrZero }), 20), []),
+    charges: z._default(
+      tidied((value) => value ?? [], listOf(charge, MAX_CHARGES)),
+      [],
+    ),
     lines: listOf(line, LIMITS.requestLines).check(
       z.refine((lines) => lines.some(({ available }) => available), 'Price at least one line.'),
     ),
   })
   .check(z.check(checkChargeDecimals));
+
+/** What the editor takes for a line, from which it works out the net price. */
+export const typedPriceSchema = z.object({
+  price: optional(unitPrice),
+  packSize: optional(quantity),
+  discount: optional(percent.check(z.refine((value) => Number(value) !== 100, 'This must be below 100.'))),
+  qty: optional(quantity),
+});
+
+export const inboxQuery = listQuery({ q: text(100), scope: z.enum(INBOX_SCOPES), state: z.enum(INBOX_STATES) });
+
+export const currencyQuery = z.object({ currency: optional(currency) });
+
+export const priceSheetSchema = z.extend(tableChoiceSchema, currencyQuery.shape);

@@ -1,13 +1,120 @@
-import { Op } from 'sequelize';
+import { literal, Op, where } from 'sequelize';
+import { todayIn } from '#domain/days.js';
 import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
 import { rfqsSentTo } from '#features/rfqs/policy.js';
 import { presentRfqSummary, RFQ_PARTS } from '#features/rfqs/presenter.js';
+import { readRfq } from '#features/rfqs/queries.js';
+import { Quote } from '#models/quotes.js';
 import { Rfq } from '#models/rfqs.js';
+import { sequelize } from '#platform/database/connection.js';
+import { containsWords } from '#platform/database/textSearch.js';
+import { notFound } from '#platform/errors.js';
 import { findPage } from '#platform/http/paging.js';
+import { listLiveOrders } from './liveOrders.js';
+import { presentQuoteSummary } from './presenter.js';
+import { findLatestQuote, presentWithLines } from './queries.js';
 
-export function listInbox({ companyId }, page) {
-  const where = { ...rfqsSentTo(companyId), status: ACTIVE_RFQ_STATUSES, openLineCount: { [Op.gt]: 0 } };
-  return findPage(Rfq, page, { where, include: RFQ_PARTS, order: ['requiredBy', ['sentAt', 'DESC'], 'id'] }, (rfqs) =>
-    rfqs.map((rfq) => presentRfqSummary(rfq, 'supplier')),
-  );
+// A search reads these joins, so its count needs them too.
+const SEARCHED_PARTS = RFQ_PARTS.map((part) => {
+  const join = typeof part === 'string' ? { association: part } : part;
+  return { ...join, required: ['vessel', 'buyer'].includes(join.association) };
+});
+const SEARCHED_COLUMNS = ['rfqs.reference', 'rfqs.title', 'rfqs.buyerReference', 'vessel.name', 'buyer.name'];
+
+/** Where a supplier stands with a request, as SQL, so that a filter and what it shows cannot disagree. */
+function standingOf(supplierId) {
+  const supplier = sequelize.escape(supplierId);
+  const has = (table, condition) => `EXISTS (SELECT 1 FROM ${table} t WHERE t."rfqId" = rfqs.id AND ${condition})`;
+  const hasQuote = (condition) => has('quotes', `t."supplierCompanyId" = ${supplier} AND ${condition}`);
+  const hasMark = (condition) => has('rfq_suppliers', `t."supplierId" = ${supplier} AND ${condition}`);
+  const activeStatuses = ACTIVE_RFQ_STATUSES.map((status) => sequelize.escape(status)).join(', ');
+  const isOpen = `rfqs.status IN (${activeStatuses}) AND rfqs."openLineCount" > 0`;
+  return {
+    isOpen: literal(isOpen),
+    hasQuoted: literal(`rfqs.id IN (SELECT "rfqId" FROM quotes WHERE "supplierCompanyId" = ${supplier})`),
+    scopes: {
+      invited: literal(hasMark('t.invited')),
+      my_ports: literal(`rfqs.port IN (SELECT port FROM supply_ports WHERE "companyId" = ${supplier})`),
+    },
+    state: literal(`CASE
+      WHEN ${hasQuote("t.status = 'accepted'")} THEN 'won'
+      WHEN ${hasQuote("t.status = 'rejected'")} THEN 'lost'
+      WHEN ${hasQuote("t.status = 'sent'")} THEN 'quoted'
+      WHEN ${hasMark('t."declinedAt" IS NOT NULL')} THEN 'declined'
+      WHEN ${isOpen} THEN 'new' ELSE 'closed' END`),
+  };
+}
+
+const withStanding = ({ state, scopes }) => ({
+  include: [
+    [state, 'state'],
+    [scopes.invited, 'invited'],
+  ],
+});
+
+const presentStanding = (rfq) => ({
+  state: rfq.get('state'),
+  invited: Boolean(rfq.get('invited')),
+  dueOn: rfq.quoteBy ?? rfq.requiredBy,
+});
+
+// A request whose required-by day has passed can still be quoted, but must not head the list for ever.
+const dueSoonestFirst = (today) => [
+  literal(`rfqs."requiredBy" < ${sequelize.escape(today)}`),
+  literal('COALESCE(rfqs."quoteBy", rfqs."requiredBy")'),
+];
+
+/** The requests that a supplier may quote, or with the `state` won or lost, those that were decided. */
+export function listInbox({ companyId, timeZone }, { q, scope, state, ...page }) {
+  const standing = standingOf(companyId);
+  const isHistory = state === 'won' || state === 'lost';
+  const conditions = [
+    rfqsSentTo(companyId),
+    isHistory ? standing.hasQuoted : standing.isOpen,
+    state && where(standing.state, Op.eq, state),
+    standing.scopes[scope],
+    containsWords(SEARCHED_COLUMNS, q),
+  ];
+  const options = {
+    where: { [Op.and]: conditions.filter(Boolean) },
+    attributes: withStanding(standing),
+    include: q ? SEARCHED_PARTS : RFQ_PARTS,
+    order: [...(isHistory ? [] : dueSoonestFirst(todayIn(timeZone))), ['sentAt', 'DESC'], 'id'],
+  };
+  return findPage(Rfq, page, options, async (rfqs) => {
+    const quotes = await Quote.findAll({
+      where: { rfqId: rfqs.map(({ id }) => id), supplierCompanyId: companyId, isLatest: true },
+    });
+    return rfqs.map((rfq) => {
+      const quote = quotes.find(({ rfqId }) => rfqId === rfq.id);
+      return {
+        ...presentRfqSummary(rfq, 'supplier'),
+        ...presentStanding(rfq),
+        quote: quote ? presentQuoteSummary(quote, rfq, 'supplier') : null,
+      };
+    });
+  });
+}
+
+/** A request with all that is the supplier's own on it, and the terms of its last quote to start a new one from. */
+export async function readInboxRequest(actor, id) {
+  const { companyId } = actor;
+  const rfq = await Rfq.findOne({
+    where: { id, ...rfqsSentTo(companyId) },
+    attributes: withStanding(standingOf(companyId)),
+  });
+  if (!rfq) throw notFound('request');
+  const quote = await findLatestQuote(id, companyId);
+  return {
+    ...(await readRfq(actor, id)),
+    ...presentStanding(rfq),
+    quote: quote && (await presentWithLines(quote, rfq, 'supplier')),
+    orders: await listLiveOrders({ rfqId: id, supplierId: companyId }),
+    lastTerms: await Quote.findOne({
+      where: { supplierCompanyId: companyId },
+      attributes: ['leadDays', 'deliveryTerms'],
+      order: [['createdAt', 'DESC']],
+      raw: true,
+    }),
+  };
 }

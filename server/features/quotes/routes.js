@@ -1,5 +1,7 @@
+import fs from 'node:fs/promises';
+import { LIMITS } from '#domain/limits.js';
 import { listQuery } from '#domain/schemas/fields.js';
-import { quoteSchema } from '#domain/schemas/quotes.js';
+import { currencyQuery, inboxQuery, priceSheetSchema, quoteSchema } from '#domain/schemas/quotes.js';
 import { endRfqSchema } from '#domain/schemas/rfqs.js';
 import { readRfq } from '#features/rfqs/queries.js';
 import { office } from '#platform/http/policies.js';
@@ -7,8 +9,14 @@ import { route } from '#platform/http/route.js';
 import { cancelRfq, closeRfq } from './commands/endRfq.js';
 import { sendQuote } from './commands/sendQuote.js';
 import { withdrawQuote } from './commands/withdrawQuote.js';
-import { listInbox } from './inbox.js';
+import { exportComparison } from './compare/exportComparison.js';
+import { readComparison } from './compare/readComparison.js';
+import { listInbox, readInboxRequest } from './inbox.js';
+import { listLastPrices } from './lastPrices.js';
+import { readPriceSheet } from './priceSheet/readPriceSheet.js';
+import { writePriceSheet } from './priceSheet/writePriceSheet.js';
 import { listQuotes, readQuote } from './queries.js';
+import { drawQuotePdf } from './quotePdf.js';
 
 const ending = (summary, end) => ({
   summary,
@@ -21,10 +29,48 @@ const ending = (summary, end) => ({
 export default [
   route('GET /inbox', {
     summary: 'List the requests that you may quote, due soonest first',
-    answer: 'A list of requests, without their lines.',
+    description: 'With the `state` won or lost, it lists the requests that were so decided, newest first.',
+    answer: 'A list of requests, without their lines, each with your `state` and `quote`.',
     policy: office('supplier'),
-    query: listQuery(),
+    query: inboxQuery,
     handle: ({ actor, query }) => listInbox(actor, query),
+  }),
+  route('GET /inbox/:id', {
+    summary: 'Read a request that was sent to you',
+    answer: 'The request with its `lines`, and your `state`, `quote` and `orders`.',
+    policy: office('supplier'),
+    handle: ({ actor, params }) => readInboxRequest(actor, params.id),
+  }),
+  route('GET /rfqs/:id/last-prices', {
+    summary: 'Find what you last paid, or last quoted, for a request’s lines',
+    description: 'It looks in your latest 500 orders or quotes: by code, else by description, and in the same unit.',
+    answer: '`{items}`, each `{rfqLineId, unitPrice, currency, day}`.',
+    policy: office('owner', 'supplier'),
+    query: currencyQuery,
+    handle: ({ actor, params, query }) => listLastPrices(actor, params.id, query),
+  }),
+  route('GET /rfqs/:id/price-sheet', {
+    summary: 'Download a request as a price sheet',
+    answer: 'An .xlsx file.',
+    policy: office('supplier'),
+    query: currencyQuery,
+    handle: async ({ actor, params, query }) =>
+      writePriceSheet(await readInboxRequest(actor, params.id), query.currency ?? actor.currency),
+  }),
+  route('POST /rfqs/:id/price-sheet', {
+    summary: 'Read a filled price sheet, saving nothing',
+    answer: '`{currency, rows, skipped, layout}`. A row is a quote’s line with its `row` and `problems`.',
+    policy: office('supplier'),
+    upload: { maxBytes: LIMITS.spreadsheetBytes },
+    body: priceSheetSchema,
+    savesNothing: true,
+    async handle({ actor, params, body, file }) {
+      const { lines } = await readInboxRequest(actor, params.id);
+      return readPriceSheet(await fs.readFile(file.path), lines, {
+        ...body,
+        currency: body.currency ?? actor.currency,
+      });
+    },
   }),
   route('POST /rfqs/:id/quotes', {
     summary: 'Send a quote, which withdraws your last one for this request',
@@ -42,6 +88,25 @@ export default [
     policy: office('owner', 'supplier'),
     query: listQuery(),
     handle: ({ actor, params, query }) => listQuotes(actor, params.id, query),
+  }),
+  route('GET /rfqs/:id/comparison', {
+    summary: 'Read the whole table of a request’s lines and quotes',
+    answer:
+      '`{request, lines, quotes, orders, currency, bestSingle, bestBasket}`. A quote’s `lines` follow the request’s.',
+    policy: office('owner'),
+    handle: ({ actor, params }) => readComparison(actor, params.id),
+  }),
+  route('GET /rfqs/:id/comparison/export', {
+    summary: 'Export the comparison',
+    answer: 'An .xlsx file.',
+    policy: office('owner'),
+    handle: async ({ actor, params }) => exportComparison(await readComparison(actor, params.id)),
+  }),
+  route('GET /quotes/:id/pdf', {
+    summary: 'Print a quote',
+    answer: 'A PDF.',
+    policy: office('owner', 'supplier'),
+    handle: ({ actor, params }) => drawQuotePdf(actor, params.id),
   }),
   route('GET /quotes/:id', {
     summary: 'Read a quote',

@@ -9,6 +9,18 @@ const hidingWinner = ({ secrets }, { supplier }) => ({
 // signed out, stranger, rival supplier, crew, wrong role
 export default {
   'GET /inbox': row([401, 200, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq', hidingWinner)),
+  'GET /inbox/:id': row([401, 404, 200, 403, 403], onTrade(ordered, 'supplier', 'rfq', hidingWinner)),
+  'GET /rfqs/:id/last-prices': row([401, 404, 200, 403, 403], onTrade(ordered, 'owner', 'rfq', hidingWinner)),
+  'GET /rfqs/:id/price-sheet': row([401, 404, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq')),
+  'POST /rfqs/:id/price-sheet': row(
+    [401, 404, 200, 403, 403],
+    onTrade(quoted, 'supplier', 'rfq', () => ({
+      file: { name: 'prices.csv', bytes: Buffer.from('Description;Unit price\nDeck stores, item 1;5') },
+    })),
+  ),
+  'GET /rfqs/:id/comparison': row([401, 404, 403, 403, 403], onTrade(quoted, 'owner', 'rfq')),
+  'GET /rfqs/:id/comparison/export': row([401, 404, 403, 403, 403], onTrade(quoted, 'owner', 'rfq')),
+  'GET /quotes/:id/pdf': row([401, 404, 404, 403, 403], onTrade(quoted, 'supplier', 'quote')),
   'POST /rfqs/:id/quotes': row(
     [401, 404, 200, 403, 403],
     onTrade(quoted, 'supplier', 'rfq', ({ rfq }) => ({ body: quoteFields(rfq) })),

@@ -77,7 +77,11 @@ async function placeOrders(actor, lockedRfq, picks) {
 }
 
 export const awardRfq = async (actor, rfqId, picks) =>
-  placeOrders(actor, await findRfq(actor, rfqId, { lock: ROW_LOCK }), picks);
+  placeOrders(
+    actor,
+    await findRfq(actor, rfqId, { lock: ROW_LOCK }),
+    picks.map((pick, index) => ({ ...pick, path: `picks.${index}.` })),
+  );
 
 export async function acceptQuote(actor, quoteId, choice) {
   const [order] = await placeOrders(actor, await lockRfqOfQuote(actor, quoteId), [{ ...choice, quoteId }]);

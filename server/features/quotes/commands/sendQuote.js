@@ -18,6 +18,7 @@ import { Quote, QuoteLine } from '#models/quotes.js';
 import { insertRows } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, conflict, forbidden, invalidField } from '#platform/errors.js';
+import { announceChange } from '#platform/realtime/publish.js';
 import { storedTotals } from '../totals.js';
 import { settleRequest } from './settleRequest.js';
 
@@ -88,6 +89,7 @@ export async function sendQuote(actor, rfqId, { lines: answers, ...fields }) {
     lines.map((line) => ({ ...line, quoteId: quote.id })),
   );
   await settleRequest(rfq);
+  await announceChange({ companyIds: [actor.companyId] }, 'rfq', rfqId);
 
   await earnPoints(actor, 'quote_sent', `${rfqId}:${actor.companyId}`);
   const pricedCount = lines.filter(({ available }) => available).length;

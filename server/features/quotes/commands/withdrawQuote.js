@@ -3,6 +3,7 @@ import { notify } from '#features/notifications/notify.js';
 import { rfqSide } from '#features/rfqs/policy.js';
 import { Quote } from '#models/quotes.js';
 import { assertAllowed } from '#platform/errors.js';
+import { announceChange } from '#platform/realtime/publish.js';
 import { lockRfqOfQuote } from '../policy.js';
 import { settleRequest } from './settleRequest.js';
 
@@ -13,6 +14,7 @@ export async function withdrawQuote(actor, id) {
 
   await quote.update({ withdrawnAt: new Date() });
   await settleRequest(rfq);
+  await announceChange({ companyIds: [actor.companyId] }, 'rfq', rfq.id);
   await notify(
     { companyIds: [rfq.buyerCompanyId] },
     {

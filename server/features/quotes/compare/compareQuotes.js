@@ -1,17 +1,18 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { searchBaskets } from '#domain/baskets.js';
 import { todayIn } from '#domain/days.js';
-import { formatMoney, formatRate } from '#domain/money.js';
+import { formatMoney } from '#domain/money.js';
 import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
-import { party, presentParty } from '#features/accounts/presenter.js';
+import { party } from '#features/accounts/presenter.js';
 import { findLinesWithOrders } from '#features/rfqs/lines.js';
 import { Quote } from '#models/quotes.js';
-import { slicePage } from '#platform/http/paging.js';
 import { inSlices } from '#platform/inSlices.js';
 import { findSuppliersCharging } from '../chargesOwed.js';
 import { findQuoteLines } from '../lines.js';
-import { presentQuoteLine, presentQuoteSummary } from '../presenter.js';
 import { weighQuote } from './weighQuote.js';
+
+/** The `include` of a request that is to be compared. */
+export const COMPARED_PARTS = ['buyer', 'vessel', 'portCall'];
 
 // Coverage comes before cost, so that a quote never looks cheapest for what it leaves out.
 const bestFirst = (a, b) =>
@@ -41,43 +42,24 @@ async function findBestBasket(weighed, openLines, currency, maxSuppliers) {
   );
 }
 
-function* presentWeighed(weighed, rfq) {
-  const inBuyerCurrency = (amount) => (amount === null ? null : formatMoney(amount, rfq.buyer.currency));
-  const items = [];
-  for (const { quote, rate, lines, charges, cost, linesCovered, leftOut } of weighed) {
-    const { currency } = quote;
-    yield items.push({
-      ...presentQuoteSummary(quote, rfq, 'buyer'),
-      supplier: presentParty(quote.supplier),
-      linesCovered,
-      leftOut,
-      rate: rate && formatRate(rate),
-      buyerCharges: inBuyerCurrency(charges),
-      buyerPayable: inBuyerCurrency(cost),
-      lines: lines.map((line) =>
-        Object.assign(presentQuoteLine(line.offered, currency), {
-          covers: line.covers,
-          buyerAmount: inBuyerCurrency(line.cost),
-        }),
-      ),
-    });
-  }
-  return items;
-}
-
-/** The buyer's view of each supplier's latest quote, with the baskets. `rfq` needs its `buyer` and `portCall`. */
-export async function compareQuotes(rfq, page) {
+/** Weighs each supplier's latest quote, best first, and finds the baskets. Others are answered between its steps. */
+export async function compareQuotes(rfq) {
   const { currency } = rfq.buyer;
   const quotes = await Quote.findAll({
     where: { rfqId: rfq.id, isLatest: true },
     include: party('supplier'),
     order: ['arrival'],
   });
+  const requestedLines = await findLinesWithOrders(rfq.id);
+  const openLines = ACTIVE_RFQ_STATUSES.includes(rfq.status) ? requestedLines.filter(({ ordered }) => !ordered) : [];
+  // Once nothing is left to buy, the quotes are shown whole, as the record of the decision.
+  const isDecided = openLines.length === 0;
   const context = {
     rfq,
-    requestedLines: await findLinesWithOrders(rfq.id),
+    requestedLines,
+    comparedLines: isDecided ? requestedLines : openLines,
     today: todayIn(rfq.timeZone ?? rfq.buyer.timeZone),
-    suppliersCharging: await findSuppliersCharging(rfq.id),
+    suppliersCharging: isDecided ? new Set() : await findSuppliersCharging(rfq.id),
   };
 
   const weighed = [];
@@ -86,15 +68,14 @@ export async function compareQuotes(rfq, page) {
     await letOthersRun();
   }
 
-  const openLines = ACTIVE_RFQ_STATUSES.includes(rfq.status)
-    ? context.requestedLines.filter(({ ordered }) => !ordered)
-    : [];
-  const list = slicePage(page, weighed.toSorted(bestFirst));
   return {
-    ...list,
-    items: await inSlices(presentWeighed(list.items, rfq)),
-    currency,
-    bestSingle: await findBestBasket(weighed, openLines, currency, 1),
-    bestBasket: await findBestBasket(weighed, openLines, currency),
+    requestedLines,
+    weighed: weighed.toSorted(bestFirst),
+    verdict: {
+      currency,
+      linesCompared: context.comparedLines.length,
+      bestSingle: await findBestBasket(weighed, openLines, currency, 1),
+      bestBasket: await findBestBasket(weighed, openLines, currency),
+    },
   };
 }
