@@ -47,6 +47,8 @@ export default {
     });
     await schema.addIndex('orders', ['buyerId', 'createdAt', 'id']);
     await schema.addIndex('orders', ['supplierId', 'createdAt', 'id']);
+    await schema.addIndex('orders', ['buyerId', 'status']);
+    await schema.addIndex('orders', ['supplierId', 'status']);
     await schema.addIndex('orders', ['vesselId', 'status']);
     await schema.addIndex('orders', ['rfqId']);
     await schema.addIndex('orders', ['portCallId']);
