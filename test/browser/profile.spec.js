@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { createCompany, createOwner, PASSWORD } from '#test/accounts.js';
+import { createCompany, createOwner, newEmail, PASSWORD } from '#test/accounts.js';
 import { createVessel } from '#test/vessels.js';
 import {
   button,
@@ -72,7 +71,7 @@ test('a crew member joins by a link, and is signed out at once when removed', as
   await expectFinished(newcomer, 'join');
   await press(newcomer, 'Create an account');
   await fill(newcomer, 'Your name', 'Chief Officer');
-  await fill(newcomer, 'Work e-mail', `${randomUUID().slice(0, 8)}@example.com`);
+  await fill(newcomer, 'Work e-mail', newEmail());
   await fill(newcomer, 'Password', PASSWORD);
   await press(newcomer, 'Create account');
   await press(newcomer, 'Accept invitation');

@@ -13,6 +13,8 @@ export const PASSWORD = randomUUID();
 // A hash takes a fifth of a second, so all test accounts share one.
 let passwordHash;
 
+export const newEmail = () => `${randomUUID()}@example.com`;
+
 export const clientWith = (token) => apiClient(settings.localUrl, token);
 
 export const signedOut = () => clientWith();
@@ -23,8 +25,12 @@ export async function accountWith(token) {
   return { ...client, user, company };
 }
 
+/** A further session, as on a second device. */
+export const signInAgain = async ({ user }, password = PASSWORD) =>
+  accountWith((await signedOut().post('/auth/login', { email: user.email, password })).token);
+
 /** A user who has no company yet. */
-export async function createUser({ name = 'Purchaser', email = `${randomUUID()}@example.com` } = {}) {
+export async function createUser({ name = 'Purchaser', email = newEmail() } = {}) {
   const hash = await (passwordHash ??= hashPassword(PASSWORD));
   const { token, user } = await inTransaction(() => signUp({ name, email }, hash));
   return { ...clientWith(token), user, company: null };

@@ -1,13 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { issueCode } from '#features/accounts/codes.js';
-import { createUser, PASSWORD } from '#test/accounts.js';
+import { createUser, newEmail, PASSWORD } from '#test/accounts.js';
 import { visitProvider } from '#test/signInProvider.js';
 import { row } from '../cast.js';
 
 const ANYONE = [200, 200, 200, 200, 200];
 const ANY_USER = [401, 200, 200, 200, 200];
-
-const newEmail = () => `${randomUUID()}@example.com`;
 
 // signed out, stranger, rival supplier, crew, wrong role
 export default {
