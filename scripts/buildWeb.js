@@ -1,7 +1,7 @@
 /**
  * Exports the web app to app/dist, unless that already holds these sources.
  * `--quick` compresses less, for work on the screens.
- * Expo's tree shaking stays off: it takes minutes on every build and leaves the first load the same size.
+ * Expo's tree shaking stays off: it adds minutes to every build, to save about 7% of the first load.
  */
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ConfirmHost, ToastHost } from './components';
 import { ErrorBoundary } from './device/ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
+import { GestureRoot } from './navigation/GestureRoot';
 import { DataProvider } from './session/DataProvider';
 import { useSession } from './session/session';
 import { useFontsReady } from './theme/fonts';
@@ -21,7 +22,7 @@ export function App() {
   }, [isReady]);
 
   return (
-    <>
+    <GestureRoot>
       <StatusBar style="dark" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ConfirmHost />
@@ -30,6 +31,6 @@ export function App() {
         </DataProvider>
       </SafeAreaProvider>
       <ToastHost />
-    </>
+    </GestureRoot>
   );
 }

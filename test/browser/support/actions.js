@@ -38,9 +38,9 @@ export async function goTo(page, name) {
 }
 
 async function openPicker(page, label) {
-  const empty = `[aria-haspopup][aria-label="${label}"]`;
-  const filled = `[aria-haspopup][aria-label^="${label}: "]`;
-  await page.locator(`${empty}, ${filled}`).filter({ visible: true }).last().click();
+  const emptyChip = `[aria-haspopup][aria-label="${label}"]`;
+  const withValue = `[aria-haspopup][aria-label^="${label}: "]`;
+  await page.locator(`${emptyChip}, ${withValue}`).filter({ visible: true }).last().click();
   return page.getByRole('dialog', { name: label, exact: true }).last();
 }
 

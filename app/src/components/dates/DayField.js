@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isLocalTime } from '#domain/days.js';
 import { Field, formField } from '../fields/Field';
 import { Input } from '../fields/Input';
 import { PickerBox, PickerOpener } from '../fields/PickerBox';
@@ -25,6 +26,7 @@ function DayPicker({ Opener = PickerOpener, value, onChange, min, max, isDayOff,
     <>
       <Opener
         icon="calendar-clear"
+        hasChevron={false}
         text={value && dayText(value)}
         placeholder={t('calendar.chooseDay')}
         onOpen={() => setOpen(true)}
@@ -71,6 +73,7 @@ export function DayRangeField({ control, fromName, toName, min, max, ...opener }
     <>
       <PickerOpener
         icon="calendar-clear"
+        hasChevron={false}
         text={saved.from && saved.to && dayRangeText(saved.from, saved.to)}
         placeholder={t('calendar.chooseDays')}
         error={(from.fieldState.error ?? to.fieldState.error)?.message}
@@ -106,7 +109,7 @@ export const DayTimeField = formField(function DayTimeControl({ value, onChange,
   }
 
   return (
-    <Field {...field}>
+    <Field {...field} error={field.error && !isLocalTime(value ?? '') ? t('calendar.dayAndTimeNeeded') : field.error}>
       <Row>
         <Stack grow>
           <DayPicker

@@ -10,11 +10,11 @@ export function Facts({ items }) {
   return (
     <Stack gap={8}>
       {items.filter(hasValue).map(({ label, value, mono, strong }, index) => (
-        <Row key={index} gap={16} align="start">
+        <Row key={index} gap={16} align="stretch">
           <Text tone={strong ? 'ink' : 'soft'} strong={strong} style={styles.label}>
             {label}
           </Text>
-          <Stack grow align="end">
+          <Stack grow align="end" justify="center">
             {isValidElement(value) ? (
               value
             ) : (

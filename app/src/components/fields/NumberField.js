@@ -1,12 +1,13 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { readTypedNumber } from '#domain/typedNumber.js';
-import { Button } from '../controls/Button';
+import { Touchable } from '../controls/Touchable';
 import { Row, Stack } from '../layout/Stack';
 import { padDecimals } from '../text/format';
 import { Text } from '../text/Text';
 import { Field, formField } from './Field';
-import { Input } from './Input';
+import { boxStyles, Input } from './Input';
 
 const DECIMAL = /^\d+(\.\d+)?$/;
 const ARROWS = { ArrowDown: 1, ArrowUp: -1 };
@@ -48,7 +49,9 @@ export function WhichNumber({ choices, onChoose }) {
       </Text>
       <Row gap={4} wrap>
         {choices.map((choice) => (
-          <Button key={choice} kind="secondary" compact grow label={choice} onPress={() => onChoose(choice)} />
+          <Touchable key={choice} onPress={() => onChoose(choice)} style={[boxStyles.box, styles.choice]}>
+            <Text strong>{choice}</Text>
+          </Touchable>
         ))}
       </Row>
     </Stack>
@@ -121,3 +124,5 @@ export const NumberField = formField(function NumberControl({ label, optional, a
     </Field>
   );
 });
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6 } });

@@ -10,7 +10,7 @@ import { Field } from './Field';
 import { boxStyles } from './Input';
 
 /** Looks like an input, shows what was chosen, and opens a sheet. */
-export function PickerBox({ label, text, placeholder, icon, invalid, onOpen, onClear, ref }) {
+export function PickerBox({ label, text, placeholder, icon, hasChevron = true, invalid, onOpen, onClear, ref }) {
   const { t } = useTranslation();
   const shown = text || (placeholder ?? t('field.choose'));
   const canClear = Boolean(onClear && text);
@@ -18,10 +18,10 @@ export function PickerBox({ label, text, placeholder, icon, invalid, onOpen, onC
     <View style={[boxStyles.box, invalid && boxStyles.invalid]}>
       <Touchable ref={ref} label={`${label}: ${shown}`} aria-haspopup="dialog" onPress={onOpen} style={styles.opener}>
         {icon && <Icon name={icon} size={18} />}
-        <Text variant="field" grow lines={1} tone={text ? 'ink' : 'faint'}>
+        <Text variant="field" grow lines={2} tone={text ? 'ink' : 'faint'}>
           {shown}
         </Text>
-        {!canClear && <Icon name="chevron-down" size={16} />}
+        {!canClear && hasChevron && <Icon name="chevron-down" size={16} />}
       </Touchable>
       {canClear && <IconButton plain icon="close" label={t('field.clear', { label })} onPress={onClear} />}
     </View>

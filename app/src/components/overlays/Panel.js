@@ -11,6 +11,9 @@ import { Text } from '../text/Text';
 // The window's own insets, since an overlay also covers the tab bar.
 export const windowInsets = initialWindowMetrics?.insets ?? { top: 0, bottom: 0 };
 
+// On the web a click would bubble out of the modal, to a row or card that holds it.
+const keepClickInside = Platform.select({ web: (event) => event.stopPropagation() });
+
 // The modal itself is not animated: iOS refuses to present one while another is still sliding away.
 function useRise() {
   const [offset] = useState(() => new Animated.Value(Platform.OS === 'web' ? 0 : 80));
@@ -40,6 +43,7 @@ export function Panel({ title, onClose, onShow, footer, scroll = true, tall, dra
       <KeyboardAvoidingView behavior="padding" style={[styles.window, places[shape], { paddingTop: windowInsets.top }]}>
         <Animated.View
           tabIndex={-1}
+          onClick={keepClickInside}
           style={[styles.panel, shapes[shape], tall && styles.tall, rise, { paddingBottom: windowInsets.bottom }]}
         >
           <Row style={styles.header}>
