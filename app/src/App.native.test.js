@@ -6,7 +6,11 @@ import { transport } from './device/transport';
 
 jest.mock('./device/transport', () => ({ transport: { send: jest.fn() } }));
 jest.mock('./realtime/socket');
+jest.mock('./device/pushService', () => ({ pushService: null }));
 jest.mock('expo-linking', () => ({ createURL: () => 'hawser://' }));
+
+// The cache's own timers would keep Jest from ending.
+jest.useFakeTimers();
 
 const ANSWERS = {
   '/auth/login': { token: `header.${btoa(JSON.stringify({ sub: 'user', exp: 2 ** 40 }))}.signature` },

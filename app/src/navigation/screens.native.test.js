@@ -1,9 +1,9 @@
 import { exists } from 'i18next';
-import { expect, test } from 'vitest';
 import { BUSINESS_ROLES } from '#domain/roles.js';
 import glyphs from '../../assets/fonts/Ionicons-Outline.json';
-import '../locales';
 import { directory, screens } from './screens';
+
+jest.mock('../device/pushService', () => ({ pushService: null }));
 
 test('no two screens share an address', () => {
   const shapes = [...screens.values()].map(({ path }) => path.replace(/:\w+/g, ':'));
