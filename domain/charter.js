@@ -28,6 +28,9 @@ export const misfits = (vessel, request, fixtures) =>
     fixtures.some((fixture) => laycansOverlap(fixture, request)) && 'already_fixed',
   ].filter(Boolean);
 
+export const listingFits = ({ vessel, openDate }, request) =>
+  openDate <= request.laycanTo && misfits(vessel, request, []).length === 0;
+
 /** What an offer comes to over the request's tonnes or days, or null where the request does not give them. */
 export function estimatedTotal({ rate, rateBasis, currency }, { cargoTonnes, durationDays }) {
   const units = { per_day: durationDays, per_tonne: cargoTonnes, lump_sum: 1 }[rateBasis];

@@ -1,6 +1,7 @@
 import assistant from './assistant.json';
 import auth from './auth.json';
 import banners from './banners.json';
+import bids from './bids.json';
 import catalogue from './catalogue.json';
 import charter from './charter.json';
 import common from './common.json';
@@ -31,6 +32,7 @@ export const en = {
   assistant,
   auth,
   banners,
+  bids,
   catalogue,
   charter,
   common,

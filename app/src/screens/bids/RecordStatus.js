@@ -1,0 +1,6 @@
+import { StatusBadge } from '../../components';
+import { WaitingBadge } from '../../offline/WaitingBadge';
+
+export const RecordStatus = ({ record, status = record.status }) => (
+  <WaitingBadge recordId={record.id} fallback={<StatusBadge status={status} />} />
+);

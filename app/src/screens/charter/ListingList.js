@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { IconText, joinFacts, numberText, Rating, RecordList, Text } from '../../components';
+import { RecordStatus } from '../bids/RecordStatus';
+import { openDayText, positionText, typeText, vesselText } from './charterText';
+
+export function ListingList({ navigation, ...list }) {
+  const { t } = useTranslation('charter');
+  return (
+    <RecordList
+      {...list}
+      label={t('market.listings')}
+      onOpen={({ id }) => navigation.navigate('Listing', { id })}
+      card={(listing) => ({
+        icon: 'boat',
+        title: listing.vessel.name,
+        subtitle: vesselText(listing.vessel),
+        trailing: <RecordStatus record={listing} />,
+        footer: (
+          <>
+            <IconText icon="location">{positionText(listing)}</IconText>
+            <Text variant="small">{listing.owner.name}</Text>
+          </>
+        ),
+      })}
+      columns={[
+        {
+          title: t('vessel.vessel'),
+          flex: 3,
+          render: ({ vessel }) => vessel.name,
+          note: ({ vessel }) => joinFacts(typeText(vessel.type), vessel.flagName),
+        },
+        {
+          title: t('vessel.dwtUnit'),
+          width: 70,
+          align: 'right',
+          mono: true,
+          render: ({ vessel }) => numberText(vessel.dwt),
+        },
+        { title: t('listing.openPort'), flex: 2, render: (listing) => listing.openPortName },
+        { title: t('listing.openDate'), width: 90, render: openDayText },
+        { title: t('party.owner'), flex: 3, render: ({ owner }) => owner.name },
+        {
+          title: t('party.rating'),
+          width: 90,
+          render: ({ owner }) => <Rating value={owner.ratingAvg} count={owner.ratingCount} />,
+        },
+        {
+          title: t('bids:statusLabel'),
+          width: 100,
+          align: 'right',
+          render: (listing) => <RecordStatus record={listing} />,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+export { CharterMarketScreen } from './CharterMarketScreen';
+export { CharterOffersScreen } from './CharterOffersScreen';
+export { CharterRequestEditorScreen } from './CharterRequestEditorScreen';
+export { CharterRequestScreen } from './CharterRequestScreen';
+export { CharterRequestsScreen } from './CharterRequestsScreen';
+export { FixtureScreen } from './FixtureScreen';
+export { FixturesScreen } from './FixturesScreen';
+export { ListingEditorScreen } from './ListingEditorScreen';
+export { ListingScreen } from './ListingScreen';
+export { OfferEditorScreen } from './OfferEditorScreen';

@@ -1,0 +1,33 @@
+import { t } from 'i18next';
+import { joinFacts, quantityText, shortDayText, timeText } from '../../components';
+
+export const MODE_ICONS = { ocean: 'boat', air: 'airplane', road: 'bus', rail: 'train' };
+
+export const routeText = ({ originName, destinationName }) => `${originName} → ${destinationName}`;
+
+export const containersText = ({ containerCount, containerType }) =>
+  containerType && `${containerCount} × ${t(`freight:container.${containerType}`)}`;
+
+/** `2 × 40′ high cube · 38,000 kg` or `100 kg · 1.2 m³` */
+export const loadText = (load) =>
+  joinFacts(
+    containersText(load),
+    quantityText(load.weightKg, 'kg'),
+    load.volumeM3 && quantityText(load.volumeM3, 'm3'),
+  );
+
+export const transitText = ({ transitDays }) =>
+  t(transitDays === 0 ? 'freight:quote.sameDay' : 'bids:days', { count: transitDays });
+
+export const servicesText = (services) => services.map((service) => t(`freight:service.${service}`)).join(', ');
+
+/** The best that is known of when a shipment arrives, as a fact: what happened, else the ETA, else the quote's promise. */
+export function arrivalFact({ status, deliveredAt, eta, expectedOn }) {
+  if (deliveredAt) return { label: t('status.delivered'), value: timeText(deliveredAt) };
+  if (['cancelled', 'closed'].includes(status)) return null;
+  return eta
+    ? { label: t('freight:shipment.eta'), value: timeText(eta) }
+    : { label: t('freight:shipment.expected'), value: shortDayText(expectedOn) };
+}
+
+export const otherSideOf = ({ side }) => (side === 'shipper' ? 'forwarder' : 'shipper');
