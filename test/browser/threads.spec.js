@@ -2,18 +2,12 @@ import { LIMITS } from '#domain/limits.js';
 import { createOwner, createSupplier } from '#test/accounts.js';
 import { pdfFile, photoFile } from '#test/files.js';
 import { createThread } from '#test/threads.js';
-import { button, expect, expectFinished, fill, isDesk, press, test, text } from './support/index.js';
+import { button, chooseFile, expect, expectFinished, fill, isDesk, press, test, text } from './support/index.js';
 
 async function conversation() {
   const [owner, supplier] = [await createOwner(), await createSupplier({ user: { name: 'Sales Desk' } })];
   const { id } = await createThread({ companyIds: [owner.company.id, supplier.company.id] });
   return { owner, supplier, path: `/threads/${id}` };
-}
-
-async function chooseFile(page, buttonName, { name, mime, bytes }) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, buttonName);
-  await (await chooser).setFiles({ name, mimeType: mime, buffer: bytes });
 }
 
 test('a message comes live, and its PDF opens in the viewer and can be saved', async ({ openAs }) => {

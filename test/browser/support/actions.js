@@ -70,3 +70,10 @@ export async function pickDay(page, label, ...days) {
     await target.click();
   }
 }
+
+/** Presses a button that opens the file picker, and picks `{name, mime, bytes}`. */
+export async function chooseFile(page, buttonName, { name, mime, bytes }) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, buttonName);
+  await (await chooser).setFiles({ name, mimeType: mime, buffer: bytes });
+}
