@@ -58,6 +58,7 @@ export default {
       pushToken: nullable(text()),
       pushSession: nullable(text()),
       mutedKinds: json(),
+      formerDetails: json(),
       deletedAt: nullable(instant()),
       ...timestamps(),
     });

@@ -3,7 +3,9 @@ import { newEmail, PASSWORD, signedOut } from '#test/accounts.js';
 import { useServer } from '#test/useServer.js';
 
 // Reaching the real limit would take most of a minute.
-vi.mock('#domain/limits.js', async (real) => ({ LIMITS: { ...(await real()).LIMITS, signUpsPerHour: 3 } }));
+await vi.hoisted(async () => {
+  (await import('#domain/limits.js')).LIMITS.signUpsPerHour = 3;
+});
 
 useServer();
 

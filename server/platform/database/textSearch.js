@@ -10,16 +10,14 @@ const casings = (word) =>
     word.toLowerCase().replace(/^./u, (first) => first.toUpperCase()),
   ]);
 
-const holds = (column, word) =>
-  where(
-    fn(
-      isPostgres() ? 'strpos' : 'instr',
-      fn('lower', col(column)),
-      fn('lower', sequelize.literal(sequelize.escape(word))),
-    ),
-    Op.gt,
-    0,
-  );
+const position = (text, part) => fn(isPostgres() ? 'strpos' : 'instr', text, part);
+
+const quoted = (text) => sequelize.literal(sequelize.escape(text));
+
+/** A condition: `column` holds `text`, letter for letter. */
+export const containsText = (column, text) => where(position(col(column), quoted(text)), Op.gt, 0);
+
+const holds = (column, word) => where(position(fn('lower', col(column)), fn('lower', quoted(word))), Op.gt, 0);
 
 /** A condition: every word of `text` is in one of `columns`, in any letter case. `%` and `_` mean themselves. */
 export function containsWords(columns, text) {

@@ -5,6 +5,7 @@ import { daysFromNow } from '#domain/days.js';
 import { LIMITS } from '#domain/limits.js';
 import { key as keyColumn, nullable, text, uuid } from '../database/columns.js';
 import { defineModel, selectRows } from '../database/connection.js';
+import { containsText } from '../database/textSearch.js';
 import { inTransaction } from '../database/transaction.js';
 import { ApiError, invalid, notFound } from '../errors.js';
 
@@ -76,3 +77,14 @@ export const forgetOldAnswers = () =>
   inTransaction(() =>
     IdempotentAnswer.destroy({ where: { createdAt: { [Op.lt]: daysFromNow(-LIMITS.idempotencyDays) } } }),
   );
+
+export const forgetAnswersOf = (userId) => IdempotentAnswer.destroy({ where: { userId } });
+
+/** Passes each stored answer in which one of `texts` is a value through `reviver`, as `JSON.parse` takes it. */
+export async function rewriteAnswers(texts, reviver) {
+  const holding = { [Op.or]: texts.map((value) => containsText('answer', JSON.stringify(value))) };
+  for (const where of await IdempotentAnswer.findAll({ where: holding, attributes: ['userId', 'key'], raw: true })) {
+    const stored = await IdempotentAnswer.findOne({ where });
+    await stored?.update({ answer: JSON.stringify(JSON.parse(stored.answer, reviver)) });
+  }
+}

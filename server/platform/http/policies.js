@@ -39,6 +39,8 @@ export const office = (...roles) =>
 export const officeOrCrew = (...roles) =>
   policy(`Users of ${roleNames(roles)}; crew for their own vessel.`, needsCompany, needsRole(roles), needsGoodStanding);
 
+export const anyColleague = policy('Any user of a company, also of a suspended one.', needsCompany);
+
 export const companyAdmin = policy(
   'Admins of a company.',
   needsCompany,

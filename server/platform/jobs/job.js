@@ -11,6 +11,8 @@ export const QueuedJob = defineModel(
   { timestamps: false },
 );
 
+export const forgetJobsOf = (userId) => QueuedJob.destroy({ where: { userId } });
+
 export const queueChanges = new EventEmitter();
 
 /**

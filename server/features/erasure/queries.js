@@ -1,0 +1,20 @@
+import { Op } from 'sequelize';
+import { personalDetailsOf } from '#features/accounts/commands/changeUser.js';
+import { countOthers } from '#features/colleagues/policy.js';
+import { User } from '#models/accounts.js';
+
+export async function readDeparture({ userId, companyId, companyRole }) {
+  const user = { id: userId, companyId };
+  const isLastUser = Boolean(companyId) && !(await countOthers(user));
+  const isLastAdmin = companyRole === 'admin' && !isLastUser && !(await countOthers(user, { companyRole }));
+  return { isLastUser, isLastAdmin };
+}
+
+/** `{name, email, phone}`, each a list of what the user has or had. An address that is now another's is left out. */
+export async function readPersonalDetails(user) {
+  const versions = [personalDetailsOf(user), ...user.formerDetails];
+  const each = (field) => [...new Set(versions.map((version) => version[field]).filter(Boolean))];
+  const heirs = await User.findAll({ where: { email: each('email'), id: { [Op.ne]: user.id } } });
+  const isOwn = (email) => !heirs.some((heir) => heir.email === email);
+  return { name: each('name'), email: each('email').filter(isOwn), phone: each('phone') };
+}

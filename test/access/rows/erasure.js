@@ -1,0 +1,11 @@
+import { PASSWORD } from '#test/accounts.js';
+import { row } from '../cast.js';
+
+const departure = ({ owner }) => ({ as: owner, body: { password: PASSWORD } });
+
+// signed out, stranger, rival supplier, crew, wrong role
+export default {
+  'GET /me/departure': row([401, 200, 200, 200, 200], ({ owner }) => ({ as: owner })),
+  'POST /company/leave': row([401, 200, 200, 200, 200], departure, { changesCast: true }),
+  'DELETE /me': row([401, 200, 200, 200, 200], departure, { changesCast: true }),
+};
