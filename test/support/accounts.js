@@ -8,7 +8,7 @@ import { inTransaction } from '#platform/database/transaction.js';
 import { settings } from '#platform/settings.js';
 import { apiClient } from '../../dev/apiClient.js';
 
-export const PASSWORD = randomUUID();
+export const PASSWORD = 'only-a-test-password';
 
 // A hash takes a fifth of a second, so all test accounts share one.
 let passwordHash;
