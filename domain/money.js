@@ -53,8 +53,6 @@ export const convertMoney = (amount, { from, to, rate, taxPercent }) =>
     HUNDRED_PERCENT * SAME_CURRENCY_RATE * powerOfTen(currencyDecimals(from)),
   );
 
-export const convertUnitPrice = (price, rate) => divideRounded(price * rate, SAME_CURRENCY_RATE);
-
 /** A unit price, taxed and converted, for showing. From one whole unit up it is rounded like an amount. */
 export function comparedUnitPrice(price, { to, rate, taxPercent }) {
   if (rate === SAME_CURRENCY_RATE && !taxPercent) return price;

@@ -64,7 +64,7 @@ test('a charter goes from listing to completed: fixing one of two offers decline
   await offerVessel(rival, request, await createVessel(rival, { name: 'Meltemi', dwt: 14000 }), { rate: '10400' });
   await charterer.getByRole('radio', { name: /Skua.*Lowest per day/ }).click();
   await expectFinished(charterer, 'charter-compare');
-  await press(charterer, 'Fix');
+  await press(charterer, 'Fix offer');
   await expect(text(sheet(charterer), 'USD 9,750.00 per day')).toBeVisible();
   await confirmWith(charterer, 'Fix vessel');
   await expect(text(charterer, nordkapp.user.email)).toBeVisible();

@@ -83,6 +83,7 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
     await request.update({ status });
     await earnPoints(actor, 'order_placed', pointsRecord(bid));
     await turnDownTheRest(request, `Your ${life.noun} was not chosen`);
+    await refresh(bid.bidderId, request);
   }
 
   /** After a deal is called off. Those who lost are asked again: their old prices no longer bind them. */
@@ -92,6 +93,7 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
     const { closedAt } = await Company.findByPk(request[askerKey], { attributes: ['closedAt'] });
     if (closedAt) return cancelRequest(request);
     await request.update({ status: 'open' });
+    for (const companyId of [request[askerKey], wonBid.bidderId]) await refresh(companyId, request);
     await tell(biddersOf(await latestBids(request, { status: life.lost })), request, `A ${kind} request is open again`);
   }
 

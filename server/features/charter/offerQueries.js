@@ -1,6 +1,6 @@
 import { lowestBids } from '#domain/bids.js';
 import { charterRequestTable, RATE_BASES } from '#domain/charter.js';
-import { convertUnitPrice, formatMoney, lineAmount, parseQuantity } from '#domain/money.js';
+import { comparedUnitPrice, formatUnitPrice } from '#domain/money.js';
 import { party } from '#features/accounts/presenter.js';
 import { CharterOffer } from '#models/charter.js';
 import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
@@ -8,8 +8,6 @@ import { fixObstacle, readMisfits } from './availability.js';
 import { offerQueries } from './market.js';
 import { findCharterRequest } from './policy.js';
 import { presentOffer, presentVoyage } from './presenter.js';
-
-const ONE = parseQuantity(1);
 
 const parts = () => [{ association: 'vessel' }, { association: 'request' }, party('bidder')];
 
@@ -39,7 +37,7 @@ export async function compareOffers(actor, requestId, query) {
   const obstacleOf = ({ isLive, bid: { vessel } }) =>
     isLive ? (tooLate ?? fixObstacle(vessel, request, misfitsOf(vessel))) : null;
   return offerQueries.compare(actor, offers, query, {
-    convert: (offer, { rate }) => convertUnitPrice(offer.rate, rate),
+    convert: (offer, exchange) => comparedUnitPrice(offer.rate, exchange),
     groupOf: ({ rateBasis }) => rateBasis,
     present(rows, currency) {
       const fixable = rows.filter((row) => row.isLive && !obstacleOf(row));
@@ -48,7 +46,7 @@ export async function compareOffers(actor, requestId, query) {
       );
       return rows.map((row) => ({
         ...presentOffer(row.bid, request, actor, obstacleOf(row)),
-        convertedRate: row.worth === null ? null : formatMoney(lineAmount(row.worth, ONE, currency), currency),
+        convertedRate: row.worth === null ? null : formatUnitPrice(row.worth, currency),
         isLowest: lowest.includes(row),
       }));
     },

@@ -7,7 +7,7 @@ function ContactLink({ icon, url, children }) {
     <Touchable
       role="link"
       onPress={() => Linking.openURL(url)}
-      style={{ minHeight: sizes.touch, justifyContent: 'center' }}
+      style={{ minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center' }}
     >
       <IconText icon={icon} tone="navy">
         {children}

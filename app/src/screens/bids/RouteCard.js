@@ -2,9 +2,9 @@ import { Card, Divider, Grid, Icon, IconTile, Row, Stack, Text, useIsDesk } from
 
 const MOST_FACTS_ACROSS = 6;
 
-function Place({ label, name }) {
+function Place({ label, name, grow }) {
   return (
-    <Stack gap={0} grow={!useIsDesk()} style={{ flexShrink: 1 }}>
+    <Stack gap={0} grow={grow} style={{ flexShrink: 1 }}>
       <Text variant="overline">{label}</Text>
       <Text variant="heading">{name}</Text>
     </Stack>
@@ -31,6 +31,7 @@ export function FactGrid({ facts, deskColumns = MOST_FACTS_ACROSS }) {
 
 /** The head of a request, a shipment or a fixture: what goes, from where to where, and then `children`. */
 export function RouteCard({ icon, title, subtitle, status, from, to, children }) {
+  const isDesk = useIsDesk();
   return (
     <Card>
       <Row gap={12}>
@@ -42,10 +43,12 @@ export function RouteCard({ icon, title, subtitle, status, from, to, children })
         {status}
       </Row>
       <Divider />
-      <Row gap={useIsDesk() ? 28 : 12}>
-        <Place {...from} />
-        <Icon name="arrow-forward" size={18} tone="navy" />
-        <Place {...to} />
+      <Row gap={isDesk ? 28 : 12} align="start">
+        <Row gap={isDesk ? 28 : 8} grow={!isDesk} style={{ flexShrink: 1 }}>
+          <Place {...from} grow={!isDesk} />
+          <Icon name="arrow-forward" size={18} tone="navy" />
+        </Row>
+        <Place {...to} grow={!isDesk} />
       </Row>
       {children}
     </Card>
