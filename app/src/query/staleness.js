@@ -65,9 +65,10 @@ function listAfter({ method, creates, record }, fields, { queryKey: [{ params }]
 
 function dataAfter(write, fields, query) {
   const { data } = query.state;
-  const [{ kind, type }] = query.queryKey;
-  if (!data || type !== write.record.type) return undefined;
-  if (kind === 'list') return listAfter(write, fields, query);
+  const [{ kind, type, path }] = query.queryKey;
+  if (type !== write.record.type) return undefined;
+  if (kind === 'list') return data && listAfter(write, fields, query);
+  if (!data) return write.creates && path === `${write.path}/${write.record.id}` ? fields : undefined;
   return data.id === write.record.id ? { ...data, ...fields } : undefined;
 }
 
@@ -80,7 +81,10 @@ export function noteSent(write, answer) {
   if (fields || isRemoved) {
     for (const query of cache.getAll()) {
       const data = dataAfter(write, isRemoved ? undefined : fields, query);
-      if (data) queryClient.setQueryData(query.queryKey, data, { updatedAt: query.state.dataUpdatedAt });
+      if (!data) continue;
+      // An answer that is on its way could put an older draft back, and the next edit would be made from that.
+      if (data.version !== undefined) queryClient.cancelQueries({ queryKey: query.queryKey, exact: true });
+      queryClient.setQueryData(query.queryKey, data, { updatedAt: query.state.dataUpdatedAt });
     }
   }
   // A draft that saves itself as it is typed must not set off a round of reads each time.

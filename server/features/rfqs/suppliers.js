@@ -32,7 +32,7 @@ export async function listSuppliers({ companyId }, { q, port, ...page }) {
     order: [[serves(port), 'DESC'], [STEADY_RATING, 'DESC'], 'name', 'id'],
   };
   const present = (company) => ({ ...presentParty(company), servesPort: atPort.has(company.id) });
-  return { ...(await findPage(Company, page, options, (rows) => rows.map(present))), atPortCount: atPort.size };
+  return { ...(await findPage(Company, page, options, (rows) => rows.map(present))), port, atPortCount: atPort.size };
 }
 
 export const findSupplierIds = async (where) =>

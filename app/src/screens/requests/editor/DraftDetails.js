@@ -1,0 +1,166 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RFQ_TEXT_LENGTHS } from '#domain/schemas/rfqLine.js';
+import {
+  Button,
+  DayField,
+  joinFacts,
+  MoreOptions,
+  PortField,
+  SelectField,
+  Sheet,
+  shortDayText,
+  TextField,
+  timeText,
+} from '../../../components';
+import {
+  portCallFields,
+  useComingCalls,
+  useCompanyToday,
+  useWholeFleet,
+  vesselFields,
+} from '../../../hooks/newRequest';
+import { Attachments } from '../../documents/Attachments';
+import { InvitationLink } from '../InvitationLink';
+import { SupplierField } from '../SupplierField';
+
+/** The server trims what it saves, which must not eat the space that was just typed. */
+function SavedTextField({ value, onChange, ...field }) {
+  const [typed, setTyped] = useState('');
+  function type(text) {
+    setTyped(text);
+    onChange(text.trim() || null);
+  }
+  return <TextField optional value={typed.trim() === (value ?? '') ? typed : value} onChange={type} {...field} />;
+}
+
+function VesselField({ draft: { request, change }, error }) {
+  const { t } = useTranslation('requests');
+  const fleet = useWholeFleet();
+  const navigation = useNavigation();
+  if (fleet.total <= 1 && request.vesselId) return null;
+  const canAdd = fleet.total === 0 && !fleet.isLoading && request.side === 'buyer';
+  return (
+    <SelectField
+      icon="boat"
+      label={t('field.vessel')}
+      options={fleet.items.map((vessel) => ({
+        value: vessel.id,
+        label: vessel.name,
+        note: t('imo', { imo: vessel.imo }),
+        vessel,
+      }))}
+      source={fleet}
+      emptyMessage={t('editor.noVessels')}
+      action={canAdd && { label: t('editor.addVessel'), onPress: () => navigation.navigate('AddVessel') }}
+      value={request.vesselId}
+      labelOf={() => request.vessel?.name}
+      onChange={(_, { vessel }) => change({ ...vesselFields(vessel), portCallId: null })}
+      error={error}
+    />
+  );
+}
+
+function PortCallField({ draft: { request, change }, today }) {
+  const { t } = useTranslation('requests');
+  const calls = useComingCalls(request.vesselId).items;
+  if (calls.length === 0 && !request.portCallId) return null;
+  const nameOf = (call) => joinFacts(call.portName, timeText(call.eta));
+  const tied = calls.find(({ id }) => id === request.portCallId);
+  return (
+    <SelectField
+      optional
+      icon="navigate"
+      label={t('field.portCall')}
+      placeholder={t('editor.portCallHint')}
+      options={calls.map((call) => ({
+        value: call.id,
+        label: nameOf(call),
+        note: t('editor.sails', { time: timeText(call.etd) }),
+        call,
+      }))}
+      value={request.portCallId}
+      labelOf={() => (tied ? nameOf(tied) : request.portName)}
+      onChange={(id, option) => change(id ? portCallFields(option.call, today) : { portCallId: null })}
+      error={tied && tied.port !== request.port && t('editor.callMoved', { port: tied.portName })}
+    />
+  );
+}
+
+function Suppliers({ draft, atPortCount, error }) {
+  const { t } = useTranslation('requests');
+  const [showsLink, setShowsLink] = useState(false);
+  const { port, portName, suppliers, invitedSupplierIds } = draft.request;
+  const byLink = suppliers.filter(({ joinedByLink }) => joinedByLink);
+  const isOpen = invitedSupplierIds.length === 0;
+  const hints = [
+    !isOpen && t('suppliers.onlyThese'),
+    isOpen && atPortCount !== undefined && t('suppliers.atPort', { count: atPortCount, port: portName }),
+    byLink.length > 0 && t('suppliers.byLink', { names: byLink.map(({ name }) => name).join(', ') }),
+  ];
+
+  function pick(picked) {
+    const ids = picked.map(({ id }) => id);
+    draft.change({ invitedSupplierIds: ids, suppliers: [...picked, ...byLink.filter(({ id }) => !ids.includes(id))] });
+  }
+
+  return (
+    <>
+      <SupplierField
+        optional
+        port={port}
+        placeholder={t('suppliers.open')}
+        hint={hints.filter(Boolean).join(' ')}
+        action={{ label: t('link.open'), onPress: () => draft.begin().then(() => setShowsLink(true)) }}
+        value={suppliers.filter(({ id }) => invitedSupplierIds.includes(id))}
+        onChange={pick}
+        error={error}
+      />
+      <Sheet open={showsLink} title={t('link.open')} onClose={() => setShowsLink(false)}>
+        <InvitationLink request={draft.request} />
+      </Sheet>
+    </>
+  );
+}
+
+export function DraftDetails({ draft, problems, atPortCount }) {
+  const { t } = useTranslation('requests');
+  const today = useCompanyToday();
+  const { request, change } = draft;
+  const isOffice = request.side === 'buyer';
+  const field = (name) => ({
+    label: t(`field.${name}`),
+    value: request[name] ?? null,
+    onChange: (value) => change({ [name]: value }),
+    error: problems[name],
+  });
+  const quoteBy = request.quoteBy && t('editor.quoteBy', { day: shortDayText(request.quoteBy) });
+
+  return (
+    <>
+      <VesselField draft={draft} error={problems.vesselId} />
+      <PortCallField draft={draft} today={today} />
+      <PortField
+        {...field('port')}
+        optional={!isOffice}
+        onChange={(port, option) => change({ port, portName: option?.label ?? null, portCallId: null })}
+      />
+      <DayField {...field('requiredBy')} optional={!isOffice} min={today} />
+      {isOffice && <Suppliers draft={draft} atPortCount={atPortCount} error={problems.invitedSupplierIds} />}
+      <MoreOptions
+        summary={joinFacts(request.buyerReference, quoteBy) || t('editor.moreSummary')}
+        open={Boolean(problems.quoteBy || problems.title || problems.buyerReference)}
+      >
+        <SavedTextField {...field('title')} maxLength={RFQ_TEXT_LENGTHS.title} placeholder={t('editor.titleHint')} />
+        <SavedTextField {...field('buyerReference')} maxLength={RFQ_TEXT_LENGTHS.buyerReference} />
+        {isOffice && <DayField {...field('quoteBy')} optional min={today} max={request.requiredBy ?? undefined} />}
+        {request.isNew ? (
+          <Button kind="secondary" icon="attach" label={t('editor.attach')} onPress={draft.begin} />
+        ) : (
+          <Attachments path={`/rfqs/${request.id}/documents`} title={t('attachments')} />
+        )}
+      </MoreOptions>
+    </>
+  );
+}

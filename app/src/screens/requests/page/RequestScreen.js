@@ -1,0 +1,127 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  confirm,
+  ListRow,
+  LoadedScreen,
+  quantityText,
+  Screen,
+  Section,
+  Stack,
+  StatusBadge,
+  Text,
+} from '../../../components';
+import { useOpenRequestPdf, useRequest, useRequestStep } from '../../../hooks/requests';
+import { Attachments } from '../../documents/Attachments';
+import { lineNote, nameText } from '../itemText';
+import { CardSlice, LongPage } from '../LongPage';
+import { useLineSearch } from '../useLineSearch';
+import { UnsentNotice } from './UnsentNotice';
+import { RequestOrders, RequestSummary } from './RequestSummary';
+import { InviteSheet, SupplierStandings } from './SupplierStandings';
+
+const SentLine = memo(function SentLine({ line }) {
+  return (
+    <ListRow
+      title={nameText(line.name)}
+      subtitle={lineNote(line)}
+      trailing={
+        <Stack gap={4} align="end">
+          <Text strong>{line.qty && quantityText(line.qty, line.unit)}</Text>
+          {line.ordered && <StatusBadge status="ordered" />}
+        </Stack>
+      }
+    />
+  );
+});
+
+function SentRequest({ request, navigation }) {
+  const { t } = useTranslation('requests');
+  const step = useRequestStep();
+  const openPdf = useOpenRequestPdf();
+  const { found, field } = useLineSearch(request.lines);
+  const [isInviting, setInviting] = useState(false);
+  const { id, reference, actions, quoteCount, side } = request;
+
+  const again = {
+    label: t('page.again'),
+    icon: 'repeat',
+    onPress: () => navigation.navigate('RequestEditor', { fromRequest: id }),
+  };
+  const invite = actions.includes('invite') && { label: t('page.invite'), onPress: () => setInviting(true) };
+  const compare = side === 'buyer' &&
+    quoteCount > 0 && {
+      label: t('page.compare', { count: quoteCount }),
+      onPress: () => navigation.navigate('Compare', { id }),
+    };
+
+  const ending = (action, icon) =>
+    actions.includes(action) && {
+      label: t(`page.${action}`),
+      note: t(`page.${action}Note`),
+      icon,
+      destructive: true,
+      async onPress() {
+        const question = { title: t(`page.${action}Question`, { reference }), message: t(`page.${action}Warning`) };
+        const labels = { confirmLabel: t(`page.${action}`), cancelLabel: t('action.goBack') };
+        if (await confirm({ ...question, ...labels, destructive: true })) await step.send(action, request);
+      },
+    };
+
+  return (
+    <Screen
+      scroll={false}
+      overline={reference ?? t('field.request')}
+      title={request.title || request.vessel?.name || t('untitled')}
+      menu={[
+        again,
+        reference && { label: t('pdf'), icon: 'document', onPress: () => openPdf(request) },
+        ending('close', 'lock-closed'),
+        ending('cancel', 'close-circle'),
+      ]}
+      footer={(request.sentAt || request.status !== 'sent') && <ActionBar primary={compare || invite || again} />}
+    >
+      <UnsentNotice request={request} onCopy={again.onPress} />
+      <LongPage
+        side={
+          <>
+            <RequestSummary request={request} />
+            <RequestOrders orders={request.orders} />
+            {side === 'buyer' && request.sentAt && <SupplierStandings request={request} invite={compare && invite} />}
+            <Attachments path={`/rfqs/${id}/documents`} title={t('attachments')} />
+          </>
+        }
+        head={<Section title={t('lines', { count: request.lines.length })}>{field}</Section>}
+        items={found}
+        renderItem={(line, index) => (
+          <CardSlice index={index} count={found.length}>
+            <SentLine line={line} />
+          </CardSlice>
+        )}
+      />
+      {isInviting && <InviteSheet request={request} onClose={() => setInviting(false)} />}
+    </Screen>
+  );
+}
+
+/** Every link to a request leads here. A supplier goes on to its own view of it, and a draft to the editor. */
+export function RequestScreen({ route, navigation }) {
+  const { t } = useTranslation('requests');
+  const { id } = route.params;
+  const query = useRequest(id);
+  const isFocused = useIsFocused();
+  const { side, status } = query.data ?? {};
+  const elsewhere = (side === 'supplier' && 'InboxRequest') || (status === 'draft' && 'RequestEditor');
+
+  useEffect(() => {
+    if (elsewhere && isFocused) navigation.replace(elsewhere, { id });
+  }, [elsewhere, id, isFocused, navigation]);
+
+  return (
+    <LoadedScreen query={elsewhere ? { isLoading: true } : query} title={t('field.request')}>
+      {(request) => <SentRequest request={request} navigation={navigation} />}
+    </LoadedScreen>
+  );
+}

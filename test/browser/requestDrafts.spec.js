@@ -1,0 +1,132 @@
+import { createColleague, createOwner } from '#test/accounts.js';
+import { draftRequest, linesOf } from '#test/supply.js';
+import { createVessel } from '#test/vessels.js';
+import {
+  button,
+  confirmWith,
+  expect,
+  expectFinished,
+  fill,
+  goTo,
+  menuAction,
+  press,
+  sheet,
+  test,
+  text,
+} from './support/index.js';
+import { importFile, searchCatalogue } from './support/requestSteps.js';
+
+const REQUISITION = `M/V Polar Tern: deck stores
+
+IMPA;Description;Qty;Unit
+239901;Bow shackle 16 mm;12;PCS
+;Cotton rags, white;1,250;kg
+;Wire brush, 4 row;;pcs
+;Chipping hammer;4;
+;Seal kit for hatch cylinder HC-220;2;set
+;Total items: 5;;`;
+
+test('an import asks what is unclear, and applies only the match that is chosen', async ({ openAs }) => {
+  const owner = await createOwner();
+  const { id } = await draftRequest(owner, { lines: [] });
+  const page = await openAs(owner, `/requests/${id}`);
+
+  await importFile(page, { name: 'Deck stores March.csv', bytes: Buffer.from(REQUISITION) }, async () => {
+    await expect(text(page, 'Answer 2 rows to go on')).toBeVisible();
+    await expectFinished(page, 'import-check');
+    await menuAction(page, 'Sheet and columns');
+    await expectFinished(page, 'import-layout');
+    await press(sheet(page), 'Done');
+    await press(page, '1250 kg');
+    await fill(page, 'Quantity of Wire brush, 4 row', '6');
+    await press(page, 'Use the match for Chipping hammer');
+    await text(page, /^Skipped rows/).click();
+    await expect(text(page, 'Total items: 5')).toBeVisible();
+  });
+
+  await expect
+    .poll(async () => (await owner.get(`/rfqs/${id}`)).lines)
+    .toMatchObject([
+      { itemCode: '239901', qty: '12', unit: 'piece' },
+      { itemCode: null, qty: '1250', unit: 'kg' },
+      { itemCode: null, qty: '6' },
+      { itemCode: expect.any(String), description: 'Chipping hammer', qty: '4' },
+      { itemCode: null, qty: '2', unit: 'set' },
+    ]);
+
+  await press(page, 'Import');
+  await fill(page, 'Or paste rows', '3 pcs CHIPPING HAMMER');
+  await expectFinished(page, 'import-source');
+  await press(page, 'Read the rows');
+  await expect(button(page, 'Use 1 as last time')).toBeVisible();
+});
+
+test('the crew draft from the catalogue, with a code that it lacks, and send it to the office', async ({ openAs }) => {
+  const owner = await createOwner();
+  const crew = await createColleague(owner, 'crew', (await createVessel(owner)).id);
+  const [item] = (await crew.get('/catalogue?q=bow shakle galv')).items;
+  const page = await openAs(crew);
+  await goTo(page, 'Catalogue');
+  await expect(button(page, /Provisions/)).toBeVisible();
+  await expectFinished(page, 'catalogue-sections');
+
+  await searchCatalogue(page, 'bow shakle galv');
+  await press(page, `Add ${item.name}`);
+  await press(page, `One more of ${item.name}`);
+  await expect(button(page, 'Review request · 1 line')).toBeVisible();
+  await expectFinished(page, 'catalogue');
+  await text(page, item.name).click();
+  await expect(text(sheet(page), 'Other sizes and kinds')).toBeVisible();
+  await expectFinished(page, 'catalogue-item');
+  await press(sheet(page), 'Close');
+
+  await searchCatalogue(page, '23 01 04');
+  await press(page, /^Add IMPA 230104 with your description/);
+  await fill(sheet(page), 'Description', 'Pilot ladder magnet');
+  await fill(sheet(page), 'Quantity', '4');
+  await expectFinished(page, 'request-line');
+  await press(sheet(page), 'Add line');
+  await press(page, 'Review request · 2 lines');
+  await press(page, 'Send to office');
+  await expect(text(page, 'With the office')).toBeVisible();
+
+  const [{ title, linkedId }] = (await owner.get('/notifications')).items;
+  expect(title).toBe('Requisition from Polar Tern');
+  expect((await owner.get(`/rfqs/${linkedId}`)).lines).toMatchObject([
+    { itemCode: item.code, qty: '2' },
+    { itemCode: '230104', description: 'Pilot ladder magnet', qty: '4' },
+  ]);
+});
+
+test('two colleagues on one draft cannot overwrite each other unseen', async ({ openAs }) => {
+  const owner = await createOwner();
+  const colleague = await createColleague(owner, 'member');
+  const { id, lines } = await draftRequest(owner);
+  const page = await openAs(owner, `/requests/draft/${id}`);
+  const quantities = async () => (await owner.get(`/rfqs/${id}`)).lines.map(({ qty }) => qty);
+
+  async function clash(mine, theirs) {
+    await expect(text(page, 'Draft saved')).toBeVisible();
+    await page.context().setOffline(true);
+    await fill(page, `Quantity of ${lines[0].name}`, mine);
+    await colleague.patch(`/rfqs/${id}`, { lines: [{ ...lines[0], qty: theirs }, lines[1], ...linesOf(['3'])] });
+    await page.context().setOffline(false);
+    await press(page, 'Compare');
+    await expect(text(sheet(page), `${theirs} pieces`)).toBeVisible();
+  }
+
+  await clash('11', '20');
+  await expectFinished(page, 'request-conflict');
+  expect(await quantities()).toEqual(['20', '4', '3']);
+  await press(sheet(page), 'Keep mine');
+  await expect.poll(quantities).toEqual(['11', '4']);
+
+  await clash('12', '30');
+  await press(sheet(page), 'Take theirs');
+  await expect(page.getByRole('textbox', { name: /^Quantity of/ }).first()).toHaveValue('30');
+
+  await menuAction(page, 'Delete draft');
+  await confirmWith(page, 'Delete draft');
+  await expect(text(page, 'No requests yet')).toBeVisible();
+  await expectFinished(page, 'requests-empty');
+});
