@@ -18,6 +18,17 @@ export const tidied = (tidy, schema) => z.pipe(z.transform(tidy), schema);
 /** May be left out, or emptied with null or a blank, which both give null. */
 export const optional = (schema) => z.optional(tidied((value) => (isBlank(value) ? null : value), z.nullable(schema)));
 
+function fromJson(value) {
+  try {
+    return typeof value === 'string' ? JSON.parse(value) : value;
+  } catch {
+    return value;
+  }
+}
+
+/** Also as JSON text, since beside a file every field travels as text. */
+export const jsonText = (schema) => tidied(fromJson, schema);
+
 export const text = (maxLength) =>
   z.string().check(
     z.trim(),

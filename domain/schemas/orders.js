@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '../limits.js';
-import { ORDER_STATUSES } from '../orders.js';
+import { ORDER_STATUS_GROUPS, ORDER_STATUSES } from '../orders.js';
 import { day, id, listOf, listQuery, optional, optionalText, quantity, text } from './fields.js';
 
 export const acceptSchema = z.object({
@@ -17,12 +17,23 @@ export const awardSchema = z.object({
 
 export const confirmSchema = z.object({ expectedOn: optional(day) });
 
+export const rescheduleSchema = z.object({ expectedOn: day, reason: optionalText(500) });
+
 export const dispatchSchema = z.object({ note: optionalText(500), contact: optionalText(200) });
+
+export const closeShortSchema = z.object({ reason: optionalText(500) });
+
+export const tradeSide = z.enum(['buyer', 'supplier']);
+
+export const orderFiltersQuery = z.object({ side: optional(tradeSide) });
 
 export const orderListQuery = listQuery({
   q: text(100),
-  side: z.enum(['buyer', 'supplier']),
-  status: z.enum(ORDER_STATUSES),
+  side: tradeSide,
+  status: z.enum([...ORDER_STATUSES, ...Object.keys(ORDER_STATUS_GROUPS)]),
+  atRisk: z.stringbool(),
+  port: text(80),
+  portCallId: id,
   vesselId: id,
   rfqId: id,
 });

@@ -41,6 +41,7 @@ export default {
       lineCount: integer(),
       linesDelivered: integer(),
       noteCount: integer(),
+      unsignedNoteCount: integer(),
       invoiceCount: integer(),
       deliveredOn: nullable(day()),
       ...timestamps(),

@@ -20,6 +20,7 @@ export default {
       orderId: reference('orders'),
       createdById: reference('users'),
       date: day(),
+      remark: nullable(text()),
       voidedAt: nullable(instant()),
       ...timestamps(),
     });
@@ -30,6 +31,27 @@ export default {
       position: { ...integer(), primaryKey: true },
       rfqLineId: uuid(),
       qtyDelivered: scaled(),
+    });
+
+    await schema.createTable('receipts', {
+      id: id(),
+      orderId: reference('orders'),
+      deliveryNoteId: nullable(reference('delivery_notes')),
+      source: text(),
+      createdById: reference('users'),
+      date: day(),
+      signerName: nullable(text()),
+      signature: nullable(text()),
+      remark: nullable(text()),
+      ...timestamps(),
+    });
+    await schema.addIndex('receipts', ['orderId']);
+
+    await schema.createTable('receipt_lines', {
+      receiptId: { ...reference('receipts'), primaryKey: true },
+      position: { ...integer(), primaryKey: true },
+      rfqLineId: uuid(),
+      qtyReceived: scaled(),
     });
   },
 };

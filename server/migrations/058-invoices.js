@@ -1,4 +1,5 @@
 import {
+  boolean,
   day,
   id,
   instant,
@@ -24,6 +25,7 @@ export default {
       supplierId: reference('companies'),
       parties: json(),
       supplierReference: nullable(text()),
+      searchText: text(),
       issuedOn: day(),
       dueOn: day(),
       currency: text(),
@@ -31,13 +33,18 @@ export default {
       charges: json(),
       total: scaled(),
       payable: scaled(),
+      credited: scaled(),
       status: text(),
+      paymentSentOn: nullable(day()),
+      paymentReference: nullable(text()),
       paidAt: nullable(instant()),
       ...timestamps(),
     });
     await schema.addIndex('invoices', ['supplierId', 'number'], { unique: true });
     await schema.addIndex('invoices', ['deliveryNoteId'], { unique: true });
     await schema.addIndex('invoices', ['orderId']);
+    await schema.addIndex('invoices', ['buyerId', 'status', 'dueOn']);
+    await schema.addIndex('invoices', ['supplierId', 'status', 'dueOn']);
 
     await schema.createTable('invoice_lines', {
       invoiceId: { ...reference('invoices'), primaryKey: true },
@@ -47,5 +54,19 @@ export default {
       unitPrice: scaled(),
       amount: scaled(),
     });
+
+    await schema.createTable('credit_notes', {
+      id: id(),
+      number: integer(),
+      invoiceId: reference('invoices'),
+      issuedOn: day(),
+      amount: scaled(),
+      tax: scaled(),
+      reason: text(),
+      byRuling: boolean(),
+      isRefund: boolean(),
+      ...timestamps(),
+    });
+    await schema.addIndex('credit_notes', ['invoiceId']);
   },
 };

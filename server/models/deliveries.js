@@ -7,6 +7,7 @@ export const DeliveryNote = defineModel('delivery_notes', {
   orderId: uuid(),
   createdById: uuid(),
   date: day(),
+  remark: nullable(text()),
   voidedAt: nullable(instant()),
 });
 
@@ -17,6 +18,32 @@ export const DeliveryLine = defineModel(
     position: { ...integer(), primaryKey: true },
     rfqLineId: uuid(),
     qtyDelivered: scaled(),
+  },
+  { timestamps: false },
+);
+
+export const Receipt = defineModel('receipts', {
+  id: id(),
+  orderId: uuid(),
+  // Null while the ship has signed for goods that no note covers yet.
+  deliveryNoteId: nullable(uuid()),
+  // `ship`, `supplier_phone` or `stamped_paper`.
+  source: text(),
+  createdById: uuid(),
+  date: day(),
+  // These two go with the signer's account.
+  signerName: nullable(text()),
+  signature: nullable(text()),
+  remark: nullable(text()),
+});
+
+export const ReceiptLine = defineModel(
+  'receipt_lines',
+  {
+    receiptId: { ...uuid(), primaryKey: true },
+    position: { ...integer(), primaryKey: true },
+    rfqLineId: uuid(),
+    qtyReceived: scaled(),
   },
   { timestamps: false },
 );

@@ -1,4 +1,4 @@
-import { day, id, instant, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
+import { boolean, day, id, instant, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
 import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
 import { Order } from './orders.js';
 
@@ -9,9 +9,11 @@ export const Invoice = defineModel('invoices', {
   deliveryNoteId: uuid(),
   buyerId: uuid(),
   supplierId: uuid(),
-  // Both companies' details as they were on the day, because an issued invoice never changes.
+  // Both companies and the vessel as they were on the day, because an issued invoice never changes.
   parties: json(),
   supplierReference: nullable(text()),
+  // Its references and names, for the list's search.
+  searchText: text(),
   issuedOn: day(),
   dueOn: day(),
   currency: text(),
@@ -19,7 +21,12 @@ export const Invoice = defineModel('invoices', {
   charges: json(),
   total: scaled(),
   payable: scaled(),
+  // The sum of its credit notes.
+  credited: scaled(0),
   status: text('issued'),
+  // The buyer's word. Only the supplier makes an invoice paid.
+  paymentSentOn: nullable(day()),
+  paymentReference: nullable(text()),
   paidAt: nullable(instant()),
 });
 
@@ -36,4 +43,21 @@ export const InvoiceLine = defineModel(
   { timestamps: false },
 );
 
-whenDatabaseOpens(() => Invoice.belongsTo(Order, { as: 'order' }));
+export const CreditNote = defineModel('credit_notes', {
+  id: id(),
+  number: integer(),
+  invoiceId: uuid(),
+  issuedOn: day(),
+  // The tax is a part of the amount.
+  amount: scaled(),
+  tax: scaled(),
+  reason: text(),
+  byRuling: boolean(),
+  // The invoice had been paid, so the amount is owed back.
+  isRefund: boolean(),
+});
+
+whenDatabaseOpens(() => {
+  Invoice.belongsTo(Order, { as: 'order' });
+  CreditNote.belongsTo(Invoice, { as: 'invoice' });
+});

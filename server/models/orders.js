@@ -35,6 +35,7 @@ export const Order = defineModel('orders', {
   lineCount: integer(),
   linesDelivered: integer(0),
   noteCount: integer(0),
+  unsignedNoteCount: integer(0),
   invoiceCount: integer(0),
   deliveredOn: nullable(day()),
 });

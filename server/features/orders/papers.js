@@ -1,4 +1,4 @@
-import { DeliveryLine, DeliveryNote } from '#models/deliveries.js';
+import { DeliveryLine, DeliveryNote, Receipt, ReceiptLine } from '#models/deliveries.js';
 import { Invoice, InvoiceLine } from '#models/invoices.js';
 import { findRows } from '#platform/database/plainRows.js';
 
@@ -13,6 +13,22 @@ async function withLines(papers, lineModel, paperKey) {
 /** Plain rows with their `lines`, oldest first. */
 export const findDeliveryNotes = async (where) =>
   withLines(await findRows(DeliveryNote, { where, order: ['createdAt', 'reference'] }), DeliveryLine, 'noteId');
+
+/** Plain rows with their `lines`, oldest first, and without who signed. */
+export const findReceipts = async (where) =>
+  withLines(
+    await findRows(Receipt, {
+      where,
+      attributes: { exclude: ['signerName', 'signature'] },
+      order: ['createdAt', 'id'],
+    }),
+    ReceiptLine,
+    'receiptId',
+  );
+
+/** Read apart from the receipt, so that a name and a signature never end up in the stored answer to a write. */
+export const findSigner = (receiptId) =>
+  Receipt.findByPk(receiptId, { attributes: ['signerName', 'signature'], raw: true });
 
 /** Plain rows with their `lines`, oldest first. */
 export const findInvoices = async (where) =>

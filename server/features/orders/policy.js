@@ -2,22 +2,31 @@ import { Op } from 'sequelize';
 import { orderLife } from '#domain/orders.js';
 import { Order } from '#models/orders.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
-import { assertAllowed, notFound } from '#platform/errors.js';
+import { assertAllowed, forbidden, notFound } from '#platform/errors.js';
+
+/** A condition on orders or invoices: those of the company, on one `side` or on either. */
+export const tradedBy = ({ companyId }, side) =>
+  side ? { [`${side}Id`]: companyId } : { [Op.or]: [{ buyerId: companyId }, { supplierId: companyId }] };
 
 /** A condition on orders: those that the company buys or sells, or for crew those of their vessel. */
-export const visibleOrders = ({ companyId, isCrew, vesselId }) =>
-  isCrew ? { buyerId: companyId, vesselId } : { [Op.or]: [{ buyerId: companyId }, { supplierId: companyId }] };
+export const visibleOrders = (actor) =>
+  actor.isCrew ? { buyerId: actor.companyId, vesselId: actor.vesselId } : tradedBy(actor);
 
 export function orderSide(actor, order) {
   if (order.supplierId === actor.companyId) return 'supplier';
   return actor.isCrew ? 'crew' : 'buyer';
 }
 
-export async function findOrder(actor, id, options) {
-  const order = await Order.findOne({ where: { id, ...visibleOrders(actor) }, ...options });
+async function findOrderWhere(where, options) {
+  const order = await Order.findOne({ where, ...options });
   if (!order) throw notFound('order');
   return order;
 }
+
+export const findOrder = (actor, id, options) => findOrderWhere({ id, ...visibleOrders(actor) }, options);
+
+/** For staff, who are no party to it. */
+export const findAnyOrder = (id, options) => findOrderWhere({ id }, options);
 
 /** Locks an order, and checks that the caller may take `action` on it now. */
 export async function lockOrder(actor, id, action) {
@@ -27,3 +36,21 @@ export async function lockOrder(actor, id, action) {
 }
 
 export const orderAudience = (order) => ({ companyIds: [order.buyerId, order.supplierId], crewOf: order.vesselId });
+
+/** Who may see an order's evidence: its parties and, during a dispute, staff. */
+export async function evidenceAccess(actor, orderId) {
+  const disputed = actor.staff && (await Order.findOne({ where: { id: orderId, status: 'disputed' } }));
+  const order = disputed || (await findOrder(actor, orderId));
+  const isParty = [order.buyerId, order.supplierId].includes(actor.companyId);
+  return {
+    audience: orderAudience(order),
+    cannotAdd: !isParty && 'Only the buyer and the supplier can add documents.',
+    cannotRemove: order.disputedAt && 'Documents stay while there is a dispute.',
+  };
+}
+
+export async function orderDocumentAccess(actor, orderId) {
+  const access = await evidenceAccess(actor, orderId);
+  if (actor.isCrew) throw forbidden('An order’s documents may hold prices, so they are for the office.');
+  return access;
+}

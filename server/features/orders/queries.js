@@ -1,35 +1,83 @@
+import { todayIn } from '#domain/days.js';
+import { portName } from '#domain/ports.js';
+import { documentsOf } from '#features/documents/queries.js';
+import { readRfqThread } from '#features/rfqs/threads.js';
 import { readTimeline } from '#features/timeline/timeline.js';
-import { Order } from '#models/orders.js';
-import { containsWords } from '#platform/database/textSearch.js';
-import { findPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
 import { findOrderLines } from './lines.js';
-import { findDeliveryNotes, findInvoices } from './papers.js';
-import { findOrder, orderSide, visibleOrders } from './policy.js';
-import { presentDeliveryNote } from './presenters/deliveryNote.js';
+import { findNextCall } from './nextCall.js';
+import { findDeliveryNotes, findInvoices, findReceipts, findSigner } from './papers.js';
+import { findAnyOrder, findOrder, orderSide } from './policy.js';
+import { presentDeliveryNote, presentReceipt } from './presenters/deliveryNote.js';
 import { presentInvoice } from './presenters/invoice.js';
-import { ORDER_PARTS, presentOrderLine, presentOrderSummary } from './presenters/order.js';
+import { ORDER_PARTS, presentItem, presentOrderLine, presentOrderSummary } from './presenters/order.js';
 
-export function listOrders(actor, { q, side, status, vesselId, rfqId, ...page }) {
-  const where = [
-    visibleOrders(actor),
-    givenFilters({ status, vesselId, rfqId, ...(side && { [`${side}Id`]: actor.companyId }) }),
-    containsWords(['orders.reference'], q),
-  ];
-  return findPage(Order, page, { where, include: ORDER_PARTS, order: NEWEST_FIRST }, (orders) =>
-    orders.map((order) => presentOrderSummary(order, orderSide(actor, order))),
-  );
+async function fileOf(order, side, timeZone) {
+  const orderId = order.id;
+  const lines = await findOrderLines(orderId);
+  const linesById = new Map(lines.map((line) => [line.rfqLineId, line]));
+  return {
+    order,
+    side,
+    today: todayIn(timeZone),
+    lines,
+    itemOf: ({ rfqLineId }) => presentItem(linesById.get(rfqLineId)),
+    notes: await findDeliveryNotes({ orderId }),
+    receipts: await findReceipts({ orderId }),
+    invoices: side === 'crew' || order.invoiceCount === 0 ? [] : await findInvoices({ orderId }),
+  };
+}
+
+/** An order with its lines and all the papers that the caller may see, which is what their presenters draw on. */
+export async function openOrderFile(actor, id) {
+  const order = await findOrder(actor, id, { include: ORDER_PARTS });
+  return fileOf(order, orderSide(actor, order), actor.timeZone);
+}
+
+async function timelineFor({ order, side }) {
+  const steps = await readTimeline(order.id);
+  // The offices give their reasons to each other, and may name a price in them.
+  if (side === 'crew') return steps.map(({ reason, ...step }) => step);
+  // A draft is the buyer's own business.
+  return side === 'supplier' ? steps.filter(({ action }) => action !== 'carried_over') : steps;
+}
+
+async function presentFile(file) {
+  const summary = presentOrderSummary(file.order, file.side);
+  return {
+    ...summary,
+    lines: file.lines.map((line) => presentOrderLine(line, summary.currency)),
+    deliveryNotes: file.notes.map((note) => presentDeliveryNote(note, file)),
+    receipts: file.receipts.map(presentReceipt),
+    invoices: file.invoices.map((invoice) => presentInvoice(invoice, file)),
+    timeline: await timelineFor(file),
+  };
+}
+
+async function carryOverPlan(actor, order) {
+  const call = await findNextCall(actor, order, order.portCall);
+  return { carryOverRfqId: order.carryOverRfqId, nextPortName: call ? portName(call.port) : null };
 }
 
 export async function readOrder(actor, id) {
-  const order = await findOrder(actor, id, { include: ORDER_PARTS });
-  const side = orderSide(actor, order);
-  const summary = presentOrderSummary(order, side);
-  const invoices = side === 'crew' ? [] : await findInvoices({ orderId: id });
+  const file = await openOrderFile(actor, id);
+  const order = await presentFile(file);
+  const mayCarryOver = order.actions.includes('closeShort') || order.actions.includes('carryOver');
   return {
-    ...summary,
-    lines: (await findOrderLines(id)).map((line) => presentOrderLine(line, summary.currency)),
-    deliveryNotes: (await findDeliveryNotes({ orderId: id })).map(presentDeliveryNote),
-    invoices: invoices.map((invoice) => presentInvoice(invoice, order, side)),
-    timeline: await readTimeline(id),
+    ...order,
+    ...(mayCarryOver && (await carryOverPlan(actor, file.order))),
+    ...(!actor.isCrew && (await readRfqThread(actor, order.rfqId, order.supplierId))),
   };
+}
+
+/** An order with all its evidence, for a ruling. The caller has checked that the reader is staff. */
+export async function readOrderForStaff(id) {
+  const order = await presentFile(await fileOf(await findAnyOrder(id, { include: ORDER_PARTS }), 'staff', 'UTC'));
+  const photos = await documentsOf(
+    'receipt',
+    order.receipts.map((receipt) => receipt.id),
+  );
+  for (const receipt of order.receipts) {
+    Object.assign(receipt, await findSigner(receipt.id), { documents: photos.get(receipt.id) });
+  }
+  return { ...order, documents: (await documentsOf('order', [id])).get(id) };
 }

@@ -1,12 +1,28 @@
 import { reasonSchema } from '#domain/schemas/fields.js';
-import { acceptSchema, awardSchema, confirmSchema, dispatchSchema, orderListQuery } from '#domain/schemas/orders.js';
+import {
+  acceptSchema,
+  awardSchema,
+  closeShortSchema,
+  confirmSchema,
+  dispatchSchema,
+  orderFiltersQuery,
+  orderListQuery,
+  rescheduleSchema,
+} from '#domain/schemas/orders.js';
+import { documentRoutes } from '#features/documents/documentRoutes.js';
+import { readRfq } from '#features/rfqs/queries.js';
 import { office, officeOrCrew } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { cancelOrder } from './commands/cancelOrder.js';
-import { confirmOrder } from './commands/confirmOrder.js';
+import { carryOver } from './commands/carryOver.js';
+import { closeShort } from './commands/closeShort.js';
+import { confirmOrder, rescheduleOrder } from './commands/confirmOrder.js';
 import { dispatchOrder } from './commands/dispatchOrder.js';
 import { acceptQuote, awardRfq } from './commands/placeOrders.js';
-import { listOrders, readOrder } from './queries.js';
+import { listOrderFilters, listOrders } from './list.js';
+import { orderPdf } from './orderPdf.js';
+import { orderDocumentAccess } from './policy.js';
+import { readOrder } from './queries.js';
 
 const answersOrder = (command) => ({
   answer: 'The order.',
@@ -36,22 +52,43 @@ export default [
   }),
   route('GET /orders', {
     summary: 'List your orders, newest first',
+    description: '`status` also takes `under_way` (goods are still to come) and `open` (not closed or cancelled).',
     answer: 'A list of orders, without their lines, notes, invoices and timeline.',
     policy: officeOrCrew('owner', 'supplier'),
     query: orderListQuery,
     handle: ({ actor, query }) => listOrders(actor, query),
   }),
+  route('GET /orders/filters', {
+    summary: 'List the vessels and ports that your orders can be filtered by',
+    answer: '`{vessels: [{id, name}], ports: [{code, name}]}`',
+    policy: officeOrCrew('owner', 'supplier'),
+    query: orderFiltersQuery,
+    handle: ({ actor, query }) => listOrderFilters(actor, query),
+  }),
   route('GET /orders/:id', {
     summary: 'Read an order',
-    answer: 'The order with its `lines`, `deliveryNotes`, `invoices` and `timeline`. Crew get no prices.',
+    answer:
+      'The order with its `lines`, `portCall`, `deliveryNotes`, `receipts`, `invoices` and `timeline`. Crew get no prices.',
     policy: officeOrCrew('owner', 'supplier'),
     handle: ({ actor, params }) => readOrder(actor, params.id),
+  }),
+  route('GET /orders/:id/pdf', {
+    summary: 'Download an order as a PDF',
+    answer: 'The file. Crew get no prices.',
+    policy: officeOrCrew('owner', 'supplier'),
+    handle: ({ actor, params }) => orderPdf(actor, params.id),
   }),
   route('POST /orders/:id/confirm', {
     summary: 'Confirm an order, with its delivery day',
     policy: office('supplier'),
     body: confirmSchema,
     ...answersOrder(confirmOrder),
+  }),
+  route('POST /orders/:id/reschedule', {
+    summary: 'Change the delivery day of a confirmed order',
+    policy: office('supplier'),
+    body: rescheduleSchema,
+    ...answersOrder(rescheduleOrder),
   }),
   route('POST /orders/:id/dispatch', {
     summary: 'Say that an order is on its way',
@@ -64,5 +101,23 @@ export default [
     policy: office('owner', 'supplier'),
     body: reasonSchema,
     ...answersOrder(cancelOrder),
+  }),
+  route('POST /orders/:id/close-short', {
+    summary: 'End a part-delivered order at what was delivered',
+    policy: office('owner'),
+    body: closeShortSchema,
+    ...answersOrder(closeShort),
+  }),
+  route('POST /orders/:id/carry-over', {
+    summary: 'Carry what an order did not bring into a draft for the vessel’s next port',
+    description: 'For an order that is closed short or cancelled. A second call gives the same request.',
+    answer: 'The draft request.',
+    policy: office('owner'),
+    handle: async ({ actor, params }) => readRfq(actor, await carryOver(actor, params.id)),
+  }),
+  ...documentRoutes('/orders/:id/documents', {
+    parentType: 'order',
+    policy: office('owner', 'supplier'),
+    access: orderDocumentAccess,
   }),
 ];

@@ -1,5 +1,7 @@
+import { photoFile } from '#test/files.js';
+import { inDays } from '#test/supply.js';
 import { row } from '../cast.js';
-import { onTrade, ordered, quoted } from '../trade.js';
+import { onTrade, ordered, partDelivered, quoted } from '../trade.js';
 
 async function confirmed(cast) {
   const trade = await ordered(cast);
@@ -8,6 +10,12 @@ async function confirmed(cast) {
 }
 
 const withReason = () => ({ body: { reason: 'The ship has sailed.' } });
+
+async function closedShort(cast) {
+  const trade = await partDelivered(cast);
+  await cast.owner.post(`/orders/${trade.order.id}/close-short`);
+  return trade;
+}
 
 // signed out, stranger, rival supplier, crew, wrong role
 export default {
@@ -18,6 +26,19 @@ export default {
   ),
   'GET /orders': row([401, 200, 200, 200, 403], onTrade(ordered, 'owner', 'order')),
   'GET /orders/:id': row([401, 404, 404, 200, 403], onTrade(ordered, 'supplier', 'order')),
+  'GET /orders/filters': row([401, 200, 200, 200, 403], onTrade(ordered, 'owner', 'order')),
+  'GET /orders/:id/pdf': row([401, 404, 404, 200, 403], onTrade(ordered, 'supplier', 'order')),
+  'GET /orders/:id/documents': row([401, 404, 404, 403, 404], onTrade(ordered, 'supplier', 'order')),
+  'POST /orders/:id/documents': row(
+    [401, 404, 404, 403, 403],
+    onTrade(ordered, 'supplier', 'order', async () => ({ file: await photoFile() })),
+  ),
+  'POST /orders/:id/reschedule': row(
+    [401, 404, 404, 403, 403],
+    onTrade(confirmed, 'supplier', 'order', () => ({ body: { expectedOn: inDays(5) } })),
+  ),
+  'POST /orders/:id/close-short': row([401, 404, 403, 403, 403], onTrade(partDelivered, 'owner', 'order', withReason)),
+  'POST /orders/:id/carry-over': row([401, 404, 403, 403, 403], onTrade(closedShort, 'owner', 'order')),
   'POST /orders/:id/confirm': row([401, 404, 404, 403, 403], onTrade(ordered, 'supplier', 'order')),
   'POST /orders/:id/dispatch': row([401, 404, 404, 403, 403], onTrade(confirmed, 'supplier', 'order')),
   'POST /orders/:id/cancel': row([401, 404, 404, 403, 403], onTrade(ordered, 'owner', 'order', withReason)),

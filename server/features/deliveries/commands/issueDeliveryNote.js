@@ -1,32 +1,38 @@
 import { countOf } from '#domain/countOf.js';
+import { likeliestPair } from '#domain/deliveries.js';
 import { confirmByDelivery } from '#features/orders/commands/confirmOrder.js';
 import { recordStep } from '#features/orders/commands/recordStep.js';
 import { settleOrder } from '#features/orders/commands/settleOrder.js';
 import { findOrderLines } from '#features/orders/lines.js';
+import { findReceipts } from '#features/orders/papers.js';
 import { lockOrder } from '#features/orders/policy.js';
-import { DeliveryLine, DeliveryNote } from '#models/deliveries.js';
+import { DeliveryNote, Receipt } from '#models/deliveries.js';
 import { nextReference } from '#platform/database/counters.js';
-import { insertRows } from '#platform/database/plainRows.js';
-import { noteLines } from './noteLines.js';
+import { noteLines, replaceNoteLines } from './noteLines.js';
 
-export async function issueDeliveryNote(actor, orderId, { id, date, lines: given }) {
+async function takeWaitingReceipt(orderId, note) {
+  const waiting = await findReceipts({ orderId, deliveryNoteId: null });
+  const pair = likeliestPair(waiting.map((receipt) => ({ note, receipt })));
+  if (pair) await Receipt.update({ deliveryNoteId: note.id }, { where: { id: pair.receipt.id } });
+}
+
+export async function issueDeliveryNote(actor, orderId, { lines: given, ...fields }) {
   const order = await lockOrder(actor, orderId, 'deliver');
-  const lines = noteLines(await findOrderLines(orderId), given);
+  const lines = noteLines(await findOrderLines(orderId), given, (line) => line.qty - line.qtyDelivered);
 
   const reference = await nextReference('DN', actor.companyId);
-  const note = await DeliveryNote.create({ id, reference, orderId, date, createdById: actor.userId });
-  await insertRows(
-    DeliveryLine,
-    lines.map((line) => ({ ...line, noteId: note.id })),
-  );
+  const { id, date } = await DeliveryNote.create({ ...fields, reference, orderId, createdById: actor.userId });
+  await replaceNoteLines(id, lines);
+  await takeWaitingReceipt(orderId, { id, date, lines });
   await confirmByDelivery(actor, order);
   await settleOrder(order);
 
   await recordStep(actor, order, {
     action: 'delivery_note',
     details: { reference },
+    tellsCrew: true,
     title: `${order.reference} is ${order.deliveredOn ? 'delivered' : 'partly delivered'}`,
     body: `${actor.companyName} has delivered ${countOf(lines.length, 'line')} with ${reference}.`,
   });
-  return note;
+  return id;
 }

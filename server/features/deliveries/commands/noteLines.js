@@ -1,23 +1,42 @@
 import { formatQuantity, parseQuantity } from '#domain/money.js';
+import { DeliveryLine } from '#models/deliveries.js';
+import { insertRows } from '#platform/database/plainRows.js';
 import { invalidField } from '#platform/errors.js';
 
-/** The rows of a note. A line named twice is added up, and the sum must not pass what is outstanding. */
-export function noteLines(orderLines, given) {
+/** A line named twice is added up, and it is the sum that must not pass `limitOf(line)`. */
+function countedLines(orderLines, given, { field, limitOf, beyond }) {
   const ordered = new Map(orderLines.map((line) => [line.rfqLineId, line]));
   const rows = new Map();
-  given.forEach(({ rfqLineId, qtyDelivered: quantity }, index) => {
+  given.forEach(({ rfqLineId, [field]: quantity }, index) => {
     const line = ordered.get(rfqLineId);
     if (!line) throw invalidField(`lines.${index}.rfqLineId`, 'This line is not on the order.');
 
-    const qtyDelivered = (rows.get(rfqLineId)?.qtyDelivered ?? 0n) + parseQuantity(quantity);
-    const outstanding = line.qty - line.qtyDelivered;
-    if (qtyDelivered > outstanding) {
-      throw invalidField(
-        `lines.${index}.qtyDelivered`,
-        `Only ${formatQuantity(outstanding)} of “${line.description}” is still to be delivered.`,
-      );
+    const total = (rows.get(rfqLineId)?.[field] ?? 0n) + parseQuantity(quantity);
+    const limit = limitOf(line);
+    if (total > limit) {
+      throw invalidField(`lines.${index}.${field}`, `Only ${formatQuantity(limit)} of “${line.name}” ${beyond}.`);
     }
-    if (qtyDelivered > 0n) rows.set(rfqLineId, { rfqLineId, position: line.position, qtyDelivered });
+    rows.set(rfqLineId, { rfqLineId, position: line.position, [field]: total });
   });
   return [...rows.values()];
+}
+
+export const noteLines = (orderLines, given, limitOf) =>
+  countedLines(orderLines, given, { field: 'qtyDelivered', limitOf, beyond: 'can still be delivered' }).filter(
+    ({ qtyDelivered }) => qtyDelivered > 0n,
+  );
+
+export const receiptLines = (orderLines, given) =>
+  countedLines(orderLines, given, {
+    field: 'qtyReceived',
+    limitOf: (line) => line.qtyOrdered,
+    beyond: 'had been ordered',
+  });
+
+export async function replaceNoteLines(noteId, lines) {
+  await DeliveryLine.destroy({ where: { noteId } });
+  await insertRows(
+    DeliveryLine,
+    lines.map((line) => ({ ...line, noteId })),
+  );
 }

@@ -1,25 +1,17 @@
-import { countryName } from '#domain/countries.js';
 import { addDays, displayDay, todayIn } from '#domain/days.js';
 import { invoiceLineAmount, invoiceReference } from '#domain/invoices.js';
 import { displayMoney } from '#domain/money.js';
-import { recordStep } from '#features/orders/commands/recordStep.js';
 import { settleOrder } from '#features/orders/commands/settleOrder.js';
 import { findOrderLines } from '#features/orders/lines.js';
 import { findDeliveryNotes, findInvoices, sumByLine } from '#features/orders/papers.js';
 import { lockOrder } from '#features/orders/policy.js';
+import { presentAddressee } from '#features/orders/presenters/order.js';
 import { storedTotals } from '#features/quotes/totals.js';
 import { Invoice, InvoiceLine } from '#models/invoices.js';
 import { nextNumber } from '#platform/database/counters.js';
 import { insertRows } from '#platform/database/plainRows.js';
 import { conflict, invalidField } from '#platform/errors.js';
-
-const partyOnInvoice = ({ id, name, address, countryCode, taxNumber }) => ({
-  id,
-  name,
-  address,
-  countryName: countryName(countryCode),
-  taxNumber,
-});
+import { recordInvoiceStep } from './recordInvoiceStep.js';
 
 async function invoiceLines(order, note, earlierInvoices) {
   const prices = new Map((await findOrderLines(order.id)).map(({ position, unitPrice }) => [position, unitPrice]));
@@ -30,7 +22,7 @@ async function invoiceLines(order, note, earlierInvoices) {
   });
 }
 
-export async function issueInvoice(actor, orderId, { id, deliveryNoteId, supplierReference }) {
+export async function issueInvoice(actor, orderId, { id, deliveryNoteId, supplierReference, dueOn }) {
   const order = await lockOrder(actor, orderId, 'invoice');
   const [note] = await findDeliveryNotes({ id: deliveryNoteId, orderId, voidedAt: null });
   if (!note) throw invalidField('deliveryNoteId', 'This order has no such delivery note.');
@@ -45,21 +37,28 @@ export async function issueInvoice(actor, orderId, { id, deliveryNoteId, supplie
     charges: earlier.length === 0 ? order.charges : [],
   };
   const [buyer, supplier] = [await order.getBuyer(), await order.getSupplier()];
+  const { name, imo } = await order.getVessel();
   const issuedOn = todayIn(supplier.timeZone);
+  if (dueOn && dueOn < issuedOn) throw invalidField('dueOn', 'The due day has passed.');
+  const number = await nextNumber(`${supplier.id}:invoice`);
   const invoice = await Invoice.create({
     id,
-    number: await nextNumber(`${supplier.id}:invoice`),
+    number,
     orderId,
     deliveryNoteId,
     buyerId: buyer.id,
     supplierId: supplier.id,
     parties: {
-      buyer: partyOnInvoice(buyer),
-      supplier: { ...partyOnInvoice(supplier), bankDetails: supplier.bankDetails },
+      buyer: presentAddressee(buyer),
+      supplier: { ...presentAddressee(supplier), bankDetails: supplier.bankDetails },
+      vessel: { name, imo },
     },
     supplierReference,
+    searchText: [invoiceReference(number), supplierReference, order.reference, buyer.name, supplier.name, name].join(
+      ' ',
+    ),
     issuedOn,
-    dueOn: addDays(issuedOn, supplier.paymentDays),
+    dueOn: dueOn ?? addDays(issuedOn, supplier.paymentDays),
     ...terms,
     ...storedTotals(terms, lines),
   });
@@ -69,15 +68,10 @@ export async function issueInvoice(actor, orderId, { id, deliveryNoteId, supplie
   );
   await settleOrder(order);
 
-  const reference = invoiceReference(invoice.number);
-  await recordStep(actor, order, {
+  await recordInvoiceStep(actor, order, invoice, {
     action: 'invoiced',
-    details: { reference },
-    kind: 'invoices',
     title: `Invoice from ${supplier.name}`,
-    body: `${reference} for ${order.reference}: ${displayMoney(invoice.payable, invoice.currency)}, due ${displayDay(invoice.dueOn)}.`,
-    linkedType: 'invoice',
-    linkedId: invoice.id,
+    body: `${invoiceReference(invoice.number)} for ${order.reference}: ${displayMoney(invoice.payable, invoice.currency)}, due ${displayDay(invoice.dueOn)}.`,
   });
   return invoice;
 }

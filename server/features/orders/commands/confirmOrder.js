@@ -1,8 +1,14 @@
 import { displayDay } from '#domain/days.js';
+import { isAtRisk } from '#domain/orders.js';
 import { addToTimeline } from '#features/timeline/timeline.js';
 import { lockOrder } from '../policy.js';
 import { recordStep } from './recordStep.js';
 import { settleOrder } from './settleOrder.js';
+
+async function promiseOf(actor, order) {
+  const promise = `${actor.companyName} will deliver on ${displayDay(order.expectedOn)}.`;
+  return isAtRisk(order, await order.getPortCall()) ? `${promise} That will miss the ship.` : promise;
+}
 
 export async function confirmOrder(actor, id, fields) {
   const order = await lockOrder(actor, id, 'confirm');
@@ -12,7 +18,21 @@ export async function confirmOrder(actor, id, fields) {
     action: 'confirmed',
     details: { expectedOn },
     title: `${order.reference} is confirmed`,
-    body: `${actor.companyName} will deliver on ${displayDay(expectedOn)}.`,
+    body: await promiseOf(actor, order),
+  });
+  return order;
+}
+
+export async function rescheduleOrder(actor, id, { expectedOn, reason }) {
+  const order = await lockOrder(actor, id, 'reschedule');
+  if (expectedOn === order.expectedOn) return order;
+  await settleOrder(order.set({ expectedOn }));
+  await recordStep(actor, order, {
+    action: 'rescheduled',
+    details: { expectedOn, reason },
+    tellsCrew: true,
+    title: `${order.reference} has a new delivery day`,
+    body: await promiseOf(actor, order),
   });
   return order;
 }

@@ -9,6 +9,7 @@ export async function dispatchOrder(actor, id, { note, contact }) {
   await recordStep(actor, order, {
     action: 'dispatched',
     details: { note, contact },
+    tellsCrew: true,
     title: `${order.reference} is on its way`,
     body: `${actor.companyName} has dispatched it to ${portName(order.port)}.`,
   });

@@ -1,6 +1,8 @@
+import { lineAmount } from '#domain/money.js';
 import { isFullyDelivered, orderStatus } from '#domain/orders.js';
-import { earnPoints } from '#features/points/points.js';
+import { earnPoints, takeBackPoints } from '#features/points/points.js';
 import { storedTotals } from '#features/quotes/totals.js';
+import { Receipt } from '#models/deliveries.js';
 import { Invoice } from '#models/invoices.js';
 import { publish } from '#platform/realtime/publish.js';
 import { findOrderLines, saveOrderLines } from '../lines.js';
@@ -10,11 +12,16 @@ import { orderAudience } from '../policy.js';
 export const announceOrder = (order) =>
   publish(orderAudience(order), { type: 'order', orderId: order.id, status: order.status });
 
-async function countDeliveries(orderId, notes) {
+/** Once an order is closed short, each line is for what was delivered, also after a note is corrected. */
+async function countDeliveries({ id: orderId, closedShortAt, currency }, notes) {
   const delivered = sumByLine(notes, 'qtyDelivered');
   const lines = await findOrderLines(orderId);
-  const changed = lines.filter((line) => line.qtyDelivered !== delivered(line));
-  for (const line of changed) line.qtyDelivered = delivered(line);
+  const wanted = (line) => (closedShortAt ? delivered(line) : line.qty);
+  const changed = lines.filter((line) => line.qtyDelivered !== delivered(line) || line.qty !== wanted(line));
+  for (const line of changed) {
+    const qty = wanted(line);
+    Object.assign(line, { qty, qtyDelivered: delivered(line), amount: lineAmount(line.unitPrice, qty, currency) });
+  }
   if (changed.length > 0) await saveOrderLines(orderId, changed);
   return lines;
 }
@@ -26,7 +33,10 @@ async function countDeliveries(orderId, notes) {
 export async function settleOrder(order) {
   const notes = await findDeliveryNotes({ orderId: order.id, voidedAt: null });
   const invoices = await Invoice.findAll({ where: { orderId: order.id }, attributes: ['status'], raw: true });
-  const lines = await countDeliveries(order.id, notes);
+  const receipts = await Receipt.findAll({ where: { orderId: order.id }, attributes: ['deliveryNoteId'], raw: true });
+  const signedNoteIds = new Set(receipts.map(({ deliveryNoteId }) => deliveryNoteId));
+  const lines = await countDeliveries(order, notes);
+  const wasDelivered = Boolean(order.deliveredOn);
   const isDelivered = notes.length > 0 && lines.every(isFullyDelivered);
 
   order.set({
@@ -34,6 +44,7 @@ export async function settleOrder(order) {
     status: orderStatus(order, { lines, notes, invoices }),
     linesDelivered: lines.filter(isFullyDelivered).length,
     noteCount: notes.length,
+    unsignedNoteCount: notes.filter(({ id }) => !signedNoteIds.has(id)).length,
     invoiceCount: invoices.length,
     deliveredOn: isDelivered
       ? notes
@@ -43,7 +54,9 @@ export async function settleOrder(order) {
       : null,
   });
   await order.save();
-  if (isDelivered)
+  if (isDelivered && !wasDelivered) {
     await earnPoints({ userId: notes.at(-1).createdById, companyId: order.supplierId }, 'delivery_completed', order.id);
+  }
+  if (wasDelivered && !isDelivered) await takeBackPoints('delivery_completed', order.id);
   await announceOrder(order);
 }

@@ -1,3 +1,4 @@
+import { countryName } from '#domain/countries.js';
 import { formatMoney, formatQuantity, formatUnitPrice } from '#domain/money.js';
 import { isAtRisk, orderLife } from '#domain/orders.js';
 import { portName } from '#domain/ports.js';
@@ -11,8 +12,24 @@ export const ORDER_PARTS = [
   'portCall',
   party('buyer'),
   party('supplier'),
-  { association: 'rfq', attributes: ['reference', 'title', 'buyerReference', 'requiredBy'] },
+  { association: 'rfq', attributes: ['reference', 'title', 'buyerReference', 'requiredBy', 'timeZone'] },
 ];
+
+/** A company as an order or an invoice is addressed to it. */
+export const presentAddressee = ({ id, name, address, countryCode, taxNumber }) => ({
+  id,
+  name,
+  address,
+  countryName: countryName(countryCode),
+  taxNumber,
+});
+
+/** A supplier learns where the ship lies, and who her agent is, only while its order is live. */
+function presentCall({ portCall, cancelledAt }, side) {
+  if (!portCall || (side === 'supplier' && cancelledAt)) return null;
+  const { id, port, eta, etd, berth, agent, agentPhone } = portCall;
+  return { id, port, portName: portName(port), eta, etd, berth, agent, agentPhone };
+}
 
 export const presentOrderSummary = (order, side) => ({
   id: order.id,
@@ -31,20 +48,27 @@ export const presentOrderSummary = (order, side) => ({
   vessel: presentVesselParticulars(order.vessel),
   port: order.port,
   portName: portName(order.port),
+  portCall: presentCall(order, side),
   requiredBy: order.rfq.requiredBy,
+  timeZone: order.rfq.timeZone,
   expectedOn: order.expectedOn,
   deliveredOn: order.deliveredOn,
   atRisk: isAtRisk(order, order.portCall),
   lineCount: order.lineCount,
   linesDelivered: order.linesDelivered,
+  noteCount: order.noteCount,
+  unsignedNoteCount: order.unsignedNoteCount,
+  invoiceCount: order.invoiceCount,
+  closedShortAt: order.closedShortAt,
+  cancelledAt: order.cancelledAt,
   createdAt: order.createdAt,
   side,
   actions: orderLife.actions(side, order),
   ...(side !== 'crew' && { ...presentTotals(order), deliveryTerms: order.deliveryTerms }),
 });
 
-/** Without a `currency`, as for crew, the line has no prices. */
-export const presentOrderLine = (line, currency) => ({
+/** What an order's line is, for each paper that names it. */
+export const presentItem = (line) => ({
   rfqLineId: line.rfqLineId,
   itemCode: line.itemCode,
   name: line.name,
@@ -52,10 +76,15 @@ export const presentOrderLine = (line, currency) => ({
   unit: line.unit,
   remark: line.remark,
   substitute: line.substitute,
-  qty: formatQuantity(line.qty),
-  qtyOffered: formatQuantity(line.qtyOffered),
-  qtyOrdered: formatQuantity(line.qtyOrdered),
-  qtyDelivered: formatQuantity(line.qtyDelivered),
-  unitPrice: currency && formatUnitPrice(line.unitPrice, currency),
-  amount: currency && formatMoney(line.amount, currency),
 });
+
+/** Without a `currency`, as for crew, the line has no prices. */
+export const presentOrderLine = (line, currency) =>
+  Object.assign(presentItem(line), {
+    qty: formatQuantity(line.qty),
+    qtyOffered: formatQuantity(line.qtyOffered),
+    qtyOrdered: formatQuantity(line.qtyOrdered),
+    qtyDelivered: formatQuantity(line.qtyDelivered),
+    unitPrice: currency && formatUnitPrice(line.unitPrice, currency),
+    amount: currency && formatMoney(line.amount, currency),
+  });

@@ -1,0 +1,35 @@
+// What the tables of a request, a quote, an order, a delivery note and an invoice have in common.
+import { groupThousands } from '#domain/decimal.js';
+import { itemCodeLabel } from '#domain/itemCodes.js';
+
+export const LINE_COLUMNS = [
+  { key: 'number', header: 'No.', type: 'number' },
+  { key: 'code', header: 'Code', type: 'code' },
+  { key: 'item', header: 'Item', wide: true },
+  { key: 'qty', header: 'Quantity', type: 'number' },
+  { key: 'unit', header: 'Unit' },
+];
+
+export const PRICED_LINE_COLUMNS = [
+  ...LINE_COLUMNS,
+  { key: 'unitPrice', header: 'Unit price', type: 'number' },
+  { key: 'amount', header: 'Amount', type: 'number' },
+];
+
+const figure = (decimal) => (decimal ? groupThousands(decimal) : '');
+
+/** A row from a line as the API gives it. Its `note` is printed below the item. */
+export const printedLine = ({ itemCode, name, description, remark, substitute, note, ...line }, index) => ({
+  number: String(index + 1),
+  code: itemCode ? itemCodeLabel(itemCode) : '',
+  item: {
+    text: name,
+    detail: [description !== name && description, remark, substitute && `Substitute: ${substitute}`, note]
+      .filter(Boolean)
+      .join(' · '),
+  },
+  qty: figure(line.qty),
+  unit: line.unit,
+  unitPrice: figure(line.unitPrice),
+  amount: figure(line.amount),
+});
