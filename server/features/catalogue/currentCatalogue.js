@@ -70,6 +70,7 @@ export function currentCatalogue() {
 
 /** Catches up with any import. Searches use the old index until the new one is whole. */
 export async function refreshCatalogue() {
-  await currentCatalogue();
+  if (!current) return;
+  await current;
   if ((await readRevision()) !== loadedRevision) current = Promise.resolve(await load());
 }

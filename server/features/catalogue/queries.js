@@ -55,6 +55,7 @@ export async function listSections(companyId) {
 
 /** The items that have these codes, by code. With a `companyId`, also that company's own IMPA codes. */
 export async function findItems(codes, companyId) {
+  if (codes.length === 0) return new Map();
   const catalogue = await currentCatalogue();
   const lacking = codes.filter((code) => isImpaCode(code) && !findByCode(catalogue, code));
   const own = companyId && lacking.length > 0 ? await readOwnItems(companyId, lacking) : [];

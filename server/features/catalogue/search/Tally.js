@@ -18,11 +18,13 @@ const FIT = 2;
  * tally serves all searches of an index, so that a search allocates next to nothing. It holds until the next `count`.
  */
 export class Tally {
+  #families;
   #familyOfItem;
   #clauseWorth;
   #itemWorth;
 
   constructor({ families, items, vocabulary, familyOfItem }) {
+    this.#families = families;
     this.#familyOfItem = familyOfItem;
     this.#clauseWorth = new Float32Array(families.length);
     this.#itemWorth = new Float32Array(families.length);
@@ -38,18 +40,7 @@ export class Tally {
   }
 
   count(clauses) {
-    for (const counts of [
-      this.termBits,
-      this.termQuality,
-      this.familyBits,
-      this.familyScore,
-      this.bestItem,
-      this.itemBits,
-      this.itemScore,
-    ])
-      counts.fill(0);
-    this.touchedFamilies = [];
-
+    this.#clear();
     for (const clause of clauses) {
       this.#clauseWorth.fill(0);
       this.#itemWorth.fill(0);
@@ -83,6 +74,19 @@ export class Tally {
   /** What all matches of a family and its best item are worth, from 0 to 1. */
   worthOf(family) {
     return this.familyScore[family] + (this.bestItem[family] && this.itemScore[this.bestItem[family] - 1] % FIT);
+  }
+
+  #clear() {
+    for (const family of this.touchedFamilies) {
+      if (this.bestItem[family] === 0) continue;
+      const { start, end } = this.#families[family];
+      this.itemBits.fill(0, start, end);
+      this.itemScore.fill(0, start, end);
+    }
+    for (const counts of [this.termBits, this.termQuality, this.familyBits, this.familyScore, this.bestItem]) {
+      counts.fill(0);
+    }
+    this.touchedFamilies = [];
   }
 
   #countFamilies(families, { bit, weight }, worth) {
