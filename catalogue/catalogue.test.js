@@ -49,6 +49,14 @@ describe('the starter catalogue', () => {
     expect(repeated(items.map(({ code }) => code))).toEqual([]);
   });
 
+  it.each([
+    ['00A500', 'Berries, cranberries, frozen'],
+    ['23B210', 'Dunnage timber, 100 × 100 mm × 4 m'],
+    ['69G042', 'Wood screw, countersunk, zinc plated, 6 × 100 mm'],
+  ])('still has its first ledgers, in which %s is %s', (code, name) => {
+    expect(readLedger(sections.find(({ category }) => code.startsWith(category)).ledger).get(name)).toBe(code);
+  });
+
   it('has changed the meaning of no code that it ever gave', () => {
     expect(sections.map(({ category, ledger }) => [category, sealOf(ledger)])).toEqual(
       JSON.parse(readFileSync(SEALS_FILE, 'utf8')),
