@@ -16,7 +16,7 @@ export function Sections({ recent, onSearch, onShelf, children }) {
       {children}
       {recent.searches.length > 0 && (
         <Section title={t('recent')} action={{ label: t('action.clear'), onPress: recent.clear }}>
-          <Row wrap gap={0} style={styles.chips}>
+          <Row wrap gap={0} style={{ columnGap: 6 }}>
             {recent.searches.map((text) => (
               <Chip key={text} icon="time" label={text} onPress={() => onSearch(text)} />
             ))}
