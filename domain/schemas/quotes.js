@@ -19,9 +19,9 @@ import {
   unitPrice,
   wholeNumber,
 } from './fields.js';
-import { tableChoiceSchema } from './tableChoice.js';
 
 export const MAX_CHARGES = 20;
+export const MAX_LEAD_DAYS = 999;
 
 const line = tidied(
   // What was typed before a line was marked "not available" no longer counts.
@@ -62,7 +62,7 @@ export const quoteSchema = z
     id: z.optional(id),
     currency,
     validUntil: day,
-    leadDays: wholeNumber(0, 999),
+    leadDays: wholeNumber(0, MAX_LEAD_DAYS),
     deliveryTerms: optionalText(200),
     note: optionalText(2000),
     taxPercent: optional(percent),
@@ -87,5 +87,3 @@ export const typedPriceSchema = z.object({
 export const inboxQuery = listQuery({ q: text(100), scope: z.enum(INBOX_SCOPES), state: z.enum(INBOX_STATES) });
 
 export const currencyQuery = z.object({ currency: optional(currency) });
-
-export const priceSheetSchema = z.extend(tableChoiceSchema, currencyQuery.shape);

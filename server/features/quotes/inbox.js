@@ -1,6 +1,6 @@
 import { literal, Op, where } from 'sequelize';
 import { todayIn } from '#domain/days.js';
-import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
+import { ACTIVE_RFQ_STATUSES, rfqLife } from '#domain/rfqs.js';
 import { rfqsSentTo } from '#features/rfqs/policy.js';
 import { presentRfqSummary, RFQ_PARTS } from '#features/rfqs/presenter.js';
 import { readRfq } from '#features/rfqs/queries.js';
@@ -54,6 +54,7 @@ const withStanding = ({ state, scopes }) => ({
 
 const presentStanding = (rfq) => ({
   state: rfq.get('state'),
+  actions: [...rfqLife.actions('supplier', rfq), ...(rfq.get('state') === 'new' ? ['decline'] : [])],
   invited: Boolean(rfq.get('invited')),
   dueOn: rfq.quoteBy ?? rfq.requiredBy,
 });

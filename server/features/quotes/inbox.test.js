@@ -47,6 +47,20 @@ it('lists what a supplier may quote, due soonest first, and filters it', async (
   expect(await supplier.get(`/inbox/${lost.id}`)).toMatchObject({ state: 'lost', orders: [] });
 });
 
+it('lets a supplier decline once, and take that back with a quote', async () => {
+  const [owner, supplier] = [await createOwner(), await createSupplier()];
+  const rfq = await sendRequest(owner, { invitedSupplierIds: [supplier.company.id] });
+  const decline = () => supplier.post(`/rfqs/${rfq.id}/decline`, { reason: 'No stock' });
+  await decline();
+  await expect(decline()).rejects.toMatchObject({ status: 409 });
+  expect(await supplier.get(`/inbox/${rfq.id}`)).toMatchObject({ state: 'declined', actions: ['quote'] });
+  expect((await owner.get('/notifications')).items).toMatchObject([{ body: expect.stringContaining('No stock') }]);
+
+  await sendQuote(supplier, rfq);
+  expect(await supplier.get(`/inbox/${rfq.id}`)).toMatchObject({ state: 'quoted', declinedAt: null });
+  await expect(decline()).rejects.toMatchObject({ status: 409 });
+});
+
 describe('last prices', () => {
   const line = (description, unit, itemCode) => ({ description, unit, itemCode, qty: '1' });
   const before = [

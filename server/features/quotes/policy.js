@@ -1,7 +1,8 @@
 import { Op } from 'sequelize';
+import { findRfq, rfqSide } from '#features/rfqs/policy.js';
 import { Quote } from '#models/quotes.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
-import { notFound } from '#platform/errors.js';
+import { forbidden, notFound } from '#platform/errors.js';
 
 /** A quote with its `rfq`. Bids are sealed: only its own supplier and the buyer find it. */
 export async function findQuote({ companyId }, id) {
@@ -11,6 +12,12 @@ export async function findQuote({ companyId }, id) {
   });
   if (!quote) throw notFound('quote');
   return quote;
+}
+
+export async function lockRfqAsSupplier(actor, id) {
+  const rfq = await findRfq(actor, id, { lock: ROW_LOCK });
+  if (rfqSide(actor, rfq) !== 'supplier') throw forbidden('You cannot quote on your own request.');
+  return rfq;
 }
 
 /** Quotes change only under their request's lock, so this takes that lock and gives the request. */

@@ -1,13 +1,15 @@
 import fs from 'node:fs/promises';
 import { LIMITS } from '#domain/limits.js';
 import { listQuery } from '#domain/schemas/fields.js';
-import { currencyQuery, inboxQuery, priceSheetSchema, quoteSchema } from '#domain/schemas/quotes.js';
+import { currencyQuery, inboxQuery, quoteSchema } from '#domain/schemas/quotes.js';
 import { endRfqSchema } from '#domain/schemas/rfqs.js';
+import { tableChoiceSchema } from '#domain/schemas/tableChoice.js';
 import { readRfq } from '#features/rfqs/queries.js';
 import { office } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { cancelRfq, closeRfq } from './commands/endRfq.js';
 import { sendQuote } from './commands/sendQuote.js';
+import { declineRequest, openRequest } from './commands/visitRequest.js';
 import { withdrawQuote } from './commands/withdrawQuote.js';
 import { exportComparison } from './compare/exportComparison.js';
 import { readComparison } from './compare/readComparison.js';
@@ -41,6 +43,17 @@ export default [
     policy: office('supplier'),
     handle: ({ actor, params }) => readInboxRequest(actor, params.id),
   }),
+  route('POST /rfqs/:id/opened', {
+    summary: 'Let the buyer see that you have opened its request, which also opens your thread with it',
+    policy: office('supplier'),
+    handle: ({ actor, params }) => openRequest(actor, params.id),
+  }),
+  route('POST /rfqs/:id/decline', {
+    summary: 'Tell the buyer that you will not quote; a later quote takes this back',
+    policy: office('supplier'),
+    body: endRfqSchema,
+    handle: ({ actor, params, body }) => declineRequest(actor, params.id, body),
+  }),
   route('GET /rfqs/:id/last-prices', {
     summary: 'Find what you last paid, or last quoted, for a request’s lines',
     description: 'It looks in your latest 500 orders or quotes: by code, else by description, and in the same unit.',
@@ -62,13 +75,14 @@ export default [
     answer: '`{currency, rows, skipped, layout}`. A row is a quote’s line with its `row` and `problems`.',
     policy: office('supplier'),
     upload: { maxBytes: LIMITS.spreadsheetBytes },
-    body: priceSheetSchema,
+    query: currencyQuery,
+    body: tableChoiceSchema,
     savesNothing: true,
-    async handle({ actor, params, body, file }) {
+    async handle({ actor, params, query, body, file }) {
       const { lines } = await readInboxRequest(actor, params.id);
       return readPriceSheet(await fs.readFile(file.path), lines, {
         ...body,
-        currency: body.currency ?? actor.currency,
+        currency: query.currency ?? actor.currency,
       });
     },
   }),

@@ -1,6 +1,6 @@
 import { quoteFields } from '#test/supply.js';
 import { row } from '../cast.js';
-import { onTrade, ordered, quoted } from '../trade.js';
+import { onTrade, ordered, quoted, requested } from '../trade.js';
 
 const hidingWinner = ({ secrets }, { supplier }) => ({
   secrets: [...secrets, supplier.company.id, supplier.company.name],
@@ -10,6 +10,8 @@ const hidingWinner = ({ secrets }, { supplier }) => ({
 export default {
   'GET /inbox': row([401, 200, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq', hidingWinner)),
   'GET /inbox/:id': row([401, 404, 200, 403, 403], onTrade(ordered, 'supplier', 'rfq', hidingWinner)),
+  'POST /rfqs/:id/opened': row([401, 404, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq')),
+  'POST /rfqs/:id/decline': row([401, 404, 200, 403, 403], async (cast) => ({ as: cast.supplier, params: { id: (await requested(cast)).id } })),
   'GET /rfqs/:id/last-prices': row([401, 404, 200, 403, 403], onTrade(ordered, 'owner', 'rfq', hidingWinner)),
   'GET /rfqs/:id/price-sheet': row([401, 404, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq')),
   'POST /rfqs/:id/price-sheet': row(

@@ -1,1 +1,6 @@
-export const compare = {};
+export const compare = {
+  load: () => import('../../screens/compare'),
+  screens: {
+    Compare: { path: 'requests/:id/compare', parent: 'Request' },
+  },
+};

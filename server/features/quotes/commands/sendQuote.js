@@ -12,13 +12,12 @@ import {
 import { rfqLife } from '#domain/rfqs.js';
 import { notify } from '#features/notifications/notify.js';
 import { earnPoints } from '#features/points/points.js';
+import { noteQuoted } from '#features/rfqs/commands/supplierStanding.js';
 import { findRfqLines } from '#features/rfqs/lines.js';
-import { findRfq, rfqSide } from '#features/rfqs/policy.js';
 import { Quote, QuoteLine } from '#models/quotes.js';
 import { insertRows } from '#platform/database/plainRows.js';
-import { ROW_LOCK } from '#platform/database/transaction.js';
-import { assertAllowed, conflict, forbidden, invalidField } from '#platform/errors.js';
-import { announceChange } from '#platform/realtime/publish.js';
+import { assertAllowed, conflict, invalidField } from '#platform/errors.js';
+import { lockRfqAsSupplier } from '../policy.js';
 import { storedTotals } from '../totals.js';
 import { settleRequest } from './settleRequest.js';
 
@@ -63,8 +62,7 @@ async function makeWay(rfq, supplierId) {
 }
 
 export async function sendQuote(actor, rfqId, { lines: answers, ...fields }) {
-  const rfq = await findRfq(actor, rfqId, { lock: ROW_LOCK });
-  if (rfqSide(actor, rfq) !== 'supplier') throw forbidden('You cannot quote on your own request.');
+  const rfq = await lockRfqAsSupplier(actor, rfqId);
   assertAllowed(rfqLife, 'quote', 'supplier', rfq);
 
   const { currency } = fields;
@@ -89,7 +87,7 @@ export async function sendQuote(actor, rfqId, { lines: answers, ...fields }) {
     lines.map((line) => ({ ...line, quoteId: quote.id })),
   );
   await settleRequest(rfq);
-  await announceChange({ companyIds: [actor.companyId] }, 'rfq', rfqId);
+  await noteQuoted(rfq, actor.companyId);
 
   await earnPoints(actor, 'quote_sent', `${rfqId}:${actor.companyId}`);
   const pricedCount = lines.filter(({ available }) => available).length;

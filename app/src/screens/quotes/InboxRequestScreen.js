@@ -1,0 +1,143 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  Badge,
+  Card,
+  Columns,
+  confirm,
+  dayText,
+  Facts,
+  joinFacts,
+  ListCard,
+  ListRow,
+  LoadedScreen,
+  moneyText,
+  Notice,
+  Rating,
+  Screen,
+} from '../../components';
+import { useOpenDocument } from '../../hooks/documents';
+import { useInboxRequest, useNoteOpened, useWithdrawQuote } from '../../hooks/quotes';
+import { Attachments } from '../documents/Attachments';
+import { DeclineSheet } from './DeclineSheet';
+import { OwnQuote, StandingNotice } from './OwnQuote';
+import { RequestLines } from './RequestLines';
+import { StateBadge } from './StateBadge';
+import { useHasDraft, useUnsentQuote } from './useQuoteDraft';
+
+function Particulars({ request, navigation }) {
+  const { t } = useTranslation('quotes');
+  const { buyer, vessel, threadId, unreadMessages } = request;
+  return (
+    <>
+      <Card>
+        <Facts
+          items={[
+            { label: t('inbox.state'), value: <StateBadge request={request} /> },
+            { label: t('request.vessel'), value: joinFacts(vessel.name, t('request.imo', vessel)) },
+            { label: t('request.port'), value: request.portName },
+            { label: t('request.requiredBy'), value: dayText(request.requiredBy) },
+            { label: t('request.quoteBy'), value: request.quoteBy && dayText(request.quoteBy) },
+            { label: t('request.buyerReference'), value: request.buyerReference },
+          ]}
+        />
+      </Card>
+      <ListCard>
+        <ListRow
+          icon="business"
+          title={buyer.name}
+          subtitle={buyer.countryName}
+          trailing={<Rating value={buyer.ratingAvg} count={buyer.ratingCount} />}
+        />
+        {threadId && (
+          <ListRow
+            icon="chatbubbles"
+            title={t('request.messages')}
+            subtitle={t('request.messagesNote')}
+            trailing={
+              unreadMessages > 0 ? <Badge tone="navy" label={t('request.unread', { count: unreadMessages })} /> : null
+            }
+            onPress={() => navigation.navigate('Thread', { id: threadId })}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
+
+function InboxRequest({ request, refetch, navigation }) {
+  const { t } = useTranslation('quotes');
+  const { id, reference, quote, actions } = request;
+  const [isDeclining, setDeclining] = useState(false);
+  const isStarted = useHasDraft(request);
+  const unsent = useUnsentQuote(request);
+  const withdraw = useWithdrawQuote();
+  const openDocument = useOpenDocument();
+  useNoteOpened(request);
+
+  async function askToWithdraw() {
+    const isSure = await confirm({
+      title: t('withdraw.title'),
+      message: t('withdraw.message', { reference, amount: moneyText(quote.payable, quote.currency) }),
+      confirmLabel: t('withdraw.action'),
+      destructive: true,
+    });
+    if (isSure) await withdraw.send(request);
+  }
+
+  const editorLabel = (isStarted && 'continueQuote') || ((quote || unsent) && 'reviseQuote') || 'writeQuote';
+  const footer = actions.includes('quote') && (
+    <ActionBar
+      secondary={actions.includes('decline') && { label: t('decline.action'), onPress: () => setDeclining(true) }}
+      primary={{ label: t(`request.${editorLabel}`), onPress: () => navigation.navigate('QuoteEditor', { id }) }}
+    />
+  );
+
+  return (
+    <Screen
+      overline={reference}
+      title={request.title ?? joinFacts(request.vessel.name, request.portName)}
+      onRefresh={refetch}
+      footer={footer}
+      menu={[
+        {
+          label: t('request.requestPdf'),
+          icon: 'document-text',
+          onPress: () => openDocument({ path: `/rfqs/${id}/pdf`, name: `${reference}.pdf` }),
+        },
+        quote?.actions.includes('withdraw') &&
+          !unsent && { label: t('withdraw.action'), icon: 'arrow-undo', destructive: true, onPress: askToWithdraw },
+      ]}
+    >
+      {unsent ? (
+        <Notice tone={unsent.refusal ? 'red' : 'amber'}>{unsent.refusal?.message ?? t('standing.waiting')}</Notice>
+      ) : (
+        <StandingNotice request={request} />
+      )}
+      <Columns
+        sideFirst
+        side={
+          <>
+            <Particulars request={request} navigation={navigation} />
+            {quote && <OwnQuote request={request} />}
+            <Attachments readOnly path={`/rfqs/${id}/documents`} />
+          </>
+        }
+      >
+        <RequestLines request={request} />
+      </Columns>
+      {isDeclining && <DeclineSheet request={request} onClose={() => setDeclining(false)} />}
+    </Screen>
+  );
+}
+
+export function InboxRequestScreen({ route, navigation }) {
+  const { t } = useTranslation('quotes');
+  const query = useInboxRequest(route.params.id);
+  return (
+    <LoadedScreen query={query} title={t('request.title')}>
+      {(request) => <InboxRequest request={request} refetch={query.refetch} navigation={navigation} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,4 @@
+export { InboxRequestScreen } from './InboxRequestScreen';
+export { InboxScreen } from './InboxScreen';
+export { PriceSheetScreen } from './PriceSheetScreen';
+export { QuoteEditorScreen } from './QuoteEditorScreen';
