@@ -14,7 +14,11 @@ export const quotesService = {
     path: `/rfqs/${id}/price-sheet?currency=${currency}`,
     name: t('quotes:sheet.fileName', { reference }),
   }),
-  noteOpened: (request) => ({ ...aboutRequest(request, 'opened'), record: undefined, path: `/rfqs/${request.id}/opened` }),
+  noteOpened: (request) => ({
+    ...aboutRequest(request, 'opened'),
+    record: undefined,
+    path: `/rfqs/${request.id}/opened`,
+  }),
   decline: (request, reason) => ({
     ...aboutRequest(request, 'decline'),
     path: `/rfqs/${request.id}/decline`,

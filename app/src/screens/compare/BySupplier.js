@@ -1,6 +1,20 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, Divider, joinFacts, Money, moneyText, Row, Section, Stack, Text, Tick, Touchable } from '../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  Divider,
+  joinFacts,
+  Money,
+  moneyText,
+  Row,
+  Section,
+  Stack,
+  Text,
+  Tick,
+  Touchable,
+} from '../../components';
 import { Marks } from '../quotes/lineParts';
 import { canAccept, ordersOf, picksOf } from './choice';
 import { conversionText, gainText, payableText, quoteMarks, QuoteTerms } from './quoteParts';
@@ -67,7 +81,9 @@ function QuoteCard({ quote, comparison, isChosen, onChoose, onOpen }) {
           aria-label={t('quote.detailsOf', quote.supplier)}
           onPress={onOpen}
         />
-        {isConverted && <Text variant="small">{t('quote.quotedAs', { amount: moneyText(quote.payable, quote.currency) })}</Text>}
+        {isConverted && (
+          <Text variant="small">{t('quote.quotedAs', { amount: moneyText(quote.payable, quote.currency) })}</Text>
+        )}
       </Row>
     </Card>
   );

@@ -73,7 +73,9 @@ function BasketChips({ comparison, choice }) {
         { value: 'own', label: t('choice.own') },
       ]}
       value={comparison[choice.kind] ? choice.kind : 'own'}
-      onChange={(kind) => choice.choose(kind === 'own' ? { kind, picks: choice.picks, quantities: choice.quantities } : { kind })}
+      onChange={(kind) =>
+        choice.choose(kind === 'own' ? { kind, picks: choice.picks, quantities: choice.quantities } : { kind })
+      }
     />
   );
 }

@@ -1,6 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Card, dayText, Divider, Facts, joinFacts, ListCard, ListRow, Notice, Rating, Sheet, timeText } from '../../components';
+import {
+  ActionBar,
+  Card,
+  dayText,
+  Divider,
+  Facts,
+  joinFacts,
+  ListCard,
+  ListRow,
+  Notice,
+  Rating,
+  Sheet,
+  timeText,
+} from '../../components';
 import { useOpenQuotePdf, useSupplierThread } from '../../hooks/quotes';
 import { Marks, sumFacts, termFacts } from '../quotes/lineParts';
 import { canAccept } from './choice';

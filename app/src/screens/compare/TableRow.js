@@ -9,7 +9,16 @@ import { lastPaidText, offerLabel, offerTexts } from './quoteParts';
 import { Pinned } from './SidewaysList';
 import { table } from './tableStyles';
 
-const OfferCell = memo(function OfferCell({ quote, line, position, currency, isPicked, isLowest, isOrdered, onToggle }) {
+const OfferCell = memo(function OfferCell({
+  quote,
+  line,
+  position,
+  currency,
+  isPicked,
+  isLowest,
+  isOrdered,
+  onToggle,
+}) {
   const { t } = useTranslation('compare');
   const offer = quote.lines[position];
   if (!offer.unitPrice) {
@@ -62,7 +71,15 @@ const OfferCell = memo(function OfferCell({ quote, line, position, currency, isP
   );
 });
 
-export const TableRow = memo(function TableRow({ comparison, position, height, pick, quantity, lastPaid, ...handlers }) {
+export const TableRow = memo(function TableRow({
+  comparison,
+  position,
+  height,
+  pick,
+  quantity,
+  lastPaid,
+  ...handlers
+}) {
   const { t } = useTranslation('compare');
   const { lines, quotes, orders, currency } = comparison;
   const line = lines[position];

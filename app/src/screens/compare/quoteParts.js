@@ -10,7 +10,10 @@ export const leftOutMarks = ({ leftOut }) =>
 export function quoteMarks(quote, { bestSingle, linesCompared, quotes }) {
   const isComplete = quote.linesCovered === linesCompared;
   const isLowest = isComplete && quotes.length > 1 && bestSingle?.picks[0].quoteId === quote.id;
-  const coverage = t('compare:quote.coverage', { covered: numberText(quote.linesCovered), of: numberText(linesCompared) });
+  const coverage = t('compare:quote.coverage', {
+    covered: numberText(quote.linesCovered),
+    of: numberText(linesCompared),
+  });
   return [
     quote.status === 'accepted' && { tone: 'green', label: t('status.accepted') },
     isLowest

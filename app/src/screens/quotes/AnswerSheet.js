@@ -1,7 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { currencyDecimals } from '#domain/currencies.js';
 import { formatQuantity, inWholePacks, parseQuantity } from '#domain/money.js';
-import { ActionBar, amountText, Grid, moneyText, NumberField, numberText, Row, Sheet, TextField, unitText } from '../../components';
+import {
+  ActionBar,
+  amountText,
+  Grid,
+  moneyText,
+  NumberField,
+  numberText,
+  Row,
+  Sheet,
+  TextField,
+  unitText,
+} from '../../components';
 import { RequestedItem } from './lineParts';
 
 /** All that can be said about one line beyond its plain price. */

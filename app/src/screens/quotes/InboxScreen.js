@@ -126,7 +126,12 @@ export function InboxScreen({ route, navigation }) {
             render: (request) => joinFacts(request.title, linesOf(request)),
             note: referenceOf,
           },
-          { title: t('request.vessel'), flex: 1.2, render: ({ vessel }) => vessel.name, note: ({ buyer }) => buyer.name },
+          {
+            title: t('request.vessel'),
+            flex: 1.2,
+            render: ({ vessel }) => vessel.name,
+            note: ({ buyer }) => buyer.name,
+          },
           {
             title: t('inbox.delivery'),
             render: ({ portName }) => portName,
@@ -139,7 +144,12 @@ export function InboxScreen({ route, navigation }) {
             mono: true,
             render: ({ quote }) => (quote ? moneyText(quote.payable, quote.currency) : '–'),
           },
-          { title: t('inbox.state'), width: 120, align: 'right', render: (request) => <StateBadge request={request} /> },
+          {
+            title: t('inbox.state'),
+            width: 120,
+            align: 'right',
+            render: (request) => <StateBadge request={request} />,
+          },
         ]}
       />
     </Screen>

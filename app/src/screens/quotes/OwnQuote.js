@@ -1,6 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Facts, joinFacts, ListCard, ListRow, moneyText, Notice, StatusBadge, timeText } from '../../components';
+import {
+  Card,
+  Divider,
+  Facts,
+  joinFacts,
+  ListCard,
+  ListRow,
+  moneyText,
+  Notice,
+  StatusBadge,
+  timeText,
+} from '../../components';
 import { useOpenQuotePdf } from '../../hooks/quotes';
 import { sumFacts, termFacts } from './lineParts';
 

@@ -90,7 +90,9 @@ export const PriceRow = memo(function PriceRow({ position, isLast, column, onCha
         onBlur={() => setTyping(false)}
       />
     );
-  const amount = price.unitPrice && <Money bare strong={isDesk} tone="soft" amount={price.amount} currency={currency} />;
+  const amount = price.unitPrice && (
+    <Money bare strong={isDesk} tone="soft" amount={price.amount} currency={currency} />
+  );
 
   return (
     <Stack gap={0} style={[styles.row, position === 0 && styles.first, isLast && styles.last]}>

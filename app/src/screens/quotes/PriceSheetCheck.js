@@ -42,7 +42,14 @@ function SheetRow({ row, line, currency, onChoose }) {
           {choices && (
             <Row>
               {choices.map((value) => (
-                <Button key={value} kind="secondary" compact grow label={value} onPress={() => onChoose(field, value)} />
+                <Button
+                  key={value}
+                  kind="secondary"
+                  compact
+                  grow
+                  label={value}
+                  onPress={() => onChoose(field, value)}
+                />
               ))}
             </Row>
           )}
@@ -89,7 +96,11 @@ function Reading({ spreadsheet: { file, answer, error, clear }, lines, quoteCurr
       }
     >
       <Grid columns={3}>
-        <StatTile label={t('sheet.priced')} value={numberText(pricedCount)} note={t('sheet.inCurrency', { currency })} />
+        <StatTile
+          label={t('sheet.priced')}
+          value={numberText(pricedCount)}
+          note={t('sheet.inCurrency', { currency })}
+        />
         <StatTile
           label={t('sheet.empty')}
           value={numberText(rows.length - pricedCount - asked.length)}

@@ -20,7 +20,12 @@ function PriceSheet({ request, navigation }) {
       const row = rowByLine.get(lines[position].id);
       // A price that was typed in one currency must not go out in another.
       if (!row) return isOtherCurrency && { price: null };
-      return { ...answerOf(row, lines[position]), packSize: null, discount: null, ...(row.problems[0] && { price: null }) };
+      return {
+        ...answerOf(row, lines[position]),
+        packSize: null,
+        discount: null,
+        ...(row.problems[0] && { price: null }),
+      };
     });
     if (isOtherCurrency) {
       const charges = draft.terms.charges.map(({ label }) => ({ label, amount: null }));
@@ -30,7 +35,8 @@ function PriceSheet({ request, navigation }) {
     navigation.popTo('QuoteEditor', { id });
   }
 
-  if (spreadsheet.answer) return <PriceSheetCheck {...{ spreadsheet, lines }} quoteCurrency={currency} onUse={takeRows} />;
+  if (spreadsheet.answer)
+    return <PriceSheetCheck {...{ spreadsheet, lines }} quoteCurrency={currency} onUse={takeRows} />;
   return (
     <Screen width="form" overline={request.reference} title={t('sheet.title')}>
       <Card>

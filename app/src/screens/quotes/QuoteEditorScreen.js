@@ -170,7 +170,11 @@ function QuoteEditor({ request, navigation }) {
           />
         </Stack>
         {isDesk && (
-          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            style={styles.side}
+            contentContainerStyle={styles.sideContent}
+            keyboardShouldPersistTaps="handled"
+          >
             <Card title={t('terms.title')}>{termsFields}</Card>
             {sumsCard}
           </ScrollView>

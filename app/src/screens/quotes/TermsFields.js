@@ -3,7 +3,17 @@ import { currencyDecimals } from '#domain/currencies.js';
 import { todayIn } from '#domain/days.js';
 import { arrivesLate } from '#domain/quotes.js';
 import { MAX_CHARGES, MAX_LEAD_DAYS } from '#domain/schemas/quotes.js';
-import { Button, CurrencyField, DayField, dayText, Grid, MoreOptions, Notice, NumberField, TextField } from '../../components';
+import {
+  Button,
+  CurrencyField,
+  DayField,
+  dayText,
+  Grid,
+  MoreOptions,
+  Notice,
+  NumberField,
+  TextField,
+} from '../../components';
 
 function Charges({ terms: { charges, currency }, errors, onChange }) {
   const { t } = useTranslation('quotes');
@@ -51,9 +61,14 @@ function Charges({ terms: { charges, currency }, errors, onChange }) {
 export function TermsFields({ request: { requiredBy, timeZone }, terms, errors, onChange }) {
   const { t } = useTranslation('quotes');
   const today = todayIn(timeZone);
-  const field = (name) => ({ value: terms[name], error: errors[name], onChange: (value) => onChange({ [name]: value }) });
+  const field = (name) => ({
+    value: terms[name],
+    error: errors[name],
+    onChange: (value) => onChange({ [name]: value }),
+  });
   const { leadDays } = terms;
-  const isLate = Number.isInteger(leadDays) && leadDays <= MAX_LEAD_DAYS && arrivesLate(leadDays, { today, requiredBy });
+  const isLate =
+    Number.isInteger(leadDays) && leadDays <= MAX_LEAD_DAYS && arrivesLate(leadDays, { today, requiredBy });
 
   return (
     <>

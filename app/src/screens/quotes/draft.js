@@ -39,7 +39,8 @@ export function startDraft({ lines, quote, lastTerms, timeZone }, ownCurrency) {
 
 export const isOpen = (line, { price, isUnavailable }) => !line.ordered && !isUnavailable && !price;
 
-const errorsOf = ({ error }) => Object.fromEntries(error?.issues.map(({ path, message }) => [path.join('.'), message]) ?? []);
+const errorsOf = ({ error }) =>
+  Object.fromEntries(error?.issues.map(({ path, message }) => [path.join('.'), message]) ?? []);
 
 /** The net `unitPrice` and `amount` of an answer, its `errors` by field, or `{}` for a line with no price. */
 export function priceLine(line, answer, { currency, discount }) {

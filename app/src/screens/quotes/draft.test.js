@@ -11,7 +11,10 @@ function typed(answers, changedTerms) {
 }
 
 it('sends 15.00 for a box of 12 as 1.25 a piece, so that 24 come to 30.00', () => {
-  const { quote, sums } = typed([{ price: '15', packSize: '12' }, { isUnavailable: true, price: '9' }]);
+  const { quote, sums } = typed([
+    { price: '15', packSize: '12' },
+    { isUnavailable: true, price: '9' },
+  ]);
   expect(quote.lines).toMatchObject([{ unitPrice: '1.25' }, { available: false, unitPrice: null }]);
   expect(sums.payable).toBe(3000n);
 });

@@ -1,7 +1,18 @@
 // What the supplier's screens and the buyer's comparison both say about a line and a quote.
 import { t } from 'i18next';
 import { itemCodeLabel } from '#domain/itemCodes.js';
-import { amountText, Badge, dayText, joinFacts, moneyText, numberText, quantityText, Row, Stack, Text } from '../../components';
+import {
+  amountText,
+  Badge,
+  dayText,
+  joinFacts,
+  moneyText,
+  numberText,
+  quantityText,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
 
 export const codeText = ({ itemCode }) => itemCode && itemCodeLabel(itemCode);
 
@@ -27,7 +38,9 @@ export const offerMarks = ({ qty, substitute }, line) =>
     qty &&
       Number(qty) !== Number(line.qty) && {
         tone: Number(qty) < Number(line.qty) ? 'amber' : 'blue',
-        label: t(Number(qty) < Number(line.qty) ? 'quotes:line.only' : 'quotes:line.offering', { qty: numberText(qty) }),
+        label: t(Number(qty) < Number(line.qty) ? 'quotes:line.only' : 'quotes:line.offering', {
+          qty: numberText(qty),
+        }),
       },
   ].filter(Boolean);
 
