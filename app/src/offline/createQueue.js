@@ -172,6 +172,9 @@ export function createQueue({
       }
     },
 
+    /** Resolves each open `submit` as `waiting`. The writes go on. */
+    stopWaiting: tellAllToMoveOn,
+
     /** Tries everything that waits, now. */
     wake() {
       for (const id of pauses.keys()) endPause(id);

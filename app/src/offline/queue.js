@@ -73,6 +73,7 @@ export async function submitWrite(write, takesBack) {
   return { ...outcome, id: write.record?.id };
 }
 
+export const stopWaiting = () => queue.stopWaiting();
 export const retryWrite = (id) => queue.retry(id).catch(reportStorageError);
 export const holdWrite = (id) => queue.hold(id).catch(reportStorageError);
 export const discardWrite = (id) => queue.discard(id).catch(reportStorageError);

@@ -62,7 +62,11 @@ export function useAppForm({ schema, defaultValues, write, call, draft, onDone }
     const callback = ({ values }) => phase.current !== 'done' && setDraft(draft, values);
     return subscribe({ formState: { values: true }, callback });
   }, [draft, subscribe]);
-  useLeaveWarning(Boolean(write) && !draft && formState.isDirty, () => phase.current !== 'typing');
+  useLeaveWarning(
+    Boolean(write) && !draft && formState.isDirty,
+    () => phase.current === 'done',
+    () => phase.current === 'saving',
+  );
 
   function queue(values) {
     recordId.current ??= newId();

@@ -86,6 +86,22 @@ test('asks before typed text is lost, but not after it is saved, and a double ta
   expect(sentBodies()).toHaveLength(1);
 });
 
+test('Back during a slow save leaves at once, and a late refusal goes to the outbox', async () => {
+  const form = openForm();
+  await form.type('Taken');
+  const answer = await act(
+    () =>
+      new Promise((onSent) => {
+        transport.send.mockImplementationOnce(() => new Promise(onSent));
+        form.result.current.submit();
+      }),
+  );
+  await form.goBack();
+  await waitFor(() => expect(form.screen()).toBe('List'));
+  answer({ status: 422, text: '{}', header: () => null });
+  await waitFor(() => expect(queued()).toMatchObject([{ values: { name: 'Taken' }, refusal: { status: 422 } }]));
+});
+
 test('reopens a refused write with all that was typed, and corrects it under the same id', async () => {
   onlineManager.setOnline(false);
   const first = openForm();

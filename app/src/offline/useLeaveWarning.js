@@ -3,9 +3,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../components/overlays/confirm';
 import { warnBeforeTabCloses } from '../device/tabs';
+import { stopWaiting } from './queue';
 
 /** Asks before the screen or the tab closes on unsaved text. `isSaved()` covers a save made since the last render. */
-export function useLeaveWarning(hasUnsavedText, isSaved = () => false) {
+export function useLeaveWarning(hasUnsavedText, isSaved = () => false, isSaving = () => false) {
   const { t } = useTranslation('outbox');
   const navigation = useNavigation();
   const ask = () =>
@@ -17,7 +18,9 @@ export function useLeaveWarning(hasUnsavedText, isSaved = () => false) {
     });
 
   usePreventRemove(hasUnsavedText, async ({ data }) => {
-    if (isSaved() || (await ask())) navigation.dispatch(data.action);
+    // The write is safe in the queue, so the form moves on now, and not when a late answer finds the user elsewhere.
+    if (isSaving()) stopWaiting();
+    else if (isSaved() || (await ask())) navigation.dispatch(data.action);
   });
   useEffect(() => (hasUnsavedText ? warnBeforeTabCloses() : undefined), [hasUnsavedText]);
 }
