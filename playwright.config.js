@@ -9,7 +9,12 @@ const chromiumOnPath = () =>
     .flatMap((folder) => CHROMIUM_NAMES.map((name) => path.join(folder, name)))
     .find(existsSync);
 
-const project = (name, width, height) => ({ name, use: { viewport: { width, height }, hasTouch: width < 1024 } });
+const project = (name, width, height) => ({
+  name,
+  // A journey that has nothing to do with layout runs once.
+  grepInvert: name === 'desk' ? undefined : /@anyWidth/,
+  use: { viewport: { width, height }, hasTouch: width < 1024 },
+});
 
 export default defineConfig({
   testDir: 'test/browser',

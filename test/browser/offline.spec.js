@@ -78,7 +78,7 @@ test('the app starts offline, and the outbox gives refused work back', async ({ 
   await expectFinished(page, 'outbox-empty');
 });
 
-test("two tabs' unsent work outlasts a sign-out", async ({ openAs }) => {
+test("two tabs' unsent work outlasts a sign-out", { tag: '@anyWidth' }, async ({ openAs }) => {
   const owner = await createOwner();
   const page = await openAs(owner, '/fleet');
   await expect(text(page, 'No vessels yet')).toBeVisible();
@@ -87,7 +87,6 @@ test("two tabs' unsent work outlasts a sign-out", async ({ openAs }) => {
   await Promise.all([addVessel(page, 'Skua'), addVessel(otherTab, 'Fulmar')]);
   for (const tab of [page, otherTab]) await expect(text(tab, '2 changes will be sent later')).toBeVisible();
 
-  if (!isDesk(page)) await goTo(page, 'More');
   await press(page, 'Sign out');
   await expect(text(page, 'Sign out with 2 unsent changes?')).toBeVisible();
   await confirmWith(page, 'Sign out');
@@ -103,7 +102,7 @@ test("two tabs' unsent work outlasts a sign-out", async ({ openAs }) => {
   await expect(listed(otherTab, 'Skua')).toContainText('Active');
 });
 
-test('full storage is reported, and the form keeps what was typed', async ({ openAs }) => {
+test('full storage is reported, and the form keeps what was typed', { tag: '@anyWidth' }, async ({ openAs }) => {
   const owner = await createOwner();
   const page = await openAs(owner, '/fleet');
   await expect(text(page, 'No vessels yet')).toBeVisible();

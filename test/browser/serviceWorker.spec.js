@@ -25,7 +25,7 @@ const install = (page) =>
     return worker.state !== 'redundant';
   });
 
-test('an update takes over only when it is complete, and takes nothing from an open tab', async ({ page, context }) => {
+test('an update waits until it is complete and old tabs close', { tag: '@anyWidth' }, async ({ page, context }) => {
   const folder = test.info().outputPath('site');
   const server = express().use(express.static(folder)).listen(0, '127.0.0.1');
   await once(server, 'listening');
