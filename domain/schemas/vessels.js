@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
+import { countOf } from '../countOf.js';
 import { isValidImo, normaliseImo } from '../imo.js';
+import { LIMITS } from '../limits.js';
 import { HAND_SET_STATUSES, VESSEL_STATUSES, VESSEL_TYPES } from '../vessels.js';
 import { country } from './countryField.js';
-import { id, listQuery, text, wholeNumber } from './fields.js';
+import { id, listOf, listQuery, text, wholeNumber } from './fields.js';
 
 const imo = z.union([z.string(), z.number()]).check(
   z.overwrite(normaliseImo),
@@ -20,6 +22,14 @@ const particulars = z.object({
 });
 
 export const vesselSchema = z.extend(particulars, { id: z.optional(id) });
+
+export const vesselBatchSchema = z.object({
+  vessels: listOf(
+    vesselSchema,
+    LIMITS.spreadsheetRows,
+    `Add at most ${countOf(LIMITS.spreadsheetRows, 'vessel')} at once.`,
+  ).check(z.minLength(1, 'Give at least one vessel.')),
+});
 
 export const vesselChangesSchema = z.partial(particulars);
 

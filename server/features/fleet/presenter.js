@@ -1,4 +1,5 @@
 import { countryName } from '#domain/countries.js';
+import { portName } from '#domain/ports.js';
 
 /** A vessel as anyone who trades with its owner sees it. */
 export const presentVesselParticulars = ({ id, name, imo, type, flag, dwt }) => ({
@@ -16,4 +17,16 @@ export const presentVessel = (vessel, actor) => ({
   companyId: vessel.companyId,
   status: vessel.status,
   actions: actor.isCrew ? [] : ['edit', 'delete'],
+});
+
+export const presentPortCall = ({ id, vesselId, port, eta, etd, berth, agent, agentPhone }) => ({
+  id,
+  vesselId,
+  port,
+  portName: portName(port),
+  eta,
+  etd,
+  berth,
+  agent,
+  agentPhone,
 });

@@ -1,14 +1,18 @@
-import { col, fn } from 'sequelize';
-import { Vessel } from '#models/fleet.js';
-import { containsWords } from '#platform/database/textSearch.js';
+import { Op } from 'sequelize';
+import { todayIn } from '#domain/days.js';
+import { PortCall } from '#models/fleet.js';
 import { findPage } from '#platform/http/paging.js';
-import { findVessel, visibleVessels } from './policy.js';
-import { presentVessel } from './presenter.js';
+import { findVessel } from './policy.js';
+import { presentPortCall } from './presenter.js';
 
-export function listVessels(actor, { q, status, ...page }) {
-  const where = { ...visibleVessels(actor), ...containsWords(['name', 'imo'], q), ...(status && { status }) };
-  const order = [fn('lower', col('name')), 'id'];
-  return findPage(Vessel, page, { where, order }, (vessels) => vessels.map((vessel) => presentVessel(vessel, actor)));
+/** A call is coming until the end of the day on which the ship sails. */
+export async function listPortCalls(actor, vesselId, { when, ...page }) {
+  await findVessel(actor, vesselId);
+  const isPast = when === 'past';
+  const options = {
+    where: { vesselId, etd: { [isPast ? Op.lt : Op.gte]: todayIn(actor.timeZone) } },
+    order: [['eta', isPast ? 'DESC' : 'ASC'], 'id'],
+    raw: true,
+  };
+  return findPage(PortCall, page, options, (calls) => calls.map(presentPortCall));
 }
-
-export const readVessel = async (actor, id) => presentVessel(await findVessel(actor, id), actor);

@@ -1,8 +1,8 @@
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { conflict } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
-import { findVessel } from '../policy.js';
-import { assertImoIsFree } from './assertImoIsFree.js';
+import { assertImoIsFree } from '../imoNumbers.js';
+import { findVessel, vesselAudience } from '../policy.js';
 
 export async function changeVessel(actor, id, changes) {
   const vessel = await findVessel(actor, id, { lock: ROW_LOCK });
@@ -11,6 +11,6 @@ export async function changeVessel(actor, id, changes) {
   }
   if (changes.imo && changes.imo !== vessel.imo) await assertImoIsFree(actor.companyId, changes.imo);
   await vessel.update(changes);
-  await announceChange({ companyIds: [actor.companyId], crewOf: id }, 'vessel', id);
+  await announceChange(vesselAudience(vessel), 'vessel', id);
   return vessel;
 }

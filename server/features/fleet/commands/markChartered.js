@@ -1,8 +1,9 @@
 import { announceChange } from '#platform/realtime/publish.js';
+import { vesselAudience } from '../policy.js';
 
 async function setStatus(vessel, status, statusBeforeCharter) {
   await vessel.update({ status, statusBeforeCharter });
-  await announceChange({ companyIds: [vessel.companyId], crewOf: vessel.id }, 'vessel', vessel.id);
+  await announceChange(vesselAudience(vessel), 'vessel', vessel.id);
 }
 
 /** A second fixture keeps the status that the vessel had before its first. */

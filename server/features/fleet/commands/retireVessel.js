@@ -1,6 +1,7 @@
 import { announceChange } from '#platform/realtime/publish.js';
+import { vesselAudience } from '../policy.js';
 
 export async function retireVessel(vessel) {
   await vessel.update({ deletedAt: new Date() });
-  await announceChange({ companyIds: [vessel.companyId], crewOf: vessel.id }, 'vessel', vessel.id);
+  await announceChange(vesselAudience(vessel), 'vessel', vessel.id);
 }
