@@ -19,12 +19,6 @@ export const fill = (scope, label, value) => scope.getByRole('textbox', { name: 
 
 export const confirmWith = (page, name) => press(sheet(page), name);
 
-export async function chooseFile(page, buttonName, { name, mime, bytes }) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, buttonName);
-  await (await chooser).setFiles({ name, mimeType: mime, buffer: bytes });
-}
-
 export async function menuAction(page, name) {
   await press(page, 'More actions');
   await press(sheet(page), name);
