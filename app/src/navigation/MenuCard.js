@@ -11,7 +11,6 @@ export function MenuCard({ entries }) {
           key={name}
           icon={icon}
           title={label}
-          label={label}
           trailing={
             Badge && (
               <Row>

@@ -44,7 +44,7 @@ export function Sidebar({ focusedName }) {
           <MenuLink
             key={entry.name}
             entry={entry}
-            label={entry.label}
+            label={entry.Badge ? undefined : entry.label}
             isCurrent={isCurrent}
             feedback={isCurrent ? null : 'tint'}
             style={[styles.link, isCurrent && styles.current]}

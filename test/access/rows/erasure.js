@@ -1,7 +1,7 @@
 import { PASSWORD } from '#test/accounts.js';
 import { row } from '../cast.js';
 
-const departure = ({ owner }) => ({ as: owner, body: { password: PASSWORD } });
+const departure = ({ supplier }) => ({ as: supplier, body: { password: PASSWORD } });
 
 // signed out, stranger, rival supplier, crew, wrong role
 export default {

@@ -31,10 +31,11 @@ export async function goTo(page, name) {
   await expect(menu.or(back).first()).toBeVisible();
   while (!(await menu.isVisible())) await back.click();
 
-  const link = menu.getByRole('link', { name, exact: true });
+  const withCount = new RegExp(`^${name}( [\\d,]+)?$`);
+  const link = menu.getByRole('link', { name: withCount });
   if (isDesk(page) || (await link.isVisible())) return link.click();
   await menu.getByRole('link', { name: 'More' }).click();
-  await press(page, name);
+  await press(page, withCount);
 }
 
 async function openPicker(page, label) {
