@@ -3,7 +3,7 @@ import { createURL } from 'expo-linking';
 import { pendingLink } from './pendingLink';
 import { lineageOf, screens, screensWhere, TABS } from './screens';
 
-const FIRST_SCREENS = { signedOut: 'SignIn', setup: 'CompanySetup', member: 'Home' };
+const FIRST_SCREENS = { signedOut: 'SignIn', setup: 'CompanySetup', staff: 'StaffQueue', member: 'Home' };
 const PHASES = Object.keys(FIRST_SCREENS);
 
 const pathsOf = (test) => Object.fromEntries(screensWhere(test).map(({ name, path }) => [name, path]));

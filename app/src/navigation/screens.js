@@ -24,4 +24,8 @@ export const directory = {
 export const lineageOf = (name) =>
   screens.has(name) ? [screens.get(name), ...lineageOf(screens.get(name).parent)] : [];
 
-export const phaseOf = ({ user, company }) => (company ? 'member' : user ? 'setup' : 'signedOut');
+export function phaseOf({ user, company }) {
+  if (!user) return 'signedOut';
+  if (company) return 'member';
+  return user.staff ? 'staff' : 'setup';
+}

@@ -1,4 +1,4 @@
 export const documents = {
   load: () => import('../../screens/documents'),
-  screens: { Document: { path: 'document', parent: 'Home' } },
+  screens: { Document: { path: 'document', parent: 'Home', phases: ['staff', 'member'] } },
 };

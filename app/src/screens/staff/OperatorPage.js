@@ -1,0 +1,71 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { clockTimeOf, CONSULTATION_LENGTHS } from '#domain/consultationHours.js';
+import {
+  ActionBar,
+  Card,
+  CurrencyField,
+  Grid,
+  LoadedScreen,
+  NumberField,
+  Screen,
+  SelectField,
+  TextField,
+  toast,
+} from '../../components';
+import { useOperator, useOperatorForm } from '../../hooks/staff';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, label: dayjs().day(value).format('dddd') }));
+const HALF_HOURS = Array.from({ length: 49 }, (_, index) => clockTimeOf(index * 30));
+
+const optionsOf = (values) => values.map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+
+function OperatorForm({ operator, ...screen }) {
+  const { t } = useTranslation('staff');
+  const { control, submit, refusal } = useOperatorForm(operator, () => toast.success(t('operator.saved')));
+  const field = (name) => ({ control, name, label: t(`operator.${name}`) });
+  const timeZones = [...new Set([operator.timeZone, 'UTC', ...Intl.supportedValuesOf('timeZone')])];
+  const lengths = CONSULTATION_LENGTHS.map((count) => ({ value: count, label: t('operator.minutes', { count }) }));
+
+  return (
+    <Screen {...screen} footer={<ActionBar error={refusal} primary={{ label: t('action.save'), onPress: submit }} />}>
+      <Card title={t('operator.contact')}>
+        <TextField {...field('name')} kind="name" hint={t('operator.nameHint')} />
+        <Grid columns={1} deskColumns={2}>
+          <TextField {...field('email')} kind="email" optional />
+          <TextField {...field('phone')} kind="phone" optional />
+        </Grid>
+        <TextField {...field('address')} multiline optional />
+      </Card>
+      <Card title={t('operator.banners')}>
+        <Grid>
+          <CurrencyField {...field('currency')} />
+          <NumberField {...field('bannerDayPrice')} />
+        </Grid>
+        <TextField {...field('bankDetails')} multiline hint={t('operator.bankHint')} />
+      </Card>
+      <Card title={t('operator.consultations')}>
+        <SelectField {...field('consultationDays')} multiple options={WEEKDAYS} hint={t('operator.daysHint')} />
+        <Grid>
+          <SelectField {...field('consultationsFrom')} options={optionsOf(HALF_HOURS.slice(0, -1))} />
+          <SelectField {...field('consultationsUntil')} options={optionsOf(HALF_HOURS.slice(1))} />
+        </Grid>
+        <Grid columns={1} deskColumns={2}>
+          <SelectField {...field('timeZone')} options={optionsOf(timeZones)} hint={t('operator.zoneHint')} />
+          <SelectField {...field('consultationMinutes')} options={lengths} />
+        </Grid>
+      </Card>
+    </Screen>
+  );
+}
+
+export function OperatorPage() {
+  const { t } = useTranslation('staff');
+  const screen = { overline: t('frame.group.operator'), title: t('operator.title'), width: 'form' };
+  return (
+    <LoadedScreen query={useOperator()} {...screen}>
+      {/* Keyed, so that a saved copy never puts back what a colleague has changed since. */}
+      {(operator) => <OperatorForm key={JSON.stringify(operator)} operator={operator} {...screen} />}
+    </LoadedScreen>
+  );
+}

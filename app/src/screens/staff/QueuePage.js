@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { WORK_TYPES } from '#domain/schemas/staff.js';
+import { Badge, Chips, Notice, RecordList, Screen } from '../../components';
+import { useOperator, useWorkCounts, useWorkQueue } from '../../hooks/staff';
+import { consolePages } from '../../navigation/consolePages';
+import { WaitingTime } from './WaitingTime';
+
+const pageFor = (type) => Object.keys(consolePages).find((name) => consolePages[name].work?.includes(type));
+
+function SetupNotice({ navigation }) {
+  const { t } = useTranslation('staff');
+  const operator = useOperator().data;
+  const missing = ['email', 'bankDetails', 'bannerDayPrice'].filter((field) => operator && !operator[field]);
+  if (missing.length === 0) return null;
+  return (
+    <Notice
+      tone="navy"
+      icon="construct"
+      title={t('setup.title')}
+      action={{ label: t('setup.action'), onPress: () => navigation.navigate('StaffOperator') }}
+    >
+      {missing.map((field) => t(`setup.${field}`)).join(' ')}
+    </Notice>
+  );
+}
+
+export function QueuePage({ route, navigation }) {
+  const { t } = useTranslation('staff');
+  const type = route.params?.type;
+  const queue = useWorkQueue(type);
+  const counts = useWorkCounts();
+  const types = WORK_TYPES.filter((each) => counts[each] > 0 || each === type);
+
+  function open(work) {
+    const name = pageFor(work.type);
+    const { record } = consolePages[name];
+    navigation.navigate(record ?? name, record ? { id: work.id } : { open: work.id });
+  }
+
+  return (
+    <Screen scroll={false} overline={t('queue.overline')} title={t('queue.title')}>
+      <SetupNotice navigation={navigation} />
+      {types.length > 0 && (
+        <Chips
+          label={t('queue.kind')}
+          value={type}
+          onChange={(value) => navigation.setParams({ type: value })}
+          options={[
+            { value: undefined, label: t('list.all') },
+            ...types.map((value) => ({ value, label: t(`work.${value}_other`), count: counts[value] })),
+          ]}
+        />
+      )}
+      <RecordList
+        label={t('queue.title')}
+        list={queue}
+        keyOf={(work) => work.type + work.id}
+        onOpen={open}
+        empty={{ icon: 'checkmark-done', title: t('queue.emptyTitle'), message: t('queue.emptyMessage') }}
+        card={(work) => ({
+          icon: consolePages[pageFor(work.type)].icon,
+          tone: work.type === 'dispute' ? 'red' : undefined,
+          overline: t(`work.${work.type}_one`),
+          title: work.title,
+          subtitle: work.companyName,
+          trailing: <WaitingTime since={work.since} />,
+        })}
+        columns={[
+          { title: t('queue.subject'), flex: 3, render: (work) => work.title },
+          {
+            title: t('queue.kind'),
+            width: 130,
+            render: (work) => (
+              <Badge label={t(`work.${work.type}_one`)} tone={work.type === 'dispute' ? 'red' : 'grey'} />
+            ),
+          },
+          { title: t('company'), flex: 2, render: (work) => work.companyName },
+          { title: t('queue.since'), width: 130, align: 'right', render: (work) => <WaitingTime since={work.since} /> },
+        ]}
+      />
+    </Screen>
+  );
+}

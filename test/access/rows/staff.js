@@ -1,0 +1,5 @@
+import { staffOnly } from '../staffOnly.js';
+
+export default {
+  'GET /staff/queue': staffOnly(),
+};
