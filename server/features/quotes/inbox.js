@@ -10,7 +10,7 @@ import { sequelize } from '#platform/database/connection.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { notFound } from '#platform/errors.js';
 import { findPage } from '#platform/http/paging.js';
-import { listLiveOrders } from './liveOrders.js';
+import { listLiveOrders, withOrderIds } from './liveOrders.js';
 import { presentQuoteSummary } from './presenter.js';
 import { findLatestQuote, presentWithLines } from './queries.js';
 
@@ -106,11 +106,14 @@ export async function readInboxRequest(actor, id) {
   });
   if (!rfq) throw notFound('request');
   const quote = await findLatestQuote(id, companyId);
+  const request = await readRfq(actor, id);
+  const orders = await listLiveOrders({ rfqId: id, supplierId: companyId });
   return {
-    ...(await readRfq(actor, id)),
+    ...request,
     ...presentStanding(rfq),
+    lines: await withOrderIds(request.lines, orders),
     quote: quote && (await presentWithLines(quote, rfq, 'supplier')),
-    orders: await listLiveOrders({ rfqId: id, supplierId: companyId }),
+    orders,
     lastTerms: await Quote.findOne({
       where: { supplierCompanyId: companyId },
       attributes: ['leadDays', 'deliveryTerms'],

@@ -43,7 +43,11 @@ it('lists what a supplier may quote, due soonest first, and filters it', async (
     total: 3,
     items: [{ state: 'quoted', invited: false, quote: { payable: '18.00' } }],
   });
-  expect(await supplier.get(`/inbox/${won.id}`)).toMatchObject({ state: 'won', orders: [{ id: order.id }] });
+  expect(await supplier.get(`/inbox/${won.id}`)).toMatchObject({
+    state: 'won',
+    orders: [{ id: order.id }],
+    lines: Array(2).fill({ orderId: order.id }),
+  });
   expect(await supplier.get(`/inbox/${lost.id}`)).toMatchObject({ state: 'lost', orders: [] });
 });
 

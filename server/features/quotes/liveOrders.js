@@ -1,5 +1,5 @@
 import { formatMoney } from '#domain/money.js';
-import { Order } from '#models/orders.js';
+import { Order, OrderLine } from '#models/orders.js';
 
 /** What has come of a request's quotes, as much as a link to each order needs. */
 export async function listLiveOrders(where) {
@@ -8,4 +8,15 @@ export async function listLiveOrders(where) {
     ...{ id, reference, supplierId, status, lineCount, currency },
     payable: formatMoney(payable, currency),
   }));
+}
+
+/** Gives each of a request's lines the `orderId` of the one among `orders` that it is on. */
+export async function withOrderIds(lines, orders) {
+  const ordered = await OrderLine.findAll({
+    where: { orderId: orders.map(({ id }) => id) },
+    attributes: ['rfqLineId', 'orderId'],
+    raw: true,
+  });
+  const orderIds = new Map(ordered.map(({ rfqLineId, orderId }) => [rfqLineId, orderId]));
+  return lines.map((line) => ({ ...line, orderId: orderIds.get(line.id) }));
 }

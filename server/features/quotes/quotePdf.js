@@ -2,46 +2,23 @@ import { countOf } from '#domain/countOf.js';
 import { countryName } from '#domain/countries.js';
 import { displayDay, todayIn } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
-import { itemCodeLabel } from '#domain/itemCodes.js';
 import { formatQuantity } from '#domain/money.js';
 import { portName } from '#domain/ports.js';
 import { findRfqLines } from '#features/rfqs/lines.js';
-import { Download } from '#platform/http/Download.js';
-import { drawPdf } from '#platform/pdf/index.js';
+import { PRICED_LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
+import { pdfDownload } from '#platform/pdf/index.js';
 import { findQuote } from './policy.js';
 import { printedTotals } from './printedTotals.js';
 import { readQuote } from './queries.js';
 
 const STAMPS = { expired: 'Expired', withdrawn: 'Withdrawn' };
 
-const COLUMNS = [
-  { key: 'number', header: 'No.', type: 'number' },
-  { key: 'code', header: 'Code', type: 'code' },
-  { key: 'item', header: 'Item', wide: true },
-  { key: 'qty', header: 'Quantity', type: 'number' },
-  { key: 'unit', header: 'Unit' },
-  { key: 'unitPrice', header: 'Unit price', type: 'number' },
-  { key: 'amount', header: 'Amount', type: 'number' },
-];
-
-function printedLine(requested, offered) {
+function printedOffer(requested, offered) {
   const asked = formatQuantity(requested.qty);
-  const details = [
-    requested.remark,
-    !offered.available && 'Not available',
-    offered.substitute && `Substitute: ${offered.substitute}`,
-    offered.available && offered.qty !== asked && `${groupThousands(asked)} asked for`,
-    offered.note,
-  ];
-  return {
-    number: String(requested.position + 1),
-    code: requested.itemCode && itemCodeLabel(requested.itemCode),
-    item: { text: requested.description, detail: details.filter(Boolean).join(' · ') },
-    qty: groupThousands(offered.qty ?? asked),
-    unit: requested.unit,
-    unitPrice: groupThousands(offered.unitPrice ?? '–'),
-    amount: groupThousands(offered.amount ?? '–'),
-  };
+  const { qty, available } = offered;
+  const difference = available ? qty !== asked && `${groupThousands(asked)} asked for` : 'Not available';
+  const note = [difference, offered.note].filter(Boolean).join(' · ');
+  return printedLine({ ...requested, ...offered, qty: qty ?? asked, note }, requested.position);
 }
 
 export async function drawQuotePdf(actor, id) {
@@ -51,7 +28,7 @@ export async function drawQuotePdf(actor, id) {
   const quote = await readQuote(actor, id);
   const lines = await findRfqLines(rfq.id);
 
-  const body = await drawPdf({
+  return pdfDownload(`Quote ${rfq.reference} ${supplier.name}`, {
     title: 'Quote',
     subtitle: rfq.title,
     reference: rfq.reference,
@@ -68,12 +45,11 @@ export async function drawQuotePdf(actor, id) {
       { label: 'Buyer’s reference', value: rfq.buyerReference },
       quote.revision > 1 && { label: 'Revision', value: String(quote.revision) },
     ],
-    table: { columns: COLUMNS, rows: lines.map((line) => printedLine(line, quote.lines[line.position])) },
+    table: { columns: PRICED_LINE_COLUMNS, rows: lines.map((line) => printedOffer(line, quote.lines[line.position])) },
     totals: printedTotals(quote),
     notes: [
       { label: 'Delivery terms', text: quote.deliveryTerms },
       { label: 'Note', text: quote.note },
     ],
   });
-  return new Download({ name: `Quote ${rfq.reference} ${supplier.name}.pdf`, mime: 'application/pdf', body });
 }

@@ -9,7 +9,7 @@ import { Pinned, SidewaysList } from './SidewaysList';
 import { TableRow } from './TableRow';
 import { ITEM_WIDTH, QUOTE_WIDTH, table } from './tableStyles';
 
-const ROW_HEIGHT = 62;
+const ROW_HEIGHT = 66;
 const idOf = ({ id }) => id;
 
 const Head = memo(function Head({ comparison, onOpenQuote }) {

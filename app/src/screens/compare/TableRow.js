@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts, quantityText, Row, Stack, Text, Tick, Touchable } from '../../components';
-import { colors, tones } from '../../theme';
-import { codeText, offerMarks, remarkText } from '../quotes/lineParts';
+import { colors, tones, type } from '../../theme';
+import { offerMarks } from '../quotes/lineParts';
+import { lineNote, nameText } from '../requests/itemText';
 import { canPick, lowestFor } from './choice';
 import { lastPaidText, offerLabel, offerTexts } from './quoteParts';
 import { Pinned } from './SidewaysList';
@@ -33,16 +34,16 @@ const OfferCell = memo(function OfferCell({
 
   const isOffered = canPick(quote, line, position);
   const texts = offerTexts(quote, offer, currency);
-  const marks = [
-    ...(isOrdered ? [{ tone: 'green', label: t('status.ordered') }] : []),
+  const remarks = [
+    isOrdered && { tone: 'green', label: t('status.ordered') },
+    isLowest && { tone: 'green', label: t('line.lowest') },
     ...offerMarks(offer, line),
-    ...(isLowest ? [{ tone: 'green', label: t('line.lowest') }] : []),
-  ];
-  const remarks = joinFacts(...marks.map(({ label }) => label), offer.substitute, offer.note);
+    ...[texts.asQuoted, offer.substitute, offer.note].map((label) => label && { label }),
+  ].filter(Boolean);
   return (
     <Touchable
       role="checkbox"
-      label={joinFacts(offerLabel(quote, line, position, texts), remarks)}
+      label={joinFacts(offerLabel(quote, line, position, texts), ...remarks.map(({ label }) => label))}
       aria-checked={isPicked}
       disabled={!isOffered}
       feedback={isPicked ? {} : 'tint'}
@@ -59,13 +60,13 @@ const OfferCell = memo(function OfferCell({
             {texts.amount}
           </Text>
         </Row>
-        {Boolean(remarks || texts.asQuoted) && (
-          <Text variant="small" align="right" lines={2}>
-            {texts.asQuoted}
-            {Boolean(remarks && texts.asQuoted) && ' · '}
-            <Text tone={marks[0]?.tone}>{remarks}</Text>
-          </Text>
-        )}
+        <Text variant="small" align="right" lines={1} style={styles.remarks}>
+          {remarks.map(({ tone, label }, index) => (
+            <Text key={index} tone={tone}>
+              {index > 0 ? ` · ${label}` : label}
+            </Text>
+          ))}
+        </Text>
       </Stack>
     </Touchable>
   );
@@ -85,24 +86,22 @@ export const TableRow = memo(function TableRow({
   const line = lines[position];
   const lowest = lowestFor(comparison, line, position);
   const order = orders.find(({ id }) => id === line.orderId);
-  const remark = remarkText(line);
+  const note = lineNote(line);
+  const history = order?.reference ?? lastPaidText(lastPaid, currency);
 
   return (
     <View role="row" style={[table.row, { height }]}>
       <Pinned role="rowheader" style={table.item}>
         <Touchable style={table.inside} onPress={() => handlers.onOpenLine(position)}>
           <Stack gap={0} grow>
-            <Text strong lines={remark ? 1 : 2}>
-              {line.description}
+            <Text strong lines={note && history ? 1 : 2}>
+              {nameText(line.name)}
             </Text>
-            {Boolean(remark) && (
-              <Text variant="small" tone="ink" lines={1}>
-                {remark}
+            {[note, history].filter(Boolean).map((words, index) => (
+              <Text key={index} variant="small" lines={1}>
+                {words}
               </Text>
-            )}
-            <Text variant="small" lines={1}>
-              {joinFacts(codeText(line) ?? t('line.noCode'), order?.reference ?? lastPaidText(lastPaid, currency))}
-            </Text>
+            ))}
           </Stack>
           <Stack gap={0} align="end" style={styles.quantity}>
             <Text lines={1}>{quantityText(line.qty, line.unit)}</Text>
@@ -132,5 +131,7 @@ export const TableRow = memo(function TableRow({
 const styles = StyleSheet.create({
   picked: { backgroundColor: tones.navy.ground, boxShadow: `inset 3px 0 0 ${colors.navy}` },
   amount: { minWidth: 72, flexShrink: 0 },
+  // Kept when empty, so that the prices of a row stand level.
+  remarks: { minHeight: type.small.lineHeight },
   quantity: { maxWidth: 130 },
 });

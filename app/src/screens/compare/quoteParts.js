@@ -53,7 +53,7 @@ export function offerTexts(quote, offer, currency) {
 }
 
 export const offerLabel = (quote, line, position, { unitPrice, amount }) =>
-  t('compare:line.offer', { number: position + 1, item: line.description, ...quote.supplier, unitPrice, amount });
+  t('compare:line.offer', { number: position + 1, item: line.name, ...quote.supplier, unitPrice, amount });
 
 export const lastPaidText = (price, currency) =>
   price &&

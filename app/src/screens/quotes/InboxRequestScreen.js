@@ -4,7 +4,6 @@ import {
   ActionBar,
   Badge,
   Card,
-  Columns,
   confirm,
   dayText,
   Facts,
@@ -16,13 +15,15 @@ import {
   Notice,
   Rating,
   Screen,
+  Text,
 } from '../../components';
-import { useOpenDocument } from '../../hooks/documents';
 import { useInboxRequest, useNoteOpened, useWithdrawQuote } from '../../hooks/quotes';
+import { useOpenRequestPdf } from '../../hooks/requests';
 import { Attachments } from '../documents/Attachments';
+import { LongPage } from '../requests/LongPage';
 import { DeclineSheet } from './DeclineSheet';
 import { OwnQuote, StandingNotice } from './OwnQuote';
-import { RequestLines } from './RequestLines';
+import { RequestLine } from './RequestLine';
 import { StateBadge } from './StateBadge';
 import { useHasDraft, useUnsentQuote } from './useQuoteDraft';
 
@@ -66,14 +67,14 @@ function Particulars({ request, navigation }) {
   );
 }
 
-function InboxRequest({ request, refetch, navigation }) {
+function InboxRequest({ request, navigation }) {
   const { t } = useTranslation('quotes');
   const { id, reference, quote, actions } = request;
   const [isDeclining, setDeclining] = useState(false);
   const isStarted = useHasDraft(request);
   const unsent = useUnsentQuote(request);
   const withdraw = useWithdrawQuote();
-  const openDocument = useOpenDocument();
+  const openPdf = useOpenRequestPdf();
   useNoteOpened(request);
 
   async function askToWithdraw() {
@@ -98,14 +99,10 @@ function InboxRequest({ request, refetch, navigation }) {
     <Screen
       overline={reference}
       title={request.title ?? joinFacts(request.vessel.name, request.portName)}
-      onRefresh={refetch}
+      scroll={false}
       footer={footer}
       menu={[
-        {
-          label: t('request.requestPdf'),
-          icon: 'document-text',
-          onPress: () => openDocument({ path: `/rfqs/${id}/pdf`, name: `${reference}.pdf` }),
-        },
+        { label: t('request.requestPdf'), icon: 'document-text', onPress: () => openPdf(request) },
         quote?.actions.includes('withdraw') &&
           !unsent && { label: t('withdraw.action'), icon: 'arrow-undo', destructive: true, onPress: askToWithdraw },
       ]}
@@ -115,8 +112,7 @@ function InboxRequest({ request, refetch, navigation }) {
       ) : (
         <StandingNotice request={request} />
       )}
-      <Columns
-        sideFirst
+      <LongPage
         side={
           <>
             <Particulars request={request} navigation={navigation} />
@@ -124,9 +120,14 @@ function InboxRequest({ request, refetch, navigation }) {
             <Attachments readOnly path={`/rfqs/${id}/documents`} />
           </>
         }
-      >
-        <RequestLines request={request} />
-      </Columns>
+        head={
+          <Text variant="heading" level={2}>
+            {t('lines', { count: request.lines.length })}
+          </Text>
+        }
+        items={request.lines}
+        renderItem={(_, position) => <RequestLine request={request} position={position} />}
+      />
       {isDeclining && <DeclineSheet request={request} onClose={() => setDeclining(false)} />}
     </Screen>
   );
@@ -137,7 +138,7 @@ export function InboxRequestScreen({ route, navigation }) {
   const query = useInboxRequest(route.params.id);
   return (
     <LoadedScreen query={query} title={t('request.title')}>
-      {(request) => <InboxRequest request={request} refetch={query.refetch} navigation={navigation} />}
+      {(request) => <InboxRequest request={request} navigation={navigation} />}
     </LoadedScreen>
   );
 }

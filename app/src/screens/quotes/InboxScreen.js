@@ -70,7 +70,6 @@ export function InboxScreen({ route, navigation }) {
       chip
       label={t('inbox.scope')}
       options={[ALL, ...INBOX_SCOPES].map((value) => ({ value, label: t(`inbox.scopes.${value}`) }))}
-      placeholder={t('inbox.scopes.all')}
       value={scope ?? null}
       onChange={filterBy('scope')}
     />

@@ -34,7 +34,7 @@ export function PriceList({ lines, answers, prices, lastPrices, header, footer, 
           key={line.id}
           line={line}
           position={index}
-          isLast={index === lines.length - 1}
+          lineCount={lines.length}
           answer={answers[index]}
           price={prices[index]}
           lastPrice={lastPrices?.get(line.id)}

@@ -1,11 +1,12 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { currencyDecimals } from '#domain/currencies.js';
 import {
   amountText,
   Badge,
   Button,
+  IconButton,
   Money,
   NumberInput,
   numberText,
@@ -14,10 +15,12 @@ import {
   Stack,
   Text,
   unitText,
-  useIsDesk,
 } from '../../components';
-import { colors, radius } from '../../theme';
-import { OfferNotes, RequestedItem } from './lineParts';
+import { CardSlice } from '../requests/LongPage';
+import { OfferNotes, orderedMark, RequestedItem } from './lineParts';
+
+// From this width a line fits in one row, between the sidebar and the terms.
+const ONE_ROW_WIDTH = 1240;
 
 function Details({ line, answer, price, lastPrice, currency, error }) {
   const { t } = useTranslation('quotes');
@@ -46,12 +49,12 @@ function Details({ line, answer, price, lastPrice, currency, error }) {
   );
 }
 
-export const PriceRow = memo(function PriceRow({ position, isLast, column, onChange, onMore, ...shown }) {
+export const PriceRow = memo(function PriceRow({ position, lineCount, column, onChange, onMore, ...shown }) {
   const { t } = useTranslation('quotes');
-  const isDesk = useIsDesk();
+  const isOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH;
   const [isTyping, setTyping] = useState(false);
   const { line, answer, price, currency } = shown;
-  const named = (label) => t('line.named', { label, number: position + 1, name: line.description });
+  const named = (label) => t('line.named', { label, number: position + 1, name: line.name });
   // The 0 on the way to 0.5 is no mistake.
   const error = !isTyping && Object.values(price.errors ?? {})[0];
 
@@ -60,22 +63,18 @@ export const PriceRow = memo(function PriceRow({ position, isLast, column, onCha
     if (answer.isUnavailable) column.focus(position);
   }
 
-  const toggleLabel = t(answer.isUnavailable ? 'line.available' : 'line.notAvailable');
+  const action = (key, onPress) => ({ label: t(key), 'aria-label': named(t(key)), onPress });
+  const availability = action(answer.isUnavailable ? 'line.available' : 'line.notAvailable', toggleAvailable);
+  const more = action(answer.isUnavailable ? 'line.note' : 'line.more', () => onMore(position));
   const links = !line.ordered && (
-    <Row gap={isDesk ? 20 : 16}>
-      <Button kind="link" compact label={toggleLabel} aria-label={named(toggleLabel)} onPress={toggleAvailable} />
-      <Button
-        kind="link"
-        compact
-        label={t('line.more')}
-        aria-label={named(t('line.more'))}
-        onPress={() => onMore(position)}
-      />
+    <Row gap={isOneRow ? 8 : 16}>
+      <Button kind="link" compact {...availability} />
+      {isOneRow ? <IconButton plain icon="options" tone="navy" {...more} /> : <Button kind="link" compact {...more} />}
     </Row>
   );
   const entry =
     line.ordered || answer.isUnavailable ? (
-      <Badge label={t(line.ordered ? 'line.ordered' : 'line.notAvailable')} />
+      <Badge {...(line.ordered ? orderedMark(line) : { label: t('line.notAvailable') })} />
     ) : (
       <NumberInput
         label={named(t('line.price'))}
@@ -91,47 +90,38 @@ export const PriceRow = memo(function PriceRow({ position, isLast, column, onCha
       />
     );
   const amount = price.unitPrice && (
-    <Money bare strong={isDesk} tone="soft" amount={price.amount} currency={currency} />
+    <Money bare strong={isOneRow} tone="soft" amount={price.amount} currency={currency} />
   );
 
   return (
-    <Stack gap={0} style={[styles.row, position === 0 && styles.first, isLast && styles.last]}>
-      <Row gap={isDesk ? 16 : 12}>
-        {isDesk && (
+    <CardSlice index={position} count={lineCount}>
+      <Row gap={12} style={styles.row}>
+        {isOneRow && (
           <Text variant="small" mono style={styles.number}>
             {position + 1}
           </Text>
         )}
         <Details {...shown} error={error} />
-        {isDesk && links}
+        {isOneRow && links}
         <Stack align="end" style={styles.entry}>
           {entry}
         </Stack>
-        {isDesk && <Stack style={styles.amount}>{amount}</Stack>}
+        {isOneRow && <Stack style={styles.amount}>{amount}</Stack>}
       </Row>
-      {!isDesk && links && (
-        <Row justify="between" style={styles.foot}>
+      {!isOneRow && links && (
+        <Row justify="between" wrap style={[styles.row, styles.foot]}>
           {links}
           {amount}
         </Row>
       )}
-    </Stack>
+    </CardSlice>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  number: { minWidth: 24 },
+  row: { paddingHorizontal: 14, paddingVertical: 10 },
+  foot: { paddingTop: 2, paddingBottom: 13 },
+  number: { minWidth: 22 },
   entry: { width: 124 },
-  amount: { minWidth: 92 },
-  foot: { marginBottom: -10 },
+  amount: { minWidth: 84 },
 });

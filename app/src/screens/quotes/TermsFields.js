@@ -5,6 +5,7 @@ import { arrivesLate } from '#domain/quotes.js';
 import { MAX_CHARGES, MAX_LEAD_DAYS } from '#domain/schemas/quotes.js';
 import {
   Button,
+  Card,
   CurrencyField,
   DayField,
   dayText,
@@ -30,20 +31,21 @@ function Charges({ terms: { charges, currency }, errors, onChange }) {
   return (
     <>
       {charges.map((_, index) => (
-        <Grid key={index}>
+        <Card key={index} gap={8}>
           <TextField
             label={t('terms.charge')}
             placeholder={t('terms.chargeHint')}
             maxLength={100}
+            action={remove(index)}
             {...field(index, 'label')}
           />
           <NumberField
             label={t('terms.amount')}
             decimals={currencyDecimals(currency)}
-            action={remove(index)}
+            suffix={currency}
             {...field(index, 'amount')}
           />
-        </Grid>
+        </Card>
       ))}
       {charges.length < MAX_CHARGES && (
         <Button

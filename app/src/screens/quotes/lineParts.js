@@ -1,6 +1,5 @@
 // What the supplier's screens and the buyer's comparison both say about a line and a quote.
 import { t } from 'i18next';
-import { itemCodeLabel } from '#domain/itemCodes.js';
 import {
   amountText,
   Badge,
@@ -13,23 +12,26 @@ import {
   Stack,
   Text,
 } from '../../components';
-
-export const codeText = ({ itemCode }) => itemCode && itemCodeLabel(itemCode);
-
-/** The catalogue's name, where the buyer's words differ from it, and the buyer's remark. */
-export const remarkText = ({ name, description, remark }) => joinFacts(name !== description && name, remark);
+import { lineNote, nameText } from '../requests/itemText';
 
 export function RequestedItem({ line, children }) {
-  const remark = remarkText(line);
+  const note = lineNote(line);
   return (
     <Stack gap={2} grow>
-      <Text strong>{line.description}</Text>
-      <Text variant="small">{joinFacts(quantityText(line.qty, line.unit), codeText(line))}</Text>
-      {Boolean(remark) && <Text variant="small">{remark}</Text>}
+      <Text strong>{nameText(line.name)}</Text>
+      <Text variant="small">
+        <Text tone="ink">{quantityText(line.qty, line.unit)}</Text>
+        {Boolean(note) && ' · '}
+        {note}
+      </Text>
       {children}
     </Stack>
   );
 }
+
+/** A supplier is told the order of a line only if it is its own. */
+export const orderedMark = ({ orderId }) =>
+  orderId ? { tone: 'green', label: t('status.won') } : { label: t('quotes:line.ordered') };
 
 /** How an offer differs from what was asked for, as a Badge's props. */
 export const offerMarks = ({ qty, substitute }, line) =>

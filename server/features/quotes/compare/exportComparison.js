@@ -1,6 +1,7 @@
 import { countOf } from '#domain/countOf.js';
 import { currencyDecimals } from '#domain/currencies.js';
 import { Download } from '#platform/http/Download.js';
+import { inSlices } from '#platform/inSlices.js';
 import { writeWorkbook, XLSX_TYPE } from '#platform/spreadsheets/index.js';
 import { describeRequest, LINE_COLUMNS, lineCells } from '../requestSheet.js';
 
@@ -29,10 +30,20 @@ function describeBasket(label, basket, { currency, linesCompared }) {
   return `${label}: ${currency} ${basket.payable} for ${coverage}, from ${countOf(basket.picks.length, 'supplier')}.`;
 }
 
-function linesSheet(comparison) {
+function* linesSheet(comparison) {
   const { request, lines, quotes, currency, bestBasket, bestSingle } = comparison;
   const nameOf = (quoteId) => quotes.find(({ id }) => id === quoteId).supplier.name;
   const best = new Map(bestBasket?.picks.flatMap(({ quoteId, lineIds }) => lineIds.map((id) => [id, nameOf(quoteId)])));
+  const rows = [];
+  for (const [position, line] of lines.entries()) {
+    const row = { ...lineCells(line, position), best: best.get(line.id) };
+    quotes.forEach(({ lines: { [position]: offer } }, index) => {
+      row[`price${index}`] = offer.unitPrice;
+      row[`amount${index}`] = offer.buyerAmount;
+      row[`remarks${index}`] = remarksOn(offer, line);
+    });
+    yield rows.push(row);
+  }
   return {
     name: 'By line',
     title: `Quotes for ${request.reference}`,
@@ -52,15 +63,7 @@ function linesSheet(comparison) {
         { key: `remarks${index}`, header: 'Remarks' },
       ]),
     ],
-    rows: lines.map((line, position) => {
-      const row = { ...lineCells(line, position), best: best.get(line.id) };
-      quotes.forEach(({ lines: { [position]: offer } }, index) => {
-        row[`price${index}`] = offer.unitPrice;
-        row[`amount${index}`] = offer.buyerAmount;
-        row[`remarks${index}`] = remarksOn(offer, line);
-      });
-      return row;
-    }),
+    rows,
     totals: [
       ['Charges', 'buyerCharges'],
       [comparison.linesCompared < lines.length ? 'Payable for the open lines' : 'Payable', 'buyerPayable'],
@@ -92,7 +95,7 @@ const suppliersSheet = ({ quotes, currency }) => ({
     { key: 'deliveryTerms', header: 'Delivery terms' },
     { key: 'note', header: 'Note' },
   ],
-  rows: quotes.map((quote) => ({
+  rows: quotes.map(({ lines, ...quote }) => ({
     ...quote,
     name: quote.supplier.name,
     rating: quote.supplier.ratingAvg,
@@ -104,5 +107,5 @@ export const exportComparison = async (comparison) =>
   new Download({
     name: `${comparison.request.reference} quotes.xlsx`,
     mime: XLSX_TYPE,
-    body: await writeWorkbook([linesSheet(comparison), suppliersSheet(comparison)]),
+    body: await writeWorkbook([await inSlices(linesSheet(comparison)), suppliersSheet(comparison)]),
   });
