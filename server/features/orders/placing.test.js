@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import readExcelFile from 'read-excel-file/node';
 import { describe, expect, it } from 'vitest';
 import { createColleague } from '#test/accounts.js';
 import { setClock } from '#test/clock.js';
@@ -175,12 +176,14 @@ it.each([
   expect((await compare()).items.map(({ validUntil }) => validUntil)).toEqual(['2021-03-15', '2021-03-15']);
 });
 
-it('quotes, compares and orders a request of 2,000 lines', async () => {
+it('quotes, compares, exports and orders a request of 2,000 lines', async () => {
   const prices = (odd, even) => Array.from({ length: 2000 }, (_, line) => (line % 2 ? odd : even));
   const offers = { A: { prices: prices('1', '2') }, B: { prices: prices('2', '1') } };
   const { owner, rfq, compare } = await quotedRequest(Array(2000).fill('3'), offers);
   const { picks, payable } = (await compare()).bestBasket;
   expect(payable).toBe('6000.00');
+  const [exported] = await readExcelFile(await owner.get(`/rfqs/${rfq.id}/comparison/export`));
+  expect(exported.data.at(-1).filter(Boolean)).toEqual(['Payable', 9000, 9000]);
   const { items } = await owner.post(`/rfqs/${rfq.id}/award`, { picks });
   expect(items.map(({ total, lines }) => [total, lines.length])).toEqual(Array(2).fill(['3000.00', 1000]));
 });

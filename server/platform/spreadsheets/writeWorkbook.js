@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 import { buildWorkbook } from './buildWorkbook.js';
 
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -7,7 +8,8 @@ export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsh
 // The library works without a pause, so a larger workbook would keep every other user waiting.
 const MOST_CELLS_ON_THIS_THREAD = 10_000;
 
-let lastTurn = Promise.resolve();
+// Each takes much memory.
+const oneAtATime = pLimit(1);
 
 async function buildInWorker(sheets) {
   const worker = new Worker(new URL('workbookWorker.js', import.meta.url), { workerData: JSON.stringify(sheets) });
@@ -18,9 +20,5 @@ async function buildInWorker(sheets) {
 /** The bytes of an .xlsx file with these sheets. docs/files.md describes a sheet. */
 export function writeWorkbook(sheets) {
   const cells = sheets.reduce((count, { rows, columns }) => count + rows.length * columns.length, 0);
-  if (cells <= MOST_CELLS_ON_THIS_THREAD) return buildWorkbook(sheets);
-  // One at a time, since each takes much memory.
-  const built = lastTurn.then(() => buildInWorker(sheets));
-  lastTurn = built.catch(() => {}).then(() => {});
-  return built;
+  return cells > MOST_CELLS_ON_THIS_THREAD ? oneAtATime(buildInWorker, sheets) : buildWorkbook(sheets);
 }

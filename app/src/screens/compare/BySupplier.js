@@ -77,7 +77,7 @@ function QuoteCard({ quote, comparison, isChosen, onChoose, onOpen }) {
         <Button
           kind="link"
           compact
-          label={t(quote.note ? 'quote.detailsAndNote' : 'quote.details')}
+          label={t('quote.details')}
           aria-label={t('quote.detailsOf', quote.supplier)}
           onPress={onOpen}
         />

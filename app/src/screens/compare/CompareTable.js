@@ -34,11 +34,7 @@ const Head = memo(function Head({ comparison, onOpenQuote }) {
             <Text variant="small" align="right" lines={1}>
               {joinFacts(conversionText(quote, comparison.currency) || quote.currency, quote.deliveryTerms)}
             </Text>
-            <Marks
-              marks={[...quoteMarks(quote, comparison), quote.note && { tone: 'blue', label: t('quotes:terms.note') }]}
-              justify="end"
-              style={styles.marks}
-            />
+            <Marks marks={quoteMarks(quote, comparison)} justify="end" style={styles.marks} />
           </Touchable>
         </View>
       ))}

@@ -9,6 +9,7 @@ export const leftOutMarks = ({ leftOut }) =>
 /** A quote's coverage and whatever keeps it out of a basket, as a Badge's props. */
 export function quoteMarks(quote, { bestSingle, linesCompared, quotes }) {
   const isComplete = quote.linesCovered === linesCompared;
+  const substitutes = quote.lines.filter(({ substitute }) => substitute).length;
   const isLowest = isComplete && quotes.length > 1 && bestSingle?.picks[0].quoteId === quote.id;
   const coverage = t('compare:quote.coverage', {
     covered: numberText(quote.linesCovered),
@@ -20,6 +21,8 @@ export function quoteMarks(quote, { bestSingle, linesCompared, quotes }) {
       ? { tone: 'green', label: t('compare:quote.lowestComplete') }
       : { tone: isComplete ? 'grey' : 'amber', label: coverage },
     ...leftOutMarks(quote),
+    substitutes > 0 && { tone: 'amber', label: t('compare:quote.substitutes', { count: substitutes }) },
+    quote.note && { tone: 'blue', label: t('quotes:terms.note') },
   ];
 }
 

@@ -49,7 +49,7 @@ function Details({ line, answer, price, lastPrice, currency, error }) {
   );
 }
 
-export const PriceRow = memo(function PriceRow({ position, lineCount, column, onChange, onMore, ...shown }) {
+export const PriceRow = memo(function PriceRow({ position, lineCount, column, onChange, onEnter, onMore, ...shown }) {
   const { t } = useTranslation('quotes');
   const isOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH;
   const [isTyping, setTyping] = useState(false);
@@ -85,6 +85,7 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
         invalid={Boolean(error)}
         value={answer.price}
         onChange={(typed) => onChange(position, { price: typed })}
+        onSubmit={() => onEnter(position)}
         onFocus={() => setTyping(true)}
         onBlur={() => setTyping(false)}
       />

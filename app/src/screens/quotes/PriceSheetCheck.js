@@ -69,6 +69,7 @@ function Reading({ spreadsheet: { file, answer, error, clear }, lines, quoteCurr
   const views = { asked, all: rows, skipped: answer.skipped };
   const view = views[chosenView].length > 0 ? chosenView : 'all';
   const lineById = new Map(lines.map((line) => [line.id, line]));
+  const missingCount = lines.length - rows.filter(({ rfqLineId }) => rfqLineId).length;
 
   function settle(row, field, value) {
     const settled = { ...row, [field]: value, problems: row.problems.filter((problem) => problem.field !== field) };
@@ -109,6 +110,9 @@ function Reading({ spreadsheet: { file, answer, error, clear }, lines, quoteCurr
         <StatTile label={t('sheet.ask')} value={numberText(asked.length)} note={t('sheet.askNote')} />
       </Grid>
       {currency !== quoteCurrency && <Notice>{t('sheet.otherCurrency', { currency, quoteCurrency })}</Notice>}
+      {missingCount > 0 && rows.length > 0 && (
+        <Notice tone="grey">{t('sheet.missing', { count: missingCount })}</Notice>
+      )}
       <Chips
         label={t('sheet.rows')}
         options={Object.entries(views).map(

@@ -24,7 +24,7 @@ function PriceSheet({ request, navigation }) {
         ...answerOf(row, lines[position]),
         packSize: null,
         discount: null,
-        ...(row.problems[0] && { price: null }),
+        ...(row.problems.length > 0 && { price: null, isUnavailable: false }),
       };
     });
     if (isOtherCurrency) {

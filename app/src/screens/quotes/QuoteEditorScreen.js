@@ -122,6 +122,8 @@ function QuoteEditor({ request, navigation }) {
     () => <TermsFields request={request} terms={terms} errors={termErrors} onChange={changeTerms} />,
     [request, terms, termErrors, changeTerms],
   );
+  const { buyer, vessel, portName, requiredBy } = request;
+  const particulars = joinFacts(buyer.name, vessel.name, portName, shortDayText(requiredBy));
   const sumsCard = (
     <Card>
       <Facts items={sumFacts(sums)} />
@@ -131,7 +133,7 @@ function QuoteEditor({ request, navigation }) {
   return (
     <Screen
       scroll={false}
-      overline={joinFacts(request.reference, request.portName, shortDayText(request.requiredBy))}
+      overline={joinFacts(request.reference, isDesk && particulars)}
       title={t('editor.title')}
       actions={[{ label: t('sheet.title'), icon: 'grid', onPress: () => navigation.navigate('PriceSheet', { id }) }]}
       menu={[
@@ -149,7 +151,7 @@ function QuoteEditor({ request, navigation }) {
             onMore={setSheet}
             header={
               <Stack gap={8} style={styles.above}>
-                <Text variant="small">{joinFacts(request.buyer.name, request.vessel.name, request.title)}</Text>
+                {!isDesk && <Text variant="small">{particulars}</Text>}
                 {!isOnline && <Notice icon="cloud-offline">{t('editor.offline')}</Notice>}
                 <ListCard>
                   <Progress
@@ -216,5 +218,5 @@ const styles = StyleSheet.create({
   above: { paddingBottom: 12 },
   below: { paddingVertical: 12 },
   side: { flexGrow: 0, width: '30%', minWidth: 300 },
-  sideContent: { gap: 12, paddingTop: 25, paddingBottom: 12 },
+  sideContent: { gap: 12, paddingBottom: 12 },
 });
