@@ -79,8 +79,8 @@ async function addFreight(schema) {
   });
   await schema.addIndex('shipments', ['freightQuoteId'], { unique: true });
   await schema.addIndex('shipments', ['requestId']);
-  await schema.addIndex('shipments', ['shipperId', 'createdAt']);
-  await schema.addIndex('shipments', ['forwarderId', 'createdAt']);
+  await schema.addIndex('shipments', ['shipperId', 'createdAt', 'id', 'status']);
+  await schema.addIndex('shipments', ['forwarderId', 'createdAt', 'id', 'status']);
 }
 
 async function addCharter(schema) {
@@ -149,8 +149,8 @@ async function addCharter(schema) {
   await schema.addIndex('fixtures', ['offerId'], { unique: true });
   await schema.addIndex('fixtures', ['requestId']);
   await schema.addIndex('fixtures', ['vesselId', 'laycanTo']);
-  await schema.addIndex('fixtures', ['ownerId', 'createdAt']);
-  await schema.addIndex('fixtures', ['chartererId', 'createdAt']);
+  await schema.addIndex('fixtures', ['ownerId', 'createdAt', 'id', 'status']);
+  await schema.addIndex('fixtures', ['chartererId', 'createdAt', 'id', 'status']);
 }
 
 export default {

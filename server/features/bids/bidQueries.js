@@ -1,4 +1,4 @@
-import { literal, Op } from 'sequelize';
+import { literal } from 'sequelize';
 import { todayIn } from '#domain/days.js';
 import { formatRate } from '#domain/money.js';
 import { rateFor } from '#domain/rates.js';
@@ -83,12 +83,11 @@ export function bidQueries({ Request, Bid, life, askerKey, describe, linkedType 
     };
   }
 
-  /** A condition on a request's id: the company has bid on it or, with `hasBid` false, has not. */
-  const bidOnBy = (companyId, hasBid = true) => ({
-    [hasBid ? Op.in : Op.notIn]: literal(
-      `(SELECT "requestId" FROM ${Bid.tableName} WHERE "bidderId" = ${sequelize.escape(companyId)})`,
-    ),
-  });
+  /** A condition: the company has bid on the request whose id is in `column` or, with `hasBid` false, has not. */
+  const bidOnBy = (companyId, column, hasBid) =>
+    literal(`${hasBid ? '' : 'NOT'} EXISTS (
+      SELECT 1 FROM ${Bid.tableName} bid WHERE bid."bidderId" = ${sequelize.escape(companyId)} AND bid."requestId" = ${column}
+    )`);
 
   const liveBids = async (where) =>
     (await Bid.findAll({ where: { ...where, status: life.live }, attributes: STANDING, raw: true })).filter(

@@ -11,14 +11,10 @@ import { presentFixture, presentListing } from './presenter.js';
 
 const parts = () => [{ association: 'request' }, { association: 'offer' }, party('owner'), party('charterer')];
 
-// As a subquery, the page is cut before anything is joined to it.
-const listWhere = (actor, page, where) =>
-  findPage(Fixture, page, { where, include: parts(), order: NEWEST_FIRST, subQuery: true }, (fixtures) =>
-    fixtures.map((fixture) => presentFixture(fixture, actor)),
-  );
-
 export const listFixtures = (actor, { status, ...page }) =>
-  listWhere(actor, page, { ...fixtureParties.involving(actor.companyId), ...(status && { status }) });
+  fixtureParties.list(actor.companyId, page, { where: status && { status }, include: parts() }, (fixture) =>
+    presentFixture(fixture, actor),
+  );
 
 export async function readFixture(actor, id) {
   const fixture = await findFixture(actor, id, { include: parts() });
@@ -36,8 +32,9 @@ export async function readFixture(actor, id) {
 export async function listVesselCharters(actor, vesselId, page) {
   const vessel = await findVessel(actor, vesselId);
   const listing = await CharterListing.findOne({ where: { vesselId, status: 'open' }, include: listingParts() });
+  const options = { where: { vesselId }, include: parts(), order: NEWEST_FIRST };
   return {
-    ...(await listWhere(actor, page, { vesselId })),
+    ...(await findPage(Fixture, page, options, (fixtures) => fixtures.map((one) => presentFixture(one, actor)))),
     listing: listing && presentListing(listing, actor),
     actions: vessel.status === 'idle' && !listing ? ['list'] : [],
   };

@@ -3,7 +3,7 @@ import { portName } from '#domain/ports.js';
 import { bidCommands } from '#features/bids/bidCommands.js';
 import { bidQueries } from '#features/bids/bidQueries.js';
 import { dealParties } from '#features/bids/deals.js';
-import { CharterOffer, CharterRequest } from '#models/charter.js';
+import { CharterOffer, CharterRequest, Fixture } from '#models/charter.js';
 
 export const portNamesOf = ({ loadPort, dischargePort }) => ({
   loadPortName: portName(loadPort),
@@ -26,4 +26,9 @@ export const offerCommands = bidCommands(market);
 
 export const offerQueries = bidQueries(market);
 
-export const fixtureParties = dealParties({ sides: ['owner', 'charterer'], kind: 'charter', linkedType: 'fixture' });
+export const fixtureParties = dealParties({
+  Deal: Fixture,
+  sides: ['owner', 'charterer'],
+  kind: 'charter',
+  linkedType: 'fixture',
+});

@@ -1,10 +1,14 @@
+import { Op } from 'sequelize';
 import { CharterInvitation, CharterListing, Fixture } from '#models/charter.js';
 import { stillOpen } from './availability.js';
 import { describeRequest, fixtureParties, offerQueries } from './market.js';
 
 async function unansweredInvitations(actor) {
   const invitations = await CharterInvitation.findAll({
-    where: { ownerId: actor.companyId, requestId: offerQueries.bidOnBy(actor.companyId, false) },
+    where: {
+      ownerId: actor.companyId,
+      [Op.and]: offerQueries.bidOnBy(actor.companyId, 'charter_invitations."requestId"', false),
+    },
     include: [{ association: 'request', where: stillOpen(actor) }],
     order: ['createdAt'],
   });

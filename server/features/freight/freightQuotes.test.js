@@ -1,4 +1,5 @@
 import { beforeAll, expect, it } from 'vitest';
+import { addDays } from '#domain/days.js';
 import { LIMITS } from '#domain/limits.js';
 import { authenticate } from '#features/accounts/sessions.js';
 import { inTransaction } from '#platform/database/transaction.js';
@@ -167,12 +168,13 @@ it('never books a quote that was revised or withdrawn, and gives its points once
 });
 
 it.each([
-  ['America/Costa_Rica', '2027-03-16T05:59:59Z'],
-  ['Asia/Singapore', '2027-03-15T15:59:59Z'],
-])('keeps a quote good for a shipper in %s until %s', async (timeZone, lastSecond) => {
-  setClock('2027-03-14T12:00:00Z');
+  ['America/Costa_Rica', 1, '05:59:59'],
+  ['Asia/Singapore', 0, '15:59:59'],
+])('keeps a quote good for a shipper in %s to the last second of its day', async (timeZone, daysLater, utcTime) => {
+  const validUntil = inDays(2);
+  const lastSecond = `${addDays(validUntil, daysLater)}T${utcTime}Z`;
   const buyer = await createOwner({ timeZone });
-  const quote = await quoteFreight(await createForwarder(), await requestFreight(buyer), { validUntil: '2027-03-15' });
+  const quote = await quoteFreight(await createForwarder(), await requestFreight(buyer), { validUntil });
   await buyer.patch('/company', { timeZone: 'UTC' });
   setClock(Date.parse(lastSecond) + 1000);
   expect((await accept(buyer, quote)).status).toBe(409);

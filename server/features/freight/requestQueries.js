@@ -18,7 +18,7 @@ async function presentRequests(actor, requests) {
 }
 
 function listRequests(actor, { q, mode, ...page }, conditions) {
-  const where = { ...conditions, ...containsWords(SEARCHED, q), ...(mode && { mode }) };
+  const where = { [Op.and]: [conditions, containsWords(SEARCHED, q)], ...(mode && { mode }) };
   const options = { where, include: [party('shipper')], order: NEWEST_FIRST };
   return findPage(FreightRequest, page, options, (requests) => presentRequests(actor, requests));
 }
@@ -29,8 +29,8 @@ export const listOwnRequests = (actor, { status, ...query }) =>
 /** A condition on requests: one view of a forwarder's inbox, or with none all that are open to it. */
 export const inInbox = ({ companyId }, view) => ({
   shipperId: { [Op.ne]: companyId },
-  status: view === 'decided' ? { [Op.ne]: 'open' } : 'open',
-  ...(view && { id: quoteQueries.bidOnBy(companyId, view !== 'new') }),
+  status: view === 'decided' ? ['booked', 'cancelled'] : 'open',
+  ...(view && { [Op.and]: quoteQueries.bidOnBy(companyId, 'freight_requests.id', view !== 'new') }),
 });
 
 export async function listInbox(actor, { view, ...query }) {

@@ -2,27 +2,23 @@ import { UNDER_WAY } from '#domain/shipments.js';
 import { party } from '#features/accounts/presenter.js';
 import { readContact } from '#features/bids/contacts.js';
 import { readTimeline } from '#features/timeline/timeline.js';
-import { Shipment } from '#models/freight.js';
 import { containsWords } from '#platform/database/textSearch.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { shipmentParties } from './market.js';
 import { findShipment } from './policy.js';
 import { presentHistory, presentShipment } from './presenter.js';
 
-const SEARCHED = ['shipments.reference', 'shipments.subject', 'shipments.documentNumber'];
+const SEARCHED = ['reference', 'subject', 'documentNumber'];
 
 const parts = () => [{ association: 'request' }, { association: 'quote' }, party('shipper'), party('forwarder')];
 
 export function listShipments(actor, { q, mode, status, ...page }) {
   const where = {
-    ...shipmentParties.involving(actor.companyId),
     ...containsWords(SEARCHED, q),
     ...(mode && { mode }),
     ...(status && { status: status === 'under_way' ? UNDER_WAY : status }),
   };
-  // As a subquery, the page is cut before anything is joined to it.
-  return findPage(Shipment, page, { where, include: parts(), order: NEWEST_FIRST, subQuery: true }, (shipments) =>
-    shipments.map((shipment) => presentShipment(shipment, actor)),
+  return shipmentParties.list(actor.companyId, page, { where, include: parts() }, (shipment) =>
+    presentShipment(shipment, actor),
   );
 }
 

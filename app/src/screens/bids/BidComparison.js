@@ -11,8 +11,8 @@ function BidCard({ bid, view, choice }) {
       <BidHead bid={bid} view={view} choice={choice} />
       {view.details}
       <Divider />
-      <Row wrap justify="between">
-        {view.summary}
+      <Row wrap justify="end" align="end">
+        <Stack style={{ flexGrow: 1 }}>{view.summary}</Stack>
         <BidFigure view={view} align="right" />
       </Row>
     </Card>

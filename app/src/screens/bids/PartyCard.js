@@ -17,9 +17,9 @@ function ContactLink({ icon, url, children }) {
 }
 
 export const PartyStanding = ({ party }) => (
-  <Row gap={4} wrap>
+  <Row gap={0} wrap style={{ columnGap: 4 }}>
+    {Boolean(party.countryName) && <Text variant="small">{party.countryName} ·</Text>}
     <Rating value={party.ratingAvg} count={party.ratingCount} />
-    {Boolean(party.countryName) && <Text variant="small">· {party.countryName}</Text>}
   </Row>
 );
 

@@ -106,7 +106,7 @@ function Listing({ listing, navigation, onRefresh }) {
       <Columns
         side={
           <>
-            <VesselCard vessel={vessel} />
+            <VesselCard vessel={vessel} deskColumns={2} />
             <PartyCard title={t('party.owner')} party={owner} />
           </>
         }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, Columns, joinFacts, Notice, Row, Screen, StatusBadge } from '../../components';
+import { ActionBar, Button, Columns, joinFacts, Notice, Row, Screen, StatusBadge, useIsDesk } from '../../components';
 import { useFleetFit, useWithdrawOffer } from '../../hooks/charter';
 import { PartyCard } from '../bids/PartyCard';
 import { CharterRequestStatus } from './CharterRequestStatus';
@@ -41,6 +41,10 @@ export function MarketRequest({ request, offers, navigation, onRefresh }) {
   const fleet = useFleetFit(canOffer && request.id);
   const openEditor = (vesselId) => navigation.navigate('OfferEditor', { id: request.id, vesselId });
   const hasNoneOfSize = fleet.data && !fleet.items.some((vessel) => vessel.canOffer);
+  const isDesk = useIsDesk();
+  const ownOffers = offers.items.map((offer) => (
+    <OwnOffer key={offer.id} offer={offer} onRevise={canOffer && openEditor} />
+  ));
   const isOver = request.hasLapsed || (request.status !== 'open' && !request.fixtureId);
 
   return (
@@ -65,11 +69,16 @@ export function MarketRequest({ request, offers, navigation, onRefresh }) {
       }
     >
       {isOver && <Notice tone="grey">{t(`request.ended.${request.status}`)}</Notice>}
-      <Columns side={<PartyCard title={t('party.charterer')} party={request.charterer} />}>
+      <Columns
+        side={
+          <>
+            {isDesk && ownOffers}
+            <PartyCard title={t('party.charterer')} party={request.charterer} />
+          </>
+        }
+      >
         <VoyageCard voyage={request} status={<CharterRequestStatus request={request} />} />
-        {offers.items.map((offer) => (
-          <OwnOffer key={offer.id} offer={offer} onRevise={canOffer && openEditor} />
-        ))}
+        {!isDesk && ownOffers}
         {canOffer && <FleetFit {...{ request, fleet, navigation }} offers={offers.items} onOffer={openEditor} />}
       </Columns>
     </Screen>

@@ -4,6 +4,17 @@ import { BidComparison } from '../bids/BidComparison';
 import { convertedFigure } from '../bids/convertedFigure';
 import { dwtText, totalText, typeText, vesselText } from './charterText';
 
+function Total({ offer, label }) {
+  const { t } = useTranslation('charter');
+  const note = joinFacts(label, offer.rateBasis === 'per_day' && t('offer.hireOnly'));
+  return (
+    <Stack gap={0}>
+      <Text mono>{totalText(offer)}</Text>
+      {Boolean(note) && <Text variant="small">{note}</Text>}
+    </Stack>
+  );
+}
+
 export function OfferComparison({ request, offers, choice }) {
   const { t } = useTranslation('charter');
   const hasMixedBases = new Set(offers.items.filter(choice.canChoose).map(({ rateBasis }) => rateBasis)).size > 1;
@@ -34,18 +45,7 @@ export function OfferComparison({ request, offers, choice }) {
           )}
         </Stack>
       ),
-      summary: (
-        <Stack gap={0}>
-          {Boolean(offer.estimatedTotal) && (
-            <>
-              <Text variant="small" mono tone="ink">
-                {totalText(offer)}
-              </Text>
-              <Text variant="small">{t('offer.total')}</Text>
-            </>
-          )}
-        </Stack>
-      ),
+      summary: offer.estimatedTotal && <Total offer={offer} label={t('offer.total')} />,
     };
   }
 
@@ -62,7 +62,7 @@ export function OfferComparison({ request, offers, choice }) {
         message: request.status === 'open' && !request.hasLapsed && t('offer.noneMessage'),
       }}
       rows={[
-        { label: t('offer.total'), render: (offer) => offer.estimatedTotal && <Text mono>{totalText(offer)}</Text> },
+        { label: t('offer.total'), render: (offer) => offer.estimatedTotal && <Total offer={offer} /> },
         { label: t('vessel.type'), render: ({ vessel }) => typeText(vessel.type) },
         { label: t('vessel.deadweight'), render: ({ vessel }) => dwtText(vessel) },
         { label: t('vessel.flag'), render: ({ vessel }) => vessel.flagName },

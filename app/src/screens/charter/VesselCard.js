@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Facts } from '../../components';
+import { Card } from '../../components';
+import { FactGrid } from '../bids/RouteCard';
 import { dwtText, typeText } from './charterText';
 
-export function VesselCard({ vessel }) {
+export function VesselCard({ vessel, deskColumns = 4 }) {
   const { t } = useTranslation('charter');
   return (
     <Card title={t('vessel.vessel')}>
-      <Facts
-        items={[
-          { label: t('vessel.name'), value: vessel.name },
+      <FactGrid
+        deskColumns={deskColumns}
+        facts={[
           { label: t('vessel.type'), value: typeText(vessel.type) },
           { label: t('vessel.deadweight'), value: dwtText(vessel) },
           { label: t('vessel.flag'), value: vessel.flagName },
-          { label: t('vessel.imo'), value: vessel.imo, mono: true },
+          { label: t('vessel.imo'), value: vessel.imo },
         ]}
       />
     </Card>

@@ -4,7 +4,7 @@ import { FactGrid, RouteCard } from '../bids/RouteCard';
 import { laycanText, sizeText, tonnesText, typeText } from './charterText';
 
 /** The cargo, ports and laycan of a request or a fixture. Only a request has a size and a type of vessel. */
-export function VoyageCard({ voyage, status, deskColumns = 3 }) {
+export function VoyageCard({ voyage, status, deskColumns = 4 }) {
   const { t } = useTranslation('charter');
   const { maxDwt, vesselType, durationDays } = voyage;
   return (
