@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { CONSULTATION_LENGTHS, minutesOf } from '../consultationHours.js';
+import { CONSULTATION_LENGTHS, minutesOf } from '../consultations.js';
 import { currencyDecimals } from '../currencies.js';
 import { parseMoney } from '../money.js';
 import { companyFields, email } from './accounts.js';

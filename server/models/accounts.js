@@ -55,7 +55,15 @@ export const User = defineModel('users', {
 // Only a hash of the key in the token is kept, so that a copy of the database signs nobody in.
 export const Session = defineModel(
   'sessions',
-  { keyHash: key(), userId: uuid(), expiresAt: instant() },
+  {
+    keyHash: key(),
+    userId: uuid(),
+    expiresAt: instant(),
+    // A one-time code that signs a WebView in, whose session then has this one as its parent.
+    handOverHash: nullable(text()),
+    handOverEndsAt: nullable(instant()),
+    parentKeyHash: nullable(text()),
+  },
   { updatedAt: false },
 );
 

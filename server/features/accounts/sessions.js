@@ -63,9 +63,9 @@ async function tokenFor(sessionKey) {
   return sign({ sub: userId, sid: sessionKey, roles, staff });
 }
 
-export async function startSession(userId) {
+export async function startSession(userId, parentKeyHash) {
   const sessionKey = randomBytes(24).toString('base64url');
-  await Session.create({ keyHash: hashOf(sessionKey), userId, expiresAt: daysFromNow(SESSION_DAYS) });
+  await Session.create({ keyHash: hashOf(sessionKey), userId, parentKeyHash, expiresAt: daysFromNow(SESSION_DAYS) });
   return tokenFor(sessionKey);
 }
 

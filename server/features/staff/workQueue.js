@@ -1,7 +1,13 @@
+import { findWaitingConsultations } from '#features/consultations/queries.js';
+import { findWaitingDisputes, findWaitingTickets } from '#features/tickets/queries.js';
 import { listPage, pageWindow } from '#platform/http/paging.js';
 
 /** Each takes a `limit` and gives `{count, items: [{id, title, companyName, since}]}`, oldest first. */
-const SOURCES = {};
+const SOURCES = {
+  dispute: findWaitingDisputes,
+  ticket: findWaitingTickets,
+  consultation: findWaitingConsultations,
+};
 
 /** All that waits for staff, the longest wait first, with `counts` by type. */
 export async function listWork({ type: onlyType, ...page }) {

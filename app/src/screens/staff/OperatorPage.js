@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { clockTimeOf, CONSULTATION_LENGTHS } from '#domain/consultationHours.js';
+import { clockTimeOf, CONSULTATION_LENGTHS } from '#domain/consultations.js';
 import {
   ActionBar,
   Card,

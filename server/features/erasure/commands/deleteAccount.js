@@ -1,7 +1,9 @@
 import { emptyAccount, FORMER_USER } from '#features/accounts/commands/emptyAccount.js';
 import { lockOwnAccount } from '#features/accounts/commands/proveIdentity.js';
 import { forgetInvitations } from '#features/colleagues/commands/withdrawInvitation.js';
+import { forgetConsultations } from '#features/consultations/commands/forgetConsultations.js';
 import { forgetReferralDetails } from '#features/referrals/commands/forgetReferralDetails.js';
+import { forgetTickets } from '#features/tickets/commands/forgetTickets.js';
 import { conflict } from '#platform/errors.js';
 import { forgetAnswersOf, rewriteAnswers } from '#platform/http/idempotency.js';
 import { forgetJobsOf } from '#platform/jobs/job.js';
@@ -25,6 +27,8 @@ export async function deleteAccount(actor) {
 
   await forgetInvitations({ email: personal.email });
   await forgetReferralDetails(user.id, personal.email);
+  await forgetTickets(user.id);
+  await forgetConsultations(user.id);
   await forgetJobsOf(user.id);
   await forgetAnswersOf(user.id);
   // Other users' answers must stay, or a retry of their write would be applied twice.

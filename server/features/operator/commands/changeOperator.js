@@ -1,8 +1,7 @@
 import { displayMoney, parseMoney } from '#domain/money.js';
-import { messagesByField } from '#domain/schemas/messages.js';
 import { operatorSchema } from '#domain/schemas/operator.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
-import { invalid } from '#platform/errors.js';
+import { validate } from '#platform/http/readCall.js';
 import { findOperator, presentOperator } from '../queries.js';
 import { logStaffAction } from '../staffLog.js';
 
@@ -24,12 +23,11 @@ export async function changeOperator(actor, changes) {
   const before = presentOperator(operator);
   // The old figure would be another price in the new currency.
   const keepsPrice = (changes.currency ?? before.currency) === before.currency;
-  const { data, error } = operatorSchema.safeParse({
+  const data = validate(operatorSchema, {
     ...before,
     ...(!keepsPrice && { bannerDayPrice: null }),
     ...changes,
   });
-  if (error) throw invalid(error.issues[0].message, messagesByField(error));
 
   const bannerDayPrice = data.bannerDayPrice && parseMoney(data.bannerDayPrice, data.currency);
   const consultationDays = [...new Set(data.consultationDays)].sort();
