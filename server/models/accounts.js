@@ -47,7 +47,7 @@ export const User = defineModel('users', {
   // The `keyHash` of the session that gave the token. The token goes when that session ends.
   pushSession: nullable(text()),
   mutedKinds: json([]),
-  // Earlier `{name, email, phone}`, so that deleting the account can find their copies too.
+  // Earlier `{name, email, phone, companyId}`, so that deleting the account can find their copies too.
   formerDetails: json([]),
   deletedAt: nullable(instant()),
 });

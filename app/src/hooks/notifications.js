@@ -1,5 +1,5 @@
 import { useOpenRecord } from '../navigation/useOpenRecord';
-import { submitWrite } from '../offline/queue';
+import { submitWrite, useQueuedWrites } from '../offline/queue';
 import { useWrite } from '../offline/useWrite';
 import { useList } from '../query/useList';
 import { useRecord } from '../query/useRecord';
@@ -8,7 +8,16 @@ import { profileService } from '../services/profileService';
 import { updateProfile } from '../session/session';
 import { useSessionRecord } from './sessionRecord';
 
-export const useNotifications = (params) => useList(notificationsService.list(params));
+/** A "mark all" that waits to be sent shows at once, as a single record's preview does. Ids sort by age. */
+export function useNotifications(params) {
+  const list = useList(notificationsService.list(params));
+  const upToId = useQueuedWrites().findLast(({ body }) => body?.upToId)?.body.upToId;
+  if (!upToId) return list;
+  const items = list.items.map((item) =>
+    item.id <= upToId ? { ...item, readAt: item.readAt ?? item.createdAt } : item,
+  );
+  return { ...list, items, data: list.data && { ...list.data, unread: items.filter(({ readAt }) => !readAt).length } };
+}
 
 export const useNotification = (id) => useRecord(notificationsService.get(id));
 

@@ -3,6 +3,7 @@
 
 const CACHE = 'hawser-app';
 const PAGE = '/index.html';
+const SERVER_ONLY = /^\/(api|auth)\//;
 const PAGE_PATIENCE_MS = 2000;
 
 // Kept by content, so that an update fetches only what has changed, and a broken-off download goes on where it was.
@@ -47,7 +48,7 @@ self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (request.method !== 'GET' || origin !== self.location.origin || pathname.startsWith('/api/')) return;
+  if (request.method !== 'GET' || origin !== self.location.origin || SERVER_ONLY.test(pathname)) return;
   if (request.destination === 'document' && !pathname.includes('.')) event.respondWith(openPage(request));
   else if (pathname in FILES) event.respondWith(keptCopy(pathname));
 });

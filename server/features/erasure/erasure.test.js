@@ -18,6 +18,7 @@ import {
 } from '#test/accounts.js';
 import { listVessel, offerVessel, requestCharter } from '#test/charter.js';
 import { setClock } from '#test/clock.js';
+import { SIGNATURE, signFor } from '#test/deliveries.js';
 import { pdfFile } from '#test/files.js';
 import { createShipment, requestFreight } from '#test/freight.js';
 import { createInvitation } from '#test/invitations.js';
@@ -73,7 +74,10 @@ describe('deleting an account', () => {
     await supplier.post(`/orders/${order.id}/confirm`);
     await owner.patch('/me', { name: `Renamed ${mark}` });
     await owner.post('/me/email', { email, ...PROOF });
-    await invoiceNote(supplier, await deliver(supplier, order));
+    const note = await deliver(supplier, order);
+    await signFor(supplier, order, undefined, { deliveryNoteId: note.id, signerName: owner.user.name });
+    await signFor(owner, order);
+    await invoiceNote(supplier, note);
     const shipment = await createShipment(owner, forwarder, { status: 'picked_up' });
     await owner.upload(`/shipments/${shipment.id}/documents`, await pdfFile('Packing list'));
     const { threadId } = await supplier.get(`/rfqs/${rfq.id}`);
@@ -83,9 +87,9 @@ describe('deleting an account', () => {
     onTestFinished(() => (server.mailbox.refuseWith = null));
     await owner.post('/me/email/code');
 
-    const personal = [mark, oldEmail, email, phone];
+    const personal = [mark, oldEmail, email, phone, SIGNATURE];
     expect(await tablesHolding(personal)).toEqual(
-      expect.arrayContaining(['companies', 'idempotent_answers', 'invitations', 'referrals', 'users']),
+      expect.arrayContaining(['companies', 'idempotent_answers', 'invitations', 'receipts', 'referrals', 'users']),
     );
     await deleteAccount(owner);
     expect(await tablesHolding(personal)).toEqual([]);

@@ -10,10 +10,17 @@ export async function readDeparture({ userId, companyId, companyRole }) {
   return { isLastUser, isLastAdmin };
 }
 
+export const versionsOf = (user) => [personalDetailsOf(user), ...user.formerDetails];
+
 /** `{name, email, phone}`, each a list of what the user has or had. An address that is now another's is left out. */
 export async function readPersonalDetails(user) {
-  const versions = [personalDetailsOf(user), ...user.formerDetails];
-  const each = (field) => [...new Set(versions.map((version) => version[field]).filter(Boolean))];
+  const each = (field) => [
+    ...new Set(
+      versionsOf(user)
+        .map((version) => version[field])
+        .filter(Boolean),
+    ),
+  ];
   const heirs = await User.findAll({ where: { email: each('email'), id: { [Op.ne]: user.id } } });
   const isOwn = (email) => !heirs.some((heir) => heir.email === email);
   return { name: each('name'), email: each('email').filter(isOwn), phone: each('phone') };

@@ -5,6 +5,8 @@ import { RoleSwitch } from '../../navigation/RoleSwitch';
 import { useMenu } from '../../navigation/useMenu';
 import { useRole } from '../../navigation/useRole';
 import { useSession } from '../../session/session';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { PushPrompt } from '../notifications/PushPrompt';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -16,8 +18,14 @@ export function HomeScreen() {
     <Screen
       overline={joinFacts(company.name, t(`role.${role}`))}
       title={t('greeting', { name: user.name.split(' ')[0] })}
-      accessory={<RoleSwitch />}
+      accessory={
+        <>
+          <RoleSwitch />
+          <NotificationBell />
+        </>
+      }
     >
+      <PushPrompt />
       <MenuCard entries={entries.filter(({ name, group }) => group === 'work' && name !== 'Home')} />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { lockOwnAccount } from './proveIdentity.js';
 
 const FORMER_DETAILS_KEPT = 10;
 
-export const personalDetailsOf = ({ name, email, phone }) => ({ name, email, phone });
+export const personalDetailsOf = ({ name, email, phone, companyId }) => ({ name, email, phone, companyId });
 
 export function saveUser(user, changes) {
   const before = personalDetailsOf(user);

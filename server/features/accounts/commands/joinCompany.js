@@ -2,6 +2,7 @@ import { forgetNotifications } from '#features/notifications/commands/forgetNoti
 import { User } from '#models/accounts.js';
 import { conflict } from '#platform/errors.js';
 import { recheckSockets } from '#platform/realtime/publish.js';
+import { saveUser } from './changeUser.js';
 
 export async function joinCompany(userId, { companyId, companyRole, vesselId = null }) {
   const [joined] = await User.update({ companyId, companyRole, vesselId }, { where: { id: userId, companyId: null } });
@@ -11,7 +12,7 @@ export async function joinCompany(userId, { companyId, companyRole, vesselId = n
 
 /** Gives a user another role, vessel or company. What they were told goes if they may no longer see its records. */
 export async function moveUser(user, place) {
-  await user.update(place);
+  await saveUser(user, place);
   if (!user.companyId || user.companyRole === 'crew') await forgetNotifications(user.id);
   await recheckSockets([user.id]);
 }

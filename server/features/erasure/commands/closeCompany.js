@@ -18,8 +18,7 @@ async function endOpenRequests(actor) {
 export async function closeCompany(actor, company) {
   // First, so that no notice of what follows carries the old name.
   await emptyCompany(company);
-  // A company that has given up the owner's role may still have requests from before.
-  await endOpenRequests({ ...actor, companyName: company.name, roles: ['owner'] });
+  await endOpenRequests({ ...actor, companyName: company.name });
   await endOpenQuotes(company.id);
   await endOpenFreight(company.id);
   await endOpenCharters(company.id);

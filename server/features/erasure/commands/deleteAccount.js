@@ -2,12 +2,13 @@ import { emptyAccount, FORMER_USER } from '#features/accounts/commands/emptyAcco
 import { lockOwnAccount } from '#features/accounts/commands/proveIdentity.js';
 import { forgetInvitations } from '#features/colleagues/commands/withdrawInvitation.js';
 import { forgetConsultations } from '#features/consultations/commands/forgetConsultations.js';
+import { forgetSigner } from '#features/deliveries/commands/forgetSigner.js';
 import { forgetReferralDetails } from '#features/referrals/commands/forgetReferralDetails.js';
 import { forgetTickets } from '#features/tickets/commands/forgetTickets.js';
 import { conflict } from '#platform/errors.js';
 import { forgetAnswersOf, rewriteAnswers } from '#platform/http/idempotency.js';
 import { forgetJobsOf } from '#platform/jobs/job.js';
-import { readPersonalDetails } from '../queries.js';
+import { readPersonalDetails, versionsOf } from '../queries.js';
 import { leaveCompany } from './leaveCompany.js';
 
 // Only fields that name a person change, so a user called "placed" or "Polar Tern" alters no status or vessel.
@@ -25,6 +26,7 @@ export async function deleteAccount(actor) {
   if (user.companyId) throw conflict('You have just joined a company. Try again.');
   const personal = await readPersonalDetails(user);
 
+  for (const version of versionsOf(user)) await forgetSigner({ ...version, id: user.id });
   await forgetInvitations({ email: personal.email });
   await forgetReferralDetails(user.id, personal.email);
   await forgetTickets(user.id);
