@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { daysFromNow } from '#domain/days.js';
 import { createColleague, createOwner, createUser, signedOut, signInAgain } from '#test/accounts.js';
 import { setClock } from '#test/clock.js';
+import { statusesOf } from '#test/deliveries.js';
 import { createInvitation } from '#test/invitations.js';
 import { createNotification } from '#test/notifications.js';
 import { openSocket } from '#test/socket.js';
@@ -12,7 +13,6 @@ const server = useConnectedServer();
 
 const accept = (account, { code }) => account.call('POST', `/invitations/${code}/accept`);
 const pathOf = ({ user }) => `/company/users/${user.id}`;
-const statusesOf = async (calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
 
 describe('an invitation', () => {
   it('goes by e-mail, and brings that address alone into the company, in the place that it names', async () => {
