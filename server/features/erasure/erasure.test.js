@@ -75,8 +75,8 @@ describe('deleting an account', () => {
     await owner.patch('/me', { name: `Renamed ${mark}` });
     await owner.post('/me/email', { email, ...PROOF });
     const note = await deliver(supplier, order);
-    await signFor(supplier, order, undefined, { deliveryNoteId: note.id, signerName: owner.user.name });
-    await signFor(owner, order);
+    await signFor(supplier, order, ['10', '4'], { deliveryNoteId: note.id, signerName: owner.user.name });
+    await signFor(owner, order, ['10', '4']);
     await invoiceNote(supplier, note);
     const shipment = await createShipment(owner, forwarder, { status: 'picked_up' });
     await owner.upload(`/shipments/${shipment.id}/documents`, await pdfFile('Packing list'));

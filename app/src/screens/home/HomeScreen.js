@@ -5,8 +5,6 @@ import { RoleSwitch } from '../../navigation/RoleSwitch';
 import { useMenu } from '../../navigation/useMenu';
 import { useRole } from '../../navigation/useRole';
 import { useSession } from '../../session/session';
-import { NotificationBell } from '../notifications/NotificationBell';
-import { PushPrompt } from '../notifications/PushPrompt';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -18,14 +16,8 @@ export function HomeScreen() {
     <Screen
       overline={joinFacts(company.name, t(`role.${role}`))}
       title={t('greeting', { name: user.name.split(' ')[0] })}
-      accessory={
-        <>
-          <RoleSwitch />
-          <NotificationBell />
-        </>
-      }
+      accessory={<RoleSwitch />}
     >
-      <PushPrompt />
       <MenuCard entries={entries.filter(({ name, group }) => group === 'work' && name !== 'Home')} />
     </Screen>
   );
