@@ -26,7 +26,6 @@ const environmentSchema = z.object({
   HAWSER_REQUESTS_PER_MINUTE: z._default(wholeNumber(1, Number.MAX_SAFE_INTEGER), 1200),
   HAWSER_LOG_LEVEL: z._default(z.enum(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
   HAWSER_MAIL_FROM: text,
-  HAWSER_SUPPORT_CONTACT: text,
   HAWSER_SIGN_IN_PROVIDERS: z.optional(
     z.string().check(z.regex(/^\w+( *, *\w+)*$/, 'Give names such as Google,Microsoft.')),
   ),
@@ -91,7 +90,6 @@ export function loadSettings(environment) {
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.HAWSER_MAIL_FROM,
-    supportContact: values.HAWSER_SUPPORT_CONTACT,
     signInProviders: (values.HAWSER_SIGN_IN_PROVIDERS?.match(/\w+/g) ?? []).map((name) =>
       signInProvider(name, environment),
     ),

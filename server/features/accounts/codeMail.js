@@ -7,6 +7,7 @@ import { sendMail } from '#platform/mail/sendMail.js';
 import { rateLimit } from '#platform/rateLimit.js';
 import { settings } from '#platform/settings.js';
 import { issueCode } from './codes.js';
+import { readSupportContact } from './queries.js';
 
 const WORDING = {
   confirm_email: {
@@ -59,7 +60,7 @@ export async function mailCode(userId, purpose) {
 /** Does the same work, and gives the same answer, whether or not the address has an account. */
 export async function askForCode(email, purpose) {
   if (!settings.smtpUrl) {
-    const whom = settings.supportContact ?? 'the people who run it';
+    const whom = (await readSupportContact()) ?? 'the people who run it';
     throw conflict(`This server sends no e-mail. Ask ${whom} for a code.`, { code: 'no_mail' });
   }
   await codesAsked.count(`${purpose} ${email}`);

@@ -12,7 +12,6 @@ beforeAll(async () => {
   server = await spawnServer({
     ...store.environment,
     HAWSER_LOG_LEVEL: 'debug',
-    HAWSER_SUPPORT_CONTACT: 'help@example.com',
   });
 });
 
@@ -35,8 +34,10 @@ it('makes an account staff beside the running server, and says whose it is', asy
 });
 
 it('with no mail server says whom to ask, and the operator’s code resets the password', async () => {
-  const { email } = (await signUp()).user;
-  await expect(as().post('/auth/forgot-password', { email })).rejects.toThrow('Ask help@example.com');
+  const [{ email }, staff] = [(await signUp()).user, await signUp()];
+  await runHawser(['staff', 'add', staff.user.email], store.environment);
+  await as(staff.token).patch('/staff/operator', { email: 'help@example.com' });
+  await expect(as().post('/auth/forgot-password', { email })).rejects.toThrow('Ask Hawser (help@example.com)');
 
   const [code] = /\d{4} \d{4}/.exec((await runHawser(['password', 'reset', email], store.environment)).stdout);
   const { user } = await as().post('/auth/reset-password', { email, code, password: 'a new pass phrase' });

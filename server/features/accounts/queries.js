@@ -1,4 +1,5 @@
 import { cast, col, Op, where } from 'sequelize';
+import { findOperator } from '#features/operator/queries.js';
 import { pointsBalance } from '#features/points/points.js';
 import { Company, User } from '#models/accounts.js';
 import { OperatorError } from '#platform/OperatorError.js';
@@ -25,10 +26,17 @@ export const readMe = async ({ userId, companyId }) => ({
   points: await pointsBalance(userId),
 });
 
-export const readSignInOptions = () => ({
+/** Whom to ask for help with signing in, or null until staff have given a way to reach them. */
+export async function readSupportContact() {
+  const { name, email, phone } = await findOperator();
+  const ways = [email, phone].filter(Boolean).join(', ');
+  return ways ? `${name} (${ways})` : null;
+}
+
+export const readSignInOptions = async () => ({
   providers: settings.signInProviders.map(({ id, name }) => ({ id, name })),
   sendsMail: Boolean(settings.smtpUrl),
-  supportContact: settings.supportContact ?? null,
+  supportContact: await readSupportContact(),
 });
 
 export async function findUserForOperator(email) {
