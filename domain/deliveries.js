@@ -5,6 +5,9 @@ import { stateTable } from './stateTable.js';
 /** A signature is an SVG path of straight strokes inside this box. */
 export const SIGNATURE_BOX = { width: 600, height: 260, strokeWidth: 4, longestPath: 30_000 };
 
+/** How the refusal of too large a quantity ends, after "Only 10". */
+export const BEYOND_LIMIT = { qtyDelivered: 'can still be delivered', qtyReceived: 'had been ordered' };
+
 /** Of a note's receipts, the one that counts: the ship's own word goes before what the supplier brought back. */
 export const bindingReceipt = (receipts) => receipts.find(({ source }) => source === 'ship') ?? receipts[0];
 

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
-import { SIGNATURE_BOX } from '../deliveries.js';
+import { BEYOND_LIMIT, SIGNATURE_BOX } from '../deliveries.js';
 import { LIMITS } from '../limits.js';
+import { formatQuantity, parseQuantity } from '../money.js';
 import { day, id, jsonText, listOf, optional, optionalText, quantityOrZero, text } from './fields.js';
 
 export const noteCorrectionSchema = z.object({
@@ -43,3 +44,17 @@ export const stampedPaperSchema = z.object({
   signerName: optionalText(100),
   lines: z.optional(jsonText(receivedLines)),
 });
+
+/** For a form, which may have no link: the quantity `field` of each line stays within `limitOf(index)`. */
+export const withinLimits = (schema, field, limitOf) =>
+  z.extend(schema, {
+    lines: schema.shape.lines.check(
+      z.check(({ value, issues }) =>
+        value.forEach((line, index) => {
+          if (parseQuantity(line[field]) <= limitOf(index)) return;
+          const message = `Only ${formatQuantity(limitOf(index))} ${BEYOND_LIMIT[field]}.`;
+          issues.push({ code: 'custom', message, path: [index, field], input: line });
+        }),
+      ),
+    ),
+  });

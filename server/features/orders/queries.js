@@ -3,6 +3,7 @@ import { portName } from '#domain/ports.js';
 import { documentsOf } from '#features/documents/queries.js';
 import { readRfqThread } from '#features/rfqs/threads.js';
 import { readTimeline } from '#features/timeline/timeline.js';
+import { Company } from '#models/accounts.js';
 import { findOrderLines } from './lines.js';
 import { findNextCall } from './nextCall.js';
 import { findDeliveryNotes, findInvoices, findReceipts, findSigner } from './papers.js';
@@ -64,6 +65,10 @@ export async function readOrder(actor, id) {
   const mayCarryOver = order.actions.includes('closeShort') || order.actions.includes('carryOver');
   return {
     ...order,
+    contact: await Company.findByPk(order.side === 'supplier' ? order.buyerId : order.supplierId, {
+      attributes: ['email', 'phone'],
+      raw: true,
+    }),
     ...(mayCarryOver && (await carryOverPlan(actor, file.order))),
     ...(!actor.isCrew && (await readRfqThread(actor, order.rfqId, order.supplierId))),
   };

@@ -1,10 +1,11 @@
+import { BEYOND_LIMIT } from '#domain/deliveries.js';
 import { formatQuantity, parseQuantity } from '#domain/money.js';
 import { DeliveryLine } from '#models/deliveries.js';
 import { insertRows } from '#platform/database/plainRows.js';
 import { invalidField } from '#platform/errors.js';
 
 /** A line named twice is added up, and it is the sum that must not pass `limitOf(line)`. */
-function countedLines(orderLines, given, { field, limitOf, beyond }) {
+function countedLines(orderLines, given, { field, limitOf }) {
   const ordered = new Map(orderLines.map((line) => [line.rfqLineId, line]));
   const rows = new Map();
   given.forEach(({ rfqLineId, [field]: quantity }, index) => {
@@ -14,7 +15,10 @@ function countedLines(orderLines, given, { field, limitOf, beyond }) {
     const total = (rows.get(rfqLineId)?.[field] ?? 0n) + parseQuantity(quantity);
     const limit = limitOf(line);
     if (total > limit) {
-      throw invalidField(`lines.${index}.${field}`, `Only ${formatQuantity(limit)} of “${line.name}” ${beyond}.`);
+      throw invalidField(
+        `lines.${index}.${field}`,
+        `Only ${formatQuantity(limit)} of “${line.name}” ${BEYOND_LIMIT[field]}.`,
+      );
     }
     rows.set(rfqLineId, { rfqLineId, position: line.position, [field]: total });
   });
@@ -22,15 +26,12 @@ function countedLines(orderLines, given, { field, limitOf, beyond }) {
 }
 
 export const noteLines = (orderLines, given, limitOf) =>
-  countedLines(orderLines, given, { field: 'qtyDelivered', limitOf, beyond: 'can still be delivered' }).filter(
-    ({ qtyDelivered }) => qtyDelivered > 0n,
-  );
+  countedLines(orderLines, given, { field: 'qtyDelivered', limitOf }).filter(({ qtyDelivered }) => qtyDelivered > 0n);
 
 export const receiptLines = (orderLines, given) =>
   countedLines(orderLines, given, {
     field: 'qtyReceived',
     limitOf: (line) => line.qtyOrdered,
-    beyond: 'had been ordered',
   });
 
 export async function replaceNoteLines(noteId, lines) {

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Columns, LoadedScreen, moneyText, Screen, useIsDesk } from '../../../components';
+import { useOrder } from '../../../hooks/orders';
+import { PartyCard } from '../../bids/PartyCard';
+import { Attachments } from '../../documents/Attachments';
+import { Totals } from '../Totals';
+import { DeliveryFacts, ShipCard } from './DeliveryFacts';
+import { OrderFollowUp } from './OrderFollowUp';
+import { OrderHistory } from './OrderHistory';
+import { OrderLines } from './OrderLines';
+import { OrderNotices } from './OrderNotices';
+import { OrderPapers } from './OrderPapers';
+import { OrderProgress } from './OrderProgress';
+import { useOrderActions } from './useOrderActions';
+
+function OrderPage({ order, onRefresh }) {
+  const { t } = useTranslation('orders');
+  const isDesk = useIsDesk();
+  const { all, primary, secondary, menu, sheet } = useOrderActions(order);
+  const isOffice = order.side !== 'crew';
+  const other = order.side === 'supplier' ? 'buyer' : 'supplier';
+  const payable = isOffice && !order.cancelledAt && moneyText(order.payable, order.currency);
+
+  return (
+    <Screen
+      overline={order[other].name}
+      title={order.reference}
+      actions={[isDesk && all.pdf]}
+      menu={menu}
+      onRefresh={onRefresh}
+      footer={
+        (payable || primary) && (
+          <ActionBar label={t('totals.payable')} value={payable} primary={primary} secondary={secondary} />
+        )
+      }
+    >
+      <Columns
+        side={
+          <>
+            {isDesk && <OrderProgress order={order} />}
+            {isOffice && <OrderFollowUp order={order} />}
+            <DeliveryFacts order={order} />
+            <PartyCard title={t(`fact.${other}`)} party={order[other]} contact={order.contact} />
+            {isOffice && <Attachments path={`/orders/${order.id}/documents`} />}
+            {!isDesk && <OrderHistory steps={order.timeline} />}
+          </>
+        }
+      >
+        <ShipCard order={order} />
+        {!isDesk && <OrderProgress order={order} />}
+        <OrderNotices order={order} actions={all} />
+        <OrderLines order={order} />
+        {isOffice && <Totals document={order} />}
+        <OrderPapers order={order} />
+        {isDesk && <OrderHistory steps={order.timeline} />}
+      </Columns>
+      {sheet}
+    </Screen>
+  );
+}
+
+export function OrderScreen({ route }) {
+  const { t } = useTranslation('orders');
+  const query = useOrder(route.params.id);
+  return (
+    <LoadedScreen query={query} title={t('fact.order')}>
+      {(order) => <OrderPage order={order} onRefresh={query.refetch} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { signFor } from '#test/deliveries.js';
+import { photoFile } from '#test/files.js';
+import { deliver, invoiceNote } from '#test/supply.js';
+import { placeDeckOrder, RAGS, SHACKLE } from './support/deckOrder.js';
+import {
+  button,
+  confirmWith,
+  expect,
+  expectFinished,
+  fill,
+  menuAction,
+  press,
+  sheet,
+  test,
+  text,
+} from './support/index.js';
+import { addPhoto, confirmOrder, deliverOrder, invoiceOrder, markPaid } from './support/orderSteps.js';
+
+test('acceptance check 6: a delivery note above the ordered quantity shows an error and saves nothing', async ({
+  openAs,
+}) => {
+  const { supplier, order } = await placeDeckOrder({ prices: [null, '8.40'] });
+  const page = await openAs(supplier, `/orders/${order.id}`);
+  await confirmOrder(page);
+  await expectFinished(page, 'order-supplier');
+  await press(page, 'Create delivery note');
+  await fill(page, `Delivered: ${SHACKLE}`, '13');
+  await press(page, 'Issue delivery note');
+
+  await expect(text(page, 'Only 12 can still be delivered.')).toBeVisible();
+  await expectFinished(page, 'delivery-note-form');
+  expect(await supplier.get(`/orders/${order.id}`)).toMatchObject({ status: 'confirmed', deliveryNotes: [] });
+});
+
+test('acceptance check 7: the invoice of a fully delivered order totals quantity × price', async ({ openAs }) => {
+  const { supplier, order } = await placeDeckOrder({ prices: [null, '8.40'] });
+  await supplier.post(`/orders/${order.id}/confirm`);
+  const page = await openAs(supplier, `/orders/${order.id}`);
+  await deliverOrder(page);
+  await invoiceOrder(page);
+  await expect(text(page, 'USD 100.80')).toBeVisible();
+  await markPaid(page);
+  expect(await supplier.get(`/orders/${order.id}`)).toMatchObject({
+    status: 'closed',
+    invoices: [{ total: '100.80' }],
+  });
+});
+
+test('a supplier corrects a note, attaches the stamped paper and accepts the ship’s count', async ({ openAs }) => {
+  const { supplier, order } = await placeDeckOrder();
+  const page = await openAs(supplier, `/delivery-notes/${(await deliver(supplier, order)).id}`);
+  await menuAction(page, 'Correct note');
+  await fill(page, `Delivered: ${RAGS}`, '99,5');
+  await press(page, 'Save correction');
+  await expect(text(page, /^99.5 kg$/)).toBeVisible();
+
+  await menuAction(page, 'Attach stamped paper');
+  await fill(page, `Received: ${SHACKLE}`, '11');
+  await addPhoto(page, await photoFile('Stamped note.jpg'));
+  await press(page, 'Save receipt');
+  await expect(text(page, 'The ship’s count differs on 1 line')).toBeVisible();
+  await expect(text(page, 'Stamped note.jpg')).toBeVisible();
+  await expectFinished(page, 'delivery-note');
+
+  await press(page, 'Accept the ship’s count');
+  await confirmWith(page, 'Accept the ship’s count');
+  await press(page, 'Create invoice');
+  await expect(text(page, 'USD 251.60')).toBeVisible();
+  await expectFinished(page, 'invoice-new');
+});
+
+test('a short delivery is credited, and the buyer says that the rest is paid', async ({ openAs }) => {
+  const { owner, supplier, order } = await placeDeckOrder({
+    quote: { taxPercent: '9', charges: [{ label: 'Launch to anchorage', amount: '180' }] },
+  });
+  const invoice = await invoiceNote(supplier, await deliver(supplier, order));
+  await signFor(owner, order, ['100', '12']);
+
+  const chandler = await openAs(supplier, `/invoices/${invoice.id}`);
+  await press(chandler, 'Credit it');
+  await expect(sheet(chandler).getByRole('textbox', { name: 'Amount' })).toHaveValue('43.60');
+  await fill(sheet(chandler), 'Reason', '25 kg of rags were left behind');
+  await confirmWith(chandler, 'Issue credit note');
+  await expect(text(chandler, 'CN-0001')).toBeVisible();
+
+  const office = await openAs(owner, '/invoices');
+  await expect(text(office, 'USD 480.47')).toBeVisible();
+  await expectFinished(office, 'invoices');
+  await press(office, 'Export to Excel');
+  const download = office.waitForEvent('download');
+  await confirmWith(office, 'Download');
+  expect((await download).suggestedFilename()).toMatch(/^Invoices.*\.xlsx$/);
+
+  await button(office, /INV-0001/).click();
+  await press(office, 'Mark payment sent');
+  await confirmWith(office, 'Tell the supplier');
+  await expect(text(chandler, /^Payment sent$/)).toBeVisible();
+  await expectFinished(office, 'invoice');
+});
