@@ -131,6 +131,7 @@ it('forgets a signer’s name and signature everywhere, and keeps the count', as
     await onSuppliersPhone('Bosun'),
   ];
   await inTransaction(() => forgetSigner(crew.user));
+  await inTransaction(() => forgetSigner({ ...supplier.user, name: 'Bosun' }));
 
   expect(await Promise.all(receipts.map(({ id }) => owner.get(`/receipts/${id}`)))).toMatchObject([
     { signerName: null, signature: null, lines: [{ qtyReceived: '0' }, { qtyReceived: '4' }] },

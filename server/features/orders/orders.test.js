@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { PortCall } from '#models/fleet.js';
-import { inTransaction } from '#platform/database/transaction.js';
 import { createColleague, createOwner, createSupplier } from '#test/accounts.js';
 import { statusesOf } from '#test/deliveries.js';
 import { pdfText } from '#test/pdfText.js';
+import { createPortCall, stay } from '#test/portCalls.js';
 import { openSocket } from '#test/socket.js';
 import {
   deliver,
@@ -23,21 +22,10 @@ useServer();
 const reason = { reason: 'The ship sails tonight' };
 const pointsOf = async (account) => (await account.get('/me')).points;
 
-const addCall = (vessel, port, day, fields) =>
-  inTransaction(() =>
-    PortCall.create({
-      vesselId: vessel.id,
-      port,
-      eta: `${inDays(day)}T06:00`,
-      etd: `${inDays(day + 1)}T18:00`,
-      ...fields,
-    }),
-  );
-
 async function orderForCall(fields) {
   const owner = await createOwner();
   const vessel = await createVessel(owner);
-  const call = await addCall(vessel, 'SGSIN', 5, { berth: 'Eastern Anchorage', agent: 'Harbour Agencies' });
+  const call = await createPortCall(owner, vessel, { berth: 'Eastern Anchorage', agent: 'Harbour Agencies' });
   return {
     vessel,
     call,
@@ -133,8 +121,8 @@ describe('cancelling', () => {
 describe('closing short and carrying over', () => {
   it('ends 10 × 4.00 at the 7 delivered, and drafts 3 for the next port, once', async () => {
     const { owner, supplier, vessel, order } = await orderForCall({ quantities: [10, 2], prices: [4, null] });
-    await addCall(vessel, 'MYPKG', 2);
-    const next = await addCall(vessel, 'ZADUR', 20);
+    await createPortCall(owner, vessel, { port: 'MYPKG', ...stay(2, 3) });
+    const next = await createPortCall(owner, vessel, { port: 'ZADUR', ...stay(20, 21) });
     const path = `/orders/${order.id}`;
     await deliver(supplier, order, [7]);
 
@@ -201,7 +189,7 @@ describe('the port call', () => {
     await expectRisk(true);
     expect((await owner.get('/notifications')).items[0].body).toContain('will miss the ship');
     await supplier.post(`${path}/reschedule`, { expectedOn: inDays(5) });
-    await inTransaction(() => call.update({ port: 'MYPKG' }));
+    await owner.patch(`/port-calls/${call.id}`, { port: 'MYPKG' });
     await expectRisk(true);
     await deliver(supplier, order);
     await expectRisk(false);

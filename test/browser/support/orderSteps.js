@@ -1,6 +1,6 @@
 // An order's steps through the screens. Each starts on the order's page, except `markPaid`, which starts on the invoice's.
 import { expect } from '@playwright/test';
-import { button, confirmWith, fill, pickDay, press, sheet, text } from './actions.js';
+import { button, chooseFile, confirmWith, fill, pickDay, press, sheet, text } from './actions.js';
 
 export async function confirmOrder(page, day) {
   await press(page, 'Confirm order');
@@ -44,8 +44,4 @@ export async function signAndConfirm(page) {
   await expect(pad).toBeHidden();
 }
 
-export async function addPhoto(page, { name, mime, bytes }) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, /^(Gallery|Add (a )?photo|Add (a )?file)$/);
-  await (await chooser).setFiles({ name, mimeType: mime, buffer: bytes });
-}
+export const addPhoto = (page, file) => chooseFile(page, /^(Gallery|Add a photo|Add a file)$/, file);

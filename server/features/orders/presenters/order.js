@@ -3,7 +3,7 @@ import { formatMoney, formatQuantity, formatUnitPrice } from '#domain/money.js';
 import { isAtRisk, orderLife } from '#domain/orders.js';
 import { portName } from '#domain/ports.js';
 import { party, presentParty } from '#features/accounts/presenter.js';
-import { presentVesselParticulars } from '#features/fleet/presenter.js';
+import { presentPortCall, presentVesselParticulars } from '#features/fleet/presenter.js';
 import { presentTotals } from '#features/quotes/totals.js';
 
 /** The `include` that `presentOrderSummary` needs. */
@@ -25,11 +25,8 @@ export const presentAddressee = ({ id, name, address, countryCode, taxNumber }) 
 });
 
 /** A supplier learns where the ship lies, and who her agent is, only while its order is live. */
-function presentCall({ portCall, cancelledAt }, side) {
-  if (!portCall || (side === 'supplier' && cancelledAt)) return null;
-  const { id, port, eta, etd, berth, agent, agentPhone } = portCall;
-  return { id, port, portName: portName(port), eta, etd, berth, agent, agentPhone };
-}
+const presentCall = ({ portCall, cancelledAt }, side) =>
+  portCall && !(side === 'supplier' && cancelledAt) ? presentPortCall(portCall) : null;
 
 export const presentOrderSummary = (order, side) => ({
   id: order.id,

@@ -11,7 +11,6 @@ import {
   Screen,
   Section,
   Sheet,
-  Stack,
   Text,
   TextField,
 } from '../../../components';
@@ -45,10 +44,8 @@ function SignatureSheet({ form, hasNote, onClose }) {
         />
       }
     >
-      <Stack padding={16}>
-        <Text tone="soft">{summary}</Text>
-        <SignaturePad control={form.control} name="signature" label={signerName} />
-      </Stack>
+      <Text tone="soft">{summary}</Text>
+      <SignaturePad control={form.control} name="signature" label={signerName} />
     </Sheet>
   );
 }
