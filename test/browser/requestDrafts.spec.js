@@ -1,20 +1,25 @@
 import { createColleague, createOwner } from '#test/accounts.js';
-import { draftRequest, linesOf } from '#test/supply.js';
+import { photoFile } from '#test/files.js';
+import { createPortCall, stay } from '#test/portCalls.js';
+import { draftRequest, inDays, linesOf, placeOrder } from '#test/supply.js';
 import { createVessel } from '#test/vessels.js';
 import {
   button,
+  chooseFile,
   confirmWith,
   expect,
   expectFinished,
   fill,
   goTo,
+  isDesk,
   menuAction,
+  pickDay,
   press,
   sheet,
   test,
   text,
 } from './support/index.js';
-import { importFile, searchCatalogue } from './support/requestSteps.js';
+import { importFile, searchCatalogue, sendDraft } from './support/requestSteps.js';
 
 const REQUISITION = `M/V Polar Tern: deck stores
 
@@ -63,7 +68,9 @@ test('an import asks what is unclear, and applies only the match that is chosen'
 
 test('the crew draft from the catalogue, with a code that it lacks, and send it to the office', async ({ openAs }) => {
   const owner = await createOwner();
-  const crew = await createColleague(owner, 'crew', (await createVessel(owner)).id);
+  const vessel = await createVessel(owner);
+  const call = await createPortCall(owner, vessel, { port: 'ZADUR', ...stay(5, 7) });
+  const crew = await createColleague(owner, 'crew', vessel.id);
   const [item] = (await crew.get('/catalogue?q=bow shakle galv')).items;
   const page = await openAs(crew);
   await goTo(page, 'Catalogue');
@@ -87,18 +94,30 @@ test('the crew draft from the catalogue, with a code that it lacks, and send it 
   await expectFinished(page, 'request-line');
   await press(sheet(page), 'Add line');
   await press(page, 'Review request · 2 lines');
+  await press(page, /^Port call/);
+  await sheet(page)
+    .getByRole('radio', { name: /^Durban/ })
+    .click();
+  await expect(button(page, 'Delivery port: Durban')).toBeVisible();
+  await press(page, /^More options/);
+  await fill(page, 'Title', 'Deck stores');
+  await chooseFile(page, isDesk(page) ? 'Add a file' : 'File', await photoFile());
+  await expect(button(page, /^Pallet\.jpg/)).toBeVisible();
+  await expectFinished(page, 'request-editor-crew');
   await press(page, 'Send to office');
   await expect(text(page, 'With the office')).toBeVisible();
 
   const [{ title, linkedId }] = (await owner.get('/notifications')).items;
   expect(title).toBe('Requisition from Polar Tern');
-  expect((await owner.get(`/rfqs/${linkedId}`)).lines).toMatchObject([
+  const draft = await owner.get(`/rfqs/${linkedId}`);
+  expect(draft).toMatchObject({ title: 'Deck stores', portCallId: call.id, port: 'ZADUR', requiredBy: inDays(5) });
+  expect(draft.lines).toMatchObject([
     { itemCode: item.code, qty: '2' },
     { itemCode: '230104', description: 'Pilot ladder magnet', qty: '4' },
   ]);
 });
 
-test('two colleagues on one draft cannot overwrite each other unseen', async ({ openAs }) => {
+test('two colleagues on one draft cannot overwrite each other unseen', { tag: '@anyWidth' }, async ({ openAs }) => {
   const owner = await createOwner();
   const colleague = await createColleague(owner, 'member');
   const { id, lines } = await draftRequest(owner);
@@ -130,3 +149,32 @@ test('two colleagues on one draft cannot overwrite each other unseen', async ({ 
   await expect(text(page, 'No requests yet')).toBeVisible();
   await expectFinished(page, 'requests-empty');
 });
+
+test(
+  'an order is requested again, and a Send that is refused later comes back whole',
+  { tag: '@anyWidth' },
+  async ({ openAs }) => {
+    const { owner, supplier, order } = await placeOrder();
+    const page = await openAs(owner, `/requests/draft?fromOrder=${order.id}`);
+    await pickDay(page, 'Required by', inDays(9));
+    await expect(text(page, 'Draft saved')).toBeVisible();
+
+    await page.context().setOffline(true);
+    await fill(page, `Quantity of ${order.lines[0].name}`, '25');
+    const id = await sendDraft(page);
+    await owner.patch(`/rfqs/${id}`, { title: 'Changed meanwhile' });
+    await page.context().setOffline(false);
+
+    await expect(text(page, /A colleague has changed this draft/)).toBeVisible();
+    await press(page, 'Edit the draft');
+    await press(page, 'Compare');
+    await expect(page.getByRole('heading', { name: 'Changed meanwhile', includeHidden: true }).last()).toBeAttached();
+    await press(sheet(page), 'Keep mine');
+    await sendDraft(page);
+    expect(await supplier.get(`/rfqs/${id}`)).toMatchObject({
+      title: 'Changed meanwhile',
+      invited: true,
+      lines: [{ qty: '25' }, { qty: '4' }],
+    });
+  },
+);

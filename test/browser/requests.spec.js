@@ -82,68 +82,71 @@ test('acceptance check 3: a request with two catalogue lines is sent, and the in
   });
 });
 
-test('acceptance check 10: a vessel and its request, made and sent offline, wait through a reload and go once', async ({
-  openAs,
-}) => {
-  const [owner, supplier] = [await createOwner(), await createSupplier({ name: 'Maas', supplyPorts: ['NLRTM'] })];
-  const page = await openAs(owner, '/fleet');
-  await expect(text(page, 'No vessels yet')).toBeVisible();
-  await goOffline(page);
+test(
+  'acceptance check 10: a vessel and its request, made and sent offline, wait through a reload and go once',
+  { tag: '@anyWidth' },
+  async ({ openAs }) => {
+    const [owner, supplier] = [await createOwner(), await createSupplier({ name: 'Maas', supplyPorts: ['NLRTM'] })];
+    const page = await openAs(owner, '/fleet');
+    await expect(text(page, 'No vessels yet')).toBeVisible();
+    await goOffline(page);
 
-  await press(page, 'Add your first vessel');
-  await fill(page, 'Vessel name', 'Polar Tern');
-  await fill(page, 'IMO number', '9074729');
-  await choose(page, 'Type', 'Bulk carrier');
-  await choose(page, 'Flag', 'Norway');
-  await fill(page, 'Deadweight', '63500');
-  await press(page, 'Save vessel');
-  await expect(button(page, 'Save vessel')).toBeHidden();
-  await startRequest(page, { port: 'Rotterdam', requiredBy: inDays(9) });
-  await typeLine(page, 'Seal kit for hatch cylinder', '2');
-  const id = await sendDraft(page);
-  await expect(text(page, /^Waiting to send$/)).toBeVisible();
+    await press(page, 'Add your first vessel');
+    await fill(page, 'Vessel name', 'Polar Tern');
+    await fill(page, 'IMO number', '9074729');
+    await choose(page, 'Type', 'Bulk carrier');
+    await choose(page, 'Flag', 'Norway');
+    await fill(page, 'Deadweight', '63500');
+    await press(page, 'Save vessel');
+    await expect(button(page, 'Save vessel')).toBeHidden();
+    await startRequest(page, { port: 'Rotterdam', requiredBy: inDays(9) });
+    await typeLine(page, 'Seal kit for hatch cylinder', '2');
+    const id = await sendDraft(page);
+    await expect(text(page, /^Waiting to send$/)).toBeVisible();
 
-  await page.reload();
-  await expect(text(page, /^Waiting to send$/)).toBeVisible();
-  await expect(text(page, 'Seal kit for hatch cylinder')).toBeVisible();
-  await expectFinished(page, 'request-offline');
-  expect((await owner.get('/rfqs')).total).toBe(0);
+    await page.reload();
+    await expect(text(page, /^Waiting to send$/)).toBeVisible();
+    await expect(text(page, 'Seal kit for hatch cylinder')).toBeVisible();
+    await expectFinished(page, 'request-offline');
+    expect((await owner.get('/rfqs')).total).toBe(0);
 
-  await goOnline(page);
-  await expect(button(page, 'Invite suppliers')).toBeVisible();
-  expect((await owner.get('/vessels')).items).toMatchObject([{ imo: '9074729' }]);
-  expect((await owner.get('/rfqs')).items).toMatchObject([{ id, status: 'sent', port: 'NLRTM', lineCount: 1 }]);
-  expect((await supplier.get('/notifications')).items).toMatchObject([{ linkedId: id }]);
-});
+    await goOnline(page);
+    await expect(button(page, 'Invite suppliers')).toBeVisible();
+    expect((await owner.get('/vessels')).items).toMatchObject([{ imo: '9074729' }]);
+    expect((await owner.get('/rfqs')).items).toMatchObject([{ id, status: 'sent', port: 'NLRTM', lineCount: 1 }]);
+    expect((await supplier.get('/notifications')).items).toMatchObject([{ linkedId: id }]);
+  },
+);
 
-test('where nobody serves the port, the link brings a chandler through sign-up to the request', async ({
-  openAs,
-  page: newcomer,
-}) => {
-  const owner = await createOwner();
-  await createVessel(owner);
-  const page = await openAs(owner);
-  await startRequest(page, { port: 'Durban', requiredBy: inDays(9) });
-  await typeLine(page, 'Seal kit for hatch cylinder', '2');
-  await press(page, 'Send request');
-  await expect(text(sheet(page), 'No supplier on Hawser serves Durban yet')).toBeVisible();
-  await confirmWith(page, 'Send and get the link');
-  const link = await text(page, /\/invited\//).textContent();
-  await expectFinished(page, 'request-nobody');
+test(
+  'where nobody serves the port, the link brings a chandler through sign-up to the request',
+  { tag: '@anyWidth' },
+  async ({ openAs, page: newcomer }) => {
+    const owner = await createOwner();
+    await createVessel(owner);
+    const page = await openAs(owner);
+    await startRequest(page, { port: 'Durban', requiredBy: inDays(9) });
+    await typeLine(page, 'Seal kit for hatch cylinder', '2');
+    await press(page, 'Send request');
+    await expect(text(sheet(page), 'No supplier on Hawser serves Durban yet')).toBeVisible();
+    await confirmWith(page, 'Send and get the link');
+    const link = await text(page, /\/invited\//).textContent();
+    await expectFinished(page, 'request-nobody');
 
-  await newcomer.goto(link);
-  await expect(text(newcomer, 'Nordkapp Shipping asks for your quote')).toBeVisible();
-  await expectFinished(newcomer, 'request-invitation');
-  await press(newcomer, 'Create an account');
-  await fill(newcomer, 'Your name', 'Sales Desk');
-  await fill(newcomer, 'Work e-mail', 'sales@example.com');
-  await fill(newcomer, 'Password', PASSWORD);
-  await press(newcomer, 'Create account');
-  await fill(newcomer, 'Company name', 'Natal Ship Supply');
-  await newcomer.getByRole('checkbox', { name: /^Supplier/ }).click();
-  await choose(newcomer, 'Country', 'South Africa');
-  await press(newcomer, 'Start using Hawser');
+    await newcomer.goto(link);
+    await expect(text(newcomer, 'Nordkapp Shipping asks for your quote')).toBeVisible();
+    await expectFinished(newcomer, 'request-invitation');
+    await press(newcomer, 'Create an account');
+    await fill(newcomer, 'Your name', 'Sales Desk');
+    await fill(newcomer, 'Work e-mail', 'sales@example.com');
+    await fill(newcomer, 'Password', PASSWORD);
+    await press(newcomer, 'Create account');
+    await fill(newcomer, 'Company name', 'Natal Ship Supply');
+    await newcomer.getByRole('checkbox', { name: /^Supplier/ }).click();
+    await choose(newcomer, 'Country', 'South Africa');
+    await press(newcomer, 'Start using Hawser');
 
-  await expect(text(newcomer, 'Seal kit for hatch cylinder')).toBeVisible();
-  await expect(text(page, /Came by your link/)).toBeVisible();
-});
+    await expect(text(newcomer, 'Seal kit for hatch cylinder')).toBeVisible();
+    await expect(text(page, /Came by your link/)).toBeVisible();
+  },
+);

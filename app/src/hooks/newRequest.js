@@ -3,6 +3,7 @@ import { todayIn } from '#domain/days.js';
 import { requiredByFor, rfqLife } from '#domain/rfqs.js';
 import { useList } from '../query/useList';
 import { useRecord } from '../query/useRecord';
+import { ordersService } from '../services/ordersService';
 import { vesselsService } from '../services/vesselsService';
 import { useSession } from '../session/session';
 import { newLine } from './requestDraft';
@@ -54,7 +55,7 @@ export function useNewRequest({ vesselId, portCallId, fromRequest, fromOrder } =
   const today = useCompanyToday();
   const fleet = useWholeFleet();
   const request = useRequest(fromRequest);
-  const order = useRecord(fromOrder && { path: `/orders/${fromOrder}`, type: 'order', id: fromOrder });
+  const order = useRecord(fromOrder && ordersService.get(fromOrder));
   const source = fromOrder ? order : request;
   const calls = useComingCalls(portCallId && vesselId);
   const {

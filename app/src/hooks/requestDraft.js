@@ -114,6 +114,12 @@ export function useRequestDraft(givenId, { start, onCreated } = {}) {
   const save = useCallback(() => latest.current.request && !latest.current.hasConflict && queue(), [queue]);
   useSavingItself(typed, save);
 
+  /** Creates a new draft now, for what needs its id. */
+  const begin = useCallback(async () => {
+    if (latest.current.saved.isNew) change({});
+    await save();
+  }, [change, save]);
+
   /** Saves now, and resolves to whether nothing was refused. */
   async function flush() {
     await save();
@@ -128,12 +134,7 @@ export function useRequestDraft(givenId, { start, onCreated } = {}) {
     hasConflict,
     isSaved: Boolean(givenId) && !typed && writes.length === 0,
     change,
-
-    /** Creates a new draft now, for what needs its id. */
-    async begin() {
-      if (!givenId) change({});
-      await save();
-    },
+    begin,
 
     /** Saves, then takes the step `send` or `handOver`. Resolves to whether it is on its way. */
     async pass(action) {

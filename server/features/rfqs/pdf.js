@@ -1,31 +1,13 @@
 import { displayDay } from '#domain/days.js';
-import { groupThousands } from '#domain/decimal.js';
-import { itemCodeLabel } from '#domain/itemCodes.js';
-import { Download } from '#platform/http/Download.js';
-import { drawPdf } from '#platform/pdf/index.js';
+import { pdfDownload } from '#platform/pdf/index.js';
+import { LINE_COLUMNS, printedLine } from './printedLines.js';
 
 // The paper goes to chandlers, so it never says that others have quoted.
 const PRINTED_STATUSES = { draft: 'Draft', closed: 'Closed', cancelled: 'Cancelled' };
 
-const COLUMNS = [
-  { key: 'number', header: 'No.', type: 'number' },
-  { key: 'code', header: 'Code', type: 'code' },
-  { key: 'item', header: 'Item', wide: true },
-  { key: 'qty', header: 'Quantity', type: 'number' },
-  { key: 'unit', header: 'Unit' },
-];
-
-const rowOf = ({ itemCode, name, description, remark, qty, unit }, index) => ({
-  number: String(index + 1),
-  code: itemCode ? itemCodeLabel(itemCode) : '',
-  item: { text: name, detail: [description !== name && description, remark].filter(Boolean).join(' · ') },
-  qty: qty ? groupThousands(qty) : '',
-  unit,
-});
-
 /** Draws a request as its reader was given it. */
-export async function rfqPdf({ reference, title, status, buyer, vessel, lines, ...rfq }) {
-  const body = await drawPdf({
+export const rfqPdf = ({ reference, title, status, buyer, vessel, lines, ...rfq }) =>
+  pdfDownload(reference, {
     title: 'Request for quotation',
     subtitle: title,
     reference,
@@ -40,7 +22,5 @@ export async function rfqPdf({ reference, title, status, buyer, vessel, lines, .
       { label: 'Quote by', value: rfq.quoteBy && displayDay(rfq.quoteBy) },
       { label: 'Buyer’s reference', value: rfq.buyerReference },
     ],
-    table: { columns: COLUMNS, rows: lines.map(rowOf) },
+    table: { columns: LINE_COLUMNS, rows: lines.map(printedLine) },
   });
-  return new Download({ name: `${reference}.pdf`, mime: 'application/pdf', body });
-}

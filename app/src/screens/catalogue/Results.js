@@ -115,7 +115,7 @@ export function Results({ query, shelf, basket, onShelf, onOpen, onUse }) {
           columns={[
             { title: t('item'), flex: 3, render: ({ name }) => name },
             { title: t('code'), width: 104, mono: true, render: ({ code }) => itemCodeLabel(code) },
-            { title: t('section'), flex: 1.5, render: ({ category }) => sectionTitle(category) },
+            { title: t('section'), flex: 2, render: ({ category }) => sectionTitle(category) },
             { title: t('unit'), width: 64, render: ({ unit }) => unitText(unit) },
             {
               title: t('quantityColumn'),

@@ -5,7 +5,7 @@ import { PortCall } from '#models/fleet.js';
 import { Rfq } from '#models/rfqs.js';
 import { nextReference } from '#platform/database/counters.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
-import { invalidField, notFound } from '#platform/errors.js';
+import { forbidden, invalidField, notFound } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { buyingSide } from '../policy.js';
 import { replaceInvitations } from './inviteSuppliers.js';
@@ -25,10 +25,15 @@ async function detailsOfPortCall(actor, { portCallId, vesselId, requiredBy }) {
   };
 }
 
+function asCrew({ vesselId }, { invitedSupplierIds, ...fields }) {
+  if (invitedSupplierIds?.length > 0) throw forbidden('The office chooses the suppliers.');
+  return { ...fields, vesselId: fields.vesselId ?? vesselId };
+}
+
 /** Fills in what a port call gives, and locks the vessel, so that it is not deleted from under the draft. */
-async function withVessel(actor, fields) {
+async function withVessel(actor, given) {
+  const fields = actor.isCrew ? asCrew(actor, given) : given;
   const details = { ...fields, ...(fields.portCallId && (await detailsOfPortCall(actor, fields))) };
-  if (actor.isCrew) details.vesselId ??= actor.vesselId;
   if (details.vesselId) await findVessel(actor, details.vesselId, { lock: ROW_LOCK });
   return details;
 }

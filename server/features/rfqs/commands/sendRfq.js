@@ -5,7 +5,7 @@ import { problemsBeforeHandOver, problemsBeforeSend } from '#domain/rfqs.js';
 import { notify } from '#features/notifications/notify.js';
 import { addToTimeline } from '#features/timeline/timeline.js';
 import { RfqSupplier } from '#models/rfqs.js';
-import { invalid, invalidField } from '#platform/errors.js';
+import { invalid } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { findRfqLines } from '../lines.js';
 import { buyingSide } from '../policy.js';
@@ -16,16 +16,6 @@ import { lockRfq } from './lockRfq.js';
 function assertNone(problems) {
   const [first] = Object.values(problems);
   if (first) throw invalid(first, problems);
-}
-
-async function assertCallIsAtPort(rfq) {
-  const call = rfq.portCallId && (await rfq.getPortCall());
-  if (call && call.port !== rfq.port) {
-    throw invalidField(
-      'portCallId',
-      `This port call has moved to ${portName(call.port)}. Choose it again, or clear it.`,
-    );
-  }
 }
 
 export async function tellSuppliers(actor, rfq, companyIds) {
@@ -45,7 +35,6 @@ export async function tellSuppliers(actor, rfq, companyIds) {
 export async function sendRfq(actor, id, { version }) {
   const rfq = await lockRfq(actor, id, 'send', version);
   assertNone(problemsBeforeSend({ ...rfq.get(), lines: await findRfqLines(id) }, todayIn(actor.timeZone)));
-  await assertCallIsAtPort(rfq);
 
   const invited = await RfqSupplier.findAll({ where: { rfqId: id } });
   for (const row of invited) await row.update({ threadId: (await openRfqThread(rfq, row.supplierId)).id });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { RFQ_TEXT_LENGTHS } from '#domain/schemas/rfqLine.js';
 import {
   Button,
@@ -83,7 +84,6 @@ function PortCallField({ draft: { request, change }, today }) {
       value={request.portCallId}
       labelOf={() => (tied ? nameOf(tied) : request.portName)}
       onChange={(id, option) => change(id ? portCallFields(option.call, today) : { portCallId: null })}
-      error={tied && tied.port !== request.port && t('editor.callMoved', { port: tied.portName })}
     />
   );
 }
@@ -124,7 +124,7 @@ function Suppliers({ draft, atPortCount, error }) {
   );
 }
 
-export function DraftDetails({ draft, problems, atPortCount }) {
+const Details = memo(function Details({ problems, atPortCount, ...draft }) {
   const { t } = useTranslation('requests');
   const today = useCompanyToday();
   const { request, change } = draft;
@@ -162,5 +162,22 @@ export function DraftDetails({ draft, problems, atPortCount }) {
         )}
       </MoreOptions>
     </>
+  );
+});
+
+/** The same object for as long as its values are the same. */
+const useSteady = (object) => useShallow((same) => same)(object);
+
+const withoutLines = (object) =>
+  Object.fromEntries(Object.entries(object).filter(([name]) => !name.startsWith('line')));
+
+/** All of a draft but its lines, so that typing a quantity draws none of it again. */
+export function DraftDetails({ draft: { request, change, begin }, problems, atPortCount }) {
+  return (
+    <Details
+      request={useSteady(withoutLines(request))}
+      problems={useSteady(withoutLines(problems))}
+      {...{ change, begin, atPortCount }}
+    />
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/limits.js';
 import {
   Button,
-  ListRow,
   Notice,
   NumberInput,
   Row,
@@ -15,19 +14,19 @@ import {
   useIsDesk,
 } from '../../../components';
 import { quantityProblem, withLine, withoutLine } from '../../../hooks/requestDraft';
-import { lineNote, nameText } from '../itemText';
-import { CardSlice, LongPage } from '../LongPage';
+import { LineRow, placeOf } from '../LineRow';
+import { LongPage } from '../LongPage';
 import { useLineSearch } from '../useLineSearch';
 import { LineSheet } from './LineSheet';
 
-const DraftLine = memo(function DraftLine({ line, row, column, problem, onChange, onOpen }) {
+const DraftLine = memo(function DraftLine({ line, column, problem, onChange, onOpen, ...place }) {
   const { t } = useTranslation('requests');
   const width = useIsDesk() ? 160 : 128;
   const error = problem && (quantityProblem(line.qty) || problem);
   return (
-    <ListRow
-      title={nameText(line.name)}
-      subtitle={lineNote(line)}
+    <LineRow
+      line={line}
+      {...place}
       onPress={() => onOpen(line)}
       action={
         <NumberInput
@@ -36,7 +35,8 @@ const DraftLine = memo(function DraftLine({ line, row, column, problem, onChange
           value={line.qty}
           onChange={(qty) => onChange({ ...line, qty })}
           invalid={Boolean(error)}
-          {...{ width, column, row }}
+          row={place.index}
+          {...{ width, column }}
         />
       }
     >
@@ -45,7 +45,7 @@ const DraftLine = memo(function DraftLine({ line, row, column, problem, onChange
           {error}
         </Text>
       )}
-    </ListRow>
+    </LineRow>
   );
 });
 
@@ -108,15 +108,14 @@ export function DraftLines({ draft, problems, side, ref }) {
         sideFirst
         {...{ ref, side, head }}
         items={found}
-        renderItem={(line, row) => (
-          <CardSlice index={row} count={found.length}>
-            <DraftLine
-              {...{ line, row, column }}
-              problem={faults.get(line.id)}
-              onChange={saveLine}
-              onOpen={setOpened}
-            />
-          </CardSlice>
+        renderItem={(line, index) => (
+          <DraftLine
+            {...{ line, column }}
+            {...placeOf(index, found, lines)}
+            problem={faults.get(line.id)}
+            onChange={saveLine}
+            onOpen={setOpened}
+          />
         )}
       />
       {opened && (

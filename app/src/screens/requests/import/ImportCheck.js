@@ -60,6 +60,7 @@ export function ImportCheck({ spreadsheet, linesSoFar, onShowLayout, onAdd }) {
   const suggested = kept.filter(({ row }) => row.suggestions.length > 0);
   const openCount = kept.filter(({ isOpen }) => isOpen).length;
   const codedCount = kept.filter(({ isOpen, line }) => !isOpen && line.itemCode).length;
+  const unitlessCount = kept.filter(({ row, answer }) => !row.unit && !row.item && !answer.match).length;
   const hasReview = questions.length + suggested.length > 0;
   const [view, setView] = useState(hasReview ? 'review' : rows.length > 0 ? 'all' : 'skipped');
 
@@ -103,6 +104,11 @@ export function ImportCheck({ spreadsheet, linesSoFar, onShowLayout, onAdd }) {
       {layout.sheets.filter(({ hasTable }) => hasTable).length > 1 && (
         <Notice tone="blue" action={{ label: t('import.change'), onPress: onShowLayout }}>
           {t('import.otherSheets', { name: layout.sheet })}
+        </Notice>
+      )}
+      {unitlessCount > 0 && !layout.problem && (
+        <Notice tone="blue" action={{ label: t('import.columns'), onPress: onShowLayout }}>
+          {t('import.unitless', { count: unitlessCount })}
         </Notice>
       )}
       <Grid columns={3} gap={10}>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   confirm,
-  ListRow,
   LoadedScreen,
   quantityText,
   Screen,
@@ -15,18 +14,18 @@ import {
 } from '../../../components';
 import { useOpenRequestPdf, useRequest, useRequestStep } from '../../../hooks/requests';
 import { Attachments } from '../../documents/Attachments';
-import { lineNote, nameText } from '../itemText';
-import { CardSlice, LongPage } from '../LongPage';
+import { LineRow, placeOf } from '../LineRow';
+import { LongPage } from '../LongPage';
 import { useLineSearch } from '../useLineSearch';
 import { UnsentNotice } from './UnsentNotice';
 import { RequestOrders, RequestSummary } from './RequestSummary';
 import { InviteSheet, SupplierStandings } from './SupplierStandings';
 
-const SentLine = memo(function SentLine({ line }) {
+const SentLine = memo(function SentLine({ line, ...place }) {
   return (
-    <ListRow
-      title={nameText(line.name)}
-      subtitle={lineNote(line)}
+    <LineRow
+      line={line}
+      {...place}
       trailing={
         <Stack gap={4} align="end">
           <Text strong>{line.qty && quantityText(line.qty, line.unit)}</Text>
@@ -81,7 +80,13 @@ function SentRequest({ request, navigation }) {
         ending('close', 'lock-closed'),
         ending('cancel', 'close-circle'),
       ]}
-      footer={(request.sentAt || request.status !== 'sent') && <ActionBar primary={compare || invite || again} />}
+      footer={
+        (request.sentAt || request.status !== 'sent') && (
+          <ActionBar
+            {...(actions.includes('order') ? { primary: compare || invite } : { primary: again, secondary: compare })}
+          />
+        )
+      }
     >
       <UnsentNotice request={request} onCopy={again.onPress} />
       <LongPage
@@ -95,11 +100,7 @@ function SentRequest({ request, navigation }) {
         }
         head={<Section title={t('lines', { count: request.lines.length })}>{field}</Section>}
         items={found}
-        renderItem={(line, index) => (
-          <CardSlice index={index} count={found.length}>
-            <SentLine line={line} />
-          </CardSlice>
-        )}
+        renderItem={(line, index) => <SentLine line={line} {...placeOf(index, found, request.lines)} />}
       />
       {isInviting && <InviteSheet request={request} onClose={() => setInviting(false)} />}
     </Screen>
