@@ -4,7 +4,7 @@ import { catalogueLines } from '../lines.js';
 const ON_BOARD = 'Delivered on board';
 const charge = (label, amount) => [{ label, amount }];
 
-export default async function addQuotes({ owner, straits, maas, jurong, vessels }) {
+export default async function addQuotes({ owner, straits, maas, jurong, vessels, portCalls }) {
   const inDays = (count) => addDays(todayIn(owner.company.timeZone), count);
 
   async function request(vessel, suppliers, { items, freeText = [], ...fields }) {
@@ -31,6 +31,7 @@ export default async function addQuotes({ owner, straits, maas, jurong, vessels 
 
   const deck = await request(vessels.polarTern, [straits, maas, jurong], {
     title: 'Deck stores, Singapore anchorage',
+    portCallId: portCalls.polarTernSingapore.id,
     requiredBy: inDays(7),
     quoteBy: inDays(1),
     items: [
@@ -62,7 +63,7 @@ export default async function addQuotes({ owner, straits, maas, jurong, vessels 
     charges: charge('Transport', '90'),
   });
 
-  const engine = await request(vessels.fulmarBay, [straits, maas, jurong], {
+  const engine = await request(vessels.kittiwake, [straits, maas, jurong], {
     title: 'Engine room consumables',
     requiredBy: inDays(12),
     items: [

@@ -28,6 +28,11 @@ async function editedWorkbook(part, edit, sheets = [sheet('Deck', rope)]) {
 }
 const withRows = (xml) => editedWorkbook(SHEET_PART, (text) => text.replace('</sheetData>', `${xml}</sheetData>`));
 
+test('reads a failed formula as its error, never as an empty cell', async () => {
+  const bytes = await withRows('<row r="3"><c r="B3" t="e"><f>1/0</f><v>#DIV/0!</v></c></row>');
+  expect(cellsOf(await read(bytes))).toEqual([...rope, { name: null, qty: '#DIV/0!' }]);
+});
+
 describe('the writer', () => {
   test('gives texts that come back as they were, numbers as numbers, and no formula', async () => {
     const rows = ['=1+1', '-20 °C grease', '@deck', '000101', '<b> & "x"', '_x000D_'].map((name, index) => ({

@@ -7,6 +7,10 @@ import { tidyCells } from './cells.js';
 import { megabytes } from './limits.js';
 import { surveyWorkbook } from './surveyWorkbook.js';
 
+// The library reads a failed formula as empty, which would turn a price of #DIV/0! into "not available".
+const withErrorsAsText = (xml) =>
+  xml.includes(' t="e"') ? Buffer.from(String(xml).replace(/(<(?:\w+:)?c\b[^<>]*? t=)"e"/g, '$1"str"')) : xml;
+
 // yauzl stops at an entry that is longer than it says, so the stated sizes can be trusted.
 async function unpackXml(bytes, limits) {
   const archive = await yauzl.fromBufferPromise(bytes);
@@ -18,7 +22,7 @@ async function unpackXml(bytes, limits) {
       throw tooLarge(`A spreadsheet can hold at most ${megabytes(limits.unpackedBytes)} when unpacked.`);
     }
     if (/^xl\/.+\.xml(\.rels)?$/.test(entry.fileName)) {
-      parts.set(entry.fileName, await buffer(await archive.openReadStreamPromise(entry)));
+      parts.set(entry.fileName, withErrorsAsText(await buffer(await archive.openReadStreamPromise(entry))));
     }
   }
   return parts;

@@ -1,8 +1,7 @@
 import readExcelFile from 'read-excel-file/node';
 import { describe, expect, it } from 'vitest';
-import { PortCall } from '#models/fleet.js';
-import { inTransaction } from '#platform/database/transaction.js';
 import { createOwner, createSupplier } from '#test/accounts.js';
+import { createPortCall, stay } from '#test/portCalls.js';
 import { launchHire, quotedRequest } from '#test/quotes.js';
 import { inDays, sendQuote, sendRequest } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
@@ -80,11 +79,9 @@ describe('baskets', () => {
 
   it('calls a quote late that comes after the ship has sailed', async () => {
     const owner = await createOwner();
-    const vesselId = (await createVessel(owner)).id;
-    const call = await inTransaction(() =>
-      PortCall.create({ vesselId, port: 'SGSIN', eta: `${inDays(3)}T06:00`, etd: `${inDays(4)}T18:00` }),
-    );
-    const rfq = await sendRequest(owner, { vesselId, portCallId: call.id });
+    const vessel = await createVessel(owner);
+    const call = await createPortCall(owner, vessel, stay(3, 4));
+    const rfq = await sendRequest(owner, { vesselId: vessel.id, portCallId: call.id });
     for (const leadDays of [3, 5]) await sendQuote(await createSupplier(), rfq, undefined, { leadDays });
     expect((await owner.get(`/rfqs/${rfq.id}/quotes`)).items).toMatchObject([{ leftOut: [] }, { leftOut: ['late'] }]);
   });
