@@ -65,7 +65,8 @@ export default async function addQuotes({ owner, straits, maas, jurong, vessels,
 
   const engine = await request(vessels.kittiwake, [straits, maas, jurong], {
     title: 'Engine room consumables',
-    requiredBy: inDays(12),
+    requiredBy: inDays(21),
+    portCallId: portCalls.kittiwakeSingapore.id,
     items: [
       ['welding electrode 3.2 mm', '4'],
       ['cutting disc 125 mm', '50'],
