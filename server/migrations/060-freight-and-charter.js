@@ -93,7 +93,7 @@ async function addCharter(schema) {
     note: nullable(text()),
   });
   await schema.addIndex('charter_listings', ['vesselId'], { unique: true, where: { status: 'open' } });
-  await schema.addIndex('charter_listings', ['status', 'openDate', 'id', 'vesselId']);
+  await schema.addIndex('charter_listings', ['status', 'openDate', 'id', 'vesselId', 'ownerId']);
   await schema.addIndex('charter_listings', ['ownerId', 'status']);
 
   await schema.createTable('charter_requests', {
@@ -130,7 +130,7 @@ async function addCharter(schema) {
     terms: nullable(text()),
   });
   await schema.addIndex('charter_offers', ['requestId', 'bidderId']);
-  await schema.addIndex('charter_offers', ['bidderId', 'createdAt', 'id']);
+  await schema.addIndex('charter_offers', ['bidderId', 'isLatest', 'createdAt', 'id']);
   await schema.addIndex('charter_offers', ['vesselId']);
 
   await schema.createTable('fixtures', {
