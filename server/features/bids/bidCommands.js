@@ -79,6 +79,8 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
     await bid.reload({ lock: ROW_LOCK });
     if (!bid.isLatest) throw conflict(`This ${life.noun} has been revised. Look at the new one first.`);
     assertAllowed(life.table, life.take, sideOf(actor, request), { status: life.statusOf(bid), obstacle });
+    const bidder = await Company.findByPk(bid.bidderId, { attributes: ['name', 'suspendedAt'] });
+    if (bidder.suspendedAt) throw conflict(`${bidder.name} cannot trade at present. Choose another ${life.noun}.`);
     await bid.update({ status: life.won });
     await request.update({ status });
     await earnPoints(actor, 'order_placed', pointsRecord(bid));

@@ -2,6 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 import { addDays } from '#domain/days.js';
 import { LIMITS } from '#domain/limits.js';
 import { authenticate } from '#features/accounts/sessions.js';
+import { Company } from '#models/accounts.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { createForwarder, createOwner } from '#test/accounts.js';
 import { setClock } from '#test/clock.js';
@@ -180,6 +181,13 @@ it.each([
   expect((await accept(buyer, quote)).status).toBe(409);
   setClock(lastSecond);
   expect((await accept(buyer, quote)).status).toBe(201);
+});
+
+it('books nothing with a forwarder that is suspended', async () => {
+  const forwarder = await createForwarder();
+  const quote = await quoteFreight(forwarder, await requestFreight(shipper));
+  await inTransaction(() => Company.update({ suspendedAt: new Date() }, { where: { id: forwarder.company.id } }));
+  expect((await accept(shipper, quote)).status).toBe(409);
 });
 
 it('rejects the quotes of a cancelled request', async () => {

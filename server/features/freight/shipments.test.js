@@ -128,3 +128,15 @@ it.each([
   const ruled = await runAs(staff, ruleOnShipment, id, { outcome, ruling: 'So ruled.' }).catch((refusal) => refusal);
   expect(ruled.status).toBe(result);
 });
+
+it('pages what a company ships and what it carries as one list, newest first', async () => {
+  const both = await createForwarder();
+  const made = [
+    await createShipment(both, forwarder),
+    await createShipment(shipper, both),
+    await createShipment(both, forwarder),
+  ];
+  const [oldest, middle, newest] = made.map(({ id }) => ({ id }));
+  expect(await both.get('/shipments?pageSize=2')).toMatchObject({ total: 3, items: [newest, middle] });
+  expect(await both.get('/shipments?pageSize=2&page=2')).toMatchObject({ total: 3, items: [oldest] });
+});

@@ -55,10 +55,10 @@ export function FreightScreen({ route, navigation }) {
         title: routeText(item),
         subtitle: joinFacts(item.cargo, loadText(item)),
         trailing: <FreightRequestStatus request={item} />,
+        children: item.dangerousGoods && <Badge tone="amber" label={t('request.dangerousGoods')} />,
         footer: (
           <>
             <IconText icon="calendar-clear">{t('list.ready', { day: shortDayText(item.readyDate) })}</IconText>
-            {item.dangerousGoods && <Badge tone="amber" label={t('request.dangerousGoods')} />}
             <Text variant="small" strong={item.liveQuotes > 0} tone={item.liveQuotes > 0 ? 'navy' : 'soft'}>
               {view ? item.shipper.name : quotesText(item) || item.reference}
             </Text>
