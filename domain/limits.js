@@ -30,5 +30,7 @@ export const LIMITS = {
   freshSignInMinutes: 15,
   invitationDays: 7,
   invitationsPerDay: 200,
+  referralMailsPerDay: 20,
+  bannerDays: 90,
   idempotencyDays: 90,
 };

@@ -6,3 +6,5 @@ export const POINTS = {
   review: 5,
   referral_qualified: 100,
 };
+
+export const LEADERBOARD_PERIODS = ['month', 'all'];

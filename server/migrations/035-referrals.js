@@ -1,4 +1,4 @@
-import { id, key, nullable, reference, text, timestamps } from '#platform/database/columns.js';
+import { id, instant, key, nullable, reference, text, timestamps } from '#platform/database/columns.js';
 
 export default {
   name: '035-referrals',
@@ -12,9 +12,11 @@ export default {
       inviteeEmail: nullable(text()),
       inviteeCompanyId: nullable(reference('companies')),
       status: text(),
+      mailedAt: nullable(instant()),
       ...timestamps(),
     });
-    await schema.addIndex('referrals', ['inviterId']);
+    await schema.addIndex('referrals', ['inviterId', 'createdAt']);
+    await schema.addIndex('referrals', ['inviteeEmail']);
     await schema.addIndex('referrals', ['inviteeCompanyId'], { unique: true });
   },
 };

@@ -1,4 +1,4 @@
-import { instant, integer, nullable, text, uuid } from '#platform/database/columns.js';
+import { instant, integer, key, nullable, text, uuid } from '#platform/database/columns.js';
 import { defineModel } from '#platform/database/connection.js';
 import { orderedId } from '#platform/database/ids.js';
 
@@ -7,12 +7,21 @@ export const PointsEntry = defineModel(
   {
     id: orderedId(),
     userId: uuid(),
+    // The company whose rank it counts for. Spending counts for none.
     companyId: nullable(uuid()),
     action: text(),
-    // What the action was about. Each action and record has one entry at most.
+    // The id of what the action was about, or `request:supplier`. Each action and record has one standing entry at most.
     record: text(),
     points: integer(),
     at: instant(),
+    takenBackAt: nullable(instant()),
   },
-  { createdAt: 'at', updatedAt: false },
+  { timestamps: false },
+);
+
+/** The sum of a company's standing entries in a `period`: a month such as `2027-03`, or `all`. */
+export const PointsTotal = defineModel(
+  'points_totals',
+  { period: key(), companyId: { ...uuid(), primaryKey: true }, points: integer() },
+  { timestamps: false },
 );

@@ -1,4 +1,4 @@
-import { id, key, nullable, text, uuid } from '#platform/database/columns.js';
+import { id, instant, key, nullable, text, uuid } from '#platform/database/columns.js';
 import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
 import { Company, User } from './accounts.js';
 
@@ -10,6 +10,7 @@ export const Referral = defineModel('referrals', {
   inviteeEmail: nullable(text()),
   inviteeCompanyId: nullable(uuid()),
   status: text(),
+  mailedAt: nullable(instant()),
 });
 
 whenDatabaseOpens(() => {

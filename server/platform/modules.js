@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { OperatorError } from './OperatorError.js';
 
 const importDefault = async (url) => (await import(url.href)).default;
 
@@ -22,3 +23,13 @@ export const importFromSubfolders = (folder, fileName) =>
       .filter((url) => fs.existsSync(url))
       .map(importDefault),
   );
+
+/** The operator's own module at `url`, which the `setting` names. It must export each of `functionNames`. */
+export async function importSettingsModule(setting, url, functionNames) {
+  const loaded = await import(url).catch((error) => {
+    throw new OperatorError(`${setting} cannot be loaded: ${error.message}`);
+  });
+  const missing = functionNames.find((name) => typeof loaded[name] !== 'function');
+  if (missing) throw new OperatorError(`${setting} must export a function ${missing}.`);
+  return loaded;
+}

@@ -1,6 +1,7 @@
 import { LIMITS } from '#domain/limits.js';
 import { notify } from '#features/notifications/notify.js';
 import { earnPoints, takeBackPoints } from '#features/points/points.js';
+import { settleReferral } from '#features/referrals/commands/settleReferral.js';
 import { Company } from '#models/accounts.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, conflict } from '#platform/errors.js';
@@ -84,6 +85,7 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
     await bid.update({ status: life.won });
     await request.update({ status });
     await earnPoints(actor, 'order_placed', pointsRecord(bid));
+    await settleReferral(request[askerKey]);
     await turnDownTheRest(request, `Your ${life.noun} was not chosen`);
     await refresh(bid.bidderId, request);
   }
@@ -92,6 +94,7 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
   async function reopen(request, wonBid) {
     await wonBid.update({ status: 'withdrawn' });
     await takeBackPoints('order_placed', pointsRecord(wonBid));
+    await settleReferral(request[askerKey]);
     const { closedAt } = await Company.findByPk(request[askerKey], { attributes: ['closedAt'] });
     if (closedAt) return cancelRequest(request);
     await request.update({ status: 'open' });

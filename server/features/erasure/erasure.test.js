@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { minutesFromNow } from '#domain/days.js';
-import { ReferralCode } from '#models/referrals.js';
 import { selectRows, sequelize } from '#platform/database/connection.js';
 import {
   clientWith,
@@ -58,7 +57,7 @@ describe('deleting an account', () => {
     const [mark, oldEmail, email] = [randomUUID(), newEmail(), newEmail()];
     const phone = `+47 ${mark.slice(0, 13)}`;
     const [supplier, forwarder] = [withKeys(await createSupplier()), withKeys(await createForwarder())];
-    const { code: referralCode } = await ReferralCode.findOne({ where: { userId: supplier.user.id } });
+    const { code: referralCode } = await supplier.get('/referral');
     const owner = withKeys(
       await createOwner({ referralCode, user: { name: `Øyvind "O'$1" ${mark}`, email: oldEmail } }),
     );

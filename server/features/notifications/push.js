@@ -1,7 +1,7 @@
 import { User } from '#models/accounts.js';
 import { Notification } from '#models/notifications.js';
 import { job } from '#platform/jobs/job.js';
-import { OperatorError } from '#platform/OperatorError.js';
+import { importSettingsModule } from '#platform/modules.js';
 import { settings } from '#platform/settings.js';
 import { presentNotification } from './presenter.js';
 
@@ -9,10 +9,7 @@ let sendPush;
 
 export async function loadPushSender() {
   if (!settings.pushModule) return;
-  ({ sendPush } = await import(settings.pushModule).catch((error) => {
-    throw new OperatorError(`HAWSER_PUSH_MODULE cannot be loaded: ${error.message}`);
-  }));
-  if (typeof sendPush !== 'function') throw new OperatorError('HAWSER_PUSH_MODULE must export a function sendPush.');
+  ({ sendPush } = await importSettingsModule('HAWSER_PUSH_MODULE', settings.pushModule, ['sendPush']));
 }
 
 export const pushJob = job('push-notification', {

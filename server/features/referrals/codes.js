@@ -1,14 +1,15 @@
-import { randomInt } from 'node:crypto';
 import { ReferralCode } from '#models/referrals.js';
+import { inTransaction } from '#platform/database/transaction.js';
+import { readableCode } from '#platform/readableCode.js';
+import { settings } from '#platform/settings.js';
 
-// No 0, O, 1, I or L: a code gets read out and copied by hand.
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-
-const randomCode = () => Array.from({ length: 8 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-
-/** Gives a user a personal code, unless they have one. */
-export async function issueReferralCode(userId) {
-  while (!(await ReferralCode.count({ where: { userId } }))) {
-    await ReferralCode.bulkCreate([{ code: randomCode(), userId }], { ignoreDuplicates: true });
-  }
+/** A user's personal code, which is made when it is first asked for. */
+export async function referralCodeOf(userId) {
+  const issued = await ReferralCode.findOne({ where: { userId }, raw: true });
+  if (issued) return issued.code;
+  await inTransaction(() => ReferralCode.bulkCreate([{ code: readableCode(), userId }], { ignoreDuplicates: true }));
+  return referralCodeOf(userId);
 }
+
+/** Opens Company Setup with the code filled in, after sign-up for someone who has no account. */
+export const referralLink = (code) => `${settings.publicUrl}/welcome?referralCode=${code}`;

@@ -1,4 +1,6 @@
+import { findAwaitedTransfers, findBannersToReview } from '#features/banners/queries.js';
 import { findWaitingConsultations } from '#features/consultations/queries.js';
+import { findWaitingRedemptions } from '#features/rewards/queries.js';
 import { findWaitingDisputes, findWaitingTickets } from '#features/tickets/queries.js';
 import { listPage, pageWindow } from '#platform/http/paging.js';
 
@@ -7,6 +9,9 @@ const SOURCES = {
   dispute: findWaitingDisputes,
   ticket: findWaitingTickets,
   consultation: findWaitingConsultations,
+  payment: findAwaitedTransfers,
+  banner: findBannersToReview,
+  redemption: findWaitingRedemptions,
 };
 
 /** All that waits for staff, the longest wait first, with `counts` by type. */

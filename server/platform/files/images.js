@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 export const MOST_MEGAPIXELS = 110;
-const THUMBNAIL_PIXELS = 240;
+const THUMBNAIL = { width: 240, height: 240, quality: 70 };
 
 // Turning a photo holds all of its pixels in memory, so photos take turns.
 const oneAtATime = pLimit(1);
@@ -42,14 +42,13 @@ export const writeCleanPhoto = (source, target) =>
     return true;
   });
 
-export const writeThumbnail = (source, target) =>
+/** Writes a JPEG of exactly this size and without metadata, cut from the middle of the image. */
+export const writeCropped = (source, target, { width, height, quality }) =>
   withImage(source, (image) =>
-    image
-      .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS)
-      .flatten({ background: '#FFFFFF' })
-      .jpeg({ quality: 70 })
-      .toFile(target),
+    image.resize(width, height).flatten({ background: '#FFFFFF' }).jpeg({ quality }).toFile(target),
   );
+
+export const writeThumbnail = (source, target) => writeCropped(source, target, THUMBNAIL);
 
 /** Any image as a PNG that is small enough to print in a document. */
 export const smallPng = (bytes) =>

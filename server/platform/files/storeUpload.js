@@ -3,7 +3,7 @@ import { rm, stat } from 'node:fs/promises';
 import { DOCUMENT_TYPES, isImage } from '#domain/documents.js';
 import { invalidField, tooLarge } from '../errors.js';
 import { fileStore } from './fileStore.js';
-import { MOST_MEGAPIXELS, writeCleanPhoto, writeThumbnail } from './images.js';
+import { MOST_MEGAPIXELS, writeCleanPhoto, writeCropped, writeThumbnail } from './images.js';
 
 const LONGEST_NAME = 150;
 
@@ -40,12 +40,14 @@ export async function removeStored({ storageKey, thumbnailKey }) {
 /**
  * Checks an uploaded `{path, name}` by its content and stores it durably; a photo upright and without its location.
  * Gives `{storageKey, thumbnailKey, name, mime, size}`. `beforeStoring` gets the keys of a file that has passed.
+ * With `crop`, only a JPEG of that `{width, height, quality}` is kept.
  */
-export async function storeUpload(upload, { imagesOnly, beforeStoring }) {
-  const mime = await checkedType(upload.path, imagesOnly);
+export async function storeUpload(upload, { imagesOnly, crop, beforeStoring }) {
+  const sentType = await checkedType(upload.path, imagesOnly || Boolean(crop));
+  const [mime, clean] = crop ? ['image/jpeg', writeCropped] : [sentType, writeCleanPhoto];
   const [cleanPath, thumbnailPath] = [`${upload.path}.clean`, `${upload.path}.small`];
   try {
-    const wasCleaned = isImage(mime) && (await writeCleanPhoto(upload.path, cleanPath).catch(refuseImage));
+    const wasCleaned = isImage(mime) && (await clean(upload.path, cleanPath, crop).catch(refuseImage));
     const path = wasCleaned ? cleanPath : upload.path;
     // A photo that was cut short gives no thumbnail, but viewers still show what there is of it.
     const hasThumbnail = isImage(mime) && (await writeThumbnail(path, thumbnailPath).catch(() => false));

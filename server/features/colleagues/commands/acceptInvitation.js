@@ -1,7 +1,6 @@
 import { joinCompany } from '#features/accounts/commands/joinCompany.js';
 import { lockOwnAccount } from '#features/accounts/commands/proveIdentity.js';
 import { notify } from '#features/notifications/notify.js';
-import { issueReferralCode } from '#features/referrals/codes.js';
 import { conflict } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { describePlace } from '../invitationMail.js';
@@ -18,7 +17,6 @@ export async function acceptInvitation(actor, code) {
 
   await withdrawInvitation(invitation, invitation.id);
   await joinCompany(user.id, invitation);
-  await issueReferralCode(user.id);
   await notify(
     { userIds: [inviterId] },
     {

@@ -6,8 +6,8 @@ import { removeStored, storeUpload } from '#platform/files/storeUpload.js';
 import { removeFileUnlessUsed } from '../jobs.js';
 
 /** For a route's `prepare`: checks and stores its file. If no document comes of it, the file is removed later. */
-export const prepareDocument = (file, { imagesOnly = false } = {}) =>
-  storeUpload(file, { imagesOnly, beforeStoring: (keys) => inTransaction(() => removeFileUnlessUsed(keys)) });
+export const prepareDocument = (file, { imagesOnly = false, crop } = {}) =>
+  storeUpload(file, { imagesOnly, crop, beforeStoring: (keys) => inTransaction(() => removeFileUnlessUsed(keys)) });
 
 /** Makes a prepared file a document of the record `{parentType, parentId}`, with an optional `id` and `kind`. */
 export const addDocument = ({ userId, companyId }, prepared, fields) =>

@@ -1,5 +1,6 @@
 import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
 import { emptyCompany } from '#features/accounts/commands/emptyCompany.js';
+import { endOpenBanners } from '#features/banners/commands/endBanner.js';
 import { endOpenCharters } from '#features/charter/commands/endOpenCharters.js';
 import { endOpenFreight } from '#features/freight/commands/endOpenFreight.js';
 import { endOpenQuotes } from '#features/quotes/commands/endOpenQuotes.js';
@@ -22,4 +23,5 @@ export async function closeCompany(actor, company) {
   await endOpenQuotes(company.id);
   await endOpenFreight(company.id);
   await endOpenCharters(company.id);
+  await endOpenBanners(company.id);
 }

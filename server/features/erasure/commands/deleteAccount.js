@@ -1,9 +1,11 @@
 import { emptyAccount, FORMER_USER } from '#features/accounts/commands/emptyAccount.js';
 import { lockOwnAccount } from '#features/accounts/commands/proveIdentity.js';
+import { forgetVisitsOf } from '#features/banners/commands/countVisit.js';
 import { forgetInvitations } from '#features/colleagues/commands/withdrawInvitation.js';
 import { forgetConsultations } from '#features/consultations/commands/forgetConsultations.js';
 import { forgetSigner } from '#features/deliveries/commands/forgetSigner.js';
 import { forgetReferralDetails } from '#features/referrals/commands/forgetReferralDetails.js';
+import { forgetRedemptions } from '#features/rewards/commands/endRedemption.js';
 import { forgetTickets } from '#features/tickets/commands/forgetTickets.js';
 import { conflict } from '#platform/errors.js';
 import { forgetAnswersOf, rewriteAnswers } from '#platform/http/idempotency.js';
@@ -31,6 +33,8 @@ export async function deleteAccount(actor) {
   await forgetReferralDetails(user.id, personal.email);
   await forgetTickets(user.id);
   await forgetConsultations(user.id);
+  await forgetRedemptions(user.id);
+  await forgetVisitsOf(user.id);
   await forgetJobsOf(user.id);
   await forgetAnswersOf(user.id);
   // Other users' answers must stay, or a retry of their write would be applied twice.

@@ -10,5 +10,5 @@ export async function settleOrderPoints(actor, { rfqId, supplierId, buyerId, can
   const record = `${rfqId}:${supplierId}`;
   if (!cancelledAt) await earnPoints(actor, 'order_placed', record);
   else if (!(await hasLiveOrder({ rfqId, supplierId }))) await takeBackPoints('order_placed', record);
-  await settleReferral(buyerId, () => hasLiveOrder({ buyerId }));
+  await settleReferral(buyerId);
 }

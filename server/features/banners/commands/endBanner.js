@@ -1,0 +1,13 @@
+import { Banner } from '#models/banners.js';
+import { lockBannerFor, ownBanner } from '../policy.js';
+import { recordBannerStep } from './recordBannerStep.js';
+
+const ENDED = { status: 'ended', waitingSince: null };
+
+export async function endBanner(actor, id) {
+  const banner = await lockBannerFor('supplier', 'end', ownBanner(actor, id));
+  await banner.update(ENDED);
+  await recordBannerStep(banner, 'ended', { actor });
+}
+
+export const endOpenBanners = (supplierId) => Banner.update(ENDED, { where: { supplierId } });

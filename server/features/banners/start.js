@@ -1,0 +1,1 @@
+export { loadPaymentService as default } from './payments/paymentService.js';

@@ -1,0 +1,3 @@
+import { referralMailJob } from './referralMail.js';
+
+export default [referralMailJob];

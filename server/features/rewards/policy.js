@@ -1,0 +1,14 @@
+import { Redemption, Reward } from '#models/rewards.js';
+import { notFound } from '#platform/errors.js';
+
+export async function findReward(id) {
+  const reward = await Reward.findByPk(id);
+  if (!reward) throw notFound('reward');
+  return reward;
+}
+
+export async function findRedemption(options) {
+  const redemption = await Redemption.findOne(options);
+  if (!redemption) throw notFound('redemption');
+  return redemption;
+}
