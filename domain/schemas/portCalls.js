@@ -1,10 +1,9 @@
 import * as z from 'zod/mini';
 import { ETD_BEFORE_ETA } from '../portCalls.js';
-import { id, listQuery, localTime, optionalText } from './fields.js';
-import { port } from './portField.js';
+import { id, listQuery, localTime, optionalText, text } from './fields.js';
 
 const details = z.object({
-  port,
+  port: text(80),
   eta: localTime,
   etd: localTime,
   berth: optionalText(100),

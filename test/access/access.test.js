@@ -1,14 +1,13 @@
 // Calls every route as every kind of outsider. The expectations are written in rows/; only the list of routes comes
 // from the server.
 import { beforeAll, expect, it } from 'vitest';
-import { importFolder } from '#platform/modules.js';
 import { useConnectedServer } from '#test/useConnectedServer.js';
 import { loadFeatures } from '../../server/loadFeatures.js';
 import { CALLERS, createCast } from './cast.js';
 
 useConnectedServer();
 
-const rows = (await importFolder(new URL('rows/', import.meta.url))).flatMap(Object.entries);
+const rows = Object.values(import.meta.glob('./rows/*.js', { eager: true, import: 'default' })).flatMap(Object.entries);
 
 let sharedCast;
 beforeAll(async () => {

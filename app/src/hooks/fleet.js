@@ -12,6 +12,10 @@ export const useVessels = (params) => useList(vesselsService.list(params));
 
 export const useVessel = (id) => useRecord(vesselsService.get(id));
 
+export const useSpend = (id) => useRecord(vesselsService.spend(id));
+
+export const useAddVessels = () => useWrite(vesselsService.addMany);
+
 export const useRemoveVessel = () => useWrite(vesselsService.remove);
 
 /** Edits `vessel`, or without one adds a new vessel. */
@@ -24,3 +28,11 @@ export function useVesselForm(vessel, onDone) {
     onDone,
   });
 }
+
+/** Checks the particulars of an imported row, and saves nothing. */
+export const useParticularsForm = ({ name, imo, type, flag, dwt }, onChecked) =>
+  useAppForm({
+    schema: vesselSchema,
+    defaultValues: { name: name ?? '', imo: imo ?? '', type, flag, dwt },
+    call: async (particulars) => onChecked(particulars),
+  });

@@ -1,10 +1,18 @@
 import { t } from 'i18next';
+import { foldText } from '#domain/foldText.js';
 
 const record = (id) => ({ type: 'vessel', id });
 
 export const vesselsService = {
-  list: (params) => ({ path: '/vessels', params, type: 'vessel' }),
+  list: (params) => ({
+    path: '/vessels',
+    params,
+    type: 'vessel',
+    matches: ({ name, imo, status }) =>
+      status === (params?.status || status) && foldText(`${name} ${imo}`).includes(foldText(params?.q ?? '')),
+  }),
   get: (id) => ({ path: `/vessels/${id}`, ...record(id) }),
+  spend: (id) => ({ path: `/vessels/${id}/spend` }),
   add: (vessel, id) => ({
     method: 'POST',
     path: '/vessels',
@@ -14,6 +22,12 @@ export const vesselsService = {
     preview: vessel,
     label: t('fleet:outbox.add', { name: vessel.name }),
     edit: { screen: 'AddVessel' },
+  }),
+  addMany: (vessels) => ({
+    method: 'POST',
+    path: '/vessels/batch',
+    body: { vessels },
+    label: t('fleet:import.add', { count: vessels.length }),
   }),
   change: (vessel, id) => ({
     method: 'PATCH',

@@ -1,9 +1,11 @@
 import { companySetupSchema } from '#domain/schemas/accounts.js';
+import { listQuery } from '#domain/schemas/fields.js';
 import { readCompany } from '#features/accounts/queries.js';
 import { renewSession } from '#features/accounts/sessions.js';
-import { signedIn } from '#platform/http/policies.js';
+import { office, signedIn } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { setUpCompany } from './commands/setUpCompany.js';
+import { listCompanyReviews, readCompanyPage } from './queries.js';
 
 export default [
   route('POST /company', {
@@ -14,5 +16,19 @@ export default [
     status: 201,
     handle: async ({ actor, body }) => readCompany((await setUpCompany(actor, body)).id),
     finish: async (company, { actor }) => ({ token: await renewSession(actor), company }),
+  }),
+  route('GET /companies/:id', {
+    summary: 'Read a company’s page',
+    answer: '`{id, name, countryName, roles, ratingAvg, ratingCount, starCounts, ports, deliveries, shipments}`',
+    policy: office(),
+    handle: ({ params }) => readCompanyPage(params.id),
+  }),
+  route('GET /companies/:id/reviews', {
+    summary: 'List the reviews of a company, newest first',
+    answer:
+      'A list of `{id, stars, text, fromRole, createdAt}`. Only the two companies of a review get its author and record.',
+    policy: office(),
+    query: listQuery(),
+    handle: ({ actor, params, query }) => listCompanyReviews(actor, params.id, query),
   }),
 ];

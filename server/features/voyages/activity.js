@@ -1,4 +1,4 @@
-import { literal, Op } from 'sequelize';
+import { Op } from 'sequelize';
 import { todayIn } from '#domain/days.js';
 import { OPEN_ORDER_STATUSES } from '#domain/orders.js';
 import { portName } from '#domain/ports.js';
@@ -9,16 +9,13 @@ import { CharterListing, Fixture } from '#models/charter.js';
 import { PortCall } from '#models/fleet.js';
 import { Order } from '#models/orders.js';
 import { Rfq } from '#models/rfqs.js';
+import { counted } from '#platform/database/counted.js';
 
 /** A condition on requests: drafts, and those with lines still to order. */
 export const OPEN_REQUESTS = {
   status: ['draft', ...ACTIVE_RFQ_STATUSES],
   [Op.or]: [{ status: 'draft' }, { openLineCount: { [Op.gt]: 0 } }],
 };
-
-/** The `attributes` that count rows under each name, by its SQL condition. */
-export const counted = (conditions) =>
-  Object.entries(conditions).map(([name, condition]) => [literal(`COUNT(*) FILTER (WHERE ${condition})`), name]);
 
 const presentListing = ({ id, openPort, openDate }) => ({ id, openPortName: portName(openPort), openDate });
 

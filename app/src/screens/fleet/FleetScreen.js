@@ -1,81 +1,75 @@
 import { useTranslation } from 'react-i18next';
-import { countryName } from '#domain/countries.js';
-import {
-  joinFacts,
-  numberText,
-  RecordList,
-  Screen,
-  SearchField,
-  StatusBadge,
-  Toolbar,
-  useSearch,
-} from '../../components';
+import { VESSEL_STATUSES } from '#domain/vessels.js';
+import { Chips, RecordList, Screen, SearchField, Toolbar, useSearch } from '../../components';
 import { useVessels } from '../../hooks/fleet';
-import { WaitingBadge } from '../../offline/WaitingBadge';
+import { useRole } from '../../navigation/useRole';
+import { fleetCard, fleetColumns } from './fleetRows';
 
-const statusOf = (vessel) => <WaitingBadge recordId={vessel.id} fallback={<StatusBadge status={vessel.status} />} />;
-
-export function FleetScreen({ navigation }) {
+export function FleetScreen({ route, navigation }) {
   const { t } = useTranslation('fleet');
+  const isOffice = useRole().role !== 'crew';
   const search = useSearch();
-  const vessels = useVessels({ q: search.query });
-  const add = () => navigation.navigate('AddVessel');
+  const status = VESSEL_STATUSES.find((each) => each === route.params?.status);
+  const setStatus = (chosen) => navigation.setParams({ status: chosen });
+  const vessels = useVessels({ q: search.query, status });
+  const counts = vessels.data?.counts;
+  const size = counts && Object.values(counts).reduce((total, count) => total + count);
+  const isFiltered = Boolean(search.query || status);
 
-  const empty = search.query
+  const add = { label: t('form.add'), icon: 'add', onPress: () => navigation.navigate('AddVessel') };
+  const importList = {
+    label: t('import.title'),
+    icon: 'cloud-upload',
+    onPress: () => navigation.navigate('ImportFleet'),
+  };
+
+  function showAll() {
+    search.setText('');
+    setStatus(undefined);
+  }
+
+  const empty = isFiltered
     ? {
         icon: 'search',
         title: t('list.noMatchTitle'),
         message: t('list.noMatchMessage'),
-        secondary: { label: t('list.showAll'), onPress: () => search.setText('') },
+        secondary: { label: t('list.showAll'), onPress: showAll },
       }
     : {
         icon: 'boat',
         title: t('list.emptyTitle'),
         message: t('list.emptyMessage'),
-        action: { label: t('list.addFirst'), onPress: add },
+        action: { ...add, label: t('list.addFirst') },
+        secondary: importList,
       };
 
   return (
     <Screen
       scroll={false}
-      overline={vessels.data && t('list.count', { count: vessels.total })}
+      overline={counts && t('list.count', { count: size })}
       title={t('menu.Fleet')}
-      actions={[{ label: t('form.add'), icon: 'add', primary: true, onPress: add }]}
+      actions={isOffice ? [size !== 0 && importList, { ...add, primary: true }] : []}
     >
-      <Toolbar search={<SearchField label={t('list.search')} value={search.text} onChange={search.setText} />} />
+      {size !== 0 && (
+        <Toolbar search={<SearchField label={t('list.search')} value={search.text} onChange={search.setText} />}>
+          <Chips
+            label={t('vessel.status')}
+            value={status}
+            onChange={setStatus}
+            options={[
+              { value: undefined, label: t('list.all'), count: size },
+              ...VESSEL_STATUSES.map((value) => ({ value, label: t(`status.${value}`), count: counts?.[value] })),
+            ]}
+          />
+        </Toolbar>
+      )}
       <RecordList
         label={t('menu.Fleet')}
         list={vessels}
         empty={empty}
-        onOpen={({ id }) => navigation.navigate('EditVessel', { id })}
-        card={(vessel) => ({
-          icon: 'boat',
-          title: vessel.name,
-          subtitle: joinFacts(
-            t(`type.${vessel.type}`),
-            countryName(vessel.flag),
-            t('vessel.dwtValue', { dwt: numberText(vessel.dwt) }),
-          ),
-          trailing: statusOf(vessel),
-        })}
-        columns={[
-          {
-            title: t('vessel.vessel'),
-            flex: 2,
-            render: (vessel) => vessel.name,
-            note: (vessel) => t(`type.${vessel.type}`),
-          },
-          { title: t('vessel.imo'), mono: true, render: (vessel) => vessel.imo },
-          { title: t('vessel.flag'), render: (vessel) => countryName(vessel.flag) },
-          {
-            title: t('vessel.dwtUnit'),
-            width: 90,
-            align: 'right',
-            mono: true,
-            render: (vessel) => numberText(vessel.dwt),
-          },
-          { title: t('vessel.status'), align: 'right', render: statusOf },
-        ]}
+        onOpen={({ id }) => navigation.navigate('Vessel', { id })}
+        card={fleetCard}
+        columns={fleetColumns()}
       />
     </Screen>
   );

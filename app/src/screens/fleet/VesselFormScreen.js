@@ -1,23 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { HAND_SET_STATUSES, VESSEL_TYPES } from '#domain/vessels.js';
-import {
-  ActionBar,
-  ChipsField,
-  confirm,
-  CountryField,
-  Grid,
-  LoadedScreen,
-  NumberField,
-  Screen,
-  SelectField,
-  TextField,
-} from '../../components';
-import { useRemoveVessel, useVessel, useVesselForm } from '../../hooks/fleet';
+import { HAND_SET_STATUSES } from '#domain/vessels.js';
+import { ActionBar, ChipsField, LoadedScreen, Screen } from '../../components';
+import { useVessel, useVesselForm } from '../../hooks/fleet';
+import { ParticularsFields } from './particulars';
 
 function VesselForm({ vessel, onDone, ...header }) {
   const { t } = useTranslation('fleet');
   const { control, submit, refusal } = useVesselForm(vessel, onDone);
-  const types = VESSEL_TYPES.map((type) => ({ value: type, label: t(`type.${type}`) }));
   const statuses = HAND_SET_STATUSES.map((status) => ({ value: status, label: t(`status.${status}`) }));
 
   return (
@@ -26,13 +15,7 @@ function VesselForm({ vessel, onDone, ...header }) {
       width="form"
       footer={<ActionBar error={refusal} primary={{ label: t('form.save'), onPress: submit }} />}
     >
-      <TextField control={control} name="name" kind="name" label={t('vessel.name')} />
-      <Grid columns={1} deskColumns={2}>
-        <TextField control={control} name="imo" kind="digits" label={t('vessel.imo')} hint={t('vessel.imoHint')} />
-        <SelectField control={control} name="type" label={t('vessel.type')} options={types} />
-        <CountryField control={control} name="flag" label={t('vessel.flag')} />
-        <NumberField control={control} name="dwt" integer label={t('vessel.dwt')} suffix={t('vessel.dwtUnit')} />
-      </Grid>
+      <ParticularsFields control={control} />
       {vessel?.status !== 'chartered' && (
         <ChipsField
           control={control}
@@ -53,31 +36,10 @@ export function AddVesselScreen({ navigation }) {
 
 export function EditVesselScreen({ route, navigation }) {
   const { t } = useTranslation('fleet');
-  const query = useVessel(route.params.id);
-  const removal = useRemoveVessel();
-
-  async function remove(vessel) {
-    const question = {
-      title: t('remove.title', { name: vessel.name }),
-      message: t('remove.message'),
-      confirmLabel: t('remove.action'),
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    const { status } = await removal.send(vessel);
-    if (status !== 'refused') navigation.navigate('Fleet');
-  }
-
   return (
-    <LoadedScreen query={query} title={t('form.edit')} width="form">
+    <LoadedScreen query={useVessel(route.params.id)} title={t('form.edit')} width="form">
       {(vessel) => (
-        <VesselForm
-          vessel={vessel}
-          overline={vessel.name}
-          title={t('form.edit')}
-          actions={[{ label: t('remove.action'), icon: 'trash', onPress: () => remove(vessel) }]}
-          onDone={() => navigation.goBack()}
-        />
+        <VesselForm vessel={vessel} overline={vessel.name} title={t('form.edit')} onDone={() => navigation.goBack()} />
       )}
     </LoadedScreen>
   );

@@ -1,24 +1,82 @@
 import { useTranslation } from 'react-i18next';
-import { joinFacts, Screen } from '../../components';
-import { MenuCard } from '../../navigation/MenuCard';
+import { Columns, joinFacts, Loaded, Screen, useIsDesk } from '../../components';
+import { useHome } from '../../hooks/home';
 import { RoleSwitch } from '../../navigation/RoleSwitch';
-import { useMenu } from '../../navigation/useMenu';
 import { useRole } from '../../navigation/useRole';
 import { useSession } from '../../session/session';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { PushPrompt } from '../notifications/PushPrompt';
+import { FirstStep } from './FirstStep';
+import { Needs } from './Needs';
+import { Shortcuts } from './Shortcuts';
+import { Tiles } from './Tiles';
+import { Upcoming } from './Upcoming';
+
+function partOfDay() {
+  const hour = new Date().getHours();
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}
+
+/** A first word such as "Capt." or "J." is no name to greet by. */
+function nameToGreet(name) {
+  const [first] = name.split(' ');
+  return first.endsWith('.') ? name : first;
+}
+
+function Dashboard({ home: { role, firstStep, needs, counts, upcoming } }) {
+  const today = (
+    <>
+      {(!firstStep || needs.length > 0) && <Needs needs={needs} />}
+      {firstStep && <FirstStep step={firstStep} />}
+    </>
+  );
+  const figures = <Tiles role={role} counts={counts} />;
+  const next = (!firstStep || upcoming.length > 0) && <Upcoming role={role} entries={upcoming} />;
+  const shortcuts = !firstStep && <Shortcuts role={role} />;
+
+  return useIsDesk() ? (
+    <Columns
+      side={
+        <>
+          {figures}
+          {shortcuts}
+        </>
+      }
+    >
+      {today}
+      {next}
+    </Columns>
+  ) : (
+    <>
+      {today}
+      {figures}
+      {next}
+      {shortcuts}
+    </>
+  );
+}
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const { user, company } = useSession();
   const { role } = useRole();
-  const { entries } = useMenu();
+  const query = useHome(role);
 
   return (
     <Screen
       overline={joinFacts(company.name, t(`role.${role}`))}
-      title={t('greeting', { name: user.name.split(' ')[0] })}
-      accessory={<RoleSwitch />}
+      title={t(`greeting.${partOfDay()}`, { name: nameToGreet(user.name) })}
+      accessory={
+        <>
+          <RoleSwitch />
+          <NotificationBell />
+        </>
+      }
+      onRefresh={query.refetch}
     >
-      <MenuCard entries={entries.filter(({ name, group }) => group === 'work' && name !== 'Home')} />
+      <PushPrompt />
+      <Loaded query={query}>{(home) => <Dashboard home={home} />}</Loaded>
     </Screen>
   );
 }

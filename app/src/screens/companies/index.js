@@ -1,0 +1,2 @@
+export { CompanyScreen } from './CompanyScreen';
+export { ReviewScreen } from './ReviewScreen';

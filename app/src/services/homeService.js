@@ -1,0 +1,3 @@
+export const homeService = {
+  get: (role) => ({ path: '/home', params: { role } }),
+};
