@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 import { Card, IconText, Rating, Row, Stack, Text, Touchable } from '../../components';
 import { sizes } from '../../theme';
+import { CompanyLink } from '../companies/CompanyLink';
 
 function ContactLink({ icon, url, children }) {
   return (
@@ -29,7 +30,7 @@ export function PartyCard({ title, party, contact = {} }) {
   return (
     <Card title={title} gap={6}>
       <Stack gap={2}>
-        <Text strong>{party.name}</Text>
+        <CompanyLink company={party} />
         <PartyStanding party={party} />
       </Stack>
       {Boolean(name) && <Text>{name}</Text>}

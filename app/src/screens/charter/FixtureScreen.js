@@ -4,6 +4,7 @@ import { useCancelFixture, useCompleteFixture, useFixture } from '../../hooks/ch
 import { useOpenDocument } from '../../hooks/documents';
 import { PartyCard } from '../bids/PartyCard';
 import { RecordStatus } from '../bids/RecordStatus';
+import { RecordReviews } from '../companies/RecordReviews';
 import { laycanText, otherSideOf, rateText, routeText } from './charterText';
 import { RateCard } from './RateCard';
 import { VesselCard } from './VesselCard';
@@ -75,6 +76,7 @@ function Fixture({ fixture, navigation, onRefresh }) {
         }
       >
         <VoyageCard voyage={fixture} status={<RecordStatus record={fixture} />} />
+        <RecordReviews type="fixture" record={fixture} />
         <RateCard title={t('fixture.rate')} deal={fixture} />
         <VesselCard vessel={vessel} />
       </Columns>

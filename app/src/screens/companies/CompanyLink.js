@@ -4,10 +4,11 @@ import { Text, Touchable } from '../../components';
 import { useRole } from '../../navigation/useRole';
 import { sizes } from '../../theme';
 
-/** A company's name, which opens its page for all but crew. */
+/** A company's name, which opens its page for anyone in an office. */
 export function CompanyLink({ company: { id, name }, ...text }) {
   const navigation = useNavigation();
-  if (useRole().role === 'crew')
+  const { role } = useRole();
+  if (!role || role === 'crew')
     return (
       <Text strong {...text}>
         {name}

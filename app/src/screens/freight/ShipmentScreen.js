@@ -4,6 +4,7 @@ import { ActionBar, Columns, LoadedScreen, moneyText, Notice, Screen } from '../
 import { useCancelShipment, useCloseShipment, useShipment } from '../../hooks/freight';
 import { PartyCard } from '../bids/PartyCard';
 import { RecordStatus } from '../bids/RecordStatus';
+import { RecordReviews } from '../companies/RecordReviews';
 import { Attachments } from '../documents/Attachments';
 import { ConsignmentCard } from './ConsignmentCard';
 import { otherSideOf, routeText } from './freightText';
@@ -97,6 +98,7 @@ function Shipment({ shipment, navigation, onRefresh }) {
         }
       >
         {status !== 'cancelled' && <ShipmentProgress shipment={shipment} />}
+        {side !== 'staff' && <RecordReviews type="shipment" record={shipment} />}
         <ConsignmentCard consignment={shipment} deskColumns={3} status={<RecordStatus record={shipment} />} />
         <Attachments
           title={t('shipment.documents')}

@@ -1,7 +1,7 @@
 import { id, instant, integer, nullable, reference, text, uuid } from '#platform/database/columns.js';
 
 export default {
-  name: '070-reviews',
+  name: '065-reviews',
   async up({ context: schema }) {
     await schema.createTable('reviews', {
       id: id(),

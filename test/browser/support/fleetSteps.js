@@ -1,0 +1,19 @@
+import { expect } from '@playwright/test';
+import { button, pickDay, press } from './actions.js';
+
+/** On a vessel's page, opens its call at `portName` and picks a new day for the ETA, which takes the ETD along. */
+export async function pickNewEta(page, portName, day) {
+  await press(page, new RegExp(`^${portName}`));
+  await pickDay(page, 'ETA', day);
+}
+
+export async function savePortCall(page) {
+  await press(page, 'Save port call');
+  await expect(button(page, 'Save port call')).toBeHidden();
+}
+
+/** Starts and ends on the vessel's page. */
+export async function movePortCall(page, portName, day) {
+  await pickNewEta(page, portName, day);
+  await savePortCall(page);
+}
