@@ -46,28 +46,32 @@ test('acceptance check 7: the invoice of a fully delivered order totals quantity
   });
 });
 
-test('a supplier corrects a note, attaches the stamped paper and accepts the ship’s count', async ({ openAs }) => {
-  const { supplier, order } = await placeDeckOrder();
-  const page = await openAs(supplier, `/delivery-notes/${(await deliver(supplier, order)).id}`);
-  await menuAction(page, 'Correct note');
-  await fill(page, `Delivered: ${RAGS}`, '99,5');
-  await press(page, 'Save correction');
-  await expect(text(page, /^99.5 kg$/)).toBeVisible();
+test(
+  'a supplier corrects a note, attaches the stamped paper and accepts the ship’s count',
+  { tag: '@anyWidth' },
+  async ({ openAs }) => {
+    const { supplier, order } = await placeDeckOrder();
+    const page = await openAs(supplier, `/delivery-notes/${(await deliver(supplier, order)).id}`);
+    await menuAction(page, 'Correct note');
+    await fill(page, `Delivered: ${RAGS}`, '99,5');
+    await press(page, 'Save correction');
+    await expect(text(page, /^99.5 kg$/)).toBeVisible();
 
-  await menuAction(page, 'Attach stamped paper');
-  await fill(page, `Received: ${SHACKLE}`, '11');
-  await addPhoto(page, await photoFile('Stamped note.jpg'));
-  await press(page, 'Save receipt');
-  await expect(text(page, 'The ship’s count differs on 1 line')).toBeVisible();
-  await expect(text(page, 'Stamped note.jpg')).toBeVisible();
-  await expectFinished(page, 'delivery-note');
+    await menuAction(page, 'Attach stamped paper');
+    await fill(page, `Received: ${SHACKLE}`, '11');
+    await addPhoto(page, await photoFile('Stamped note.jpg'));
+    await press(page, 'Save receipt');
+    await expect(text(page, 'The ship’s count differs on 1 line')).toBeVisible();
+    await expect(text(page, 'Stamped note.jpg')).toBeVisible();
+    await expectFinished(page, 'delivery-note');
 
-  await press(page, 'Accept the ship’s count');
-  await confirmWith(page, 'Accept the ship’s count');
-  await press(page, 'Create invoice');
-  await expect(text(page, 'USD 251.60')).toBeVisible();
-  await expectFinished(page, 'invoice-new');
-});
+    await press(page, 'Accept the ship’s count');
+    await confirmWith(page, 'Accept the ship’s count');
+    await press(page, 'Create invoice');
+    await expect(text(page, 'USD 251.60')).toBeVisible();
+    await expectFinished(page, 'invoice-new');
+  },
+);
 
 test('a short delivery is credited, and the buyer says that the rest is paid', async ({ openAs }) => {
   const { owner, supplier, order } = await placeDeckOrder({

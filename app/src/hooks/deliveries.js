@@ -22,9 +22,13 @@ export const useVoidNote = () => useWrite(deliveriesService.void);
 
 export const useCorrectToReceipt = () =>
   useWrite((note) =>
-    deliveriesService.correct(note, {
-      lines: note.lines.map(({ rfqLineId, qtyReceived }) => ({ rfqLineId, qtyDelivered: qtyReceived })),
-    }),
+    deliveriesService.correct(
+      note,
+      {
+        lines: note.lines.map(({ rfqLineId, qtyReceived }) => ({ rfqLineId, qtyDelivered: qtyReceived })),
+      },
+      note,
+    ),
   );
 
 /** Each line of the order with its `index` in a form, what is `onNote`, and what is `outstanding` beside that. */
@@ -51,7 +55,7 @@ export function useDeliveryNoteForm(order, note, onDone) {
       lines: filledLines(rows, 'qtyDelivered', note ? 'onNote' : 'outstanding'),
     },
     write: (values, id) =>
-      note ? deliveriesService.correct(note, values) : deliveriesService.issue(order, values, id),
+      note ? deliveriesService.correct(note, values, order) : deliveriesService.issue(order, values, id),
     onDone,
   });
   // A note that comes back from the outbox may hold a line that a colleague has delivered since.

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { dispatchSchema, rescheduleSchema } from '#domain/schemas/orders.js';
 import { useRole } from '../navigation/useRole';
 import { useAppForm } from '../offline/useAppForm';
@@ -11,6 +11,7 @@ import { ordersService } from '../services/ordersService';
 import { orderWithUnsent, useUnsentPapers } from './unsentPapers';
 
 const MOST_ORDERS_READ_AHEAD = 12;
+const LONGEST_WAIT_FOR_FRESH_MS = 4000;
 
 /** Whether lists show what the company buys or what it sells. A company that does both follows its chosen role. */
 export function useTradeSide() {
@@ -41,6 +42,18 @@ export function useOrder(id) {
   const query = useRecord(id && ordersService.get(id));
   const unsent = useUnsentPapers(id);
   return { ...query, data: useMemo(() => query.data && orderWithUnsent(query.data, unsent), [query.data, unsent]) };
+}
+
+/** For a form that is filled in from the order. A saved copy may be behind, so it serves only when the link fails. */
+export function useFreshOrder(id) {
+  const query = useOrder(id);
+  const [isReady, setReady] = useState(false);
+  if (!isReady && query.data && !query.isRefreshing) setReady(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), LONGEST_WAIT_FOR_FRESH_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isReady || query.error ? query : { ...query, data: undefined, isLoading: true };
 }
 
 /** `step` is `confirm` or `reschedule`. */

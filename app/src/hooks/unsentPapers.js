@@ -1,7 +1,7 @@
 // Delivery notes, receipts and invoices that are still in the queue, shown where the server will put them.
 import { useMemo } from 'react';
 import { formatQuantity, parseQuantity } from '#domain/money.js';
-import { itemsWithPreviews } from '../offline/previews';
+import { itemsWithPreviews, recordWithPreviews } from '../offline/previews';
 import { useQueuedWrites } from '../offline/queue';
 
 export function useUnsentPapers(orderId) {
@@ -10,7 +10,12 @@ export function useUnsentPapers(orderId) {
     const waiting = writes.filter(({ refusal }) => !refusal);
     const unsent = (type) =>
       itemsWithPreviews([], { type, matches: (paper) => paper.orderId === orderId }, waiting).reverse();
-    return { notes: unsent('delivery_note'), receipts: unsent('receipt'), invoices: unsent('invoice') };
+    return {
+      notes: unsent('delivery_note'),
+      receipts: unsent('receipt'),
+      invoices: unsent('invoice'),
+      withChanges: (note) => recordWithPreviews(note, note.id, waiting),
+    };
   }, [writes, orderId]);
 }
 
@@ -39,14 +44,14 @@ export function noteWithUnsent(note, { receipts, invoices }) {
 }
 
 export function orderWithUnsent(order, unsent) {
-  const newNotes = notAmong(order.deliveryNotes, unsent.notes);
-  const newlyDelivered = sumOverPapers(newNotes, 'qtyDelivered');
-  const lines = order.lines.map((line) => ({
-    ...line,
-    qtyDelivered: formatQuantity(parseQuantity(line.qtyDelivered) + newlyDelivered(line)),
-  }));
+  const notes = [...order.deliveryNotes.map(unsent.withChanges), ...notAmong(order.deliveryNotes, unsent.notes)];
+  const delivered = sumOverPapers(
+    notes.filter(({ status }) => status !== 'void'),
+    'qtyDelivered',
+  );
+  const lines = order.lines.map((line) => ({ ...line, qtyDelivered: formatQuantity(delivered(line)) }));
   const linesDelivered = lines.filter(({ qty, qtyDelivered }) => qty === qtyDelivered).length;
-  const deliveryNotes = [...order.deliveryNotes, ...newNotes].map((note) => noteWithUnsent(note, unsent));
+  const deliveryNotes = notes.map((note) => noteWithUnsent(note, unsent));
   return {
     ...{ ...order, lines, linesDelivered, deliveryNotes },
     receipts: [...order.receipts, ...notAmong(order.receipts, unsent.receipts)],

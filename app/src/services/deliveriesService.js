@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
-/** The lines of a new paper as the server will send them, each with its item. */
-function withItems(order, lines) {
-  const ordered = new Map(order.lines.map((line) => [line.rfqLineId, line]));
+/** Lines as the server will send them, each with its item from the order or note `source`. */
+function withItems(source, lines) {
+  const items = new Map(source.lines.map((line) => [line.rfqLineId, line]));
   return lines.map((line) => {
-    const { itemCode, name, description, unit, remark, substitute } = ordered.get(line.rfqLineId);
+    const { itemCode, name, description, unit, remark, substitute } = items.get(line.rfqLineId);
     return { itemCode, name, description, unit, remark, substitute, ...line };
   });
 }
@@ -48,11 +48,12 @@ export const deliveriesService = {
       edit: { screen: 'NewDeliveryNote', params: { id: order.id } },
     };
   },
-  correct: ({ id, reference }, changes) => ({
+  correct: ({ id, reference }, changes, itemSource) => ({
     method: 'PATCH',
     path: `/delivery-notes/${id}`,
     body: { ...changes, lines: delivered(changes.lines) },
     record: { type: 'delivery_note', id },
+    preview: { ...changes, lines: withItems(itemSource, delivered(changes.lines)), differences: [] },
     label: t('orders:outbox.correct', { reference }),
   }),
   void: ({ id, reference }, reason) => ({
@@ -67,6 +68,7 @@ export const deliveriesService = {
     ...newReceipt(order, receipt, order.side === 'supplier' ? 'supplier_phone' : 'ship'),
     path: `/orders/${order.id}/receipts`,
     body: receipt,
+    edit: { screen: 'SignForDelivery', params: { id: order.id } },
   }),
   attachPaper: (order, receipt, file) => ({
     ...newReceipt(order, receipt, 'stamped_paper'),

@@ -18,7 +18,7 @@ import {
 } from '../../components';
 import { useCompany } from '../../hooks/company';
 import { draftInvoice, useInvoiceForm } from '../../hooks/invoices';
-import { useOrder } from '../../hooks/orders';
+import { useFreshOrder } from '../../hooks/orders';
 import { Differences } from '../orders/Differences';
 import { NothingToDo } from '../orders/NothingToDo';
 import { Totals } from '../orders/Totals';
@@ -108,7 +108,7 @@ function NoteChoice({ order, noteId, navigation }) {
 export function NewInvoiceScreen({ route, navigation }) {
   const { t } = useTranslation('invoices');
   return (
-    <LoadedScreen query={useOrder(route.params.id)} title={t('new.title')} width="form">
+    <LoadedScreen query={useFreshOrder(route.params.id)} title={t('new.title')} width="form">
       {(order) => <NoteChoice order={order} noteId={route.params.noteId} navigation={navigation} />}
     </LoadedScreen>
   );

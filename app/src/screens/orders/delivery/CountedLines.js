@@ -4,7 +4,7 @@ import { formatQuantity } from '#domain/money.js';
 import { ListRow, Notice, NumberInput, quantityText, Section, Text, useInputColumn } from '../../../components';
 import { LineList } from '../LineList';
 
-function CountedRow({ control, name, label, column, row, item }) {
+function CountedRow({ control, name, label, column, row, item, expectation }) {
   const {
     field: { value, onChange, ref },
     fieldState: { error },
@@ -22,6 +22,9 @@ function CountedRow({ control, name, label, column, row, item }) {
         />
       }
     >
+      <Text variant="small" tone="ink" style={{ marginTop: -6 }}>
+        {expectation}
+      </Text>
       {error && (
         <Text variant="small" tone="red" role="alert">
           {error.message}
@@ -54,12 +57,12 @@ export function CountedLines({ form, rows, field, expectedAs }) {
       {Boolean(problem) && <Notice tone="red">{problem}</Notice>}
       <LineList
         lines={rows}
-        factsOf={({ expected, unit }) => [t(expectedAs, { quantity: quantityText(expected, unit) })]}
         staysInView={({ index }) => Boolean(errors.lines?.[index])}
-        renderRow={({ index, name }, item) => (
+        renderRow={({ index, name, expected, unit }, item) => (
           <CountedRow
             {...{ control, column, item }}
             row={index}
+            expectation={t(expectedAs, { quantity: quantityText(expected, unit) })}
             name={`lines.${index}.${field}`}
             label={t(`count.label.${field}`, { name })}
           />

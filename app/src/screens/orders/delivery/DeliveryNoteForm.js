@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, DayField, joinFacts, LoadedScreen, Screen, TextField } from '../../../components';
 import { useDeliveryNote, useDeliveryNoteForm } from '../../../hooks/deliveries';
-import { useOrder } from '../../../hooks/orders';
+import { useFreshOrder } from '../../../hooks/orders';
 import { NothingToDo } from '../NothingToDo';
 import { CountedLines } from './CountedLines';
 
@@ -35,7 +35,7 @@ function DeliveryNoteForm({ order, note, title, onDone }) {
 export function NewDeliveryNoteScreen({ route, navigation }) {
   const { t } = useTranslation('orders');
   return (
-    <LoadedScreen query={useOrder(route.params.id)} title={t('note.title')} width="form">
+    <LoadedScreen query={useFreshOrder(route.params.id)} title={t('note.title')} width="form">
       {(order) => <DeliveryNoteForm order={order} title={t('note.title')} onDone={() => navigation.goBack()} />}
     </LoadedScreen>
   );
@@ -44,7 +44,7 @@ export function NewDeliveryNoteScreen({ route, navigation }) {
 export function CorrectDeliveryNoteScreen({ route, navigation }) {
   const { t } = useTranslation('orders');
   const noteQuery = useDeliveryNote(route.params.id);
-  const orderQuery = useOrder(noteQuery.data?.orderId);
+  const orderQuery = useFreshOrder(noteQuery.data?.orderId);
   return (
     <LoadedScreen query={noteQuery.data ? orderQuery : noteQuery} title={t('correct.action')} width="form">
       {(order) => (

@@ -22,7 +22,7 @@ export function ReceiptCard({ receipt: { id, source, date, signerName, signature
       </Card>
       <Attachments
         path={`/receipts/${id}/documents`}
-        title={t(isPaper ? 'paper.title' : 'receipt.photos')}
+        title={t(isPaper ? 'documents:title' : 'receipt.photos')}
         imagesOnly={!isPaper}
       />
     </>

@@ -11,11 +11,12 @@ import {
   Screen,
   Section,
   Sheet,
+  Stack,
   Text,
   TextField,
 } from '../../../components';
 import { useReceiptForm } from '../../../hooks/deliveries';
-import { useOrder } from '../../../hooks/orders';
+import { useFreshOrder } from '../../../hooks/orders';
 import { useLeaveWarning } from '../../../offline/useLeaveWarning';
 import { FileSources } from '../../documents/FileSources';
 import { PickedFiles } from '../../documents/PickedFiles';
@@ -45,7 +46,9 @@ function SignatureSheet({ form, hasNote, onClose }) {
       }
     >
       <Text tone="soft">{summary}</Text>
-      <SignaturePad control={form.control} name="signature" label={signerName} />
+      <Stack style={{ paddingBottom: 12 }}>
+        <SignaturePad control={form.control} name="signature" label={signerName} />
+      </Stack>
     </Sheet>
   );
 }
@@ -145,7 +148,7 @@ export function SignForDeliveryScreen({ route, navigation, onPaper }) {
   const { id, noteId } = route.params;
   const title = t(onPaper ? 'paper.title' : 'sign.action');
   return (
-    <LoadedScreen query={useOrder(id)} title={title} width="form">
+    <LoadedScreen query={useFreshOrder(id)} title={title} width="form">
       {(order) => <DeliveryChoice {...{ order, noteId, title, onPaper }} onDone={() => navigation.goBack()} />}
     </LoadedScreen>
   );

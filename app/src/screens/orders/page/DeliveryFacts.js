@@ -9,7 +9,7 @@ export function ShipCard({ order }) {
   const { t } = useTranslation('orders');
   const call = callOf(order);
   const whereAndWhen = call
-    ? joinFacts(call.berth, t('ship.sails', { time: timeText(call.etd) }))
+    ? joinFacts(call.berth, t('ship.sails', { time: timeText(call.etd) }).replace(/ /g, '\u00a0'))
     : t('ship.requiredBy', { day: dayText(order.requiredBy) });
   return (
     <RecordCard

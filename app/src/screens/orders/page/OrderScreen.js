@@ -19,7 +19,7 @@ function OrderPage({ order, onRefresh }) {
   const { all, primary, secondary, menu, sheet } = useOrderActions(order);
   const isOffice = order.side !== 'crew';
   const other = order.side === 'supplier' ? 'buyer' : 'supplier';
-  const payable = isOffice && !order.cancelledAt && moneyText(order.payable, order.currency);
+  const payable = isOffice && !order.cancelledAt && (isDesk || !secondary) && moneyText(order.payable, order.currency);
 
   return (
     <Screen
