@@ -3,7 +3,23 @@ import { planCall } from '#test/portCalls.js';
 import { inDays, placeOrder } from '#test/supply.js';
 import { createVessel } from '#test/vessels.js';
 import { movePortCall, pickNewEta, savePortCall } from './support/fleetSteps.js';
-import { button, choose, chooseFile, confirmWith, expect, expectFinished, fill, goOffline, goOnline, goTo, pickDay, press, sheet, test, text } from './support/index.js';
+import {
+  button,
+  choose,
+  chooseFile,
+  confirmWith,
+  expect,
+  expectFinished,
+  fill,
+  goOffline,
+  goOnline,
+  goTo,
+  pickDay,
+  press,
+  sheet,
+  test,
+  text,
+} from './support/index.js';
 
 const FLEET_LIST = `Fleet list
 IMO NUMBER,Vessel Name,Ship Type,Deadweight Tons
@@ -44,13 +60,18 @@ test('a fleet list is checked, completed for all rows at once, and added', async
   await expect(page).toHaveURL(/vesselId=/);
 });
 
-test('moving a port call shows the order that will miss the ship, on the form, the vessel, Fleet and Home', async ({ openAs }) => {
+test('moving a port call shows the order that will miss the ship, on the form, the vessel, Fleet and Home', async ({
+  openAs,
+}) => {
   const owner = await createOwner();
   const { id } = await createVessel(owner);
   const page = await openAs(owner, `/fleet/${id}`);
   await press(page, 'Add port call');
   await choose(page, 'Port', 'Singapore');
-  for (const [label, days] of [['ETA', 5], ['ETD', 6]]) {
+  for (const [label, days] of [
+    ['ETA', 5],
+    ['ETD', 6],
+  ]) {
     await pickDay(page, label, inDays(days));
     await fill(page, `${label}, time`, '0600');
   }
@@ -77,15 +98,19 @@ test('moving a port call shows the order that will miss the ship, on the form, t
   await expectFinished(page, 'home');
 });
 
-test('a call that is moved offline shows its risk at once, and is sent later', { tag: '@anyWidth' }, async ({ openAs }) => {
-  const { owner, vessel, request } = await planCall();
-  const { order } = await placeOrder({ owner, request, quote: { leadDays: 5 } });
-  const page = await openAs(owner, `/fleet/${vessel.id}`);
-  await expect(text(page, 'Due at Singapore')).toBeVisible();
-  await goOffline(page);
-  await movePortCall(page, 'Singapore', inDays(2));
-  await expect(button(page, /Singapore.*Waiting to send/)).toBeVisible();
-  await expect(text(page, 'An order will miss the ship')).toBeVisible();
-  await goOnline(page);
-  await expect.poll(() => owner.get(`/orders/${order.id}`)).toMatchObject({ atRisk: true });
-});
+test(
+  'a call that is moved offline shows its risk at once, and is sent later',
+  { tag: '@anyWidth' },
+  async ({ openAs }) => {
+    const { owner, vessel, request } = await planCall();
+    const { order } = await placeOrder({ owner, request, quote: { leadDays: 5 } });
+    const page = await openAs(owner, `/fleet/${vessel.id}`);
+    await expect(text(page, 'Due at Singapore')).toBeVisible();
+    await goOffline(page);
+    await movePortCall(page, 'Singapore', inDays(2));
+    await expect(button(page, /Singapore.*Waiting to send/)).toBeVisible();
+    await expect(text(page, 'An order will miss the ship')).toBeVisible();
+    await goOnline(page);
+    await expect.poll(() => owner.get(`/orders/${order.id}`)).toMatchObject({ atRisk: true });
+  },
+);

@@ -1,6 +1,18 @@
 import { createOwner } from '#test/accounts.js';
 import { createVessel } from '#test/vessels.js';
-import { button, choose, confirmWith, expect, expectFinished, fill, goTo, menuAction, press, test, text } from './support/index.js';
+import {
+  button,
+  choose,
+  confirmWith,
+  expect,
+  expectFinished,
+  fill,
+  goTo,
+  menuAction,
+  press,
+  test,
+  text,
+} from './support/index.js';
 
 test('acceptance check 2: IMO 9074729 is saved and 9074728 is rejected', async ({ openAs }) => {
   const owner = await createOwner();

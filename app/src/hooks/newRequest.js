@@ -4,6 +4,8 @@ import { requiredByFor, rfqLife } from '#domain/rfqs.js';
 import { useList } from '../query/useList';
 import { useRecord } from '../query/useRecord';
 import { ordersService } from '../services/ordersService';
+import { portCallsService } from '../services/portCallsService';
+import { reviewsService } from '../services/reviewsService';
 import { vesselsService } from '../services/vesselsService';
 import { useSession } from '../session/session';
 import { newLine } from './requestDraft';
@@ -23,7 +25,7 @@ export function useWholeFleet() {
 
 export function useComingCalls(vesselId) {
   const today = useCompanyToday();
-  const calls = useList(vesselId && { path: `/vessels/${vesselId}/port-calls` });
+  const calls = useList(vesselId && portCallsService.list(vesselId));
   return { ...calls, items: calls.items.filter(({ etd }) => etd >= today) };
 }
 
@@ -50,19 +52,23 @@ function repeatOf({ title, port, portName, lines, supplier, suppliers = [] }) {
 }
 
 /** A new draft as a query: with the only vessel or the one named, its port call, and what it repeats. */
-export function useNewRequest({ vesselId, portCallId, fromRequest, fromOrder } = {}) {
+export function useNewRequest({ vesselId, portCallId, supplierId, fromRequest, fromOrder } = {}) {
   const isCrew = useSession(({ user }) => user?.companyRole === 'crew');
   const today = useCompanyToday();
   const fleet = useWholeFleet();
   const request = useRequest(fromRequest);
   const order = useRecord(fromOrder && ordersService.get(fromOrder));
-  const source = fromOrder ? order : request;
+  const supplier = useRecord(supplierId && reviewsService.companyPage(supplierId));
+  const source = (fromOrder && order) || (supplierId && supplier) || request;
   const calls = useComingCalls(portCallId && vesselId);
   const {
     suppliers = [],
     invitedSupplierIds,
     ...repeated
-  } = useMemo(() => (source.data ? repeatOf(source.data) : {}), [source.data]);
+  } = useMemo(
+    () => (source.data ? repeatOf(supplierId ? { supplier: source.data, lines: [] } : source.data) : {}),
+    [source.data, supplierId],
+  );
   if (source.error) return source;
   if (fleet.isLoading || source.isLoading || calls.isLoading) return { isLoading: true };
 

@@ -6,9 +6,9 @@ const FRESH_FOR_MS = 15_000;
 const STEADY_FRESH_FOR_MS = 10 * 60 * 1000;
 
 // A read is its own cache key, so no feature keeps a list of keys.
-const sharedOptions = (kind, { path, params, type, matches, isSteady }) => ({
+const sharedOptions = (kind, { path, params, type, matches, isSteady, isSummary }) => ({
   queryKey: [{ kind, type, path, params: presentParams(params) }],
-  meta: { matches, isSteady },
+  meta: { matches, isSteady, isSummary },
   staleTime: isSteady ? STEADY_FRESH_FOR_MS : FRESH_FOR_MS,
 });
 

@@ -45,7 +45,8 @@ export const refreshAll = () => markStale(() => true);
 /** A record has changed. Any list or summary may gain it; a page about one record is touched only if it names it. */
 export const noteChange = (id) =>
   markStale(
-    ({ queryKey: [{ path }], state }) => !RECORD_ID.test(path) || (path + JSON.stringify(state.data)).includes(id),
+    ({ queryKey: [{ path }], meta, state }) =>
+      meta?.isSummary || !RECORD_ID.test(path) || (path + JSON.stringify(state.data)).includes(id),
   );
 
 function listAfter({ method, creates, record }, fields, { queryKey: [{ params }], meta, state: { data } }) {

@@ -11,8 +11,8 @@ export const vesselsService = {
     matches: ({ name, imo, status }) =>
       status === (params?.status || status) && foldText(`${name} ${imo}`).includes(foldText(params?.q ?? '')),
   }),
-  get: (id) => ({ path: `/vessels/${id}`, ...record(id) }),
-  spend: (id) => ({ path: `/vessels/${id}/spend` }),
+  get: (id) => ({ path: `/vessels/${id}`, ...record(id), isSummary: true }),
+  spend: (id) => ({ path: `/vessels/${id}/spend`, isSummary: true }),
   add: (vessel, id) => ({
     method: 'POST',
     path: '/vessels',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  ActionBar,
   BarChart,
   Button,
   Card,
@@ -20,6 +21,7 @@ import {
   Text,
 } from '../../components';
 import { useCompanyPage, useCompanyReviews } from '../../hooks/reviews';
+import { useSession } from '../../session/session';
 import { ReviewRow } from './ReviewRow';
 
 function TrackRecord({ company: { ratingAvg, ratingCount, deliveries, shipments } }) {
@@ -99,16 +101,24 @@ function Reviews({ reviews }) {
   );
 }
 
-export function CompanyScreen({ route }) {
+export function CompanyScreen({ route, navigation }) {
   const { t } = useTranslation('companies');
   const query = useCompanyPage(route.params.id);
   const reviews = useCompanyReviews(route.params.id);
+  const own = useSession(({ company }) => company);
+  const sellsToUs = ({ id, roles }) => id !== own.id && roles.includes('supplier') && own.roles.includes('owner');
+  const requestQuote = {
+    label: t('requestQuote'),
+    onPress: () => navigation.navigate('RequestEditor', { supplierId: route.params.id }),
+  };
+
   return (
     <LoadedScreen query={query} title={t('title')}>
       {(company) => (
         <Screen
           overline={joinFacts(...company.roles.map((role) => t(`role.${role}`)))}
           title={company.name}
+          footer={sellsToUs(company) && <ActionBar primary={requestQuote} />}
           onRefresh={() => Promise.all([query.refetch(), reviews.refetch()])}
         >
           <TrackRecord company={company} />

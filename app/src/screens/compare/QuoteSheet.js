@@ -71,6 +71,11 @@ export function QuoteSheet({ comparison, quote, onChoose, onClose }) {
           title={t('quotes:request.quotePdf')}
           onPress={() => openPdf(quote, `${t('quotes:request.pdfName', request)} ${supplier.name}`)}
         />
+        <ListRow
+          icon="star"
+          title={t('companies:openPage')}
+          onPress={() => navigation.navigate('Company', { id: supplier.id })}
+        />
         {threadId && (
           <ListRow
             icon="chatbubbles"

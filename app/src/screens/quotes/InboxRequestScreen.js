@@ -50,6 +50,7 @@ function Particulars({ request, navigation }) {
           title={buyer.name}
           subtitle={buyer.countryName}
           trailing={<Rating value={buyer.ratingAvg} count={buyer.ratingCount} />}
+          onPress={() => navigation.navigate('Company', { id: buyer.id })}
         />
         {threadId && (
           <ListRow

@@ -1,11 +1,10 @@
 import { todayIn } from '#domain/days.js';
 import { requiredByFor } from '#domain/rfqs.js';
-import { findVessel, visibleVessels } from '#features/fleet/policy.js';
-import { PortCall } from '#models/fleet.js';
+import { findVessel, lockPortCall } from '#features/fleet/policy.js';
 import { Rfq } from '#models/rfqs.js';
 import { nextReference } from '#platform/database/counters.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
-import { forbidden, invalidField, notFound } from '#platform/errors.js';
+import { forbidden, invalidField } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { buyingSide } from '../policy.js';
 import { replaceInvitations } from './inviteSuppliers.js';
@@ -13,10 +12,7 @@ import { lockRfq } from './lockRfq.js';
 import { replaceLines } from './replaceLines.js';
 
 async function detailsOfPortCall(actor, { portCallId, vesselId, requiredBy }) {
-  const call = await PortCall.findByPk(portCallId, {
-    include: { association: 'vessel', where: visibleVessels(actor) },
-  });
-  if (!call) throw notFound('port call');
+  const { call } = await lockPortCall(actor, portCallId);
   if (vesselId && vesselId !== call.vesselId) throw invalidField('portCallId', 'This port call is another vessel’s.');
   return {
     vesselId: call.vesselId,

@@ -4,6 +4,7 @@ import { portName } from '#domain/ports.js';
 import { quoteLife, quoteStanding } from '#domain/quotes.js';
 import { notify } from '#features/notifications/notify.js';
 import { Quote } from '#models/quotes.js';
+import { announceChange } from '#platform/realtime/publish.js';
 
 /** Each supplier with a quote that can still be accepted on one of these requests, and that request. */
 async function findQuoting(requests) {
@@ -34,6 +35,7 @@ export async function tellSuppliers({ call, orders = [], requests = [] }, { titl
     });
   }
   for (const [supplierId, notice] of notices) await notify({ companyIds: [supplierId] }, { title, ...notice });
+  await announceChange({ companyIds: [...notices.keys()] }, 'vessel', call.vesselId);
 }
 
 /** It leaves out berth and agent, which a supplier without an order may not see. */

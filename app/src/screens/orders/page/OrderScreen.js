@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, Columns, LoadedScreen, moneyText, Screen, useIsDesk } from '../../../components';
 import { useOrder } from '../../../hooks/orders';
 import { PartyCard } from '../../bids/PartyCard';
+import { RecordReviews } from '../../companies/RecordReviews';
 import { Attachments } from '../../documents/Attachments';
 import { Totals } from '../Totals';
 import { DeliveryFacts, ShipCard } from './DeliveryFacts';
@@ -52,6 +53,7 @@ function OrderPage({ order, onRefresh }) {
         <OrderLines order={order} />
         {isOffice && <Totals document={order} />}
         <OrderPapers order={order} />
+        <RecordReviews type="order" record={order} />
         {isDesk && <OrderHistory steps={order.timeline} />}
       </Columns>
       {sheet}
