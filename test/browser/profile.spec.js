@@ -54,35 +54,39 @@ test('an admin sets the company’s ports, rates and invoice details', async ({ 
     });
 });
 
-test('a crew member joins by a link, and is signed out at once when removed', async ({ openAs, page: newcomer }) => {
-  const owner = await createOwner({ name: LONG_NAME });
-  await createVessel(owner);
-  const admin = await openAs(owner, '/profile/colleagues');
-  await press(admin, 'Invite a colleague');
-  await sheet(admin).getByRole('radio', { name: 'Crew' }).click();
-  await choose(admin, 'Vessel', 'Polar Tern');
-  await expectFinished(admin, 'invite');
-  await confirmWith(admin, 'Create invitation');
-  const link = await text(admin, /\/join\//).textContent();
-  await expectFinished(admin, 'invitation');
+test(
+  'a crew member joins by a link, and is signed out once removed',
+  { tag: '@anyWidth' },
+  async ({ openAs, page: newcomer }) => {
+    const owner = await createOwner({ name: LONG_NAME });
+    await createVessel(owner);
+    const admin = await openAs(owner, '/profile/colleagues');
+    await press(admin, 'Invite a colleague');
+    await sheet(admin).getByRole('radio', { name: 'Crew' }).click();
+    await choose(admin, 'Vessel', 'Polar Tern');
+    await expectFinished(admin, 'invite');
+    await confirmWith(admin, 'Create invitation');
+    const link = await text(admin, /\/join\//).textContent();
+    await expectFinished(admin, 'invitation');
 
-  await newcomer.goto(link);
-  await expect(text(newcomer, 'Crew of Polar Tern')).toBeVisible();
-  await expectFinished(newcomer, 'join');
-  await press(newcomer, 'Create an account');
-  await fill(newcomer, 'Your name', 'Chief Officer');
-  await fill(newcomer, 'Work e-mail', newEmail());
-  await fill(newcomer, 'Password', PASSWORD);
-  await press(newcomer, 'Create account');
-  await press(newcomer, 'Accept invitation');
-  await expect(newcomer.getByRole('link', { name: 'Home' })).toBeVisible();
+    await newcomer.goto(link);
+    await expect(text(newcomer, 'Crew of Polar Tern')).toBeVisible();
+    await expectFinished(newcomer, 'join');
+    await press(newcomer, 'Create an account');
+    await fill(newcomer, 'Your name', 'Chief Officer');
+    await fill(newcomer, 'Work e-mail', newEmail());
+    await fill(newcomer, 'Password', PASSWORD);
+    await press(newcomer, 'Create account');
+    await press(newcomer, 'Accept invitation');
+    await expect(newcomer.getByRole('link', { name: 'Home' })).toBeVisible();
 
-  await text(admin, 'People').click();
-  await expect(button(admin, /Chief Officer/)).toBeVisible();
-  await expectFinished(admin, 'colleagues');
-  await press(admin, /Chief Officer/);
-  await expectFinished(admin, 'colleague');
-  await confirmWith(admin, 'Remove');
-  await confirmWith(admin, 'Remove colleague');
-  await expect(button(newcomer, 'Sign in')).toBeVisible();
-});
+    await text(admin, 'People').click();
+    await expect(button(admin, /Chief Officer/)).toBeVisible();
+    await expectFinished(admin, 'colleagues');
+    await press(admin, /Chief Officer/);
+    await expectFinished(admin, 'colleague');
+    await confirmWith(admin, 'Remove');
+    await confirmWith(admin, 'Remove colleague');
+    await expect(button(newcomer, 'Sign in')).toBeVisible();
+  },
+);
