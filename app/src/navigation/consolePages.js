@@ -5,6 +5,34 @@
  */
 export const consolePages = {
   StaffQueue: { path: '', group: 'work', icon: 'file-tray-full', label: 'staff:queue.title' },
+  StaffTickets: {
+    path: 'tickets',
+    group: 'work',
+    icon: 'help-buoy',
+    label: 'staff:work.ticket_other',
+    work: ['ticket'],
+    record: 'StaffTicket',
+  },
+  StaffTicket: { path: 'tickets/:id', parent: 'StaffTickets' },
+  StaffDisputes: {
+    path: 'disputes',
+    group: 'work',
+    icon: 'flag',
+    label: 'staff:work.dispute_other',
+    work: ['dispute'],
+    record: 'StaffDispute',
+  },
+  StaffDispute: { path: 'disputes/:id', parent: 'StaffDisputes' },
+  StaffConsultations: {
+    path: 'consultations',
+    group: 'work',
+    icon: 'calendar',
+    label: 'staff:work.consultation_other',
+    work: ['consultation'],
+    record: 'StaffConsultation',
+  },
+  StaffConsultation: { path: 'consultations/:id', parent: 'StaffConsultations' },
+  StaffCompanies: { path: 'companies', group: 'marketplace', icon: 'business', label: 'staff:companies.title' },
 
   StaffOperator: { path: 'operator', group: 'operator', icon: 'settings', label: 'staff:operator.title' },
   StaffLog: { path: 'log', group: 'operator', icon: 'reader', label: 'staff:activity.title' },

@@ -10,7 +10,7 @@ export function useMenu() {
   const { menuScreens } = useContext(DirectoryContext);
   const { role, roles } = useRole();
   const isStaff = useSession(({ user }) => user?.staff);
-  const audiences = ['everyone', ...roles, role !== 'crew' && 'office', isStaff && 'staff'];
+  const audiences = role ? ['everyone', ...roles, role !== 'crew' && 'office', isStaff && 'staff'] : [];
   const isListed = ({ menu }) => [...(menu.for ?? []), ...(menu.tabFor ?? [])].some((one) => audiences.includes(one));
   const isTab = ({ menu }) => menu.tabFor?.some((one) => one === role || one === 'everyone');
 

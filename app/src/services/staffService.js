@@ -6,5 +6,11 @@ export const staffService = {
   log: (params) => ({ path: '/staff/log', params }),
   operator: () => ({ path: '/staff/operator' }),
   changeOperator: (body) => ({ method: 'PATCH', path: '/staff/operator', body }),
+  companies: (params) => ({ path: '/staff/companies', params }),
+  company: (id) => ({ path: `/staff/companies/${id}` }),
+  suspend: ({ id }, reason) => ({ method: 'POST', path: `/staff/companies/${id}/suspend`, body: { reason } }),
+  reinstate: ({ id }) => ({ method: 'POST', path: `/staff/companies/${id}/reinstate` }),
+  askForCode: () => ({ method: 'POST', path: '/staff/console-code', savesNothing: true }),
+  spendCode: (code) => ({ method: 'POST', path: '/auth/console', body: { code }, savesNothing: true }),
   send: (call) => client.request(call),
 };

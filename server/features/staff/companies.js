@@ -45,10 +45,10 @@ export async function lookUpCompanies({ q, status, ...page }) {
 export async function readCompanyForStaff(companyId) {
   const company = await Company.findByPk(companyId);
   if (!company) throw notFound('company');
-  const { email, phone, address, taxNumber, timeZone, suspendedAt } = company;
+  const { email, phone, address, taxNumber } = company;
   return {
     ...presentCompany(company),
-    ...{ email, phone, address, taxNumber, timeZone, suspendedAt },
+    ...{ email, phone, address, taxNumber },
     users: await User.findAll({
       where: { companyId },
       attributes: ['id', 'name', 'email', 'phone', 'companyRole'],

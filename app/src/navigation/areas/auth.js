@@ -6,7 +6,7 @@ export const auth = {
     SignUp: { path: 'sign-up', phases: ['signedOut'] },
     ForgotPassword: { path: 'forgot-password', phases: ['signedOut'] },
     ResetPassword: { path: 'reset-password', phases: ['signedOut'] },
-    CompanySetup: { path: 'welcome', phases: ['setup'], forNewcomers: true },
-    Join: { path: 'join/:code', phases: ['signedOut', 'setup', 'member'], bare: true },
+    CompanySetup: { path: 'welcome', phases: ['setup', 'staff'], forNewcomers: true },
+    Join: { path: 'join/:code', phases: ['signedOut', 'setup', 'staff', 'member'], bare: true },
   },
 };

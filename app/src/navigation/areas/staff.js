@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { consolePages } from '../consolePages';
 
 const screens = Object.fromEntries(
@@ -12,6 +13,14 @@ export const staff = {
   screens: {
     ...screens,
     StaffQueue: { ...screens.StaffQueue, menu: { icon: 'shield-checkmark', for: ['staff'], group: 'account' } },
+    ...(Platform.OS === 'web' && {
+      StaffEntry: { path: 'staff/enter', bare: true, phases: ['signedOut', 'setup', 'staff', 'member'] },
+    }),
   },
-  records: { staff_queue: 'StaffQueue' },
+  records: {
+    staff_queue: 'StaffQueue',
+    staff_ticket: 'StaffTicket',
+    staff_dispute: 'StaffDispute',
+    staff_consultation: 'StaffConsultation',
+  },
 };

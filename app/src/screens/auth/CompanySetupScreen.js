@@ -26,6 +26,9 @@ export function CompanySetupScreen({ route, navigation }) {
       </MoreOptions>
       <SubmitButton form={form} label={t('setup.submit')} />
       <InvitationLinkField />
+      {user.staff && (
+        <Button kind="secondary" label={t('staff:title')} onPress={() => navigation.popTo('StaffQueue')} />
+      )}
       <OtherWay question={t('setup.signedInAs', { email: user.email })} label={t('action.signOut')} onPress={signOut} />
       <Row justify="center">
         <Button

@@ -5,6 +5,7 @@ import { useOpenDocument } from '../../hooks/documents';
 import { PartyCard } from '../bids/PartyCard';
 import { RecordStatus } from '../bids/RecordStatus';
 import { RecordReviews } from '../companies/RecordReviews';
+import { useTicketAction } from '../tickets/Dispute';
 import { laycanText, otherSideOf, rateText, routeText } from './charterText';
 import { RateCard } from './RateCard';
 import { VesselCard } from './VesselCard';
@@ -14,6 +15,7 @@ function Fixture({ fixture, navigation, onRefresh }) {
   const { t } = useTranslation('charter');
   const completeFixture = useCompleteFixture();
   const cancelFixture = useCancelFixture();
+  const askSupport = useTicketAction('fixture', fixture);
   const openDocument = useOpenDocument();
   const { id, reference, vessel } = fixture;
   const can = (action) => fixture.actions.includes(action);
@@ -54,6 +56,7 @@ function Fixture({ fixture, navigation, onRefresh }) {
           icon: 'compass',
           onPress: () => navigation.navigate('CharterRequest', { id: fixture.requestId }),
         },
+        askSupport,
         can('cancel') && { label: t('cancel.action'), icon: 'close-circle', destructive: true, onPress: cancel },
       ]}
       footer={

@@ -8,3 +8,4 @@ export { FixturesScreen } from './FixturesScreen';
 export { ListingEditorScreen } from './ListingEditorScreen';
 export { ListingScreen } from './ListingScreen';
 export { OfferEditorScreen } from './OfferEditorScreen';
+export { StaffView } from './StaffView';

@@ -6,6 +6,7 @@ import { PartyCard } from '../bids/PartyCard';
 import { RecordStatus } from '../bids/RecordStatus';
 import { RecordReviews } from '../companies/RecordReviews';
 import { Attachments } from '../documents/Attachments';
+import { DisputeNotice, useDisputeAction } from '../tickets/Dispute';
 import { ConsignmentCard } from './ConsignmentCard';
 import { otherSideOf, routeText } from './freightText';
 import { PriceCard } from './PriceCard';
@@ -18,6 +19,7 @@ function Shipment({ shipment, navigation, onRefresh }) {
   const { t } = useTranslation('freight');
   const closeShipment = useCloseShipment();
   const cancelShipment = useCancelShipment();
+  const dispute = useDisputeAction('shipment', shipment);
   const { id, reference, status, side } = shipment;
   const can = (action) => shipment.actions.includes(action);
 
@@ -63,11 +65,12 @@ function Shipment({ shipment, navigation, onRefresh }) {
           icon: 'copy',
           onPress: () => navigation.navigate('FreightRequestEditor', { like: shipment.requestId }),
         },
+        dispute,
         can('cancel') && { label: t('cancel.action'), icon: 'close-circle', destructive: true, onPress: cancel },
       ]}
       footer={primary && <ActionBar primary={primary} secondary={secondary} />}
     >
-      {status === 'disputed' && <Notice tone="red">{t('shipment.frozen')}</Notice>}
+      <DisputeNotice type="shipment" record={shipment} />
       {status === 'cancelled' && (
         <Notice
           tone="grey"

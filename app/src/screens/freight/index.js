@@ -5,3 +5,4 @@ export { FreightScreen } from './FreightScreen';
 export { MilestoneEditorScreen, TransportEditorScreen } from './shipmentEditors';
 export { ShipmentScreen } from './ShipmentScreen';
 export { ShipmentsScreen } from './ShipmentsScreen';
+export { StaffView } from './StaffView';

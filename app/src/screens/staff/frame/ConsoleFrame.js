@@ -1,47 +1,36 @@
-import { useContext, useState } from 'react';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Row, ScreenContext, Sheet, Stack } from '../../../components';
+import { ErrorState, Screen, ScreenContext, Skeleton, Stack, useIsDesk } from '../../../components';
+import { WebView } from '../../../device/WebView';
+import { useEntryAddress } from '../../../hooks/consoleEntry';
 import { consolePages } from '../../../navigation/consolePages';
-import { colors, sizes } from '../../../theme';
-import { PageLinks } from './PageLinks';
-import { TopBar } from './TopBar';
+import { useSession } from '../../../session/session';
+import { sizes } from '../../../theme';
+import { AccountMenu } from './AccountMenu';
 
-// The narrowest tablet, held upright.
-const SIDEBAR_FROM = 744;
-
-export function ConsoleFrame({ route, children }) {
+function ConsoleView({ route }) {
   const { t } = useTranslation('staff');
-  const context = useContext(ScreenContext);
-  const hasSidebar = useWindowDimensions().width >= SIDEBAR_FROM;
-  const [isMenuOpen, setMenuOpen] = useState(false);
-  const { parent } = consolePages[route.name];
-  const links = <PageLinks current={parent ?? route.name} onOpen={() => setMenuOpen(false)} />;
-
+  const gutter = useIsDesk() ? sizes.deskGutter : sizes.gutter;
+  const path = consolePages[route.name].path.replace(':id', route.params?.id);
+  const { address, error, retry } = useEntryAddress(path ? `/staff/${path}` : '/staff');
+  if (!address) return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />;
   return (
-    <Stack gap={0} grow>
-      <TopBar onMenu={hasSidebar ? undefined : () => setMenuOpen(true)} />
-      <Row gap={0} align="stretch" grow>
-        {hasSidebar ? (
-          <ScrollView style={styles.sidebar}>{links}</ScrollView>
-        ) : (
-          <Sheet open={isMenuOpen} title={t('title')} onClose={() => setMenuOpen(false)}>
-            {links}
-          </Sheet>
-        )}
-        <ScreenContext value={{ ...context, onBack: parent && context.onBack }}>{children}</ScreenContext>
-      </Row>
+    <Stack grow style={{ marginHorizontal: -gutter }}>
+      <WebView path={address} title={t('title')} />
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({
-  sidebar: {
-    flexGrow: 0,
-    width: sizes.sidebar,
-    padding: 14,
-    borderRightWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-});
+/** In the phone app a console page is the web build's, in a WebView. Only the one in view signs in. */
+export function ConsoleFrame({ route, navigation }) {
+  const { t } = useTranslation('staff');
+  const context = useContext(ScreenContext);
+  const hasCompany = useSession(({ company }) => Boolean(company));
+  return (
+    <ScreenContext value={{ ...context, onBack: navigation.canGoBack() ? context.onBack : undefined }}>
+      <Screen scroll={false} width="full" title={t('title')} accessory={!hasCompany && <AccountMenu />}>
+        {context.isFocused && <ConsoleView route={route} />}
+      </Screen>
+    </ScreenContext>
+  );
+}

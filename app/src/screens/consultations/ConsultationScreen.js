@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { CONSULTATION_TOPICS } from '#domain/consultations.js';
+import { ActionBar, LoadedScreen, Notice, Screen } from '../../components';
+import { useCancelConsultation, useConsultation } from '../../hooks/consultations';
+import { BookingCard } from './BookingCard';
+import { slotText } from './consultationText';
+
+const WEB_LINK = /https?:\/\/\S*[^\s.,;)]/;
+
+function Booking({ booking, navigation, onRefresh }) {
+  const { t } = useTranslation('consultations');
+  const cancelBooking = useCancelConsultation();
+  const { status, topic, question, place } = booking;
+  const link = status === 'confirmed' && place.match(WEB_LINK)?.[0];
+
+  const cancelQuestion = {
+    title: t('cancel.title'),
+    message: slotText(booking),
+    confirmLabel: t('cancel.action'),
+    cancelLabel: t('cancel.keep'),
+    destructive: true,
+  };
+  const cancel = booking.actions.includes('cancel') && {
+    label: t('cancel.action'),
+    onPress: () => cancelBooking(cancelQuestion, booking),
+  };
+  const join = link && { label: t('join'), icon: 'videocam', onPress: () => Linking.openURL(link) };
+  const bookAgain = ['cancelled', 'done'].includes(status) && {
+    label: t('bookAgain'),
+    onPress: () => navigation.navigate('NewConsultation', { topic, question: question ?? undefined }),
+  };
+
+  return (
+    <Screen
+      width="form"
+      overline={t('consultation')}
+      title={CONSULTATION_TOPICS[topic]}
+      onRefresh={onRefresh}
+      footer={(join || bookAgain || cancel) && <ActionBar primary={join || bookAgain} secondary={cancel} />}
+    >
+      {status === 'requested' && !booking.isUnsent && <Notice tone="grey">{t('awaitsStaff')}</Notice>}
+      <BookingCard booking={booking} />
+    </Screen>
+  );
+}
+
+export function ConsultationScreen({ route, navigation }) {
+  const { t } = useTranslation('consultations');
+  const query = useConsultation(route.params.id);
+  return (
+    <LoadedScreen query={query} title={t('consultation')} width="form">
+      {(booking) => <Booking booking={booking} navigation={navigation} onRefresh={query.refetch} />}
+    </LoadedScreen>
+  );
+}

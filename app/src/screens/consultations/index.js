@@ -1,0 +1,3 @@
+export { ConsultationScreen } from './ConsultationScreen';
+export { ConsultationsScreen } from './ConsultationsScreen';
+export { NewConsultationScreen } from './NewConsultationScreen';

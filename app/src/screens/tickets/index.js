@@ -1,0 +1,3 @@
+export { NewTicketScreen } from './NewTicketScreen';
+export { TicketScreen } from './TicketScreen';
+export { TicketsScreen } from './TicketsScreen';
