@@ -19,7 +19,7 @@ export { Notice } from './feedback/Notice';
 export { Skeleton } from './feedback/Skeleton';
 export { useLazyModule } from './feedback/useLazyModule';
 export { CheckboxField, ChipsField, ChoiceField, StarsField, SwitchField } from './fields/choices';
-export { Field, formField } from './fields/Field';
+export { Field, FieldNote, formField } from './fields/Field';
 export { Input } from './fields/Input';
 export { MoreOptions } from './fields/MoreOptions';
 export { NumberField, NumberInput } from './fields/NumberField';

@@ -13,6 +13,7 @@ export const authService = {
   resetPassword: (reset) => post('/auth/reset-password', reset),
   startSocialSignIn: (providerId, returnTo) => post(`/auth/social/${providerId}/start`, { returnTo }),
   signInSocially: ({ providerId, ...proof }) => post(`/auth/social/${providerId}`, proof),
+  spendConsoleCode: (code) => post('/auth/console', { code }),
   acceptInvitation: (code) => post(`${invitationPath(code)}/accept`, {}),
   invitation: (code) => ({ path: invitationPath(code), isSteady: true }),
   options: () => ({ path: '/auth/options', isSteady: true }),

@@ -11,6 +11,5 @@ export const staffService = {
   suspend: ({ id }, reason) => ({ method: 'POST', path: `/staff/companies/${id}/suspend`, body: { reason } }),
   reinstate: ({ id }) => ({ method: 'POST', path: `/staff/companies/${id}/reinstate` }),
   askForCode: () => ({ method: 'POST', path: '/staff/console-code', savesNothing: true }),
-  spendCode: (code) => ({ method: 'POST', path: '/auth/console', body: { code }, savesNothing: true }),
   send: (call) => client.request(call),
 };

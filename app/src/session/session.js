@@ -3,6 +3,7 @@ import { takeTurns } from '../offline/takeTurns';
 import { isOnline } from '../realtime/online';
 import { authService } from '../services/authService';
 import { client } from '../services/client';
+import { takeConsoleCode } from '../device/hostApp';
 import { TOKEN_KEY } from '../device/secureToken';
 import { onOtherTabChange } from '../device/tabs';
 import { loadToken, setToken, tokenStore } from './token';
@@ -34,8 +35,17 @@ async function followToken(knownProfile) {
   opened.watchProfile(profile, (latest) => useSession.setState({ ...latest, status: 'signedIn' }));
 }
 
+/** The Staff Console's WebView is signed in as the phone app's user, or else as nobody. */
+async function followPhoneApp() {
+  const code = takeConsoleCode();
+  if (!code) return;
+  const { token } = await authService.spendConsoleCode(code).catch(() => ({ token: null }));
+  await setToken(token);
+}
+
 async function resumeSession() {
   await loadToken();
+  await followPhoneApp();
   // With no saved profile and no link there is nothing to show but the sign-in screen.
   await inTurn(followToken).catch(closeUserData);
 }

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { consolePages } from '../consolePages';
 
 const screens = Object.fromEntries(
@@ -13,9 +12,6 @@ export const staff = {
   screens: {
     ...screens,
     StaffQueue: { ...screens.StaffQueue, menu: { icon: 'shield-checkmark', for: ['staff'], group: 'account' } },
-    ...(Platform.OS === 'web' && {
-      StaffEntry: { path: 'staff/enter', bare: true, phases: ['signedOut', 'setup', 'staff', 'member'] },
-    }),
   },
   records: {
     staff_queue: 'StaffQueue',

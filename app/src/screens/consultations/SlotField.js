@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar, Card, Chips, dayText, Field, formField, Grid, Stack, Text } from '../../components';
+import { Calendar, Card, Chips, dayText, FieldNote, formField, Grid, Stack, Text } from '../../components';
 import { clockText, zoneText } from './consultationText';
 
 function groupByDeviceDay(slots) {
@@ -24,8 +24,8 @@ export const SlotField = formField(function SlotControl({ slots, value, onChange
   }
 
   return (
-    <Field label={label} error={error}>
-      <Card>
+    <Stack gap={6}>
+      <Card title={label}>
         <Grid columns={1} deskColumns={2} gap={20}>
           <Calendar from={day} min={days[0]} isDayOff={(each) => !byDay[each]} onPick={pickDay} />
           <Stack>
@@ -43,6 +43,7 @@ export const SlotField = formField(function SlotControl({ slots, value, onChange
           </Stack>
         </Grid>
       </Card>
-    </Field>
+      <FieldNote error={error} />
+    </Stack>
   );
 });

@@ -4,3 +4,4 @@ export { ReceiptScreen } from './delivery/ReceiptScreen';
 export { SignForDeliveryScreen, StampedPaperScreen } from './delivery/SignForDeliveryScreen';
 export { OrdersScreen } from './OrdersScreen';
 export { OrderScreen } from './page/OrderScreen';
+export { StaffView } from './StaffView';

@@ -8,7 +8,6 @@ import { QueuePage } from './QueuePage';
 import { TicketPage } from './tickets/TicketPage';
 import { DisputesPage, TicketsPage } from './tickets/TicketsPage';
 
-export { StaffEntryScreen } from './frame/StaffEntryScreen';
 export const StaffQueueScreen = inConsole(QueuePage);
 export const StaffTicketsScreen = inConsole(TicketsPage);
 export const StaffTicketScreen = inConsole(TicketPage);

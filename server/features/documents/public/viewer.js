@@ -6,7 +6,9 @@ const frame = document.querySelector('#frame');
 const parts = [];
 let setZoom;
 
-const tell = (message) => (window.ReactNativeWebView ?? window.parent).postMessage(JSON.stringify(message));
+// The Staff Console frames this page inside a WebView, where both exist.
+const host = window.parent === window ? window.ReactNativeWebView : window.parent;
+const tell = (message) => host?.postMessage(JSON.stringify(message));
 const pdfjsUrl = (file) => new URL(`pdfjs/${file}`, import.meta.url).href;
 
 async function showPdf(blob) {

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListCard, ListRow } from '../../../components';
+import { useDisputeAction } from '../../tickets/Dispute';
 
 /** What an office can take up with the other company about this order: a row for each. */
 export function OrderFollowUp({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
+  const dispute = useDisputeAction('order', order);
   return (
     <ListCard>
       {order.threadId && (
@@ -26,6 +28,7 @@ export function OrderFollowUp({ order }) {
         subtitle={order.title}
         onPress={() => navigation.navigate('Request', { id: order.rfqId })}
       />
+      {dispute && <ListRow icon={dispute.icon} title={dispute.label} onPress={dispute.onPress} />}
     </ListCard>
   );
 }

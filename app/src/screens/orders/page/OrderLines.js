@@ -12,7 +12,8 @@ import {
 } from '../../../components';
 import { LineList, priceColumns } from '../LineList';
 
-export function OrderLines({ order }) {
+/** In a `narrow` column the lines are rows, also on the desk. */
+export function OrderLines({ order, narrow }) {
   const { t } = useTranslation('orders');
   const { currency } = order;
   const hasBegun =
@@ -48,20 +49,22 @@ export function OrderLines({ order }) {
           )}
         </ListRow>
       )}
-      columns={[
-        {
-          title: t(hasBegun ? 'line.delivered' : 'line.quantity'),
-          flex: 1.5,
-          align: 'right',
-          render: (line) => (
-            <Stack gap={4} style={{ alignSelf: 'stretch' }}>
-              {quantityOf(line)}
-              {progressOf(line)}
-            </Stack>
-          ),
-        },
-        ...(currency ? priceColumns(currency) : []),
-      ]}
+      columns={
+        !narrow && [
+          {
+            title: t(hasBegun ? 'line.delivered' : 'line.quantity'),
+            flex: 1.5,
+            align: 'right',
+            render: (line) => (
+              <Stack gap={4} style={{ alignSelf: 'stretch' }}>
+                {quantityOf(line)}
+                {progressOf(line)}
+              </Stack>
+            ),
+          },
+          ...(currency ? priceColumns(currency) : []),
+        ]
+      }
     />
   );
 }

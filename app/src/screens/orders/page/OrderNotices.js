@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { joinFacts, Notice, shortDayText, timeText } from '../../../components';
+import { DisputeNotice } from '../../tickets/Dispute';
 import { shortfallText } from './shortfall';
 
 function RiskNotice({ order, action }) {
@@ -28,11 +29,7 @@ export function OrderNotices({ order, actions }) {
 
   return (
     <>
-      {order.status === 'disputed' && (
-        <Notice tone="red" title={t('notice.disputed')}>
-          {t('notice.frozen')}
-        </Notice>
-      )}
+      <DisputeNotice type="order" record={order} />
       {order.atRisk && <RiskNotice order={order} action={actions.reschedule} />}
       {Boolean(dispatch?.note || dispatch?.contact) && (
         <Notice tone="blue" icon="navigate" title={t('notice.onItsWay')}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, IconButton, Logo, Row, Text } from '../../../components';
+import { isInWebView } from '../../../device/hostApp';
 import { useSession } from '../../../session/session';
 import { colors } from '../../../theme';
 import { NotificationBell } from '../../notifications/NotificationBell';
@@ -10,7 +11,7 @@ export function TopBar({ onMenu }) {
   const { t } = useTranslation('staff');
   const name = useSession(({ user }) => user?.name);
   // Inside the phone app, the account is the app's to manage.
-  const isInApp = 'ReactNativeWebView' in window;
+  const isInApp = isInWebView();
   return (
     <Row role="banner" gap={10} style={[styles.bar, !onMenu && styles.overSidebar]}>
       {onMenu && <IconButton plain icon="menu" label={t('frame.pages')} onPress={onMenu} />}

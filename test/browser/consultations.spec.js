@@ -1,0 +1,41 @@
+import { addDays, dayOf, displayDay } from '#domain/days.js';
+import { createOwner, createStaff } from '#test/accounts.js';
+import { freeSlots } from '#test/consultations.js';
+import { button, confirmWith, expect, expectFinished, fill, press, sheet, test, text } from './support/index.js';
+
+// Eleven hours behind the operator, so its morning is the user's evening before.
+test.use({ timezoneId: 'Pacific/Pago_Pago' });
+
+test('a consultation is booked in the user’s own time, confirmed with a link, and cancelled', async ({ openAs }) => {
+  const [owner, staff] = [await createOwner(), await createStaff()];
+  const slot = (await freeSlots(owner)).filter((each) => each.includes('T09:30'))[1];
+  const userDay = displayDay(addDays(dayOf(slot), -1));
+
+  const page = await openAs(owner, '/consultations');
+  await press(page, 'Choose a time');
+  await page.getByRole('radio', { name: 'Chartering' }).click();
+  await expect(button(page, 'Next month')).toBeVisible();
+  if (!(await button(page, userDay).isVisible())) await press(page, 'Next month');
+  await press(page, userDay);
+  await page.getByRole('radio', { name: '22:30' }).click();
+  await expectFinished(page, 'consultation-form');
+  await press(page, 'Request this time');
+  await expect(text(page, /This time is held for you/)).toBeVisible();
+  expect((await owner.get('/consultations')).items).toMatchObject([{ slot }]);
+
+  const desk = await openAs(staff, '/staff/consultations');
+  await expect(button(desk, /Chartering/)).toBeVisible();
+  await expectFinished(desk, 'console-consultations');
+  await press(desk, /Chartering/);
+  await press(desk, 'Confirm');
+  await fill(sheet(desk), 'Place or link', 'https://meet.example.com/hawser');
+  await press(sheet(desk), 'Send confirmation');
+  await expect(button(desk, 'Change')).toBeVisible();
+  await expectFinished(desk, 'console-consultation');
+
+  await expect(button(page, 'Join')).toBeVisible();
+  await expectFinished(page, 'consultation');
+  await press(page, 'Cancel consultation');
+  await confirmWith(page, 'Cancel consultation');
+  await expect(text(desk, /^Cancelled$/)).toBeVisible();
+});
