@@ -16,10 +16,9 @@ export function bidLife(words) {
   return { ...words, table, statusOf, isLive: (bid) => statusOf(bid) === live };
 }
 
-/** The bids with the lowest `measure`. One with no measure is not ranked, and a lone bid has beaten nothing. */
+/** The bids with the lowest `measure`. One with no measure is not ranked, and there are none unless they beat another. */
 export function lowestBids(bids, measure) {
   const ranked = bids.filter((bid) => measure(bid) !== null);
-  if (ranked.length < 2) return [];
-  const lowest = ranked.map(measure).reduce((least, value) => (value < least ? value : least));
-  return ranked.filter((bid) => measure(bid) === lowest);
+  const lowest = ranked.filter((bid) => ranked.every((other) => measure(bid) <= measure(other)));
+  return lowest.length < ranked.length ? lowest : [];
 }
