@@ -29,7 +29,12 @@ import {
 
 const STORES = [
   { description: 'Bow shackle, galvanised, 16 mm, WLL 3.25 t', itemCode: '230104', qty: '12', unit: 'piece' },
-  { description: 'Mooring rope, PP, 8-strand, 64 mm × 220 m', qty: '1', unit: 'coil', remark: 'With class certificate' },
+  {
+    description: 'Mooring rope, PP, 8-strand, 64 mm × 220 m',
+    qty: '1',
+    unit: 'coil',
+    remark: 'With class certificate',
+  },
   { description: 'Leather work gloves, size 10', qty: '20', unit: 'pair' },
   { description: 'Seal kit for hatch cylinder', qty: '2', unit: 'set' },
 ];
@@ -78,61 +83,65 @@ test('check 9: a quote valid until yesterday is labelled expired, and Accept is 
   await expect(offerBox(page, 1)).toBeDisabled();
 });
 
-test('a chandler declines, quotes after all with packs and charges, revises offline and withdraws', async ({ openAs }) => {
-  const { supplier, rfq, request } = await invitedRequest(STORES);
-  await sendQuote(supplier, await request(), ['8.10', null, null, null]);
-  const page = await openAs(supplier, `/inbox/${rfq.id}`);
-  await press(page, 'Decline');
-  await press(sheet(page), 'Decline request');
-  await expect(text(page, 'You have declined this request.')).toBeVisible();
+test(
+  'a chandler declines, quotes after all with packs and charges, revises offline and withdraws',
+  { tag: '@anyWidth' },
+  async ({ openAs }) => {
+    const { supplier, rfq, request } = await invitedRequest(STORES);
+    await sendQuote(supplier, await request(), ['8.10', null, null, null]);
+    const page = await openAs(supplier, `/inbox/${rfq.id}`);
+    await press(page, 'Decline');
+    await press(sheet(page), 'Decline request');
+    await expect(text(page, 'You have declined this request.')).toBeVisible();
 
-  await press(page, 'Write quote');
-  await press(page, 'Use last prices');
-  await expect(priceField(page, 1)).toHaveValue('8.10');
-  await press(page, 'Next open line');
-  await expect(priceField(page, 2)).toBeFocused();
-  await page.keyboard.type('1,480');
-  await press(page, '1480');
-  await priceField(page, 2).press('Enter');
-  await page.keyboard.type('30');
-  await lineAction(page, 3, 'Pack, substitute…');
-  await fill(sheet(page), 'In a pack', '12');
-  await press(sheet(page), 'Offer 24, in whole packs');
-  await expectFinished(page, 'quote-line');
-  await press(sheet(page), 'Done');
-  await menuAction(page, 'The rest are not available');
-  await withTerms(page, async () => {
-    await press(page, /^More options/);
-    await press(page, 'Add a charge');
-    await fill(page, 'Charge', 'Launch to anchorage');
-    await fill(page, 'Amount', '180');
-  });
-  await expect(text(page, 'USD 1,817.20')).toBeVisible();
-  await expectFinished(page, 'quote-editor');
+    await press(page, 'Write quote');
+    await press(page, 'Use last prices');
+    await expect(priceField(page, 1)).toHaveValue('8.10');
+    await press(page, 'Next open line');
+    await expect(priceField(page, 2)).toBeFocused();
+    await page.keyboard.type('1,480');
+    await press(page, '1480');
+    await priceField(page, 2).press('Enter');
+    await page.keyboard.type('30');
+    await lineAction(page, 3, 'Pack, substitute…');
+    await fill(sheet(page), 'In a pack', '12');
+    await press(sheet(page), 'Offer 24, in whole packs');
+    await expectFinished(page, 'quote-line');
+    await press(sheet(page), 'Done');
+    await menuAction(page, 'The rest are not available');
+    await withTerms(page, async () => {
+      await press(page, /^More options/);
+      await press(page, 'Add a charge');
+      await fill(page, 'Charge', 'Launch to anchorage');
+      await fill(page, 'Amount', '180');
+    });
+    await expect(text(page, 'USD 1,817.20')).toBeVisible();
+    await expectFinished(page, 'quote-editor');
 
-  await press(page, 'Back');
-  await press(page, 'Continue quote');
-  await sendTypedQuote(page);
-  const ownQuote = async () => (await supplier.get(`/inbox/${rfq.id}`)).quote;
-  expect(await ownQuote()).toMatchObject({
-    payable: '1817.20',
-    lines: [{}, {}, { unitPrice: '2.50', qty: '24' }, { available: false }],
-  });
+    await press(page, 'Back');
+    await press(page, 'Continue quote');
+    await sendTypedQuote(page);
+    const ownQuote = async () => (await supplier.get(`/inbox/${rfq.id}`)).quote;
+    expect(await ownQuote()).toMatchObject({
+      payable: '1817.20',
+      lines: [{}, {}, { unitPrice: '2.50', qty: '24' }, { available: false }],
+    });
 
-  await goOffline(page);
-  await press(page, 'Revise quote');
-  await priceField(page, 1).fill('8');
-  await press(page, 'Send quote');
-  await confirmWith(page, 'Send quote');
-  await expect(text(page, 'goes as soon as there is a connection')).toBeVisible();
-  await goOnline(page);
-  await expect(text(page, 'USD 1,816.00')).toBeVisible();
+    await goOffline(page);
+    await press(page, 'Revise quote');
+    await priceField(page, 1).fill('8');
+    await press(page, 'Send quote');
+    await confirmWith(page, 'Send quote');
+    await expect(text(page, 'goes as soon as there is a connection')).toBeVisible();
+    await goOnline(page);
+    await expect(text(page, 'USD 1,816.00')).toBeVisible();
 
-  await menuAction(page, 'Withdraw quote');
-  await confirmWith(page, 'Withdraw quote');
-  await expect(text(page, 'You have withdrawn your quote.')).toBeVisible();
-  expect(await ownQuote()).toMatchObject({ revision: 2, status: 'withdrawn' });
-});
+    await menuAction(page, 'Withdraw quote');
+    await confirmWith(page, 'Withdraw quote');
+    await expect(text(page, 'You have withdrawn your quote.')).toBeVisible();
+    expect(await ownQuote()).toMatchObject({ revision: 2, status: 'withdrawn' });
+  },
+);
 
 test('a buyer sets a missing rate, then orders a choice of its own with a lower quantity', async ({ openAs }) => {
   const jurong = 'Jurong Ship Stores and General Marine Provisions (Pte.) Ltd.';

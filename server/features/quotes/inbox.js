@@ -39,8 +39,8 @@ function standingOf(supplierId) {
     state: literal(`CASE
       WHEN ${hasQuote("t.status = 'accepted'")} THEN 'won'
       WHEN ${hasQuote("t.status = 'rejected'")} THEN 'lost'
-      WHEN ${hasQuote("t.status = 'sent'")} THEN 'quoted'
       WHEN ${hasMark('t."declinedAt" IS NOT NULL')} THEN 'declined'
+      WHEN ${hasQuote("t.status = 'sent'")} THEN 'quoted'
       WHEN ${isOpen} THEN 'new' ELSE 'closed' END`),
   };
 }

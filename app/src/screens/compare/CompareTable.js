@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { amountText, Card, joinFacts, moneyText, Text, Touchable } from '../../components';
@@ -93,8 +93,16 @@ const Foot = memo(function Foot({ comparison: { quotes, lines, linesCompared, cu
   );
 });
 
-export function CompareTable({ comparison, choice, lastPrices, onOpenLine, onOpenQuote }) {
+/** Among many quotes, those of the best basket must not lie out of sight. */
+function withBasketFirst(comparison) {
+  const { quotes, bestBasket } = comparison;
+  const inBasket = quotes.filter(({ id }) => bestBasket?.picks.some(({ quoteId }) => quoteId === id));
+  return { ...comparison, quotes: [...new Set([quotes[0], ...inBasket, ...quotes])] };
+}
+
+export function CompareTable({ comparison: ranked, choice, lastPrices, onOpenLine, onOpenQuote }) {
   const { t } = useTranslation('compare');
+  const comparison = useMemo(() => withBasketFirst(ranked), [ranked]);
   const height = Math.round(ROW_HEIGHT * useWindowDimensions().fontScale);
   return (
     <Card flush style={styles.card}>
