@@ -18,6 +18,7 @@ import {
   test,
   text,
 } from './support/index.js';
+import { movePortCall } from './support/fleetSteps.js';
 import { addPhoto, deliverOrder, signAndConfirm } from './support/orderSteps.js';
 
 test('the ship comes early: a part is delivered and signed for offline, and the rest follows her', async ({
@@ -31,8 +32,8 @@ test('the ship comes early: a part is delivered and signed for offline, and the 
   await supplier.post(`/orders/${order.id}/confirm`, { expectedOn: inDays(5) });
   const itsCard = new RegExp(order.reference);
 
-  const office = await openAs(owner, '/orders');
-  await owner.patch(`/port-calls/${call.id}`, stay(1, 2));
+  const office = await openAs(owner, `/fleet/${vessel.id}`);
+  await movePortCall(office, 'Singapore', inDays(1));
   await goTo(office, 'Orders');
   await press(office, 'At risk');
   await expect(button(office, itsCard)).toBeVisible();

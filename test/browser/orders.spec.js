@@ -1,6 +1,6 @@
 import { signFor } from '#test/deliveries.js';
 import { photoFile } from '#test/files.js';
-import { deliver, invoiceNote } from '#test/supply.js';
+import { deliver, inDays, invoiceNote } from '#test/supply.js';
 import { placeDeckOrder, RAGS, SHACKLE } from './support/deckOrder.js';
 import {
   button,
@@ -8,13 +8,16 @@ import {
   expect,
   expectFinished,
   fill,
+  goOffline,
+  goOnline,
   menuAction,
+  pickDay,
   press,
   sheet,
   test,
   text,
 } from './support/index.js';
-import { addPhoto, confirmOrder, deliverOrder, invoiceOrder, markPaid } from './support/orderSteps.js';
+import { addPhoto, confirmOrder, deliverOrder, invoiceOrder, markPaid, signAndConfirm } from './support/orderSteps.js';
 
 test('acceptance check 6: a delivery note above the ordered quantity shows an error and saves nothing', async ({
   openAs,
@@ -100,4 +103,56 @@ test('a short delivery is credited, and the buyer says that the rest is paid', a
   await confirmWith(office, 'Tell the supplier');
   await expect(text(chandler, /^Payment sent$/)).toBeVisible();
   await expectFinished(office, 'invoice');
+});
+
+test(
+  'with no link, a supplier dispatches, delivers and takes the ship’s signature',
+  { tag: '@anyWidth' },
+  async ({ openAs }) => {
+    const { supplier, order } = await placeDeckOrder();
+    await supplier.post(`/orders/${order.id}/confirm`);
+    const page = await openAs(supplier, `/orders/${order.id}`);
+    await menuAction(page, 'Change delivery day');
+    await pickDay(page, 'Delivery day', inDays(4));
+    await confirmWith(page, 'Change delivery day');
+    await expect(text(page, /^Delivery moved to/)).toBeVisible();
+
+    await goOffline(page);
+    await press(page, 'Dispatch');
+    await fill(sheet(page), 'Contact', 'Launch 7');
+    await confirmWith(page, 'Dispatch');
+    await press(page, 'Create delivery note');
+    await press(page, 'Set all to 0');
+    await fill(page, `Delivered: ${SHACKLE}`, '12');
+    await press(page, 'Issue delivery note');
+    await press(page, /Not yet signed by the ship/);
+    await press(page, 'Take the ship’s signature');
+    await fill(page, 'Name of signer', 'Bosun');
+    await press(page, 'Sign');
+    await signAndConfirm(page);
+    await expect(page.getByRole('img', { name: 'Signature of Bosun' })).toBeVisible();
+    await expectFinished(page, 'delivery-note-offline');
+
+    await goOnline(page);
+    await expect
+      .poll(() => supplier.get(`/orders/${order.id}`))
+      .toMatchObject({
+        expectedOn: inDays(4),
+        deliveryNotes: [{ signedBy: 'supplier_phone', differences: [], lines: [{ qtyDelivered: '12' }] }],
+        timeline: expect.arrayContaining([expect.objectContaining({ contact: 'Launch 7' })]),
+      });
+  },
+);
+
+test('a buyer cancels an order, and carries all of it into a draft', { tag: '@anyWidth' }, async ({ openAs }) => {
+  const { owner, order } = await placeDeckOrder();
+  const page = await openAs(owner, `/orders/${order.id}`);
+  await menuAction(page, 'Cancel order');
+  await fill(sheet(page), 'Reason', 'The call is off');
+  await confirmWith(page, 'Cancel order');
+  await expect(text(page, 'Order cancelled')).toBeVisible();
+  await expectFinished(page, 'order-cancelled');
+  await press(page, 'Carry to next port');
+  await expect(page).toHaveURL(/\/requests\//);
+  await expect(text(page, RAGS)).toBeVisible();
 });

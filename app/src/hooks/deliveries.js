@@ -8,7 +8,7 @@ import { useRecord } from '../query/useRecord';
 import { deliveriesService } from '../services/deliveriesService';
 import { useSession } from '../session/session';
 import { attachFile } from './documents';
-import { noteWithUnsent, sumOverPapers, useUnsentPapers } from './unsentPapers';
+import { noteWithUnsent, stillAwaited, sumOverPapers, useUnsentPapers } from './unsentPapers';
 
 export function useDeliveryNote(id) {
   const query = useRecord(deliveriesService.note(id));
@@ -71,8 +71,9 @@ async function attachPhoto(receiptId, photo) {
 /** The count of a delivery, against its `note` if there is one. With `onPaper`, the first of `files` is the receipt. */
 export function useReceiptForm({ order, note, onPaper, files, onDone }) {
   const userName = useSession(({ user }) => user?.name);
+  const awaited = stillAwaited(order);
   const [rows] = useState(() =>
-    rowsOf(order, note).map((row) => ({ ...row, expected: note ? row.onNote : row.outstanding })),
+    rowsOf(order, note).map((row) => ({ ...row, expected: note ? row.onNote : awaited(row) })),
   );
   const [otherNoteIds] = useState(() => order.deliveryNotes.map(({ id }) => id));
 

@@ -33,6 +33,18 @@ export function sumOverPapers(papers, quantity) {
   return ({ rfqLineId }) => sums.get(rfqLineId) ?? 0n;
 }
 
+/** Gives, for any line of an order, what is neither on a note nor signed for ahead of one. */
+export function stillAwaited({ receipts }) {
+  const signedAhead = sumOverPapers(
+    receipts.filter(({ deliveryNoteId }) => !deliveryNoteId),
+    'qtyReceived',
+  );
+  return (line) => {
+    const rest = parseQuantity(line.qty) - parseQuantity(line.qtyDelivered) - signedAhead(line);
+    return rest > 0n ? rest : 0n;
+  };
+}
+
 export function noteWithUnsent(note, { receipts, invoices }) {
   const isForIt = ({ deliveryNoteId }) => deliveryNoteId === note.id;
   const [receipt, invoice] = [receipts.find(isForIt), invoices.find(isForIt)];
@@ -52,13 +64,15 @@ export function orderWithUnsent(order, unsent) {
   const lines = order.lines.map((line) => ({ ...line, qtyDelivered: formatQuantity(delivered(line)) }));
   const linesDelivered = lines.filter(({ qty, qtyDelivered }) => qty === qtyDelivered).length;
   const deliveryNotes = notes.map((note) => noteWithUnsent(note, unsent));
+  const receipts = [...order.receipts, ...notAmong(order.receipts, unsent.receipts)];
+  const anyNoteMay = (action) => deliveryNotes.some(({ actions }) => actions.includes(action));
   return {
-    ...{ ...order, lines, linesDelivered, deliveryNotes },
-    receipts: [...order.receipts, ...notAmong(order.receipts, unsent.receipts)],
+    ...{ ...order, lines, linesDelivered, deliveryNotes, receipts },
     invoices: [...order.invoices, ...notAmong(order.invoices, unsent.invoices)],
     actions: without(order.actions, {
       deliver: linesDelivered === lines.length,
-      invoice: !deliveryNotes.some(({ actions }) => actions.includes('invoice')),
+      invoice: !anyNoteMay('invoice'),
+      sign: !anyNoteMay('sign') && !lines.some(stillAwaited({ receipts })),
     }),
   };
 }

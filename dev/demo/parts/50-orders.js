@@ -1,10 +1,11 @@
-import { addDays, dayOf, daysBetween, todayIn } from '#domain/days.js';
+import { addDays, dayOf, daysBetween, daysFromNow, todayIn } from '#domain/days.js';
 import { receiptFields } from '#test/deliveries.js';
 import { deliveryFields, quoteFields } from '#test/supply.js';
 import { catalogueLines } from '../lines.js';
 import { ORDERS, STORES } from '../orderHistory.js';
 
 const USUAL_LEAD_DAYS = 3;
+const UNREAD_DAYS = 1.1;
 
 async function place(trade) {
   const { owner, supplier, vessel, port, call, stores, priceLevel } = trade;
@@ -65,6 +66,12 @@ const STEPS = {
   pay: onInvoice('supplier', 'paid'),
 };
 
+async function readOldNotifications(account) {
+  const { items } = await account.get('/notifications?pageSize=200');
+  const old = items.filter(({ createdAt }) => new Date(createdAt) < daysFromNow(-UNREAD_DAYS));
+  for (const { id } of old) await account.post(`/notifications/${id}/read`);
+}
+
 export default async function addOrders(world) {
   const trades = Object.entries(ORDERS).map(([name, [vesselName, port, supplier, stores, steps]], index) => {
     const vessel = world.vessels[vesselName];
@@ -83,6 +90,7 @@ export default async function addOrders(world) {
     .filter(({ days }) => days)
     .sort((one, other) => other.days - one.days);
   for (const { trade, step, days } of diary) await world.daysAgo(days, () => STEPS[step](trade));
+  for (const name of ['owner', 'crew', 'straits', 'maas', 'jurong']) await readOldNotifications(world[name]);
 
   world.orders = Object.fromEntries(trades.map(({ name, order }) => [name, order]));
 }

@@ -1,6 +1,6 @@
 // An order's steps through the screens. Each starts on the order's page, except `markPaid`, which starts on the invoice's.
 import { expect } from '@playwright/test';
-import { button, chooseFile, confirmWith, fill, pickDay, press, sheet, text } from './actions.js';
+import { button, chooseFile, confirmWith, fill, isDesk, pickDay, press, sheet, text } from './actions.js';
 
 export async function confirmOrder(page, day) {
   await press(page, 'Confirm order');
@@ -31,15 +31,29 @@ export async function markPaid(page) {
   expect((await answered).ok()).toBe(true);
 }
 
+async function drawWithMouse({ mouse }, [start, ...rest]) {
+  await mouse.move(start.x, start.y);
+  await mouse.down();
+  for (const { x, y } of rest) await mouse.move(x, y);
+  await mouse.up();
+}
+
+async function drawWithFinger(page, [start, ...rest]) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', start);
+  for (const point of rest) await touch('touchMove', point);
+  await touch('touchEnd');
+}
+
 /** In the open signature sheet. */
 export async function signAndConfirm(page) {
   const pad = sheet(page).getByRole('img', { name: 'Signature box' });
-  await pad.hover({ position: { x: 40, y: 100 } });
+  await pad.hover();
   const { x, y } = await pad.boundingBox();
-  await page.mouse.down();
-  for (const [step, height] of [30, 105, 55, 100, 70, 90].entries())
-    await page.mouse.move(x + 70 + step * 35, y + height);
-  await page.mouse.up();
+  const points = [100, 30, 105, 55, 100, 70, 90].map((height, step) => ({ x: x + 40 + step * 35, y: y + height }));
+  await (isDesk(page) ? drawWithMouse : drawWithFinger)(page, points);
+  await expect(pad.locator('path')).toHaveAttribute('d', /(L\d+ \d+){3}/);
   await confirmWith(page, 'Confirm receipt');
   await expect(pad).toBeHidden();
 }

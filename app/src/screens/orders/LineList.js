@@ -1,7 +1,7 @@
 import { t as translate } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { amountText, Button, ListCard, Money, Stack, Table, useIsDesk } from '../../components';
+import { amountText, Button, ListCard, Money, Stack, Table, Text, useIsDesk } from '../../components';
 import { lineNote, nameText } from '../requests/itemText';
 import { useLineSearch } from '../requests/useLineSearch';
 
@@ -20,6 +20,14 @@ export const priceColumns = (currency) => [
     render: (line) => <Money bare amount={line.amount} currency={currency} />,
   },
 ];
+
+// A table cuts long text short, but a remark can decide what is to be delivered.
+const ItemCell = ({ title, subtitle }) => (
+  <Stack gap={0} style={{ paddingVertical: 4 }}>
+    <Text strong>{title}</Text>
+    {Boolean(subtitle) && <Text variant="small">{subtitle}</Text>}
+  </Stack>
+);
 
 /**
  * The lines of an order or one of its papers. A long list gets a search field, and is drawn a part at a time so that
@@ -44,8 +52,7 @@ export function LineList({ lines, columns, factsOf = () => [], renderRow, staysI
   const itemColumn = {
     title: t('line.item'),
     flex: 3,
-    render: (line) => itemOf(line).title,
-    note: (line) => itemOf(line).subtitle,
+    render: (line) => <ItemCell {...itemOf(line)} />,
   };
 
   return (

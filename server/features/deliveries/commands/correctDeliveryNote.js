@@ -8,6 +8,7 @@ import { DeliveryNote } from '#models/deliveries.js';
 import { conflict } from '#platform/errors.js';
 import { lockNote } from '../policy.js';
 import { noteLines, replaceNoteLines } from './noteLines.js';
+import { takeWaitingReceipt } from './signForDelivery.js';
 
 const recordChange = (actor, order, { id, reference }, { change, reason }) =>
   recordStep(actor, order, {
@@ -33,6 +34,7 @@ export async function correctDeliveryNote(actor, id, { lines: given, ...fields }
 
   await DeliveryNote.update(fields, { where: { id } });
   await replaceNoteLines(id, lines);
+  if (!receipt) await takeWaitingReceipt(order.id, { ...note, ...fields, lines });
   await settleOrder(order);
   await recordChange(actor, order, note, { change: 'corrected' });
   return id;

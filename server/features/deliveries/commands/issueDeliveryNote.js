@@ -1,20 +1,13 @@
 import { countOf } from '#domain/countOf.js';
-import { likeliestPair } from '#domain/deliveries.js';
 import { confirmByDelivery } from '#features/orders/commands/confirmOrder.js';
 import { recordStep } from '#features/orders/commands/recordStep.js';
 import { settleOrder } from '#features/orders/commands/settleOrder.js';
 import { findOrderLines } from '#features/orders/lines.js';
-import { findReceipts } from '#features/orders/papers.js';
 import { lockOrder } from '#features/orders/policy.js';
-import { DeliveryNote, Receipt } from '#models/deliveries.js';
+import { DeliveryNote } from '#models/deliveries.js';
 import { nextReference } from '#platform/database/counters.js';
 import { noteLines, replaceNoteLines } from './noteLines.js';
-
-async function takeWaitingReceipt(orderId, note) {
-  const waiting = await findReceipts({ orderId, deliveryNoteId: null });
-  const pair = likeliestPair(waiting.map((receipt) => ({ note, receipt })));
-  if (pair) await Receipt.update({ deliveryNoteId: note.id }, { where: { id: pair.receipt.id } });
-}
+import { takeWaitingReceipt } from './signForDelivery.js';
 
 export async function issueDeliveryNote(actor, orderId, { lines: given, ...fields }) {
   const order = await lockOrder(actor, orderId, 'deliver');

@@ -76,6 +76,13 @@ async function noteSignedFor(order, side, receipt, { deliveryNoteId, otherNoteId
   return null;
 }
 
+/** Gives an unsigned note the receipt that the ship signed ahead of it, if there is one. */
+export async function takeWaitingReceipt(orderId, note) {
+  const waiting = await findReceipts({ orderId, deliveryNoteId: null });
+  const pair = likeliestPair(waiting.map((receipt) => ({ note, receipt })));
+  if (pair) await Receipt.update({ deliveryNoteId: note.id }, { where: { id: pair.receipt.id } });
+}
+
 export async function signForDelivery(actor, orderId, { deliveryNoteId, otherNoteIds, ...fields }) {
   const order = await findOrder(actor, orderId, { lock: ROW_LOCK });
   const side = orderSide(actor, order);

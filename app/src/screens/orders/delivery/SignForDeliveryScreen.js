@@ -17,6 +17,7 @@ import {
 } from '../../../components';
 import { useReceiptForm } from '../../../hooks/deliveries';
 import { useFreshOrder } from '../../../hooks/orders';
+import { stillAwaited } from '../../../hooks/unsentPapers';
 import { useLeaveWarning } from '../../../offline/useLeaveWarning';
 import { FileSources } from '../../documents/FileSources';
 import { PickedFiles } from '../../documents/PickedFiles';
@@ -107,9 +108,9 @@ function ReceiptForm({ order, note, onPaper, header, onDone, children }) {
 }
 
 /** The deliveries that can be signed for: the notes that nobody has signed first, then goods that have no note. */
-function deliveriesOf({ deliveryNotes, actions, linesDelivered, lineCount }) {
+function deliveriesOf({ deliveryNotes, actions, lines, receipts }) {
   const notes = deliveryNotes.filter((note) => note.actions.includes('sign'));
-  const withoutNote = actions.includes('sign') && linesDelivered < lineCount ? [{ id: WITHOUT_NOTE }] : [];
+  const withoutNote = actions.includes('sign') && lines.some(stillAwaited({ receipts })) ? [{ id: WITHOUT_NOTE }] : [];
   return [...notes.filter(({ signedBy }) => !signedBy), ...withoutNote, ...notes.filter(({ signedBy }) => signedBy)];
 }
 
