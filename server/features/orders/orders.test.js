@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { sequelize } from '#platform/database/connection.js';
 import { createColleague, createOwner, createSupplier } from '#test/accounts.js';
 import { statusesOf } from '#test/deliveries.js';
 import { pdfText } from '#test/pdfText.js';
@@ -225,6 +226,20 @@ it('filters and searches the list', async () => {
     vessels: [{ name: 'Fulmar Bay' }, { name: 'Polar Tern' }],
     ports: [{ name: 'Rotterdam' }, { name: 'Singapore' }],
   });
+});
+
+it('lists any number of orders in the same number of queries', async () => {
+  const { owner, supplier } = await placeOrder();
+  const query = vi.spyOn(sequelize, 'query');
+  onTestFinished(() => query.mockRestore());
+  async function countQueries() {
+    query.mockClear();
+    await owner.get('/orders');
+    return query.mock.calls.filter(([sql]) => /orders|vessels|rfqs|port_calls/.test(sql)).length;
+  }
+  expect(await countQueries()).toBe(2);
+  for (let count = 0; count < 3; count += 1) await placeOrder({ owner, supplier });
+  expect(await countQueries()).toBe(2);
 });
 
 it('prints an order with prices for the office, and without for the crew', async () => {
