@@ -34,6 +34,21 @@ export const consolePages = {
   StaffConsultation: { path: 'consultations/:id', parent: 'StaffConsultations' },
   StaffCompanies: { path: 'companies', group: 'marketplace', icon: 'business', label: 'staff:companies.title' },
 
+  StaffBanners: {
+    path: 'banners',
+    group: 'marketplace',
+    icon: 'megaphone',
+    label: 'banners:console.title',
+    work: ['payment', 'banner'],
+  },
+  StaffRewards: {
+    path: 'rewards',
+    group: 'marketplace',
+    icon: 'gift',
+    label: 'rewards:console.title',
+    work: ['redemption'],
+  },
+
   StaffOperator: { path: 'operator', group: 'operator', icon: 'settings', label: 'staff:operator.title' },
   StaffLog: { path: 'log', group: 'operator', icon: 'reader', label: 'staff:activity.title' },
 };

@@ -74,7 +74,7 @@ export function useAppForm({ schema, defaultValues, write, call, draft, onDone }
     if (!described.edit) return submitWrite(described);
     // A corrected write takes the place of the refused one, and so of each correction before it.
     const replaces = queuedWrite(({ order }) => order === start.reopened?.order)?.id;
-    return submitWrite({ replaces, ...described, values: form.getValues() });
+    return submitWrite({ replaces, values: form.getValues(), ...described });
   }
 
   async function save(values) {

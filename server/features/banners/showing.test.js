@@ -89,12 +89,17 @@ it('counts each user’s views and taps once a day', async () => {
   expect(await BannerVisit.count({ where: { userId: colleague.user.id } })).toBe(0);
 });
 
-it('stops showing a banner that its supplier ends, or whose company closes', async () => {
+it('stops showing a banner that its supplier ends, or whose company is suspended or closes', async () => {
   const [buyer, leaving] = [await buyerAt('KRPUS'), await createSupplier()];
   const create = () => createLiveBanner(leaving, staff, { target: 'KRPUS' });
   const [first, second] = [await create(), await create()];
   await leaving.post(`/banners/${first.id}/end`);
   expect(await shownTo(buyer)).toEqual([second.id]);
+
+  await staff.post(`/staff/companies/${leaving.company.id}/suspend`, { reason: 'Forged certificates.' });
+  await expectShown(false, buyer, second);
+  await staff.post(`/staff/companies/${leaving.company.id}/reinstate`, { reason: 'They were genuine.' });
+  await expectShown(true, buyer, second);
 
   await leaving.delete('/me', { password: PASSWORD });
   await expectShown(false, buyer, second);

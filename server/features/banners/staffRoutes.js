@@ -3,6 +3,7 @@ import { reasonSchema } from '#domain/schemas/fields.js';
 import { staff } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { approveBanner, confirmTransfer, giveUpOnTransfer, rejectBanner } from './commands/reviewBanner.js';
+import { readTerms } from './pricing.js';
 import { listBannersForStaff, readBanner } from './queries.js';
 
 const decision = (name, command, body, summary) =>
@@ -20,10 +21,13 @@ const decision = (name, command, body, summary) =>
 export const staffRoutes = [
   route('GET /staff/banners', {
     summary: 'List banners: those that await a transfer or a review by longest wait, others newest first',
-    answer: 'A list of banners.',
+    answer: 'A list of banners, with `isOnSale`: whether suppliers can buy one.',
     policy: staff,
     query: staffBannersQuery,
-    handle: ({ query }) => listBannersForStaff(query),
+    handle: async ({ query }) => ({
+      ...(await listBannersForStaff(query)),
+      isOnSale: (await readTerms()).dayPrice !== null,
+    }),
   }),
   route('GET /staff/banners/:id', {
     summary: 'Read any banner',

@@ -30,7 +30,7 @@ describe('a newcomer’s Home', () => {
       firstStep: 'add_vessel',
       needs: [],
       upcoming: [],
-      counts: { requests: 0, quotes: 0, orders: 0, shipments: 0, offers: 0, points: 0 },
+      counts: { requests: 0, quotes: 0, orders: 0, shipments: 0, offers: 0, points: 0, rank: null },
     });
     const vessel = await createVessel(owner);
     expect(await firstStepOf(owner)).toBe('request_stores');

@@ -1,3 +1,4 @@
+import { standingOf } from '#features/points/leaderboard.js';
 import { pointsBalance } from '#features/points/points.js';
 import { FIRST_STEPS } from './firstSteps.js';
 import { summariseChartering, summariseForwarding, summariseOffers, summariseShipping } from './markets.js';
@@ -18,6 +19,11 @@ const HOMES = {
   charterer: { parts: [summariseChartering, summariseShipping], next: nextLaycans },
 };
 
+const countPoints = async ({ userId, companyId }) => ({
+  points: await pointsBalance(userId),
+  rank: (await standingOf(companyId, 'month')).rank,
+});
+
 /** Home for one of the user's roles: the one that is asked for, or else the first. */
 export async function readHome(actor, { role: asked }) {
   const roles = actor.isCrew ? ['crew'] : actor.roles;
@@ -28,7 +34,7 @@ export async function readHome(actor, { role: asked }) {
     role,
     firstStep: await FIRST_STEPS[role](actor),
     needs: arrangeNeeds(summaries.flatMap(({ needs }) => needs)),
-    counts: Object.assign({ points: await pointsBalance(actor.userId) }, ...summaries.map(({ counts }) => counts)),
+    counts: Object.assign(await countPoints(actor), ...summaries.map(({ counts }) => counts)),
     upcoming: await next(actor),
   };
 }

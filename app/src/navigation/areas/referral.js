@@ -1,1 +1,5 @@
-export const referral = {};
+export const referral = {
+  load: () => import('../../screens/referral'),
+  screens: { Referral: { path: 'referral', menu: { icon: 'person-add', for: ['everyone'], group: 'account' } } },
+  records: { referral: 'Referral' },
+};

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sectionTitle } from '#domain/catalogueSections.js';
 import { itemCodeLabel } from '#domain/itemCodes.js';
-import { Chips, ListCard, ListRow, Notice, RecordList, Text, toast, unitText } from '../../components';
+import { Chips, ListCard, ListRow, Notice, RecordList, Text, toast, unitText, useIsDesk } from '../../components';
 import { useCatalogue } from '../../hooks/catalogue';
+import { BannerStrip } from '../banners/BannerStrip';
 import { LineSheet } from '../requests/editor/LineSheet';
 import { ItemRow, ItemStepper } from './ItemRow';
 
@@ -42,6 +43,9 @@ export function Results({ query, shelf, basket, onShelf, onOpen, onUse }) {
   const results = useCatalogue({ q: query, ...(shelf === BOUGHT ? { bought: true } : { category: shelf }) });
   const [typedLine, setTypedLine] = useState(null);
   const { sections, understood, corrected, ignored = [], unknownCode } = results.data ?? {};
+  // A search on a phone needs all the room that the keyboard leaves.
+  const hasRoomForBanners = useIsDesk() || !query;
+  const category = results.items[0]?.category;
   const asTyped = basket.isReady &&
     query && { label: t('addAsTyped'), onPress: () => setTypedLine({ description: query }) };
 
@@ -126,6 +130,7 @@ export function Results({ query, shelf, basket, onShelf, onOpen, onUse }) {
           ]}
         />
       )}
+      {category && hasRoomForBanners && <BannerStrip category={category} atFoot />}
       {typedLine && <LineSheet line={typedLine} onSave={addTyped} onClose={() => setTypedLine(null)} />}
     </>
   );

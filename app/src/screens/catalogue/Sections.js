@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, Grid, joinFacts, ListCard, ListRow, Loaded, Row, Section, useIsDesk } from '../../components';
 import { useSections } from '../../hooks/catalogue';
+import { BannerStrip } from '../banners/BannerStrip';
 import { LongPage } from '../requests/LongPage';
 import { BOUGHT } from './Results';
 
@@ -26,6 +27,7 @@ export function Sections({ recent, onSearch, onShelf, children }) {
       <ListCard>
         <ListRow icon="repeat" title={t('bought')} subtitle={t('boughtNote')} onPress={() => onShelf(BOUGHT)} />
       </ListCard>
+      <BannerStrip />
       <Section title={t('sections')}>
         <Loaded query={sections}>
           {() => (

@@ -4,6 +4,7 @@ import { useHome } from '../../hooks/home';
 import { RoleSwitch } from '../../navigation/RoleSwitch';
 import { useRole } from '../../navigation/useRole';
 import { useSession } from '../../session/session';
+import { BannerStrip } from '../banners/BannerStrip';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PushPrompt } from '../notifications/PushPrompt';
 import { FirstStep } from './FirstStep';
@@ -31,7 +32,12 @@ function Dashboard({ home: { role, firstStep, needs, counts, upcoming } }) {
       {firstStep && <FirstStep step={firstStep} />}
     </>
   );
-  const figures = <Tiles role={role} counts={counts} />;
+  const figures = (
+    <>
+      <Tiles role={role} counts={counts} />
+      {role === 'owner' && <BannerStrip deskColumns={1} />}
+    </>
+  );
   const next = (!firstStep || upcoming.length > 0) && <Upcoming role={role} entries={upcoming} />;
   const shortcuts = !firstStep && <Shortcuts role={role} />;
 

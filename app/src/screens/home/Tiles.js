@@ -19,7 +19,7 @@ const ICONS = {
 
 const orders = { note: 'open', detail: 'ordersDueSoon', to: ['Orders', { status: 'open' }] };
 const shipments = { note: 'open', to: ['Shipments'] };
-const points = { note: 'balance' };
+const points = { note: 'balance', detail: 'rank', to: ['Rewards'] };
 
 // Each tile is named after its count. Its `detail` is a further count, which takes the place of the `note` unless it is 0.
 const TILES = {

@@ -1,4 +1,5 @@
 import { beforeAll, expect, it } from 'vitest';
+import { importSettingsModule } from '#platform/modules.js';
 import { settings } from '#platform/settings.js';
 import { createStaff, createSupplier } from '#test/accounts.js';
 import { createBanner, decide, payFor, putBannersOnSale } from '#test/banners.js';
@@ -11,7 +12,8 @@ let staff;
 let supplier;
 let payments;
 beforeAll(async () => {
-  ({ payments } = await import(settings.paymentModule));
+  // The server's copy: an import in this file would give Vitest's own.
+  ({ payments } = await importSettingsModule('HAWSER_PAYMENT_MODULE', settings.paymentModule, []));
   [staff, supplier] = [await createStaff(), await createSupplier()];
   await putBannersOnSale(staff, { bankDetails: null });
 });

@@ -1,0 +1,3 @@
+export { BannerEditorScreen } from './BannerEditorScreen';
+export { BannerScreen } from './BannerScreen';
+export { BannersScreen } from './BannersScreen';

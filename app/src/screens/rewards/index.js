@@ -1,0 +1,4 @@
+export { LeaderboardScreen } from './LeaderboardScreen';
+export { PointsHistoryScreen } from './PointsHistoryScreen';
+export { RedemptionsScreen } from './RedemptionsScreen';
+export { RewardsScreen } from './RewardsScreen';
