@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { addDays, dayOf, daysBetween, isDay } from '#domain/days.js';
 import { portCallSchema } from '#domain/schemas/portCalls.js';
 import { useAppForm } from '../offline/useAppForm';
@@ -16,14 +16,22 @@ export function usePortCalls(vesselId, when) {
 
 export const useRemovePortCall = () => useWrite(portCallsService.remove);
 
-/** Edits `call`, or without one adds a call to the vessel. */
-export function usePortCallForm({ vessel, call, portName, onDone }) {
+const changesTo = (call, values) =>
+  Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== call?.[name]));
+
+/**
+ * Edits `call`, or without one adds a call to the vessel. Only what the user changed is sent, so that a new berth that
+ * waits in the queue does not undo a colleague's move. A write that `isReopened` from the outbox is sent whole.
+ */
+export function usePortCallForm({ vessel, call, portName, isReopened, onDone }) {
   const { port = null, eta = null, etd = null, berth, agent, agentPhone } = call ?? {};
+  const [opened] = useState(isReopened ? null : call);
   const save = call ? portCallsService.change : portCallsService.add;
   const form = useAppForm({
     schema: portCallSchema,
     defaultValues: { port, eta, etd, berth: berth ?? '', agent: agent ?? '', agentPhone: agentPhone ?? '' },
-    write: (values, newId) => save(vessel, { ...values, portName: portName(values.port) }, call?.id ?? newId),
+    write: (values, newId) =>
+      save(vessel, { ...changesTo(opened, values), portName: portName(values.port) }, call?.id ?? newId),
     onDone,
   });
   const etdFollows = useRef(Boolean(call));

@@ -10,7 +10,7 @@ const ORDER_REVIEWS = {
   santos: [[4, 'Good quality. The lorry waited at the gate for its customs papers.']],
   busan: [[4]],
   closed: [
-    [5, 'Fresh provisions, and they rang the cook about the one substitute.'],
+    [5, 'The rope came with its class certificate, and they rang the mate before the launch left.'],
     [5, 'The crew had the crane ready.'],
   ],
   closedShort: [[3, 'On time, but one line was short and we only heard of it at the gangway.']],

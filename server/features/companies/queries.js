@@ -19,12 +19,16 @@ async function portsOf({ id, roles }) {
   return ports.map(({ port }) => ({ code: port, name: portName(port) }));
 }
 
-export async function readCompanyPage(id) {
+const sellsTo = (actor, { id, roles, closedAt, suspendedAt }) =>
+  roles.includes('supplier') && !closedAt && !suspendedAt && actor.roles.includes('owner') && actor.companyId !== id;
+
+export async function readCompanyPage(actor, id) {
   const company = await findCompany(id);
   const groups = await Review.count({ where: { toCompanyId: id }, group: ['stars'] });
   return {
     ...presentParty(company),
     roles: company.roles,
+    actions: sellsTo(actor, company) ? ['requestQuote'] : [],
     createdAt: company.createdAt,
     starCounts: Object.fromEntries(groups.map(({ stars, count }) => [stars, count])),
     ports: await portsOf(company),

@@ -19,9 +19,10 @@ export default [
   }),
   route('GET /companies/:id', {
     summary: 'Read a company’s page',
-    answer: '`{id, name, countryName, roles, ratingAvg, ratingCount, starCounts, ports, deliveries, shipments}`',
+    answer:
+      '`{id, name, countryName, roles, ratingAvg, ratingCount, starCounts, ports, deliveries, shipments, actions}`',
     policy: office(),
-    handle: ({ params }) => readCompanyPage(params.id),
+    handle: ({ actor, params }) => readCompanyPage(actor, params.id),
   }),
   route('GET /companies/:id/reviews', {
     summary: 'List the reviews of a company, newest first',

@@ -62,7 +62,9 @@ export async function summariseBuying(actor) {
   const tallies = await withLiveQuotes(sent);
   const quoted = tallies.filter(({ count }) => count > 0);
   const unquoted = tallies.filter(({ rfq, count }) => count === 0 && rfq.status !== 'ordered');
-  const soon = addDays(todayIn(actor.timeZone), WARNING_DAYS);
+  const today = todayIn(actor.timeZone);
+  const isRunningOut = ({ rfq: { quoteBy, requiredBy } }) =>
+    requiredBy >= today && (quoteBy ?? requiredBy) <= addDays(today, WARNING_DAYS);
   const totalOf = (field) => quoted.reduce((total, tally) => total + tally[field], 0);
   return {
     counts: {
@@ -73,7 +75,7 @@ export async function summariseBuying(actor) {
     },
     needs: [
       ...quoted.map(({ rfq, ...facts }) => needAbout('quotes_to_compare', rfq, facts)),
-      ...unquoted.map(({ rfq }) => needAbout('request_unanswered', rfq)).filter(({ dueOn }) => dueOn <= soon),
+      ...unquoted.filter(isRunningOut).map(({ rfq }) => needAbout('request_unanswered', rfq)),
       ...drafts.filter(({ handedOverAt }) => handedOverAt).map((rfq) => needAbout('requisition', rfq)),
     ],
   };
@@ -97,8 +99,9 @@ export async function summariseInbox(actor) {
   const inbox = (filters, pageSize) => listInbox(actor, { ...filters, page: 1, pageSize });
   async function needsIn(scope, type) {
     const { items, total } = await inbox({ state: 'new', scope }, MOST_NAMED);
-    const unnamed = items.filter(({ invited }) => scope === 'invited' || !invited || total > MOST_NAMED);
-    return unnamed.map((rfq) => needAbout(type, rfq, { total, companyName: rfq.buyer.name }));
+    // A request that is both an invitation and at one of its ports is named once.
+    const named = items.filter(({ invited }) => scope === 'invited' || !invited || total > MOST_NAMED);
+    return named.map((rfq) => needAbout(type, rfq, { total, companyName: rfq.buyer.name }));
   }
   return {
     counts: { requests: (await inbox({ state: 'new' }, 1)).total, quotes: (await inbox({ state: 'quoted' }, 1)).total },

@@ -114,6 +114,7 @@ describe('a company’s page', () => {
       ports: [{ name: 'Singapore' }, { name: 'Rotterdam' }],
     });
     expect(JSON.stringify(page)).not.toContain('Account 000-111');
+    expect([page.actions, (await pageOf(supplier, owner)).actions]).toEqual([[], ['requestQuote']]);
     const newest = async (reader) => (await reader.get(`/companies/${supplier.company.id}/reviews`)).items[0];
     expect(await newest(supplier)).toMatchObject({ fromName: 'Nordkapp Shipping', text: 'Well packed' });
     expect(Object.keys(await newest(stranger))).toEqual([

@@ -64,6 +64,10 @@ describe('moving a call', () => {
     expect((await owner.get('/vessels')).items).toMatchObject([{ openOrderCount: 1, atRiskCount: 1 }]);
     expect((await move(stay(8, 9))).ordersAtRisk).toEqual([]);
     expect((await move({ port: 'MYPKG' })).ordersAtRisk).toEqual(atRisk);
+    expect((await owner.get(`/orders/${order.id}`)).timeline.at(-1)).toMatchObject({
+      action: 'call_moved',
+      note: expect.stringContaining('Port Klang instead of Singapore'),
+    });
   });
 
   it('leaves delivered and cancelled orders out of the risk', async () => {

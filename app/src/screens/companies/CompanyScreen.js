@@ -19,9 +19,9 @@ import {
   Section,
   StatTile,
   Text,
+  useIsDesk,
 } from '../../components';
 import { useCompanyPage, useCompanyReviews } from '../../hooks/reviews';
-import { useSession } from '../../session/session';
 import { ReviewRow } from './ReviewRow';
 
 function TrackRecord({ company: { ratingAvg, ratingCount, deliveries, shipments } }) {
@@ -48,6 +48,7 @@ function TrackRecord({ company: { ratingAvg, ratingCount, deliveries, shipments 
 
 function About({ company: { countryName, createdAt, roles, ports, ratingCount, starCounts } }) {
   const { t } = useTranslation('companies');
+  const isDesk = useIsDesk();
   const bars = [5, 4, 3, 2, 1].map((count) => ({ label: t('rating.stars', { count }), value: starCounts[count] ?? 0 }));
   return (
     <>
@@ -73,7 +74,7 @@ function About({ company: { countryName, createdAt, roles, ports, ratingCount, s
           )}
         </Card>
       )}
-      {ratingCount > 1 && (
+      {isDesk && ratingCount > 1 && (
         <Card title={t('byStars')}>
           <BarChart horizontal label={t('byStars')} bars={bars} />
         </Card>
@@ -105,8 +106,6 @@ export function CompanyScreen({ route, navigation }) {
   const { t } = useTranslation('companies');
   const query = useCompanyPage(route.params.id);
   const reviews = useCompanyReviews(route.params.id);
-  const own = useSession(({ company }) => company);
-  const sellsToUs = ({ id, roles }) => id !== own.id && roles.includes('supplier') && own.roles.includes('owner');
   const requestQuote = {
     label: t('requestQuote'),
     onPress: () => navigation.navigate('RequestEditor', { supplierId: route.params.id }),
@@ -118,7 +117,7 @@ export function CompanyScreen({ route, navigation }) {
         <Screen
           overline={joinFacts(...company.roles.map((role) => t(`role.${role}`)))}
           title={company.name}
-          footer={sellsToUs(company) && <ActionBar primary={requestQuote} />}
+          footer={company.actions.includes('requestQuote') && <ActionBar primary={requestQuote} />}
           onRefresh={() => Promise.all([query.refetch(), reviews.refetch()])}
         >
           <TrackRecord company={company} />

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isAtRisk } from '#domain/orders.js';
-import { Badge, IconText, joinFacts, ListRow, moneyText, shortDayText, StatusBadge, timeText } from '../../components';
+import {
+  Badge,
+  IconText,
+  joinFacts,
+  ListRow,
+  Money,
+  shortDayText,
+  Stack,
+  StatusBadge,
+  timeText,
+} from '../../components';
 
 export const isStillToCome = ({ linesDelivered, lineCount }) => linesDelivered < lineCount;
 
@@ -23,9 +33,13 @@ export function OrderRow({ order }) {
       subtitle={joinFacts(
         order.portName,
         t(deliveredOn ? 'vessel.delivered' : 'vessel.expected', { day: shortDayText(deliveredOn ?? expectedOn) }),
-        order.currency && moneyText(order.payable, order.currency),
       )}
-      trailing={atRisk ? <Badge tone="red" label={t('vessel.atRisk')} /> : <StatusBadge status={order.status} />}
+      trailing={
+        <Stack gap={6} align="end">
+          {atRisk ? <Badge tone="red" label={t('vessel.atRisk')} /> : <StatusBadge status={order.status} />}
+          {order.currency && <Money amount={order.payable} currency={order.currency} variant="small" tone="ink" />}
+        </Stack>
+      }
       onPress={() => navigation.navigate('Order', { id })}
     >
       {atRisk && (

@@ -44,10 +44,10 @@ function EffectOnOrders({ vessel, call, control, portName }) {
   );
 }
 
-function PortCallForm({ vessel, call, onDone }) {
+function PortCallForm({ vessel, call, isReopened, onDone }) {
   const { t } = useTranslation('fleet');
   const portName = usePortName();
-  const { control, ...form } = usePortCallForm({ vessel, call, portName, onDone });
+  const { control, ...form } = usePortCallForm({ vessel, call, portName, isReopened, onDone });
   const removal = useRemovePortCall();
   const hasDetails = ['berth', 'agent', 'agentPhone'].some((name) => call?.[name] || form.formState.errors[name]);
 
@@ -105,7 +105,7 @@ function PortCallForm({ vessel, call, onDone }) {
 }
 
 /** Reads like one record. A ship that is delayed has a call that is already past, and still has to be moved. */
-function useCall(vesselId, callId) {
+function useCallToEdit(vesselId, callId) {
   const lists = [usePortCalls(callId && vesselId), usePortCalls(callId && vesselId, 'past')];
   const call = lists.flatMap(({ items }) => items).find(({ id }) => id === callId);
   const unread = !call && lists.find(({ isLoading, error }) => isLoading || error);
@@ -114,9 +114,9 @@ function useCall(vesselId, callId) {
 
 export function PortCallScreen({ route, navigation }) {
   const { t } = useTranslation('fleet');
-  const { id, callId } = route.params;
+  const { id, callId, writeId } = route.params;
   const vessel = useVessel(id);
-  const call = useCall(id, callId);
+  const call = useCallToEdit(id, callId);
   const goBack = () => navigation.goBack();
   const frame = { width: 'form', title: t(callId ? 'call.edit' : 'call.add') };
 
@@ -132,7 +132,7 @@ export function PortCallScreen({ route, navigation }) {
             />
           </Screen>
         ) : (
-          <PortCallForm vessel={vessel.data} call={found} onDone={goBack} />
+          <PortCallForm vessel={vessel.data} call={found} isReopened={Boolean(writeId)} onDone={goBack} />
         )
       }
     </LoadedScreen>

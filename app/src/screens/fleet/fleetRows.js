@@ -60,7 +60,7 @@ export const fleetColumns = () => [
   },
   {
     title: t('fleet:list.open'),
-    flex: 3,
+    flex: 4,
     render: (vessel) => (
       <Stack align="start">
         <Attention vessel={vessel} />

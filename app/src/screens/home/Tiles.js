@@ -10,7 +10,7 @@ const ICONS = {
   orders: 'cube',
   invoices: 'receipt',
   toQuote: 'file-tray',
-  shipments: 'airplane',
+  shipments: 'navigate',
   offers: 'compass',
   fixtures: 'ribbon',
   listings: 'boat',

@@ -16,6 +16,8 @@ import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { useSession } from '../../session/session';
 import { Countdown, RiskBadge } from '../fleet/badges';
 
+const MOST_ON_PHONE = 4;
+
 const CALLS = { icon: 'boat', hasOrders: true, begun: ['green', 'fleet:call.inPort'] };
 const LATE = ['amber', 'upcoming.overdue'];
 
@@ -23,7 +25,7 @@ const BY_ROLE = {
   owner: { ...CALLS, list: 'Fleet' },
   crew: { ...CALLS, list: 'Vessel' },
   supplier: { icon: 'cube', list: 'Orders', begun: LATE },
-  forwarder: { icon: 'airplane', list: 'Shipments', begun: LATE, nameTitle: 'cargo', placeTitle: 'destination' },
+  forwarder: { icon: 'navigate', list: 'Shipments', begun: LATE, nameTitle: 'cargo', placeTitle: 'destination' },
   charterer: { icon: 'boat', list: 'Fixtures', begun: ['green', 'upcoming.running'] },
 };
 
@@ -38,7 +40,7 @@ function Entries({ kind: { icon, hasOrders, begun, nameTitle = 'vessel', placeTi
   if (!useIsDesk()) {
     return (
       <ListCard>
-        {entries.map((entry) => (
+        {entries.slice(0, MOST_ON_PHONE).map((entry) => (
           <ListRow
             key={entry.id}
             {...(entry.atRiskCount > 0 ? { icon: 'warning', tone: 'red' } : { icon })}

@@ -7,6 +7,7 @@ import { savePortCall } from '#features/fleet/commands/portCalls.js';
 import { lockPortCall, vesselAudience } from '#features/fleet/policy.js';
 import { notify } from '#features/notifications/notify.js';
 import { changeDraft } from '#features/rfqs/commands/saveDraft.js';
+import { addToTimeline } from '#features/timeline/timeline.js';
 import { Order } from '#models/orders.js';
 import { lockOpenRequests } from './openRequests.js';
 import { describeMove, tellSuppliers } from './tellSuppliers.js';
@@ -42,14 +43,17 @@ export async function changePortCall(actor, id, changes) {
   await savePortCall({ vessel, call }, changes);
   const requests = await lockOpenRequests({ portCallId: id });
   const orders = await Order.findAll({ where: { portCallId: id, status: OPEN_ORDER_STATUSES }, order: ['reference'] });
+  const underWay = orders.filter(({ status }) => UNDER_WAY.includes(status));
 
   if (hasMoved(before, call)) {
+    const news = describeMove(vessel, before, call);
+    for (const order of underWay) await addToTimeline(order.id, actor, 'call_moved', { note: news.body });
     await moveDrafts(actor, { requests, before, call });
-    await tellSuppliers({ call, orders, requests }, describeMove(vessel, before, call));
+    await tellSuppliers({ call, orders, requests }, news);
     await warnColleagues(actor, { vessel, orders, before, call });
   } else if (hasNewBerthOrAgent(before, call)) {
     await tellSuppliers(
-      { call, orders: orders.filter(({ status }) => UNDER_WAY.includes(status)) },
+      { call, orders: underWay },
       { title: `New berth or agent: ${vessel.name}`, body: `The call at ${portName(call.port)} has new details.` },
     );
   }

@@ -8,7 +8,6 @@ import {
   amountText,
   BarChart,
   Card,
-  Grid,
   joinFacts,
   ListCard,
   ListRow,
@@ -22,7 +21,7 @@ import {
 import { useSpend } from '../../../hooks/fleet';
 import { RatesSheet } from '../../profile/RatesSheet';
 
-const MOST_SECTIONS = 5;
+const MOST_SECTIONS = 6;
 
 function withSmallestFolded(sections, currency) {
   if (sections.length <= MOST_SECTIONS) return sections;
@@ -46,22 +45,21 @@ function Charts({ spend: { currency, total, months, sections, rates } }) {
   );
   return (
     <>
-      <Grid columns={1} deskColumns={2}>
-        <Card title={t('spend.byMonth')} style={{ flexGrow: 1, justifyContent: 'space-between' }}>
-          <Money amount={total} currency={currency} variant="large" strong align="left" />
-          <BarChart
-            label={t('spend.byMonth')}
-            bars={months.map(({ month, amount }) => bar(dayjs(month).format('MMM'), amount))}
-          />
-        </Card>
-        <Card title={joinFacts(t('spend.bySection'), currency)} style={{ flexGrow: 1 }}>
-          <BarChart
-            horizontal
-            label={t('spend.bySection')}
-            bars={withSmallestFolded(sections, currency).map(({ category, amount }) => bar(titleOf(category), amount))}
-          />
-        </Card>
-      </Grid>
+      <Card title={t('spend.byMonth')}>
+        <Money amount={total} currency={currency} variant="large" strong align="left" />
+        <BarChart
+          label={t('spend.byMonth')}
+          bars={months.map(({ month, amount }) => bar(dayjs(month).format('MMM'), amount))}
+        />
+      </Card>
+      <Card title={joinFacts(t('spend.bySection'), currency)}>
+        <BarChart
+          horizontal
+          label={t('spend.bySection')}
+          bars={withSmallestFolded(sections, currency).map(({ category, amount }) => bar(titleOf(category), amount))}
+        />
+      </Card>
+
       {Boolean(usedRates) && <Text variant="small">{t('spend.rates', { rates: usedRates })}</Text>}
     </>
   );

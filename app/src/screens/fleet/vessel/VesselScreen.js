@@ -1,5 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Card, Columns, confirm, Facts, joinFacts, LoadedScreen, Notice, Screen } from '../../../components';
+import {
+  ActionBar,
+  Card,
+  Columns,
+  confirm,
+  Facts,
+  joinFacts,
+  LoadedScreen,
+  Notice,
+  Screen,
+  Section,
+} from '../../../components';
 import { useRemoveVessel, useVessel } from '../../../hooks/fleet';
 import { usePortCalls } from '../../../hooks/portCalls';
 import { useRole } from '../../../navigation/useRole';
@@ -13,18 +24,20 @@ import { Spend } from './Spend';
 function Particulars({ vessel }) {
   const { t } = useTranslation('fleet');
   return (
-    <Card title={t('vessel.particulars')}>
-      <Facts
-        items={[
-          { label: t('vessel.status'), value: <VesselStatus vessel={vessel} /> },
-          { label: t('vessel.imo'), value: vessel.imo, mono: true },
-          { label: t('vessel.type'), value: typeText(vessel) },
-          { label: t('vessel.flag'), value: flagText(vessel) },
-          { label: t('vessel.dwt'), value: dwtText(vessel) },
-          { label: t('vessel.crew'), value: vessel.crewCount || null },
-        ]}
-      />
-    </Card>
+    <Section title={t('vessel.particulars')}>
+      <Card>
+        <Facts
+          items={[
+            { label: t('vessel.status'), value: <VesselStatus vessel={vessel} /> },
+            { label: t('vessel.imo'), value: vessel.imo, mono: true },
+            { label: t('vessel.type'), value: typeText(vessel) },
+            { label: t('vessel.flag'), value: flagText(vessel) },
+            { label: t('vessel.dwt'), value: dwtText(vessel) },
+            { label: t('vessel.crew'), value: vessel.crewCount || null },
+          ]}
+        />
+      </Card>
+    </Section>
   );
 }
 
@@ -65,6 +78,7 @@ function VesselPage({ vessel, calls, onRefresh, navigation }) {
   const side = (
     <>
       <Particulars vessel={vessel} />
+      {isOffice && !vessel.isUnsent && <Spend vesselId={id} />}
       {isOffice && <VesselCharters vessel={vessel} />}
     </>
   );
@@ -90,7 +104,6 @@ function VesselPage({ vessel, calls, onRefresh, navigation }) {
         {nextCall && <DueAtCall call={nextCall} orders={due} />}
         <OpenOrders vesselId={id} orders={orders.filter((order) => !due.includes(order))} areOthers={due.length > 0} />
         <OpenRequests vesselId={id} requests={vessel.requests} calls={calls.items} />
-        {isOffice && !vessel.isUnsent && <Spend vesselId={id} />}
       </Columns>
     </Screen>
   );
