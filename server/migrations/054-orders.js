@@ -50,6 +50,8 @@ export default {
     await schema.addIndex('orders', ['supplierId', 'createdAt', 'id']);
     await schema.addIndex('orders', ['buyerId', 'status']);
     await schema.addIndex('orders', ['supplierId', 'status']);
+    await schema.addIndex('orders', ['buyerId', 'port', 'vesselId']);
+    await schema.addIndex('orders', ['supplierId', 'port', 'vesselId']);
     await schema.addIndex('orders', ['vesselId', 'status']);
     await schema.addIndex('orders', ['rfqId']);
     await schema.addIndex('orders', ['portCallId']);

@@ -43,6 +43,8 @@ export default {
     await schema.addIndex('invoices', ['supplierId', 'number'], { unique: true });
     await schema.addIndex('invoices', ['deliveryNoteId'], { unique: true });
     await schema.addIndex('invoices', ['orderId']);
+    await schema.addIndex('invoices', ['buyerId', 'createdAt', 'id']);
+    await schema.addIndex('invoices', ['supplierId', 'createdAt', 'id']);
     await schema.addIndex('invoices', ['buyerId', 'status', 'dueOn']);
     await schema.addIndex('invoices', ['supplierId', 'status', 'dueOn']);
 

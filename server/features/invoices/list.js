@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 import { todayIn } from '#domain/days.js';
 import { amountDue, isOverdue } from '#domain/invoices.js';
 import { formatMoney } from '#domain/money.js';
-import { orderSide, tradedBy } from '#features/orders/policy.js';
+import { listedFor, orderSide } from '#features/orders/policy.js';
 import { presentInvoiceSummary } from '#features/orders/presenters/invoice.js';
 import { Invoice } from '#models/invoices.js';
 import { findRows } from '#platform/database/plainRows.js';
@@ -22,7 +22,7 @@ export const issuedBetween = ({ from, to }) =>
 /** The options that find the invoices of a list or an export. What is unpaid comes by its due day. */
 export function invoiceSelection(actor, { q, side, state, ...period }) {
   const where = [
-    tradedBy(actor, side),
+    listedFor(actor, side),
     inState(state, todayIn(actor.timeZone)),
     ...issuedBetween(period),
     containsWords(['searchText'], q),
@@ -45,7 +45,7 @@ export const presentListedInvoice = (actor, invoice) =>
 export async function findBalances(actor, side) {
   const today = todayIn(actor.timeZone);
   const unpaid = await findRows(Invoice, {
-    where: { ...tradedBy(actor, side), status: 'issued' },
+    where: { ...listedFor(actor, side), status: 'issued' },
     attributes: ['supplierId', 'status', 'currency', 'payable', 'credited', 'dueOn'],
     order: ['currency'],
   });

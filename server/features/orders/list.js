@@ -6,7 +6,7 @@ import { Order } from '#models/orders.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { findPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
 import { ordersAtRisk } from './atRisk.js';
-import { orderSide, tradedBy, visibleOrders } from './policy.js';
+import { listedFor, orderSide, visibleOrders } from './policy.js';
 import { ORDER_PARTS, presentOrderSummary } from './presenters/order.js';
 
 const SEARCHED = ['orders.reference', 'vessel.name', 'buyer.name', 'supplier.name', 'rfq.title', 'rfq.buyerReference'];
@@ -16,7 +16,7 @@ const SEARCH_JOINS = ['vessel', 'buyer', 'supplier', 'rfq'].map((association) =>
   required: true,
 }));
 
-const listedOrders = (actor, side) => (actor.isCrew ? visibleOrders(actor) : tradedBy(actor, side));
+const listedOrders = (actor, side) => (actor.isCrew ? visibleOrders(actor) : listedFor(actor, side));
 
 function byRisk(atRisk) {
   if (atRisk == null) return [];
@@ -44,17 +44,16 @@ export function listOrders(actor, { q, side, status, atRisk, port, vesselId, por
 }
 
 export async function listOrderFilters(actor, { side }) {
-  async function distinct(column) {
-    const rows = await Order.findAll({
-      where: listedOrders(actor, side),
-      attributes: [column],
-      group: column,
-      raw: true,
-    });
-    return rows.map((row) => row[column]);
-  }
-  const where = { id: await distinct('vesselId') };
-  const ports = (await distinct('port')).map((code) => ({ code, name: portName(code) }));
+  const columns = ['port', 'vesselId'];
+  const pairs = await Order.findAll({
+    where: listedOrders(actor, side),
+    attributes: columns,
+    group: columns,
+    raw: true,
+  });
+  const distinct = (column) => [...new Set(pairs.map((pair) => pair[column]))];
+  const where = { id: distinct('vesselId') };
+  const ports = distinct('port').map((code) => ({ code, name: portName(code) }));
   return {
     vessels: await Vessel.findAll({ where, attributes: ['id', 'name'], order: ['name'], raw: true }),
     ports: ports.sort((one, other) => one.name.localeCompare(other.name)),

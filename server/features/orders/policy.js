@@ -8,6 +8,12 @@ import { assertAllowed, forbidden, notFound } from '#platform/errors.js';
 export const tradedBy = ({ companyId }, side) =>
   side ? { [`${side}Id`]: companyId } : { [Op.or]: [{ buyerId: companyId }, { supplierId: companyId }] };
 
+/** `tradedBy` for a list. A company with one of the two roles has one side, which an index gives in order. */
+export function listedFor(actor, side) {
+  const [buys, sells] = ['owner', 'supplier'].map((role) => actor.roles.includes(role));
+  return tradedBy(actor, side ?? (buys !== sells && (buys ? 'buyer' : 'supplier')));
+}
+
 /** A condition on orders: those that the company buys or sells, or for crew those of their vessel. */
 export const visibleOrders = (actor) =>
   actor.isCrew ? { buyerId: actor.companyId, vesselId: actor.vesselId } : tradedBy(actor);

@@ -3,12 +3,14 @@ import { isPostgres, sequelize } from './connection.js';
 
 // SQLite's lower() knows only ASCII, so the usual casings of other letters are asked for one by one.
 const casings = (word) =>
-  new Set([
-    word,
-    word.toLowerCase(),
-    word.toUpperCase(),
-    word.toLowerCase().replace(/^./u, (first) => first.toUpperCase()),
-  ]);
+  /^\p{ASCII}+$/u.test(word)
+    ? [word]
+    : new Set([
+        word,
+        word.toLowerCase(),
+        word.toUpperCase(),
+        word.toLowerCase().replace(/^./u, (first) => first.toUpperCase()),
+      ]);
 
 const position = (text, part) => fn(isPostgres() ? 'strpos' : 'instr', text, part);
 
