@@ -8,6 +8,7 @@ test.use({ timezoneId: 'Pacific/Pago_Pago' });
 
 test('a consultation is booked in the user’s own time, confirmed with a link, and cancelled', async ({ openAs }) => {
   const [owner, staff] = [await createOwner(), await createStaff()];
+  await staff.patch('/staff/operator', { timeZone: 'UTC' });
   const slot = (await freeSlots(owner)).filter((each) => each.includes('T09:30'))[1];
   const userDay = displayDay(addDays(dayOf(slot), -1));
 

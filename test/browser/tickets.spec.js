@@ -56,7 +56,7 @@ test('12. a dispute on a delivered order sets it to disputed, and staff see the 
   await press(sheet(desk), 'Give ruling');
   await press(desk.getByRole('dialog', { name: /^Give this ruling/ }), 'Give ruling');
 
-  await expect(text(page, 'It goes on from where it was.')).toBeVisible();
+  await expect(text(page, 'The order goes on from where it was.')).toBeVisible();
   await expectFinished(page, 'dispute-ruled');
   expect((await supplier.get(`/orders/${order.id}`)).status).toBe('delivered');
 });

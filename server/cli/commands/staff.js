@@ -3,8 +3,8 @@ import { withDatabase } from '../withDatabase.js';
 
 const change = (staff, outcome) => (email) =>
   withDatabase(async () => {
-    const { setStaff } = await import('#features/accounts/commands/setStaff.js');
-    console.log(describeAccount(await setStaff(email, staff), outcome));
+    const { changeStaff } = await import('#features/staff/commands/changeStaff.js');
+    console.log(describeAccount(await changeStaff(email, staff), outcome));
   });
 
 export default (program) => {

@@ -1,4 +1,5 @@
 import { beforeAll, beforeEach, expect, it } from 'vitest';
+import { changeStaff } from '#features/staff/commands/changeStaff.js';
 import { createOwner, createStaff, PASSWORD } from '#test/accounts.js';
 import { setClock } from '#test/clock.js';
 import { bookConsultation, confirmConsultation, freeSlots } from '#test/consultations.js';
@@ -116,12 +117,15 @@ it('refuses a time that is not offered, one that the user has already, and a fou
   await expect(book(at(7, '12:00'))).rejects.toThrow('at most 3');
 });
 
-it('goes back to the queue when its host deletes their account, and goes with its user’s', async () => {
-  const [owner, leaver] = [await createOwner(), await createStaff()];
-  const booking = await confirmConsultation(leaver, await bookConsultation(owner, { slot: at(8, '09:00') }));
+it.each([
+  ['deletes their account', (host) => host.delete('/me', { password: PASSWORD })],
+  ['is no longer staff', (host) => changeStaff(host.user.email, false)],
+])('goes back to the queue when its host %s, and goes with its user’s account', async (_, leave) => {
+  const [owner, host] = [await createOwner(), await createStaff()];
+  const booking = await confirmConsultation(host, await bookConsultation(owner, { slot: at(8, '09:00') }));
   const read = () => staff.get(`/staff/consultations/${booking.id}`);
 
-  await leaver.delete('/me', { password: PASSWORD });
+  await leave(host);
   expect(await read()).toMatchObject({ status: 'requested', place: null, heldBy: null });
   await owner.delete('/me', { password: PASSWORD });
   await expect(read()).rejects.toMatchObject({ status: 404 });

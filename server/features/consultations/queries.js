@@ -68,8 +68,9 @@ export async function findWaitingConsultations(limit) {
   const bookings = await Consultation.findAll({ where, include: parts(), order: ['createdAt', 'id'], limit });
   return {
     count: await Consultation.count({ where }),
-    items: bookings.map(({ id, topic, company, createdAt }) => ({
+    items: bookings.map(({ id, topic, slot, company, createdAt }) => ({
       id,
+      slot,
       title: CONSULTATION_TOPICS[topic],
       companyName: company.name,
       since: createdAt,

@@ -36,7 +36,7 @@ export async function shipmentDocumentAccess(actor, id) {
   const { status } = shipment;
   return {
     shipment,
-    audience: shipmentParties.audienceOf(shipment),
+    audience: { ...shipmentParties.audienceOf(shipment), staff: status === 'disputed' },
     cannotAdd:
       (status === 'cancelled' && 'This shipment is cancelled.') ||
       (shipmentSide(actor, shipment) === 'staff' && 'Only the shipper and the forwarder add documents.'),

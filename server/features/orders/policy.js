@@ -41,7 +41,11 @@ export async function lockOrder(actor, id, action) {
   return order;
 }
 
-export const orderAudience = (order) => ({ companyIds: [order.buyerId, order.supplierId], crewOf: order.vesselId });
+export const orderAudience = (order) => ({
+  companyIds: [order.buyerId, order.supplierId],
+  crewOf: order.vesselId,
+  staff: Boolean(order.disputedAt),
+});
 
 /** Who may see an order's evidence: its parties and, during a dispute, staff. */
 export async function evidenceAccess(actor, orderId) {

@@ -1,7 +1,8 @@
 import { beforeAll, expect, it } from 'vitest';
 import { createColleague, createForwarder, createOwner, createStaff } from '#test/accounts.js';
-import { statusesOf } from '#test/deliveries.js';
+import { signFor, statusesOf } from '#test/deliveries.js';
 import { createShipment } from '#test/freight.js';
+import { openSocket } from '#test/socket.js';
 import { deliver, invoiceNote, placeOrder } from '#test/supply.js';
 import { raiseDispute, resolveTicket, ticketFields } from '#test/tickets.js';
 import { useServer } from '#test/useServer.js';
@@ -40,6 +41,15 @@ it('has both offices and staff in its thread, and never the crew', async () => {
   for (const path of ['/tickets', '/notifications', `/orders/${order.id}`]) {
     expect(JSON.stringify(await crew.get(path))).not.toMatch(/12\.50\b/);
   }
+});
+
+it('tells an open console of new evidence', async () => {
+  const { owner, order } = await placeOrder();
+  await raiseDispute(owner, 'order', order);
+  const socket = await openSocket(staff);
+  await signFor(owner, order, [7]);
+  expect(await socket.next('order')).toMatchObject({ orderId: order.id });
+  socket.close();
 });
 
 it('has one open dispute and one ruling for a record, also at the same instant', async () => {

@@ -41,13 +41,14 @@ export const listTicketsForStaff = (actor, { q, companyId, ...query }) =>
 
 export async function readTicketForStaff(actor, id) {
   const ticket = await findAnyTicket(id, { include: ticketParts() });
-  const { email, phone } = await ticket.getUser({ attributes: ['email', 'phone'] });
+  const { email, phone, companyRole } = await ticket.getUser();
   const linked = LINKED_RECORDS[ticket.linkedType];
   const showsRecord = linked?.shownIn === ticket.kind && UNRESOLVED.includes(ticket.status);
   return {
     ...presentTicket(ticket, 'staff'),
     userEmail: email,
     userPhone: phone,
+    userRole: companyRole,
     record: showsRecord ? await linked.read(actor, ticket) : null,
   };
 }

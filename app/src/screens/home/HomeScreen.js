@@ -7,6 +7,7 @@ import { useSession } from '../../session/session';
 import { BannerStrip } from '../banners/BannerStrip';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PushPrompt } from '../notifications/PushPrompt';
+import { SuspendedNotice } from '../tickets/SuspendedNotice';
 import { FirstStep } from './FirstStep';
 import { Needs } from './Needs';
 import { Shortcuts } from './Shortcuts';
@@ -81,6 +82,7 @@ export function HomeScreen() {
       }
       onRefresh={query.refetch}
     >
+      <SuspendedNotice />
       <PushPrompt />
       <Loaded query={query}>{(home) => <Dashboard home={home} />}</Loaded>
     </Screen>

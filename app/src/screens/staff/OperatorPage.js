@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { clockTimeOf, CONSULTATION_LENGTHS } from '#domain/consultations.js';
+import { currencyDecimals } from '#domain/currencies.js';
 import {
   ActionBar,
   Card,
@@ -14,6 +16,7 @@ import {
   toast,
 } from '../../components';
 import { useOperator, useOperatorForm } from '../../hooks/staff';
+import { useLeaveWarning } from '../../offline/useLeaveWarning';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, label: dayjs().day(value).format('dddd') }));
 const HALF_HOURS = Array.from({ length: 49 }, (_, index) => clockTimeOf(index * 30));
@@ -22,7 +25,9 @@ const optionsOf = (values) => values.map((value) => ({ value, label: value.repla
 
 function OperatorForm({ operator, ...screen }) {
   const { t } = useTranslation('staff');
-  const { control, submit, refusal } = useOperatorForm(operator, () => toast.success(t('operator.saved')));
+  const { control, submit, refusal, formState } = useOperatorForm(operator, () => toast.success(t('operator.saved')));
+  useLeaveWarning(formState.isDirty);
+  const currency = useWatch({ control, name: 'currency' });
   const field = (name) => ({ control, name, label: t(`operator.${name}`) });
   const timeZones = [...new Set([operator.timeZone, 'UTC', ...Intl.supportedValuesOf('timeZone')])];
   const lengths = CONSULTATION_LENGTHS.map((count) => ({ value: count, label: t('operator.minutes', { count }) }));
@@ -40,7 +45,7 @@ function OperatorForm({ operator, ...screen }) {
       <Card title={t('operator.banners')}>
         <Grid>
           <CurrencyField {...field('currency')} />
-          <NumberField {...field('bannerDayPrice')} />
+          <NumberField {...field('bannerDayPrice')} decimals={currencyDecimals(currency)} />
         </Grid>
         <TextField {...field('bankDetails')} multiline hint={t('operator.bankHint')} />
       </Card>

@@ -19,8 +19,9 @@ export function PersonCard({ record }) {
     <ListCard>
       <ListRow
         icon="person"
+        overline={record.userRole && t(`companies.role.${record.userRole}`)}
         title={record.userName}
-        subtitle={joinFacts(record.userEmail, record.userPhone, record.timeZone)}
+        subtitle={joinFacts(record.userEmail, record.userPhone, record.timeZone?.replaceAll('_', ' '))}
       />
       {companyRow(t(record.respondentId ? 'raisedBy' : 'company'), record.companyName, record.companyId)}
       {companyRow(t('against'), record.respondentName, record.respondentId)}

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { WORK_TYPES } from '#domain/schemas/staff.js';
-import { Badge, Chips, Notice, RecordList, Screen } from '../../components';
+import { Badge, Chips, joinFacts, Notice, RecordList, Screen, timeText } from '../../components';
 import { useOperator, useWorkCounts, useWorkQueue } from '../../hooks/staff';
 import { consolePages } from '../../navigation/consolePages';
 import { WaitingTime } from './WaitingTime';
 
 const pageFor = (type) => Object.keys(consolePages).find((name) => consolePages[name].work?.includes(type));
+
+const slotOf = ({ slot }) => slot && timeText(slot);
 
 function SetupNotice({ navigation }) {
   const { t } = useTranslation('staff');
@@ -62,11 +64,11 @@ export function QueuePage({ route, navigation }) {
           tone: work.type === 'dispute' ? 'red' : undefined,
           overline: t(`work.${work.type}_one`),
           title: work.title,
-          subtitle: work.companyName,
+          subtitle: joinFacts(work.companyName, slotOf(work)),
           trailing: <WaitingTime since={work.since} />,
         })}
         columns={[
-          { title: t('queue.subject'), flex: 3, render: (work) => work.title },
+          { title: t('queue.subject'), flex: 3, render: (work) => work.title, note: slotOf },
           {
             title: t('queue.kind'),
             width: 130,

@@ -41,7 +41,7 @@ export function DisputeNotice({ type, record }) {
   if (!ticket?.outcome) return null;
   return (
     <Notice tone="grey" icon="flag" title={t('notice.ruled')} action={open(t('notice.readRuling'))}>
-      {t(`ruled.${ticket.outcome}`)}
+      {t(`ruled.${type}.${ticket.outcome}`)}
     </Notice>
   );
 }
