@@ -41,13 +41,27 @@ export const optionalText = (maxLength) => optional(text(maxLength));
 
 export const id = z.guid().check(z.toLowerCase());
 
-export const day = z.string().check(z.minLength(1, REQUIRED), z.refine(isDay, 'Give a day such as 2027-03-10.'));
+// `z.meta` tells the OpenAPI document what a refinement cannot.
+export const day = z
+  .string()
+  .check(z.minLength(1, REQUIRED), z.refine(isDay, 'Give a day such as 2027-03-10.'), z.meta({ format: 'date' }));
 
 export const localTime = z
   .string()
-  .check(z.minLength(1, REQUIRED), z.refine(isLocalTime, 'Give a day and time such as 2027-03-10T06:00.'));
+  .check(
+    z.minLength(1, REQUIRED),
+    z.refine(isLocalTime, 'Give a day and time such as 2027-03-10T06:00.'),
+    z.meta({ description: 'Local time at the port, with no time zone.', examples: ['2027-03-10T06:00'] }),
+  );
 
-export const currency = z.string().check(z.trim(), z.toUpperCase(), z.refine(isCurrencyCode, 'Choose a currency.'));
+export const currency = z
+  .string()
+  .check(
+    z.trim(),
+    z.toUpperCase(),
+    z.refine(isCurrencyCode, 'Choose a currency.'),
+    z.meta({ description: 'ISO 4217 code.', examples: ['USD'] }),
+  );
 
 /** Also as digits in a string, which is how a form and a query string hold it. */
 export const wholeNumber = (min, max) =>
@@ -77,6 +91,10 @@ export const decimal = (bounds) =>
       if (message) context.issues.push({ code: 'custom', message, input: context.value });
       else context.value = formatDecimal(parseDecimal(context.value, bounds.decimals), bounds.decimals);
     }),
+    z.meta({
+      description: `${bounds.zero ? 'From' : 'Above'} 0 and below ${groupThousands(bounds.below)}, with at most ${bounds.decimals} decimals.`,
+      examples: ['2.5'],
+    }),
   );
 
 export const quantity = decimal({ decimals: DECIMALS.quantity, below: LIMITS.quantityBelow });
@@ -101,6 +119,18 @@ export const listOf = (entry, maxLength, message) =>
       return value;
     }),
     z.array(entry).check(z.maxLength(maxLength)),
+  );
+
+/** A record whose size is checked before its entries, as `listOf` does for a list. */
+export const recordOf = (key, value, maxSize) =>
+  z.pipe(
+    z.transform((input, context) => {
+      if (input && typeof input === 'object' && Object.keys(input).length > maxSize) {
+        context.issues.push({ code: 'too_big', origin: 'array', maximum: maxSize, input });
+      }
+      return input;
+    }),
+    z.record(key, value).check(z.meta({ maxProperties: maxSize })),
   );
 
 export const reasonSchema = z.object({ reason: text(500) });
