@@ -9,21 +9,25 @@ import {
   createCompany,
   createForwarder,
   createOwner,
+  createStaff,
   createSupplier,
   createUser,
   newEmail,
   PASSWORD,
   signInAgain,
 } from '#test/accounts.js';
-import { listVessel, offerVessel, requestCharter } from '#test/charter.js';
+import { createFixture, listVessel, offerVessel, requestCharter } from '#test/charter.js';
 import { setClock } from '#test/clock.js';
+import { bookConsultation, confirmConsultation } from '#test/consultations.js';
 import { SIGNATURE, signFor } from '#test/deliveries.js';
 import { pdfFile } from '#test/files.js';
 import { createShipment, requestFreight } from '#test/freight.js';
 import { createInvitation } from '#test/invitations.js';
+import { createRedemption } from '#test/rewards.js';
 import { signInThroughProvider } from '#test/signInProvider.js';
 import { openSocket } from '#test/socket.js';
 import { deliver, draftRequest, invoiceNote, placeOrder, sendQuote, sendRequest } from '#test/supply.js';
+import { openTicket, raiseDispute, resolveTicket } from '#test/tickets.js';
 import { useConnectedServer } from '#test/useConnectedServer.js';
 import { createVessel, vesselFields } from '#test/vessels.js';
 
@@ -100,6 +104,26 @@ describe('deleting an account', () => {
     expect(seen.timeline[0].by).toBe('Former user');
     expect(seen.buyer.name).toBe(hasColleague ? 'Nordkapp Shipping' : 'Former company');
     expect(JSON.stringify(await supplier.get(`/invoices/${seen.invoices[0].id}`))).toContain('Nordkapp Shipping');
+  });
+
+  it('leaves no personal data in the records of fixtures, disputes, consultations, rewards or referrals', async () => {
+    const [name, email, phone] = [randomUUID(), newEmail(), `+47 ${randomUUID().slice(0, 13)}`];
+    const owner = withKeys(await createOwner({ user: { name, email } }));
+    const [staff, charterer] = [withKeys(await createStaff()), withKeys(await createCharterer())];
+    await owner.patch('/me', { phone });
+    await createFixture(charterer, owner, await createVessel(owner));
+    await charterer.post('/referral/invitees', { email });
+    const shipment = await createShipment(owner, await createForwarder());
+    await resolveTicket(staff, await raiseDispute(owner, 'shipment', shipment));
+    await resolveTicket(staff, await openTicket(owner, { body: `Call me on ${phone}.` }));
+    await confirmConsultation(staff, await bookConsultation(owner));
+    const redemption = await createRedemption(owner, staff);
+    await staff.post(`/staff/redemptions/${redemption.id}/fulfil`, { note: `Sent to ${email}.` });
+    await staff.post(`/staff/companies/${owner.company.id}/suspend`, { reason: 'Unpaid invoices.' });
+
+    await deleteAccount(owner);
+
+    expect(await tablesHolding([name, email, phone])).toEqual([]);
   });
 
   it('still lets the other side replay a write, and changes nothing in it but the person', async () => {

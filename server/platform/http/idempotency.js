@@ -8,6 +8,7 @@ import { defineModel, selectRows } from '../database/connection.js';
 import { containsText } from '../database/textSearch.js';
 import { inTransaction } from '../database/transaction.js';
 import { ApiError, invalid, notFound } from '../errors.js';
+import { indexMentions } from './answerMentions.js';
 
 export const IdempotentAnswer = defineModel(
   'idempotent_answers',
@@ -69,6 +70,7 @@ export async function writeOnce(route, call, key) {
 
     const answer = await route.handle({ ...call, prepared });
     if (answer !== undefined) await IdempotentAnswer.update({ answer: JSON.stringify(answer) }, { where });
+    await indexMentions(where.userId, answer);
     return answer;
   });
 }
