@@ -14,7 +14,8 @@ export async function startMailbox() {
     onRcptTo({ address }, _session, done) {
       if (!mailbox.refuseWith) return done();
       mailbox.refusals += 1;
-      done(Object.assign(new Error(`No mail is taken for ${address}`), { responseCode: mailbox.refuseWith }));
+      const message = mailbox.refusalMessage ?? `No mail is taken for ${address}`;
+      done(Object.assign(new Error(message), { responseCode: mailbox.refuseWith }));
     },
     async onData(stream, { envelope }, done) {
       mails.push({ ...(await simpleParser(stream)), recipients: envelope.rcptTo.map(({ address }) => address) });

@@ -5,11 +5,7 @@ import Provider from 'oidc-provider';
 import { settings } from '#platform/settings.js';
 import { signedOut } from './accounts.js';
 
-const CLIENT = {
-  client_id: 'hawser',
-  client_secret: 'only-for-tests',
-  token_endpoint_auth_method: 'client_secret_post',
-};
+const CLIENT = { client_id: 'hawser', client_secret: 'only-for-tests' };
 const LOGIN_PAGE =
   '<!doctype html><title>Harbour ID</title><form method="post"><label>Login <input name="login"></label><button>Allow</button></form>';
 
@@ -30,18 +26,24 @@ async function interact(provider, request, response) {
   });
 }
 
-/** A real OpenID provider, "Harbour ID", and the settings that name it. */
-export async function startSignInProvider() {
+/** A real OpenID provider, "Harbour ID", and the settings that name it. It accepts only `authMethod`. */
+export async function startSignInProvider(authMethod = 'client_secret_post') {
   let provider;
   const server = http.createServer((request, response) => {
     // Made at first use, when Hawser's own address is known.
     provider ??= new Provider(issuer, {
-      clients: [{ ...CLIENT, redirect_uris: [`${settings.publicUrl}/auth/callback`] }],
+      clientAuthMethods: [authMethod],
+      clients: [
+        { ...CLIENT, token_endpoint_auth_method: authMethod, redirect_uris: [`${settings.publicUrl}/auth/callback`] },
+      ],
       claims: { email: ['email', 'email_verified'], profile: ['name'] },
       features: { devInteractions: { enabled: false } },
       ttl: { AccessToken: 600, Grant: 600, IdToken: 600, Interaction: 600, Session: 600 },
       findAccount,
     });
+    // oidc-provider itself accepts either method, whichever is configured.
+    const usedMethod = request.headers.authorization ? 'client_secret_basic' : 'client_secret_post';
+    if (request.url === '/token' && usedMethod !== authMethod) return response.writeHead(401).end();
     return request.url.startsWith('/interaction/')
       ? interact(provider, request, response)
       : provider.callback()(request, response);

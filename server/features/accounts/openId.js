@@ -16,6 +16,15 @@ const nonceFor = (verifier) => hashOf(`nonce ${verifier}`);
 
 export const returnToOf = (query) => (query.get('state')?.startsWith('app.') ? 'app' : 'web');
 
+/** openid-client defaults to `client_secret_post`. A provider that does not list it gets the protocol's default. */
+function createClientAuthentication({ ClientSecretBasic, ClientSecretPost }) {
+  return (serverMetadata, ...requestParts) => {
+    const supportsPost = serverMetadata.token_endpoint_auth_methods_supported?.includes('client_secret_post');
+    const authenticate = supportsPost ? ClientSecretPost() : ClientSecretBasic();
+    return authenticate(serverMetadata, ...requestParts);
+  };
+}
+
 async function connect(providerId) {
   const provider = settings.signInProviders.find(({ id }) => id === providerId);
   if (!provider) throw notFound('sign-in provider');
@@ -25,7 +34,10 @@ async function connect(providerId) {
     // The settings allow plain HTTP only for a provider on this machine.
     const execute = issuer.protocol === 'http:' ? [client.allowInsecureRequests] : [];
     const configuration = await client
-      .discovery(issuer, provider.clientId, provider.clientSecret, undefined, { execute, timeout: TIMEOUT_SECONDS })
+      .discovery(issuer, provider.clientId, provider.clientSecret, createClientAuthentication(client), {
+        execute,
+        timeout: TIMEOUT_SECONDS,
+      })
       .catch((err) => {
         log.warn({ err, provider: provider.id }, 'A sign-in provider cannot be reached');
         throw unavailable(`${provider.name} cannot be reached. Try again shortly.`);
