@@ -10,6 +10,9 @@ export const FREIGHT_REQUEST_STATUSES = ['open', 'booked', 'cancelled'];
 /** A forwarder's inbox: open and not yet quoted, open and quoted, and quoted but no longer open. */
 export const INBOX_VIEWS = ['new', 'quoted', 'decided'];
 
+/** A request leaves the `new` view this many days after both its `readyDate` and its creation. */
+export const STALE_REQUEST_DAYS = 14;
+
 /** What a quote may include, in the order of the journey. */
 export const FREIGHT_SERVICES = ['pick_up', 'origin', 'main_carriage', 'destination', 'customs', 'delivery'];
 

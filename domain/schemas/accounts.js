@@ -36,5 +36,6 @@ export const companySetupSchema = z.object({
   id: z.optional(id),
   currency: z._default(companyFields.currency, 'USD'),
   timeZone: z._default(companyFields.timeZone, 'UTC'),
+  quotesFreight: z.optional(z.boolean()),
   referralCode: optionalText(40),
 });

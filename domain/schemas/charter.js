@@ -52,15 +52,17 @@ export const listingSchema = z.extend(position, { id: z.optional(id), vesselId: 
 
 export const listingChangesSchema = z.partial(position);
 
-/** Both sides of the market take the same filters. */
-export const marketQuery = listQuery({
+const marketFilters = {
   type: z.enum(VESSEL_TYPES),
   minDwt: wholeNumber(0, 999_999),
   maxDwt: tonnes,
   port,
   from: day,
   to: day,
-});
+};
+
+export const marketQuery = listQuery(marketFilters);
+export const listingListQuery = listQuery({ ...marketFilters, ownerId: id });
 
 export const charterRequestListQuery = listQuery({ status: z.enum(CHARTER_REQUEST_STATUSES) });
 

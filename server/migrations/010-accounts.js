@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import {
   boolean,
   id,
@@ -35,6 +36,11 @@ export default {
       suspendedAt: nullable(instant()),
       closedAt: nullable(instant()),
       ...timestamps(),
+    });
+
+    await schema.addIndex('companies', ['id'], {
+      name: 'companies_suspended',
+      where: { suspendedAt: { [Op.ne]: null } },
     });
 
     await schema.createTable('supply_ports', {

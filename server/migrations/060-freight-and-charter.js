@@ -47,7 +47,7 @@ async function addFreight(schema) {
     dangerousGoodsDetails: nullable(text()),
   });
   await schema.addIndex('freight_requests', ['shipperId', 'createdAt', 'id']);
-  await schema.addIndex('freight_requests', ['status', 'createdAt', 'id', 'shipperId', 'mode']);
+  await schema.addIndex('freight_requests', ['status', 'createdAt', 'id', 'shipperId', 'mode', 'readyDate']);
 
   await schema.createTable('freight_quotes', {
     ...bid('freight_requests'),
@@ -110,7 +110,12 @@ async function addCharter(schema) {
     durationDays: nullable(integer()),
   });
   await schema.addIndex('charter_requests', ['chartererId', 'createdAt', 'id']);
-  await schema.addIndex('charter_requests', ['status', 'laycanTo', 'id']);
+  // Covers the market's filters, so that a count reads no table row.
+  await schema.addIndex(
+    'charter_requests',
+    ['status', 'laycanTo', 'id', 'chartererId', 'loadPort', 'dischargePort', 'minDwt', 'maxDwt', 'vesselType'],
+    { name: 'charter_requests_market' },
+  );
 
   await schema.createTable('charter_invitations', {
     id: id(),

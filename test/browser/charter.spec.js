@@ -17,7 +17,9 @@ import {
   text,
 } from './support/index.js';
 
-test('a charter goes from listing to completed: fixing one of two offers declines the other', async ({ openAs }) => {
+test('acceptance check 8: from listing to completed, fixing one of two offers declines the other and charters the vessel', async ({
+  openAs,
+}) => {
   const [nordkapp, levant] = [await createOwner(), await createCharterer()];
   const puffin = await createVessel(nordkapp, { name: 'Puffin', type: 'general_cargo', dwt: 12400, status: 'idle' });
   await createVessel(nordkapp);

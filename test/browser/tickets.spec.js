@@ -27,7 +27,9 @@ async function show(page, name) {
   if (!isDesk(page)) await page.getByRole('radio', { name }).click();
 }
 
-test('12. a dispute on a delivered order sets it to disputed, and staff see the linked ticket', async ({ openAs }) => {
+test('acceptance check 12: a dispute on a delivered order sets it to disputed, and staff see the linked ticket', async ({
+  openAs,
+}) => {
   const { owner, supplier, order } = await placeOrder();
   const note = await deliver(supplier, order);
   await signFor(await createColleague(owner, 'crew', order.vesselId), order, [7, 4], { deliveryNoteId: note.id });

@@ -1,4 +1,4 @@
-import { cast, col, Op, where } from 'sequelize';
+import { cast, col, literal, Op, where } from 'sequelize';
 import { findOperator } from '#features/operator/queries.js';
 import { pointsBalance } from '#features/points/points.js';
 import { Company, User } from '#models/accounts.js';
@@ -12,6 +12,9 @@ export const tradingAs = (role) => ({
   suspendedAt: null,
   roles: where(cast(col('roles'), 'TEXT'), Op.like, `%${role}%`),
 });
+
+/** A condition on a column of company ids. */
+export const NOT_SUSPENDED = { [Op.notIn]: literal('(SELECT id FROM companies WHERE "suspendedAt" IS NOT NULL)') };
 
 export const readCompany = async (id) =>
   presentCompany(

@@ -73,6 +73,12 @@ export default [
     handle: ({ actor, prepared }) => confirmEmail(actor, prepared),
     finish: withUser,
   }),
+  route('GET /time-zones', {
+    summary: 'List the time zones that a company can choose',
+    answer: '`{timeZones}`: IANA names, such as `Europe/Oslo`.',
+    policy: signedIn,
+    handle: () => ({ timeZones: [...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])] }),
+  }),
   route('PATCH /company', {
     summary: 'Change your company’s details, supply ports or exchange rates',
     answer: '`{token, company}`; the token has the company’s roles as they now are.',

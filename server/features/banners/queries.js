@@ -1,5 +1,6 @@
 import { col, fn, Op } from 'sequelize';
 import { addDays, todayIn } from '#domain/days.js';
+import { groupThousands } from '#domain/decimal.js';
 import { readTimeline } from '#features/timeline/timeline.js';
 import { Banner, BannerDay } from '#models/banners.js';
 import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
@@ -59,6 +60,9 @@ const waitingFor = (view, titleOf) => async (limit) => {
   return { count: total, items: items.map(asWork) };
 };
 
-export const findAwaitedTransfers = waitingFor('payment', ({ paymentRef }) => `Transfer ${paymentRef}`);
+export const findAwaitedTransfers = waitingFor(
+  'payment',
+  ({ paymentRef, price, currency }) => `${currency} ${groupThousands(price)} for ${paymentRef}`,
+);
 
 export const findBannersToReview = waitingFor('review', ({ headline }) => headline);

@@ -42,6 +42,9 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
 
   /** Sends a bid in place of the bidder's last, or of its last that `revises` picks out. */
   async function send(actor, request, fields, revises = () => true) {
+    const asker = await Company.findByPk(request[askerKey], { attributes: ['name', 'suspendedAt'] });
+    if (asker.suspendedAt)
+      throw conflict(`${asker.name} cannot trade at present, so its request takes no ${life.noun}s.`);
     const bidderId = actor.companyId;
     const latest = await latestBids(request);
     if (biddersOf([...latest, { bidderId }]).length > LIMITS.quotingSuppliers) {
@@ -107,7 +110,14 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
     await turnDownTheRest(request, `A ${kind} request was cancelled`);
   }
 
-  const withdrawAll = (where) => Bid.update({ status: 'withdrawn' }, { where: { ...where, status: life.live } });
+  /** Withdraws the live bids that match `conditions`, and refreshes each comparison that shows one. */
+  async function withdrawAll(conditions) {
+    const where = { ...conditions, status: life.live };
+    const bids = await Bid.findAll({ where, attributes: ['requestId'], raw: true });
+    await Bid.update({ status: 'withdrawn' }, { where });
+    const requests = await Request.findAll({ where: { id: bids.map(({ requestId }) => requestId) } });
+    for (const request of requests) await refresh(request[askerKey], request);
+  }
 
   /** Cancels a company's open requests and withdraws its live bids. */
   async function leave(companyId) {

@@ -13,9 +13,10 @@ const SOONEST_FIRST = ['openDate', 'id'];
 export const listingParts = (vesselConditions) => [{ association: 'vessel', where: vesselConditions }, party('owner')];
 
 /** A vessel stays open from its day on, so only the end of a range of days rules any out. */
-export function listListings(actor, { type, minDwt, maxDwt, port, to, ...page }) {
+export function listListings(actor, { type, minDwt, maxDwt, port, to, ownerId, ...page }) {
   const where = {
     status: 'open',
+    ...(ownerId && { ownerId }),
     ...(port && { openPort: normalisePort(port) }),
     ...(to && { openDate: { [Op.lte]: to } }),
   };

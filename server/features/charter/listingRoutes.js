@@ -1,4 +1,4 @@
-import { listingChangesSchema, listingSchema, marketQuery } from '#domain/schemas/charter.js';
+import { listingChangesSchema, listingListQuery, listingSchema } from '#domain/schemas/charter.js';
 import { office } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { changeListing, listVessel, withdrawListing } from './commands/listings.js';
@@ -9,7 +9,7 @@ export default [
     summary: 'List the vessels on the charter market, soonest open first',
     answer: 'A list of listings. `to` keeps those that are open by that day.',
     policy: office('owner', 'charterer'),
-    query: marketQuery,
+    query: listingListQuery,
     handle: ({ actor, query }) => listListings(actor, query),
   }),
   route('POST /charter-listings', {

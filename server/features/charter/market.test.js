@@ -40,6 +40,14 @@ it('lists only an idle vessel, once, and only while it is idle', async () => {
   expect(await owner.post(`${path}/withdraw`)).toMatchObject({ status: 'withdrawn', actions: [] });
 });
 
+it('filters listings by owner', async () => {
+  const otherOwner = await createOwner();
+  await listVessel(owner, await createVessel(owner, { status: 'idle', dwt: 3000 }));
+  const listing = await listVessel(otherOwner, await createVessel(otherOwner, { status: 'idle', dwt: 3000 }));
+  const { items } = await otherOwner.get(`/charter-listings?ownerId=${otherOwner.company.id}`);
+  expect(items).toMatchObject([{ id: listing.id }]);
+});
+
 it('filters both sides of the market by type, size, port and days', async () => {
   const tanker = await createVessel(owner, { type: 'tanker', dwt: 49990, status: 'idle' });
   const listing = await listVessel(owner, tanker, { openDate: inDays(10) });

@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 import { isRightSize } from '#domain/charter.js';
 import { normalisePort } from '#domain/ports.js';
 import { party } from '#features/accounts/presenter.js';
+import { NOT_SUSPENDED } from '#features/accounts/queries.js';
 import { visibleVessels } from '#features/fleet/policy.js';
 import { presentVesselParticulars } from '#features/fleet/presenter.js';
 import { CharterInvitation, CharterRequest, Fixture } from '#models/charter.js';
@@ -29,6 +30,7 @@ export const listOwnRequests = (actor, { status, ...page }) =>
 export function listMarketRequests(actor, { type, minDwt, maxDwt, port, from, to, ...page }) {
   const conditions = [
     stillOpen(actor),
+    { chartererId: NOT_SUSPENDED },
     type && { [Op.or]: [{ vesselType: type }, { vesselType: null }] },
     minDwt && { maxDwt: { [Op.gte]: minDwt } },
     maxDwt && { minDwt: { [Op.lte]: maxDwt } },

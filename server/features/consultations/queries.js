@@ -21,6 +21,7 @@ const present = (booking, side) => ({
   slot: booking.slot,
   endsAt: booking.endsAt,
   status: booking.status,
+  hasPassed: booking.endsAt <= new Date(),
   place: booking.place,
   heldBy: booking.host?.name ?? null,
   cancelReason: booking.cancelReason,

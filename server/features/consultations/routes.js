@@ -44,7 +44,7 @@ export default [
   }),
   route('GET /consultations/:id', {
     summary: 'Read a consultation of yours',
-    answer: '`{id, topic, question, slot, endsAt, status, place, heldBy, cancelReason, actions}`',
+    answer: '`{id, topic, question, slot, endsAt, status, hasPassed, place, heldBy, cancelReason, actions}`',
     policy: anyColleague,
     handle: ({ actor, params }) => readConsultation(actor, 'user', params.id),
   }),

@@ -1,5 +1,5 @@
 import { beforeAll, expect, it } from 'vitest';
-import { addDays } from '#domain/days.js';
+import { addDays, daysFromNow } from '#domain/days.js';
 import { LIMITS } from '#domain/limits.js';
 import { authenticate } from '#features/accounts/sessions.js';
 import { Company } from '#models/accounts.js';
@@ -188,6 +188,29 @@ it('books nothing with a forwarder that is suspended', async () => {
   const quote = await quoteFreight(forwarder, await requestFreight(shipper));
   await inTransaction(() => Company.update({ suspendedAt: new Date() }, { where: { id: forwarder.company.id } }));
   expect((await accept(shipper, quote)).status).toBe(409);
+});
+
+it('lets a forwarder that has stopped quoting freight read a request that it quoted', async () => {
+  const forwarder = await createForwarder();
+  const request = await requestFreight(shipper);
+  await quoteFreight(forwarder, request);
+  await forwarder.patch('/company', { quotesFreight: false });
+  expect(await forwarder.get(`/freight-requests/${request.id}`)).toMatchObject({ ownQuoteStatus: 'sent' });
+});
+
+it('sends no request to a company that was set up as a shipper only', async () => {
+  const otherShipper = await createForwarder({ quotesFreight: false });
+  await requestFreight(shipper);
+  expect((await otherShipper.get('/notifications')).items).toEqual([]);
+});
+
+it('drops a request from the inbox two weeks after its ready date', async () => {
+  const staleRequest = await requestFreight(shipper, { readyDate: inDays(1) });
+  const currentRequest = await requestFreight(shipper, { readyDate: inDays(10) });
+  setClock(daysFromNow(17));
+  const requestIds = await idsIn(delta, '/freight-inbox?view=new');
+  expect(requestIds).toContain(currentRequest.id);
+  expect(requestIds).not.toContain(staleRequest.id);
 });
 
 it('rejects the quotes of a cancelled request', async () => {

@@ -1,5 +1,5 @@
 import { Company } from '#models/accounts.js';
-import { FreightRequest, Shipment } from '#models/freight.js';
+import { FreightQuote, FreightRequest, Shipment } from '#models/freight.js';
 import { forbidden, notFound } from '#platform/errors.js';
 import { shipmentParties } from './market.js';
 
@@ -13,11 +13,15 @@ export async function assertQuotesFreight(actor) {
 
 export const requestSide = (actor, request) => (request.shipperId === actor.companyId ? 'shipper' : 'forwarder');
 
-/** A request is seen by its shipper and by everyone who quotes freight. */
+/** A request is seen by its shipper, by everyone who quotes freight, and by a company that has quoted on it. */
+async function canSeeRequest(actor, { id, shipperId }) {
+  if (shipperId === actor.companyId || (await quotesFreight(actor))) return true;
+  return (await FreightQuote.count({ where: { requestId: id, bidderId: actor.companyId } })) > 0;
+}
+
 export async function findFreightRequest(actor, id, options) {
   const request = await FreightRequest.findByPk(id, options);
-  const isVisible = request && (request.shipperId === actor.companyId || (await quotesFreight(actor)));
-  if (!isVisible) throw notFound('freight request');
+  if (!request || !(await canSeeRequest(actor, request))) throw notFound('freight request');
   return request;
 }
 

@@ -1,8 +1,10 @@
 import { Op } from 'sequelize';
 import { lowestBids } from '#domain/bids.js';
-import { FREIGHT_SERVICES } from '#domain/freight.js';
+import { daysFromNow, todayIn } from '#domain/days.js';
+import { FREIGHT_SERVICES, STALE_REQUEST_DAYS } from '#domain/freight.js';
 import { convertMoney, formatMoney } from '#domain/money.js';
 import { party } from '#features/accounts/presenter.js';
+import { NOT_SUSPENDED } from '#features/accounts/queries.js';
 import { FreightRequest, Shipment } from '#models/freight.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
@@ -26,12 +28,22 @@ function listRequests(actor, { q, mode, ...page }, conditions) {
 export const listOwnRequests = (actor, { status, ...query }) =>
   listRequests(actor, query, { shipperId: actor.companyId, ...(status && { status }) });
 
+function excludeStaleRequests(timeZone) {
+  const cutoff = daysFromNow(-STALE_REQUEST_DAYS);
+  return { [Op.or]: [{ createdAt: { [Op.gte]: cutoff } }, { readyDate: { [Op.gte]: todayIn(timeZone, cutoff) } }] };
+}
+
 /** A condition on requests: one view of a forwarder's inbox, or with none all that are open to it. */
-export const inInbox = ({ companyId }, view) => ({
-  shipperId: { [Op.ne]: companyId },
-  status: view === 'decided' ? ['booked', 'cancelled'] : 'open',
-  ...(view && { [Op.and]: quoteQueries.bidOnBy(companyId, 'freight_requests.id', view !== 'new') }),
-});
+export function inInbox({ companyId, timeZone }, view) {
+  const hasQuoted = view === 'quoted' || view === 'decided';
+  const conditions = [
+    { status: view === 'decided' ? ['booked', 'cancelled'] : 'open' },
+    !hasQuoted && { shipperId: { [Op.ne]: companyId, ...NOT_SUSPENDED } },
+    view === 'new' && excludeStaleRequests(timeZone),
+    view && quoteQueries.bidOnBy(companyId, 'freight_requests.id', hasQuoted),
+  ];
+  return { [Op.and]: conditions.filter(Boolean) };
+}
 
 export async function listInbox(actor, { view, ...query }) {
   await assertQuotesFreight(actor);

@@ -1,13 +1,13 @@
-import { dayOf, todayIn } from '#domain/days.js';
-import { UNDER_WAY } from '#domain/shipments.js';
+import { todayIn } from '#domain/days.js';
+import { isShipmentOverdue, UNDER_WAY } from '#domain/shipments.js';
 import { FreightRequest, Shipment } from '#models/freight.js';
 import { describeRequest, quoteQueries, shipmentParties } from './market.js';
 import { quotesFreight } from './policy.js';
 import { inInbox } from './requestQueries.js';
 
-function needOf(actor, { status, shipperId, eta, expectedOn }) {
-  if (status === 'delivered') return shipperId === actor.companyId && 'shipment_to_close';
-  return UNDER_WAY.includes(status) && dayOf(eta ?? expectedOn) < todayIn(actor.timeZone) && 'shipment_overdue';
+function getNeedType(actor, shipment) {
+  if (shipment.status === 'delivered') return shipment.shipperId === actor.companyId && 'shipment_to_close';
+  return isShipmentOverdue(shipment, todayIn(actor.timeZone)) && 'shipment_overdue';
 }
 
 /** For Home and the assistant: an office user's open counts, and what needs them today. */
@@ -21,7 +21,7 @@ export async function summariseFreight(actor) {
     order: ['createdAt'],
   });
   const shipmentNeeds = shipments.flatMap((shipment) => {
-    const type = needOf(actor, shipment);
+    const type = getNeedType(actor, shipment);
     return type
       ? { type, linkedType: 'shipment', linkedId: shipment.id, subject: describeRequest(shipment.request) }
       : [];

@@ -1,9 +1,10 @@
 import { pointsBalance } from '#features/points/points.js';
 import { Company } from '#models/accounts.js';
-import { CharterRequest } from '#models/charter.js';
+import { CharterRequest, Fixture } from '#models/charter.js';
 import { FreightRequest, Shipment } from '#models/freight.js';
 import { Order } from '#models/orders.js';
 import { PointsEntry } from '#models/points.js';
+import { Review } from '#models/reviews.js';
 import { Redemption } from '#models/rewards.js';
 import { Rfq } from '#models/rfqs.js';
 import { findPage } from '#platform/http/paging.js';
@@ -15,20 +16,28 @@ const SUBJECTS = [
   { actions: ON_A_REQUEST, model: Rfq, column: 'reference', linkedType: 'rfq' },
   { actions: ON_A_REQUEST, model: FreightRequest, column: 'reference', linkedType: 'freight_request' },
   { actions: ON_A_REQUEST, model: CharterRequest, column: 'reference', linkedType: 'charter_request' },
-  { actions: ['delivery_completed'], model: Order, column: 'reference', linkedType: 'order' },
-  { actions: ['delivery_completed'], model: Shipment, column: 'reference', linkedType: 'shipment' },
+  { actions: ['delivery_completed', 'review'], model: Order, column: 'reference', linkedType: 'order' },
+  { actions: ['delivery_completed', 'review'], model: Shipment, column: 'reference', linkedType: 'shipment' },
+  { actions: ['review'], model: Fixture, column: 'reference', linkedType: 'fixture' },
   { actions: ['referral_qualified'], model: Company, column: 'name', linkedType: 'referral' },
   { actions: ['redemption'], model: Redemption, column: 'name', linkedType: 'redemption' },
 ];
 
 const NO_SUBJECT = { subject: null, linkedType: null, linkedId: null };
 
-const recordIdOf = ({ record }) => record.split(':')[0];
+/** Maps each entry's id to the id of its subject, which for a review is the reviewed record. */
+async function findSubjectIds(entries) {
+  const reviewIds = entries.filter(({ action }) => action === 'review').map(({ record }) => record);
+  const reviews = await Review.findAll({ where: { id: reviewIds }, attributes: ['id', 'recordId'], raw: true });
+  const reviewedIds = new Map(reviews.map(({ id, recordId }) => [id, recordId]));
+  return new Map(entries.map(({ id, record }) => [id, reviewedIds.get(record) ?? record.split(':')[0]]));
+}
 
 async function withSubjects(entries) {
+  const subjectIds = await findSubjectIds(entries);
   const subjects = new Map();
   for (const { actions, model, column, linkedType } of SUBJECTS) {
-    const ids = entries.filter(({ action }) => actions.includes(action)).map(recordIdOf);
+    const ids = entries.filter(({ action }) => actions.includes(action)).map(({ id }) => subjectIds.get(id));
     if (ids.length === 0) continue;
     for (const row of await model.findAll({ where: { id: ids }, attributes: ['id', column], raw: true })) {
       subjects.set(row.id, { subject: row[column], linkedType, linkedId: row.id });
@@ -36,7 +45,7 @@ async function withSubjects(entries) {
   }
   return entries.map((entry) => {
     const { id, userId, action, points, at, takenBackAt } = entry;
-    return { id, userId, action, points, at, takenBackAt, ...(subjects.get(recordIdOf(entry)) ?? NO_SUBJECT) };
+    return { id, userId, action, points, at, takenBackAt, ...(subjects.get(subjectIds.get(id)) ?? NO_SUBJECT) };
   });
 }
 

@@ -36,6 +36,14 @@ it('tells what each entry was for, and keeps one that was taken back in view', a
   });
 });
 
+it('links the points of a review to the reviewed order', async () => {
+  const { owner, supplier, order } = await placeOrder();
+  await deliver(supplier, order);
+  await owner.post(`/orders/${order.id}/reviews`, { stars: 5 });
+  const [entry] = (await owner.get('/points')).items;
+  expect(entry).toMatchObject({ action: 'review', subject: order.reference, linkedType: 'order', linkedId: order.id });
+});
+
 it('takes a redemption through the work queue to its user, at no cost in rank', async () => {
   const owner = await createOwner();
   const { id } = await createRedemption(owner, staff);

@@ -35,7 +35,7 @@ export default [
     handle: ({ params }) => readCompanyForStaff(params.id),
   }),
   route('POST /staff/companies/:id/suspend', {
-    summary: 'Stop a company from trading, and withdraw its live quotes and offers',
+    summary: 'Stop a company from trading, and withdraw its live quotes, offers and listings',
     body: reasonSchema,
     ...changeCompany(suspendCompany),
   }),

@@ -18,5 +18,7 @@ export const staff = {
     staff_ticket: 'StaffTicket',
     staff_dispute: 'StaffDispute',
     staff_consultation: 'StaffConsultation',
+    staff_banner: 'StaffBanners',
+    staff_redemption: 'StaffRewards',
   },
 };

@@ -3,6 +3,7 @@ import { MUTABLE_KINDS } from '#domain/notificationKinds.js';
 import { Card, Screen, SwitchField, Text } from '../../components';
 import { useNotificationKinds } from '../../hooks/notifications';
 import { useRole } from '../../navigation/useRole';
+import { useSession } from '../../session/session';
 import { EmailPrompt } from './EmailPrompt';
 import { PushPrompt } from './PushPrompt';
 
@@ -19,6 +20,7 @@ const REACHES = {
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
   const { roles } = useRole();
+  const isStaff = useSession(({ user }) => user?.staff);
   const { isOn, turn } = useNotificationKinds();
   const kinds = MUTABLE_KINDS.filter((kind) => REACHES[kind]?.some((role) => roles.includes(role)) ?? true);
 
@@ -32,7 +34,7 @@ export function NotificationSettingsScreen() {
           <SwitchField
             key={kind}
             label={t(`kind.${kind}`)}
-            hint={t(`kindNote.${kind}`)}
+            hint={t(kind === 'support' && isStaff ? 'kindNote.staffSupport' : `kindNote.${kind}`)}
             value={isOn(kind)}
             onChange={(value) => turn(kind, value)}
           />

@@ -12,7 +12,7 @@ export function PersonCard({ record }) {
         icon="business"
         overline={overline}
         title={title}
-        onPress={() => navigation.navigate('StaffCompanies', { open: id })}
+        onPress={() => navigation.navigate('StaffCompanies', { id })}
       />
     );
   return (

@@ -35,8 +35,7 @@ export function QueuePage({ route, navigation }) {
 
   function open(work) {
     const name = pageFor(work.type);
-    const { record } = consolePages[name];
-    navigation.navigate(record ?? name, record ? { id: work.id } : { open: work.id });
+    navigation.navigate(consolePages[name].record ?? name, { id: work.id });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { Banner } from '#models/banners.js';
 import { lockBannerFor, ownBanner } from '../policy.js';
 import { recordBannerStep } from './recordBannerStep.js';
@@ -10,4 +11,9 @@ export async function endBanner(actor, id) {
   await recordBannerStep(banner, 'ended', { actor });
 }
 
-export const endOpenBanners = (supplierId) => Banner.update(ENDED, { where: { supplierId } });
+export async function endOpenBanners(supplierId) {
+  for (const banner of await Banner.findAll({ where: { supplierId, status: { [Op.ne]: 'ended' } } })) {
+    await banner.update(ENDED);
+    await recordBannerStep(banner, 'ended');
+  }
+}

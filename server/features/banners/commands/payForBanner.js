@@ -1,15 +1,17 @@
-import { formatMoney } from '#domain/money.js';
+import { displayMoney, formatMoney } from '#domain/money.js';
 import { Banner } from '#models/banners.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { settings } from '#platform/settings.js';
 import { paymentMethod, paymentService } from '../payments/paymentService.js';
 import { assertBannerAllows, findBanner, lockBanner, ownBanner } from '../policy.js';
 import { AWAITING_PAYMENT } from '../queries.js';
+import { notifyStaff } from './notifyStaff.js';
 import { recordBannerStep } from './recordBannerStep.js';
 
 const NOTHING_TO_DO = { paymentUrl: null, paymentInstructions: null };
 
-export async function markPaid(banner) {
+/** `confirmedById` is the staff member who confirmed a bank transfer. */
+export async function markPaid(banner, confirmedById) {
   await banner.update({
     ...NOTHING_TO_DO,
     paymentStatus: 'paid',
@@ -18,6 +20,7 @@ export async function markPaid(banner) {
     waitingSince: new Date(),
   });
   await recordBannerStep(banner, 'paid', { title: 'Your banner is paid, and now in review' });
+  await notifyStaff(banner, 'Banner to review', { exceptUserId: confirmedById });
 }
 
 export async function markFailed(banner, reason = null) {
@@ -77,6 +80,9 @@ export async function recordPayment(actor, id, started) {
     waitingSince: new Date(),
   });
   await recordBannerStep(banner, 'payment_started', { actor });
+  if (banner.paymentMethod === 'transfer') {
+    await notifyStaff(banner, `Expect a transfer of ${displayMoney(banner.price, banner.currency)}`);
+  }
   await settle(banner, started);
 }
 

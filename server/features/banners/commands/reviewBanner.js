@@ -18,7 +18,7 @@ function daysRun({ status, startDate, timeZone, updatedAt }) {
 
 export async function confirmTransfer(actor, id, seen) {
   const banner = await lockBannerFor('staff', 'confirm_payment', { id }, seen);
-  await markPaid(banner);
+  await markPaid(banner, actor.userId);
   await log(actor, 'paymentConfirmed', banner, displayMoney(banner.price, banner.currency));
 }
 

@@ -10,6 +10,7 @@ import { invalidField } from '#platform/errors.js';
 import { readableCode } from '#platform/readableCode.js';
 import { lockBannerFor, ownBanner } from '../policy.js';
 import { priceFor } from '../pricing.js';
+import { notifyStaff } from './notifyStaff.js';
 import { recordBannerStep } from './recordBannerStep.js';
 
 function checkedContent({ timeZone }, { headline, targetType, target, startDate, endDate }) {
@@ -59,4 +60,5 @@ export async function changeBanner(actor, id, fields, image) {
   }
   await banner.save();
   await recordBannerStep(banner, isCorrection ? 'corrected' : 'changed', { actor });
+  if (isCorrection) await notifyStaff(banner, 'Corrected banner to review');
 }

@@ -1,12 +1,26 @@
 import { Op } from 'sequelize';
 import { laycanHasPassed } from '#domain/charter.js';
 import { normalisePort } from '#domain/ports.js';
+import { tradingAs } from '#features/accounts/queries.js';
+import { Company } from '#models/accounts.js';
 import { CharterRequest } from '#models/charter.js';
 import { Vessel } from '#models/fleet.js';
 import { nextReference } from '#platform/database/counters.js';
 import { invalidField } from '#platform/errors.js';
 import { idleVessels } from '../availability.js';
 import { offerCommands } from '../market.js';
+
+async function findOwnerIdsToNotify(request) {
+  const vessels = await Vessel.findAll({
+    where: { ...idleVessels(request), companyId: { [Op.ne]: request.chartererId } },
+    attributes: ['companyId'],
+    group: ['companyId'],
+    raw: true,
+  });
+  const where = { ...tradingAs('owner'), id: vessels.map(({ companyId }) => companyId) };
+  const owners = await Company.findAll({ where, attributes: ['id'], raw: true });
+  return owners.map(({ id }) => id);
+}
 
 export async function postCharterRequest({ companyId, timeZone }, fields) {
   if (laycanHasPassed({ ...fields, timeZone })) throw invalidField('laycanTo', 'This laycan has already passed.');
@@ -18,17 +32,7 @@ export async function postCharterRequest({ companyId, timeZone }, fields) {
     loadPort: normalisePort(fields.loadPort),
     dischargePort: normalisePort(fields.dischargePort),
   });
-  const owners = await Vessel.findAll({
-    where: { ...idleVessels(request), companyId: { [Op.ne]: companyId } },
-    attributes: ['companyId'],
-    group: ['companyId'],
-    raw: true,
-  });
-  await offerCommands.tell(
-    owners.map((owner) => owner.companyId),
-    request,
-    'A new cargo fits your idle vessel',
-  );
+  await offerCommands.tell(await findOwnerIdsToNotify(request), request, 'A new cargo fits your idle vessel');
   await offerCommands.refresh(companyId, request);
   return request;
 }

@@ -1,5 +1,6 @@
 import { countOf } from '#domain/countOf.js';
 import { lockOwnAccount } from '#features/accounts/commands/proveIdentity.js';
+import { notify } from '#features/notifications/notify.js';
 import { pointsBalance, spendPoints } from '#features/points/points.js';
 import { Redemption } from '#models/rewards.js';
 import { conflict } from '#platform/errors.js';
@@ -22,5 +23,15 @@ export async function redeemReward(actor, { id, rewardId, cost: seenCost }) {
   const redemption = await Redemption.create({ id, userId, companyId, rewardId, name, cost });
   await spendPoints(userId, redemption.id, cost);
   await announceChange({ userIds: [userId], staff: true }, 'redemption', redemption.id);
+  await notify(
+    { staff: true, except: userId },
+    {
+      kind: 'support',
+      title: 'Reward to fulfil',
+      body: `${actor.companyName} · ${name}`,
+      linkedType: 'staff_redemption',
+      linkedId: redemption.id,
+    },
+  );
   return redemption;
 }

@@ -1,4 +1,5 @@
 import { setSuspended } from '#features/accounts/commands/setSuspended.js';
+import { endListings } from '#features/charter/commands/listings.js';
 import { offerCommands } from '#features/charter/market.js';
 import { quoteCommands } from '#features/freight/market.js';
 import { notify } from '#features/notifications/notify.js';
@@ -12,6 +13,7 @@ export async function suspendCompany(actor, companyId, { reason }) {
   // Nobody should strike a deal with a company that can no longer carry it out.
   await endOpenQuotes(companyId);
   for (const bids of [quoteCommands, offerCommands]) await bids.withdrawAll({ bidderId: companyId });
+  await endListings({ ownerId: companyId }, 'withdrawn');
   await setSuspended(companyId, true);
   await tellCompany(companyId, 'Your company is suspended', reason);
   await logStaffAction(actor, 'staff.suspended', { companyId, note: reason });
@@ -22,7 +24,7 @@ export async function reinstateCompany(actor, companyId) {
   await tellCompany(
     companyId,
     'Your company can trade again',
-    'The suspension is lifted. Withdrawn quotes can be sent again.',
+    'The suspension is lifted. You can quote, offer and list vessels again.',
   );
   await logStaffAction(actor, 'staff.reinstated', { companyId });
 }

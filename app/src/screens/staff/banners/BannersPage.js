@@ -8,7 +8,7 @@ import { BannerDrawer } from './BannerDrawer';
 
 export function BannersPage({ route, navigation }) {
   const { t } = useTranslation('banners');
-  const { view, open } = route.params ?? {};
+  const { view, id: openId } = route.params ?? {};
   const banners = useStaffBanners(view);
   const counts = useWorkCounts();
   const isWork = view === 'payment' || view === 'review';
@@ -41,7 +41,7 @@ export function BannersPage({ route, navigation }) {
       <RecordList
         label={t('console.title')}
         list={banners}
-        onOpen={({ id }) => navigation.setParams({ open: id })}
+        onOpen={({ id }) => navigation.setParams({ id })}
         empty={{ icon: 'megaphone', title: t('console.emptyTitle'), message: t('console.emptyMessage') }}
         card={(banner) => bannerListCard(banner, { note: banner.supplierName })}
         columns={[
@@ -62,7 +62,7 @@ export function BannersPage({ route, navigation }) {
           { title: t('statusLabel'), width: 130, align: 'right', render: state },
         ]}
       />
-      {open && <BannerDrawer id={open} onClose={() => navigation.setParams({ open: undefined })} />}
+      {openId && <BannerDrawer id={openId} onClose={() => navigation.setParams({ id: undefined })} />}
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ export function CompaniesPage({ route: { params = {} }, navigation }) {
         label={t('companies.title')}
         list={companies}
         empty={search.query || params.status ? noMatch(showAll) : none}
-        onOpen={({ id }) => navigation.setParams({ open: id })}
+        onOpen={({ id }) => navigation.setParams({ id })}
         card={(company) => ({
           icon: 'business',
           title: company.name,
@@ -64,7 +64,7 @@ export function CompaniesPage({ route: { params = {} }, navigation }) {
           },
         ]}
       />
-      {params.open && <CompanyDrawer id={params.open} onClose={() => navigation.setParams({ open: undefined })} />}
+      {params.id && <CompanyDrawer id={params.id} onClose={() => navigation.setParams({ id: undefined })} />}
     </Screen>
   );
 }

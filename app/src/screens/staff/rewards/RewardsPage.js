@@ -76,7 +76,7 @@ function RewardList(list) {
 
 export function RewardsPage({ route, navigation }) {
   const { t } = useTranslation('rewards');
-  const { view = 'requested', open } = route.params ?? {};
+  const { view = 'requested', id: openId } = route.params ?? {};
   const [edited, setEdited] = useState(null);
   const rewards = useAllRewards();
   const waitingCount = useWorkCounts().redemption;
@@ -112,10 +112,10 @@ export function RewardsPage({ route, navigation }) {
         <RedemptionList
           status={view === 'all' ? undefined : 'requested'}
           empty={hasNoRewards ? noRewards : noneWaiting}
-          onOpen={({ id }) => navigation.setParams({ open: id })}
+          onOpen={({ id }) => navigation.setParams({ id })}
         />
       )}
-      {open && <RedemptionDrawer key={open} id={open} onClose={() => navigation.setParams({ open: undefined })} />}
+      {openId && <RedemptionDrawer key={openId} id={openId} onClose={() => navigation.setParams({ id: undefined })} />}
       {edited && (
         <RewardSheet
           reward={edited}
