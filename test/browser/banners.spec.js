@@ -92,6 +92,13 @@ test('a banner is paid, rejected, corrected and approved, and then a buyer sees 
   await press(supplier, 'Back');
   await expect(button(supplier, new RegExp(headline))).toBeVisible();
   await expectFinished(supplier, 'banners');
+
+  await press(supplier, new RegExp(headline));
+  await press(supplier, 'Run again');
+  await expect(supplier.locator('img').filter({ visible: true })).toBeVisible();
+  await pickDay(supplier, 'Days', inDays(7), inDays(8));
+  await press(supplier, 'Continue');
+  await expect(button(supplier, 'Pay USD 25.00')).toBeVisible();
 });
 
 test(

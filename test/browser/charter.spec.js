@@ -21,12 +21,13 @@ test('acceptance check 8: from listing to completed, fixing one of two offers de
   openAs,
 }) => {
   const [nordkapp, levant] = [await createOwner(), await createCharterer()];
-  const puffin = await createVessel(nordkapp, { name: 'Puffin', type: 'general_cargo', dwt: 12400, status: 'idle' });
+  const puffin = await createVessel(nordkapp, { name: 'Puffin', type: 'general_cargo', dwt: 12400 });
   await createVessel(nordkapp);
   const statusOfPuffin = async () => (await nordkapp.get(`/vessels/${puffin.id}`)).status;
 
   const owner = await openAs(nordkapp, '/charter');
   await button(owner, 'List a vessel').first().click();
+  await press(owner, 'Set to idle: Puffin');
   await choose(owner, 'Open at', 'Piraeus');
   await pickDay(owner, 'Open from', inDays(2));
   await expectFinished(owner, 'listing-editor');

@@ -37,6 +37,7 @@ test('an admin sets the company’s ports, rates and invoice details', async ({ 
 
   await press(page, /^Company details/);
   await page.getByRole('switch', { name: 'We quote freight' }).click();
+  await choose(page, 'Time zone', 'America/New York');
   await fill(page, 'Bank details', 'IBAN NO00 0000 0000 000');
   await fill(page, 'Payment due in', '45');
   await expectFinished(page, 'company-details');
@@ -50,7 +51,13 @@ test('an admin sets the company’s ports, rates and invoice details', async ({ 
     .poll(() => admin.get('/me'))
     .toMatchObject({
       user: { phone: '+47 55 00 00 00' },
-      company: { supplyPorts: ['SGSIN', 'NLRTM'], rates: { EUR: '1.10' }, quotesFreight: false, paymentDays: 45 },
+      company: {
+        supplyPorts: ['SGSIN', 'NLRTM'],
+        rates: { EUR: '1.10' },
+        quotesFreight: false,
+        paymentDays: 45,
+        timeZone: 'America/New_York',
+      },
     });
 });
 

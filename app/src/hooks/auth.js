@@ -19,7 +19,7 @@ export const useSignUpForm = (email = '') =>
 export const useCompanySetupForm = (referralCode = '') =>
   useAppForm({
     schema: companySetupSchema,
-    defaultValues: { name: '', roles: [], countryCode: null, referralCode },
+    defaultValues: { name: '', roles: [], quotesFreight: true, countryCode: null, referralCode },
     call: (company) => setUpCompany({ ...company, timeZone: deviceTimeZone() }),
   });
 

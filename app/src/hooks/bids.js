@@ -14,10 +14,12 @@ export function useConfirmedWrite(describe) {
   };
 }
 
-/** The bid that the asker has ticked. A revision has a new id, so a price that changes is never left ticked. */
+/** The selected bid, or the only selectable one. A revision has a new id, so among several it must be selected again. */
 export function useBidChoice(bids, canChoose) {
   const [chosenId, choose] = useState(null);
-  return { chosen: bids.find((bid) => bid.id === chosenId && canChoose(bid)), choose, canChoose };
+  const candidates = bids.filter(canChoose);
+  const chosen = candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === chosenId);
+  return { chosen, choose, canChoose };
 }
 
 /** A form's `blank` values, filled in from `record` where it has them. */

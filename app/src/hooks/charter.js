@@ -73,7 +73,19 @@ export function useOfferForm({ request, vesselId, lastOffer }, onDone) {
 
 export const useListing = (id) => useRecord(id && listingsService.get(id));
 
-export const useIdleVessels = () => useList(vesselsService.list({ status: 'idle', pageSize: LIMITS.pageSize }));
+/** The fleet or, with `vesselId`, a list of only that vessel. */
+export function useVesselsToList(vesselId) {
+  const fleet = useList(!vesselId && vesselsService.list({ pageSize: LIMITS.pageSize }));
+  const vessel = useRecord(vesselId && vesselsService.get(vesselId));
+  return vesselId ? { ...vessel, items: vessel.data ? [vessel.data] : [] } : fleet;
+}
+
+export function useOwnListings() {
+  const ownerId = useSession(({ company }) => company?.id);
+  return useList(listingsService.list({ ownerId, pageSize: LIMITS.pageSize }));
+}
+
+export const useSetVesselIdle = () => useWrite(listingsService.setVesselIdle);
 
 export const useWithdrawListing = () => useConfirmedWrite(listingsService.withdraw);
 

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { companyDetailsSchema, ratesSchema, supplyPortsSchema } from '#domain/schemas/companyDetails.js';
 import { useAppForm } from '../offline/useAppForm';
+import { useRecord } from '../query/useRecord';
 import { companyService } from '../services/companyService';
 import { updateProfile } from '../session/session';
 import { useSessionRecord } from './sessionRecord';
 
 /** The user's own company, with its `currency`, `rates`, `ratesSetOn` and `supplyPorts`. It needs no link. */
 export const useCompany = () => useSessionRecord('company');
+
+export const useTimeZones = () => useRecord(companyService.listTimeZones()).data?.timeZones ?? [];
 
 // Sending only these leaves alone what a colleague has changed meanwhile.
 const changesTo = (before, after) =>

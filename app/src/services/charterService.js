@@ -81,6 +81,13 @@ export const listingsService = {
     preview: { ...listing, ...shown },
     edit: { screen: 'ListingEditor', params: { id } },
   }),
+  setVesselIdle: (vessel) => ({
+    ...post({ type: 'vessel', id: vessel.id }, 'setIdle', { vessel }),
+    method: 'PATCH',
+    path: `/vessels/${vessel.id}`,
+    body: { status: 'idle' },
+    preview: { status: 'idle' },
+  }),
   withdraw: (listing) => ({
     ...post(listingRecord(listing.id), 'withdrawListing', listing),
     path: `/charter-listings/${listing.id}/withdraw`,

@@ -20,6 +20,7 @@ function withRates(company, changes) {
 }
 
 export const companyService = {
+  listTimeZones: () => ({ path: '/time-zones', isSteady: true }),
   changeDetails: (company, details) => ({
     ...change(company, details, 'company', { ...details, ...(details.currency && { rates: {}, ratesSetOn: {} }) }),
     edit: { screen: 'CompanyDetails' },

@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BANNER_IMAGE, BANNER_TARGET_TYPES, bannerPrice, isPriceFixed } from '#domain/banners.js';
 import { sectionTitle } from '#domain/catalogueSections.js';
+import { todayIn } from '#domain/days.js';
 import { formatMoney, parseMoney } from '#domain/money.js';
 import {
   ActionBar,
@@ -20,9 +22,9 @@ import {
   TextField,
   usePortName,
 } from '../../components';
+import { useBannerImage } from '../../hooks/adverts';
 import { useBanner, useBannerForm, useBannerTerms } from '../../hooks/banners';
 import { useSections } from '../../hooks/catalogue';
-import { useCompanyToday } from '../../hooks/newRequest';
 import { useSession } from '../../session/session';
 import { FileSources } from '../documents/FileSources';
 import { BannerCard } from './BannerCard';
@@ -58,7 +60,7 @@ function priceOf({ dayPrice, currency }, dates) {
 function BannerForm({ banner, start, terms, onDone }) {
   const { t } = useTranslation('banners');
   const company = useSession((session) => session.company);
-  const today = useCompanyToday();
+  const today = todayIn(company.timeZone);
   const portName = usePortName();
   const isPaidFor = banner && isPriceFixed(banner);
 
@@ -71,6 +73,12 @@ function BannerForm({ banner, start, terms, onDone }) {
   const { control, setValue, submit, refusal } = useBannerForm({ id: banner?.id, start, previewOf, onDone });
   const values = useWatch({ control });
   const shown = { ...banner, ...previewOf(values), file: values.file };
+
+  const reusedImage = useBannerImage(!banner && start.imageKey);
+  const hasImage = Boolean(values.file);
+  useEffect(() => {
+    if (reusedImage && !hasImage) setValue('file', reusedImage);
+  }, [reusedImage, hasImage, setValue]);
 
   function priceNote() {
     if (isPaidFor) return t('editor.covered', { count: banner.coveredDays });
@@ -130,7 +138,7 @@ function BannerForm({ banner, start, terms, onDone }) {
   );
 }
 
-/** Changes the banner `id`, or makes a new one, which may start from a `headline`, `targetType` and `target`. */
+/** Changes the banner `id`, or makes a new one, which may start from a `headline`, `targetType`, `target` and `imageKey`. */
 export function BannerEditorScreen({ route, navigation }) {
   const { t } = useTranslation('banners');
   const { id, ...start } = route.params ?? {};

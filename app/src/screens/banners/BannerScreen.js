@@ -55,7 +55,7 @@ function useSteps(banner, navigation) {
     },
     status === 'ended' && {
       label: t('editor.again'),
-      onPress: () => navigation.navigate('BannerEditor', { headline, targetType, target }),
+      onPress: () => navigation.navigate('BannerEditor', { headline, targetType, target, imageKey: banner.imageKey }),
     },
   ].filter(Boolean);
   const end = can('end') && {

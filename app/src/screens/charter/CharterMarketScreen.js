@@ -8,17 +8,24 @@ import { MarketFilters, SIZE_CLASSES } from './MarketFilters';
 import { RequestList } from './RequestList';
 
 const LISTS = { listings: ListingList, requests: RequestList };
-const NO_FILTERS = { type: undefined, size: undefined, port: undefined, from: undefined, to: undefined };
+const NO_FILTERS = {
+  type: undefined,
+  size: undefined,
+  port: undefined,
+  from: undefined,
+  to: undefined,
+  ownerId: undefined,
+};
 
 export function CharterMarketScreen({ route, navigation }) {
   const { t } = useTranslation('charter');
   const { role, roles } = useRole();
-  const { type, size, port, from, to, ...params } = route.params ?? {};
+  const { type, size, port, from, to, ownerId, ...params } = route.params ?? {};
   // Each side comes to see what the other has.
   const tab =
     Object.keys(LISTS).find((name) => name === params.tab) ?? (role === 'charterer' ? 'listings' : 'requests');
-  const filters = { type, size, port, from, to };
-  const list = useMarket(tab, { type, port, from, to, ...SIZE_CLASSES[size] });
+  const filters = { type, size, port, from, to, ownerId };
+  const list = useMarket(tab, { type, port, from, to, ownerId, ...SIZE_CLASSES[size] });
   const List = LISTS[tab];
 
   const listVessel = roles.includes('owner') && {
@@ -59,7 +66,7 @@ export function CharterMarketScreen({ route, navigation }) {
         label={t('menu.CharterMarket')}
         options={Object.keys(LISTS).map((value) => ({ value, label: t(`market.${value}`) }))}
         value={tab}
-        onChange={(next) => navigation.setParams({ tab: next, from: undefined })}
+        onChange={(next) => navigation.setParams({ tab: next, from: undefined, ownerId: undefined })}
       />
       <Divider />
       <MarketFilters tab={tab} filters={filters} onChange={navigation.setParams} />

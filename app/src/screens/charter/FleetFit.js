@@ -55,7 +55,7 @@ export function FleetFit({ request, fleet, offers, onOffer, navigation }) {
             <EmptyState
               icon="boat"
               title={t('fit.noVessels')}
-              action={{ label: t('listing.toFleet'), onPress: () => navigation.navigate('Fleet') }}
+              action={{ label: t('vessel.add'), onPress: () => navigation.navigate('AddVessel') }}
             />
           )
         }

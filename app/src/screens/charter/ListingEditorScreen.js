@@ -1,9 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   DayField,
   deviceToday,
-  EmptyState,
   Grid,
   LoadedScreen,
   PortField,
@@ -12,8 +12,9 @@ import {
   SelectField,
   TextField,
 } from '../../components';
-import { useIdleVessels, useListing, useListingForm } from '../../hooks/charter';
+import { useListing, useListingForm, useOwnListings, useVesselsToList } from '../../hooks/charter';
 import { vesselText } from './charterText';
+import { NoListableVessel } from './NoListableVessel';
 
 function ListingForm({ listing, vessels, onDone }) {
   const { t } = useTranslation('charter');
@@ -54,27 +55,30 @@ function ListingForm({ listing, vessels, onDone }) {
   );
 }
 
+function FleetListingForm({ vessels, listings, navigation }) {
+  const { t } = useTranslation('charter');
+  // Read once, so that the form stays mounted while its own listing is being sent.
+  const [listedVesselIds] = useState(() =>
+    listings.filter(({ isUnsent }) => !isUnsent).map(({ vesselId }) => vesselId),
+  );
+  const listableVessels = vessels.filter(({ id, status }) => status === 'idle' && !listedVesselIds.includes(id));
+  if (listableVessels.length > 0) {
+    return <ListingForm vessels={listableVessels} onDone={({ id }) => navigation.replace('Listing', { id })} />;
+  }
+  return (
+    <Screen width="form" overline={t('menu.CharterMarket')} title={t('listing.new')}>
+      <NoListableVessel vessels={vessels} navigation={navigation} />
+    </Screen>
+  );
+}
+
 function NewListing({ vesselId, navigation }) {
   const { t } = useTranslation('charter');
-  const fleet = useIdleVessels();
-  const vessels = fleet.items.filter(({ id, status }) => status === 'idle' && id === (vesselId ?? id));
-  const header = { title: t('listing.new'), width: 'form' };
+  const fleet = useVesselsToList(vesselId);
+  const listings = useOwnListings();
   return (
-    <LoadedScreen query={fleet} {...header}>
-      {() =>
-        vessels.length > 0 ? (
-          <ListingForm vessels={vessels} onDone={({ id }) => navigation.replace('Listing', { id })} />
-        ) : (
-          <Screen {...header}>
-            <EmptyState
-              icon="boat"
-              title={t('listing.onlyIdle')}
-              message={t('listing.setIdle')}
-              action={{ label: t('listing.toFleet'), onPress: () => navigation.navigate('Fleet') }}
-            />
-          </Screen>
-        )
-      }
+    <LoadedScreen query={listings.isLoading ? listings : fleet} title={t('listing.new')} width="form">
+      {() => <FleetListingForm vessels={fleet.items} listings={listings.items} navigation={navigation} />}
     </LoadedScreen>
   );
 }

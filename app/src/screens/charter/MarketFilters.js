@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { DayField, PortField, Row, SelectField } from '../../components';
+import { Chip, DayField, PortField, Row, SelectField } from '../../components';
+import { useSession } from '../../session/session';
 import { typeOptions } from './charterText';
 
 export const SIZE_CLASSES = {
@@ -12,6 +13,8 @@ export const SIZE_CLASSES = {
 
 export function MarketFilters({ tab, filters, onChange }) {
   const { t } = useTranslation('charter');
+  const company = useSession((session) => session.company);
+  const isOwnOnly = Boolean(filters.ownerId);
   const filter = (name) => ({
     chip: true,
     value: filters[name],
@@ -29,6 +32,15 @@ export function MarketFilters({ tab, filters, onChange }) {
       <PortField {...filter('port')} label={t('market.port')} />
       {tab === 'requests' && <DayField {...filter('from')} label={t('market.from')} max={filters.to} />}
       <DayField {...filter('to')} label={t(tab === 'requests' ? 'market.to' : 'market.openBy')} min={filters.from} />
+      {tab === 'listings' && company?.roles.includes('owner') && (
+        <Chip
+          role="checkbox"
+          label={t('market.own')}
+          selected={isOwnOnly}
+          aria-checked={isOwnOnly}
+          onPress={() => onChange({ ownerId: isOwnOnly ? undefined : company.id })}
+        />
+      )}
     </Row>
   );
 }

@@ -11,8 +11,8 @@ const WEB_LINK = /https?:\/\/\S*[^\s.,;)]/;
 function Booking({ booking, navigation, onRefresh }) {
   const { t } = useTranslation('consultations');
   const cancelBooking = useCancelConsultation();
-  const { status, topic, question, place } = booking;
-  const link = status === 'confirmed' && place.match(WEB_LINK)?.[0];
+  const { status, topic, question, place, hasPassed } = booking;
+  const link = status === 'confirmed' && !hasPassed && place.match(WEB_LINK)?.[0];
 
   const cancelQuestion = {
     title: t('cancel.title'),
@@ -26,7 +26,7 @@ function Booking({ booking, navigation, onRefresh }) {
     onPress: () => cancelBooking(cancelQuestion, booking),
   };
   const join = link && { label: t('join'), icon: 'videocam', onPress: () => Linking.openURL(link) };
-  const bookAgain = ['cancelled', 'done'].includes(status) && {
+  const bookAgain = (hasPassed || ['cancelled', 'done'].includes(status)) && {
     label: t('bookAgain'),
     onPress: () => navigation.navigate('NewConsultation', { topic, question: question ?? undefined }),
   };
@@ -39,7 +39,9 @@ function Booking({ booking, navigation, onRefresh }) {
       onRefresh={onRefresh}
       footer={(join || bookAgain || cancel) && <ActionBar primary={join || bookAgain} secondary={cancel} />}
     >
-      {status === 'requested' && !booking.isUnsent && <Notice tone="grey">{t('awaitsStaff')}</Notice>}
+      {status === 'requested' && !booking.isUnsent && (
+        <Notice tone={hasPassed ? 'amber' : 'grey'}>{t(hasPassed ? 'missed' : 'awaitsStaff')}</Notice>
+      )}
       <BookingCard booking={booking} />
     </Screen>
   );

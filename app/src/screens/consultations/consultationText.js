@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { dayText } from '../../components';
 import { deviceTimeZone } from '../../device/timeZone';
+import { formatTimeZone } from '../profile/formatTimeZone';
 
 export const clockText = (instant) => dayjs(instant).format('HH:mm');
 
@@ -9,4 +10,4 @@ export const clockText = (instant) => dayjs(instant).format('HH:mm');
 export const slotText = ({ slot, endsAt }) =>
   `${dayjs(slot).format('ddd')} ${dayText(slot)}, ${[slot, endsAt].filter(Boolean).map(clockText).join('–')}`;
 
-export const zoneText = () => t('consultations:inYourZone', { zone: deviceTimeZone().replace(/_/g, ' ') });
+export const zoneText = () => t('consultations:inYourZone', { zone: formatTimeZone(deviceTimeZone()) });

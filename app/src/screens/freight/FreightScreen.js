@@ -48,6 +48,7 @@ export function FreightScreen({ route, navigation }) {
         title: t(`view.${shownView}.emptyTitle`),
         message: t(`view.${shownView}.emptyMessage`),
         action: !view && { label: t('request.first'), onPress: request.onPress },
+        secondary: view === 'new' && { label: t('request.shipOwnCargo'), onPress: request.onPress },
       }}
       onOpen={({ id }) => navigation.navigate('FreightRequest', { id })}
       card={(item) => ({

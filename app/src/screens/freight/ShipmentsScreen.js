@@ -10,7 +10,7 @@ const FILTERS = ['under_way', 'delivered', 'closed', 'disputed', 'cancelled'];
 
 function Arrival({ shipment }) {
   const arrival = arrivalFact(shipment);
-  return arrival && <IconText icon="time">{`${arrival.label} ${arrival.value}`}</IconText>;
+  return arrival && <IconText icon="time" tone={arrival.tone}>{`${arrival.label} ${arrival.value}`}</IconText>;
 }
 
 export function ShipmentsScreen({ route, navigation }) {
@@ -68,7 +68,7 @@ export function ShipmentsScreen({ route, navigation }) {
         {
           title: t('shipment.arrival'),
           width: 110,
-          render: (item) => arrivalFact(item)?.value,
+          render: (item) => <Text tone={arrivalFact(item)?.tone}>{arrivalFact(item)?.value}</Text>,
           note: (item) => arrivalFact(item)?.label,
         },
         {

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import { joinFacts, quantityText, shortDayText, timeText } from '../../components';
+import { isShipmentOverdue } from '#domain/shipments.js';
+import { deviceToday, joinFacts, quantityText, shortDayText, timeText } from '../../components';
 
 export const MODE_ICONS = { ocean: 'boat', air: 'airplane', road: 'bus', rail: 'train' };
 
@@ -25,9 +26,10 @@ export const servicesText = (services) => services.map((service) => t(`freight:s
 export function arrivalFact({ status, deliveredAt, eta, expectedOn }) {
   if (deliveredAt) return { label: t('status.delivered'), value: timeText(deliveredAt) };
   if (['cancelled', 'closed'].includes(status)) return null;
-  return eta
-    ? { label: t('freight:shipment.eta'), value: timeText(eta) }
-    : { label: t('freight:shipment.expected'), value: shortDayText(expectedOn) };
+  const value = eta ? timeText(eta) : shortDayText(expectedOn);
+  if (isShipmentOverdue({ status, eta, expectedOn }, deviceToday()))
+    return { label: t('freight:shipment.wasDue'), value, tone: 'amber' };
+  return { label: t(eta ? 'freight:shipment.eta' : 'freight:shipment.expected'), value };
 }
 
 export const otherSideOf = ({ side }) => (side === 'shipper' ? 'forwarder' : 'shipper');

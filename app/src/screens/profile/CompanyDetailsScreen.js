@@ -10,14 +10,14 @@ import {
   NumberField,
   Screen,
   Section,
-  SwitchField,
   TextField,
 } from '../../components';
-import { deviceTimeZone } from '../../device/timeZone';
 import { useCompany, useCompanyForm } from '../../hooks/company';
 import { useUser } from '../../hooks/profile';
+import { formatTimeZone } from './formatTimeZone';
 import { ProfileForm } from './ProfileForm';
 import { RolesField } from './RolesField';
+import { TimeZoneField } from './TimeZoneField';
 
 function CompanyForm({ company, onDone }) {
   const { t } = useTranslation('profile');
@@ -25,20 +25,12 @@ function CompanyForm({ company, onDone }) {
   const { control } = form;
   const [roles, currency] = useWatch({ control, name: ['roles', 'currency'] });
   const rateCount = Object.keys(company.rates).length;
-  const takeDeviceZone = () => form.setValue('timeZone', deviceTimeZone(), { shouldDirty: true, shouldValidate: true });
 
   return (
     <ProfileForm form={form} title={t('company.title')}>
       <TextField control={control} name="name" kind="name" label={t('auth:setup.name')} />
       <RolesField control={control} />
-      {roles.includes('forwarder') && (
-        <SwitchField
-          control={control}
-          name="quotesFreight"
-          label={t('company.quotesFreight')}
-          hint={t('company.quotesFreightHint')}
-        />
-      )}
+
       <Grid columns={1} deskColumns={2}>
         <CountryField control={control} name="countryCode" label={t('auth:setup.country')} />
         <CurrencyField control={control} name="currency" label={t('company.currency')} />
@@ -46,14 +38,7 @@ function CompanyForm({ company, onDone }) {
       {currency !== company.currency && rateCount > 0 && (
         <Notice>{t('company.clearsRates', { count: rateCount })}</Notice>
       )}
-      <TextField
-        control={control}
-        name="timeZone"
-        autoCorrect={false}
-        label={t('company.timeZone')}
-        hint={t('company.timeZoneHint')}
-        action={{ label: t('company.deviceZone'), onPress: takeDeviceZone }}
-      />
+      <TimeZoneField control={control} name="timeZone" label={t('company.timeZone')} hint={t('company.timeZoneHint')} />
       <Section title={t('company.contact')}>
         <Grid columns={1} deskColumns={2}>
           <TextField control={control} name="email" kind="email" optional label={t('company.email')} />
@@ -110,7 +95,9 @@ function CompanyFacts({ company }) {
             { label: t('auth:setup.name'), value: company.name },
             { label: t('company.roles'), value: company.roles.map((role) => t(`role.${role}`)).join(', ') },
             { label: t('auth:setup.country'), value: company.countryName },
-            ...['currency', 'timeZone', 'email'].map(fact),
+            fact('currency'),
+            { ...fact('timeZone'), value: formatTimeZone(company.timeZone) },
+            fact('email'),
             { label: t('phone'), value: company.phone },
             ...['address', 'taxNumber'].map(fact),
             ...(company.roles.includes('supplier') ? invoicing : []),

@@ -17,11 +17,12 @@ import {
 } from '../../components';
 import { useOperator, useOperatorForm } from '../../hooks/staff';
 import { useLeaveWarning } from '../../offline/useLeaveWarning';
+import { TimeZoneField } from '../profile/TimeZoneField';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, label: dayjs().day(value).format('dddd') }));
 const HALF_HOURS = Array.from({ length: 49 }, (_, index) => clockTimeOf(index * 30));
 
-const optionsOf = (values) => values.map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+const TIME_OPTIONS = HALF_HOURS.map((time) => ({ value: time, label: time }));
 
 function OperatorForm({ operator, ...screen }) {
   const { t } = useTranslation('staff');
@@ -29,7 +30,6 @@ function OperatorForm({ operator, ...screen }) {
   useLeaveWarning(formState.isDirty);
   const currency = useWatch({ control, name: 'currency' });
   const field = (name) => ({ control, name, label: t(`operator.${name}`) });
-  const timeZones = [...new Set([operator.timeZone, 'UTC', ...Intl.supportedValuesOf('timeZone')])];
   const lengths = CONSULTATION_LENGTHS.map((count) => ({ value: count, label: t('operator.minutes', { count }) }));
 
   return (
@@ -52,11 +52,11 @@ function OperatorForm({ operator, ...screen }) {
       <Card title={t('operator.consultations')}>
         <SelectField {...field('consultationDays')} multiple options={WEEKDAYS} hint={t('operator.daysHint')} />
         <Grid>
-          <SelectField {...field('consultationsFrom')} options={optionsOf(HALF_HOURS.slice(0, -1))} />
-          <SelectField {...field('consultationsUntil')} options={optionsOf(HALF_HOURS.slice(1))} />
+          <SelectField {...field('consultationsFrom')} options={TIME_OPTIONS.slice(0, -1)} />
+          <SelectField {...field('consultationsUntil')} options={TIME_OPTIONS.slice(1)} />
         </Grid>
         <Grid columns={1} deskColumns={2}>
-          <SelectField {...field('timeZone')} options={optionsOf(timeZones)} hint={t('operator.zoneHint')} />
+          <TimeZoneField {...field('timeZone')} hint={t('operator.zoneHint')} />
           <SelectField {...field('consultationMinutes')} options={lengths} />
         </Grid>
       </Card>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { joinFacts, ListCard, ListRow } from '../../components';
+import { formatTimeZone } from '../profile/formatTimeZone';
 
 /** Who a ticket or a booking is from and, in a dispute, against. */
 export function PersonCard({ record }) {
@@ -21,7 +22,7 @@ export function PersonCard({ record }) {
         icon="person"
         overline={record.userRole && t(`companies.role.${record.userRole}`)}
         title={record.userName}
-        subtitle={joinFacts(record.userEmail, record.userPhone, record.timeZone?.replaceAll('_', ' '))}
+        subtitle={joinFacts(record.userEmail, record.userPhone, record.timeZone && formatTimeZone(record.timeZone))}
       />
       {companyRow(t(record.respondentId ? 'raisedBy' : 'company'), record.companyName, record.companyId)}
       {companyRow(t('against'), record.respondentName, record.respondentId)}
