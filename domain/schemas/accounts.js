@@ -3,7 +3,7 @@ import { isTimeZone } from '../days.js';
 import { LIMITS } from '../limits.js';
 import { BUSINESS_ROLES } from '../roles.js';
 import { country } from './countryField.js';
-import { currency, id, optionalText, text } from './fields.js';
+import { currency, id, listOf, optionalText, text } from './fields.js';
 import { REQUIRED } from './messages.js';
 
 export const typedEmail = text(254).check(z.toLowerCase());
@@ -22,7 +22,7 @@ export const signInSchema = z.object({ email: typedEmail, password: typedPasswor
 
 export const companyFields = {
   name: text(120),
-  roles: z.array(z.enum(BUSINESS_ROLES)).check(
+  roles: listOf(z.enum(BUSINESS_ROLES), 50).check(
     z.minLength(1, 'Choose at least one role.'),
     z.overwrite((roles) => [...new Set(roles)]),
   ),

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { companyFields, email } from './accounts.js';
-import { currency, exchangeRate, optional, optionalText, text, wholeNumber } from './fields.js';
+import { currency, exchangeRate, listOf, optional, optionalText, recordOf, text, wholeNumber } from './fields.js';
 
 export const companyDetailsSchema = z.object({
   ...companyFields,
@@ -14,7 +14,7 @@ export const companyDetailsSchema = z.object({
 });
 
 // Rates that are not named stay as they are, and null removes one.
-export const ratesSchema = z.object({ rates: z.record(currency, z.nullable(exchangeRate)) });
+export const ratesSchema = z.object({ rates: recordOf(currency, z.nullable(exchangeRate), 500) });
 
 /** The server passes the `port` field. The app's picker has done that work, without a second load of the list. */
-export const supplyPortsSchema = (port = text(80)) => z.object({ supplyPorts: z.array(port).check(z.maxLength(2000)) });
+export const supplyPortsSchema = (port = text(80)) => z.object({ supplyPorts: listOf(port, 2000) });

@@ -16,6 +16,7 @@ import {
   currency,
   day,
   id,
+  listOf,
   listQuery,
   localTime,
   money,
@@ -46,7 +47,12 @@ export const freightRequestSchema = z
     note: optionalText(2000),
   })
   .check(
-    z.refine(({ volumeM3, containerType }) => volumeM3 || containerType, { path: ['volumeM3'], error: REQUIRED }),
+    z.refine(({ volumeM3, containerType }) => volumeM3 || containerType, {
+      path: ['volumeM3'],
+      error: REQUIRED,
+      // Also while other fields are invalid, so that the form marks every missing field at once.
+      when: ({ issues }) => issues.every(({ path }) => path?.length > 0 && path[0] !== 'volumeM3'),
+    }),
     z.refine(({ containerType, containerCount }) => !containerType || containerCount, {
       path: ['containerCount'],
       error: REQUIRED,
@@ -68,9 +74,10 @@ export const freightQuoteSchema = z
     currency,
     transitDays: wholeNumber(0, 365),
     validUntil: day,
-    includes: z._default(z.array(z.enum(FREIGHT_SERVICES)).check(z.minLength(1, 'Choose what the price includes.')), [
-      'main_carriage',
-    ]),
+    includes: z._default(
+      listOf(z.enum(FREIGHT_SERVICES), 50).check(z.minLength(1, 'Choose what the price includes.')),
+      ['main_carriage'],
+    ),
     carrier: optionalText(100),
     note: optionalText(2000),
   })

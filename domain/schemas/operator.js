@@ -3,7 +3,7 @@ import { CONSULTATION_LENGTHS, minutesOf } from '../consultations.js';
 import { currencyDecimals } from '../currencies.js';
 import { parseMoney } from '../money.js';
 import { companyFields, email } from './accounts.js';
-import { currency, id, listQuery, money, optional, optionalText, text, wholeNumber } from './fields.js';
+import { currency, id, listOf, listQuery, money, optional, optionalText, text, wholeNumber } from './fields.js';
 
 const clockTime = z.string().check(z.regex(/^(([01]\d|2[0-3]):[03]0|24:00)$/, 'Give a time such as 09:00 or 09:30.'));
 
@@ -17,7 +17,7 @@ export const operatorSchema = z
     currency,
     bannerDayPrice: optional(money),
     timeZone: companyFields.timeZone,
-    consultationDays: z.array(wholeNumber(0, 6)).check(z.maxLength(7)),
+    consultationDays: listOf(wholeNumber(0, 6), 7),
     consultationsFrom: clockTime,
     consultationsUntil: clockTime,
     consultationMinutes: z.literal(CONSULTATION_LENGTHS),

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { MUTABLE_KINDS } from '../notificationKinds.js';
 import { email, newPassword, typedEmail, typedPassword } from './accounts.js';
-import { optionalText, text, tidied } from './fields.js';
+import { listOf, optionalText, text, tidied } from './fields.js';
 
 // A code is printed in two groups, and gets pasted with the space between them.
 const code = tidied(
@@ -16,7 +16,7 @@ export const ownDetailsSchema = z.object({ name: text(100), phone: optionalText(
 
 export const userChangesSchema = z.partial(
   z.extend(ownDetailsSchema, {
-    mutedKinds: z.array(z.enum(MUTABLE_KINDS)).check(z.overwrite((kinds) => [...new Set(kinds)])),
+    mutedKinds: listOf(z.enum(MUTABLE_KINDS), 50).check(z.overwrite((kinds) => [...new Set(kinds)])),
     pushToken: optionalText(600),
   }),
 );

@@ -51,6 +51,7 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
       throw conflict(`A request takes ${life.noun}s from at most ${LIMITS.quotingSuppliers} companies.`);
     }
     const earlier = latest.find((bid) => bid.bidderId === bidderId && revises(bid));
+    const isRevision = earlier && life.isLive(earlier);
     await earlier?.update({ isLatest: false, status: 'withdrawn' });
     const bid = await Bid.create({
       ...fields,
@@ -64,7 +65,7 @@ export function bidCommands({ Request, Bid, life, askerKey, describe, kind, link
     await tell(
       [request[askerKey]],
       request,
-      `${earlier ? 'Revised' : 'New'} ${kind} ${life.noun} from ${actor.companyName}`,
+      `${isRevision ? 'Revised' : 'New'} ${kind} ${life.noun} from ${actor.companyName}`,
     );
     await refresh(bidderId, request);
     return bid;

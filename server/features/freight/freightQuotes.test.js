@@ -33,6 +33,12 @@ it.each([
   expect(await requestFreight(shipper, { weightKg, volumeM3 })).toMatchObject({ chargeableWeightKg });
 });
 
+it('reports a missing volume together with other missing fields', async () => {
+  await expect(requestFreight(shipper, { weightKg: null, volumeM3: null })).rejects.toMatchObject({
+    fields: { weightKg: 'This is required.', volumeM3: 'This is required.' },
+  });
+});
+
 it('takes full containers without a volume, and finds a port by its name', async () => {
   const load = {
     mode: 'ocean',
