@@ -7,16 +7,16 @@ const HAWSER = fileURLToPath(new URL('../../server/cli/hawser.js', import.meta.u
 const withEnvironment = (environment) => ({ env: { ...process.env, ...environment } });
 
 /** Runs the `hawser` command to its end, and gives `{code, stdout, stderr}`. */
-export const runHawser = (args, environment) =>
+export const runHawser = (args, environment, executable = HAWSER) =>
   new Promise((resolve) => {
-    execFile(process.execPath, [HAWSER, ...args], withEnvironment(environment), (error, stdout, stderr) =>
+    execFile(process.execPath, [executable, ...args], withEnvironment(environment), (error, stdout, stderr) =>
       resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
   });
 
 /** Starts `hawser serve` as a process of its own. `stop` gives its exit code. */
-export async function spawnServer(environment) {
-  const child = spawn(process.execPath, [HAWSER, 'serve'], withEnvironment(environment));
+export async function spawnServer(environment, executable = HAWSER) {
+  const child = spawn(process.execPath, [executable, 'serve'], withEnvironment(environment));
   const exited = once(child, 'close');
   let output = '';
 

@@ -15,11 +15,13 @@ async function administer(sql) {
 /**
  * The settings of an empty data folder and database, and the way to remove them.
  * The database is SQLite, or a new one on the PostgreSQL server that HAWSER_TEST_DATABASE_URL names.
+ * With `forceSqlite` it is SQLite in either case.
  */
-export async function createScratchStore() {
+export async function createScratchStore({ forceSqlite = false } = {}) {
+  const usesPostgres = Boolean(POSTGRES_URL) && !forceSqlite;
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hawser-test-'));
   const database = `hawser_${randomBytes(8).toString('hex')}`;
-  if (POSTGRES_URL) await administer(`CREATE DATABASE ${database}`);
+  if (usesPostgres) await administer(`CREATE DATABASE ${database}`);
 
   return {
     environment: {
@@ -27,10 +29,10 @@ export async function createScratchStore() {
       HAWSER_DATA_DIR: folder,
       HAWSER_LOG_LEVEL: 'error',
       HAWSER_REQUESTS_PER_MINUTE: '100000000',
-      DATABASE_URL: POSTGRES_URL ? new URL(database, POSTGRES_URL).href : '',
+      DATABASE_URL: usesPostgres ? new URL(database, POSTGRES_URL).href : '',
     },
     async remove() {
-      if (POSTGRES_URL) await administer(`DROP DATABASE ${database} WITH (FORCE)`);
+      if (usesPostgres) await administer(`DROP DATABASE ${database} WITH (FORCE)`);
       await fs.rm(folder, { recursive: true, force: true });
     },
   };

@@ -41,13 +41,13 @@ async function createAccount(url, role) {
  * Creates the `{buyer, supplier, vessel, reward}` of each client. Buyers share suppliers, so they contend for invoice
  * numbers and points balances. `environment` names the store of the server at `url`.
  */
-export async function createTradeParties({ url, environment, buyerCount = 4, supplierCount = 2 }) {
+export async function createTradeParties({ url, environment, executable, buyerCount = 4, supplierCount = 2 }) {
   const createAccounts = (length, role) => Promise.all(Array.from({ length }, () => createAccount(url, role)));
   const buyers = await createAccounts(buyerCount, 'owner');
   const suppliers = await createAccounts(supplierCount, 'supplier');
 
   const staff = await createAccount(url, 'charterer');
-  await runHawser(['staff', 'add', staff.user.email], environment);
+  await runHawser(['staff', 'add', staff.user.email], environment, executable);
   const reward = await apiClient(url, staff.token).post('/staff/rewards', { name: 'Phone cards', cost: REWARD_COST });
 
   return Promise.all(

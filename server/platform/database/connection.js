@@ -1,9 +1,26 @@
 import fs from 'node:fs';
+import net from 'node:net';
 import path from 'node:path';
 import { Model, QueryTypes, Sequelize } from 'sequelize';
 import { settings } from '../settings.js';
 
 const OPTIONS = { logging: false, define: { freezeTableName: true } };
+
+const POSTGRES_OPTIONS = {
+  pool: { max: 10, acquire: 10_000, idle: 10 * 60_000 },
+  dialectOptions: {
+    connectionTimeoutMillis: 10_000,
+    // Detects a host that is gone. Sequelize does not pass on pg's own option for the delay, which is 2 hours by default.
+    stream: () => new net.Socket({ keepAlive: true, keepAliveInitialDelay: 10_000 }),
+  },
+  hooks: {
+    // The row locks assume READ COMMITTED. The timeout releases the locks of a process whose host has died.
+    afterConnect: (connection) =>
+      connection.query(
+        "SET default_transaction_isolation = 'read committed'; SET idle_in_transaction_session_timeout = '60s'",
+      ),
+  },
+};
 
 /** The open database. Features use models, `selectRows` and `inTransaction` instead. */
 export let sequelize;
@@ -22,11 +39,17 @@ export function defineModel(tableName, columns, options) {
 
 export const isPostgres = () => /^postgres/.test(settings.databaseUrl);
 
+export const getSqlitePath = () => path.join(settings.dataDir, 'hawser.sqlite');
+
+/** Names the database in a message, without credentials. On PostgreSQL, call it after `openDatabase`. */
+export const describeDatabase = () =>
+  isPostgres() ? `the PostgreSQL database ${sequelize.getDatabaseName()}` : getSqlitePath();
+
 async function openPostgres() {
   const { default: pg } = await import('pg');
   // The limits keep every stored integer below 2^53, so raw rows and counts can read as they do on SQLite.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  return new Sequelize(settings.databaseUrl, { ...OPTIONS, dialectModule: pg, pool: { max: 10, acquire: 10_000 } });
+  return new Sequelize(settings.databaseUrl, { ...OPTIONS, ...POSTGRES_OPTIONS, dialectModule: pg });
 }
 
 async function openSqlite() {
@@ -34,7 +57,7 @@ async function openSqlite() {
     import('./sqliteFile.js'),
     import('./sqliteModule.js'),
   ]);
-  sqliteFile = openSqliteFile(settings.databaseUrl ? ':memory:' : path.join(settings.dataDir, 'hawser.sqlite'));
+  sqliteFile = openSqliteFile(settings.databaseUrl ? ':memory:' : getSqlitePath());
   return new Sequelize({ ...OPTIONS, dialect: 'sqlite', storage: 'hawser', dialectModule: sqliteModule(sqliteFile) });
 }
 

@@ -8,11 +8,34 @@ const BUSY_PAUSE_MS = 20;
 const BUSY_TRIES = 3000;
 const KEPT_STATEMENTS = 500;
 
-export const resultCode = (error) => error.errcode & 0xff;
+const ERROR_CODES = {
+  5: 'SQLITE_BUSY',
+  8: 'SQLITE_READONLY',
+  10: 'SQLITE_IOERR',
+  11: 'SQLITE_CORRUPT',
+  13: 'SQLITE_FULL',
+  14: 'SQLITE_CANTOPEN',
+  19: 'SQLITE_CONSTRAINT',
+  26: 'SQLITE_NOTADB',
+};
+
+const getResultCode = (error) => error.errcode & 0xff;
+
+/** Sets `error.code` to the name of its SQLite result code, as Sequelize expects. */
+export const nameErrorCode = (error) => Object.assign(error, { code: ERROR_CODES[getResultCode(error)] ?? error.code });
+
+function openConnection(file, pragmas) {
+  try {
+    const database = new DatabaseSync(file, { timeout: 5000 });
+    database.exec(pragmas.map((pragma) => `PRAGMA ${pragma};`).join(''));
+    return database;
+  } catch (error) {
+    throw nameErrorCode(error);
+  }
+}
 
 function connect(file, pragmas) {
-  const database = new DatabaseSync(file, { timeout: 5000 });
-  database.exec(pragmas.map((pragma) => `PRAGMA ${pragma};`).join(''));
+  const database = openConnection(file, pragmas);
   const statements = new Map();
 
   function prepareOnce(sql) {
@@ -32,7 +55,7 @@ async function beginWhenFree(database) {
     try {
       return database.exec('BEGIN IMMEDIATE');
     } catch (error) {
-      if (resultCode(error) !== SQLITE_BUSY || tries === BUSY_TRIES) throw error;
+      if (getResultCode(error) !== SQLITE_BUSY || tries === BUSY_TRIES) throw error;
       await sleep(BUSY_PAUSE_MS);
     }
   }

@@ -1,7 +1,5 @@
 // The part of the deprecated `sqlite3` package that Sequelize calls, on the API of `node:sqlite`.
-import { resultCode } from './sqliteFile.js';
-
-const ERROR_CODES = { 5: 'SQLITE_BUSY', 10: 'SQLITE_IOERR', 13: 'SQLITE_FULL', 19: 'SQLITE_CONSTRAINT' };
+import { nameErrorCode } from './sqliteFile.js';
 
 function storable(value) {
   if (typeof value === 'boolean') return Number(value);
@@ -23,6 +21,7 @@ export function sqliteModule(file) {
   // Sequelize makes one of these for reading, and a new one for each transaction.
   class Database {
     #transaction = null;
+    #rollbackCause = null;
 
     constructor(_storage, _mode, opened) {
       queueMicrotask(opened);
@@ -49,7 +48,7 @@ export function sqliteModule(file) {
     #answer(outcome, done) {
       outcome.then(
         (result) => done.call(result, null, result.rows),
-        (error) => done.call({}, Object.assign(error, { code: ERROR_CODES[resultCode(error)] ?? error.code })),
+        (error) => done.call({}, nameErrorCode(error)),
       );
     }
 
@@ -57,13 +56,26 @@ export function sqliteModule(file) {
       if (sql.startsWith('BEGIN')) this.#transaction = await file.begin();
       else if (sql === 'ROLLBACK;') this.#transaction?.end();
       else if (sql === 'COMMIT;') this.#commit();
-      else if (this.#transaction) return execute(this.#transaction.connection, sql, parameters, wantsRows);
+      else if (this.#transaction) return this.#executeInTransaction(sql, parameters, wantsRows);
       else return file.read((connection) => execute(connection, sql, parameters, wantsRows));
       return { rows: [] };
     }
 
+    // On a full disk SQLite rolls back by itself, after which each further statement would commit alone.
+    #executeInTransaction(sql, parameters, wantsRows) {
+      if (this.#rollbackCause) throw this.#rollbackCause;
+      const { connection } = this.#transaction;
+      try {
+        return execute(connection, sql, parameters, wantsRows);
+      } catch (error) {
+        if (!connection.database.isTransaction) this.#rollbackCause = error;
+        throw error;
+      }
+    }
+
     #commit() {
       try {
+        if (this.#rollbackCause) throw this.#rollbackCause;
         this.#transaction.connection.database.exec('COMMIT');
       } finally {
         this.#transaction.end();
