@@ -3,6 +3,9 @@ import { isWebAppBuilt } from '#platform/http/webApp.js';
 import { settings } from '#platform/settings.js';
 import { startServer } from '../startServer.js';
 
+// Started through npm, the command is not on the operator's PATH.
+const COMMAND = process.env.npm_command ? 'npx hawser' : 'hawser';
+
 async function missingSetUp() {
   const hasStaff = await User.findOne({ where: { staff: true }, attributes: ['id'] });
   return [
@@ -10,7 +13,7 @@ async function missingSetUp() {
     !settings.hasPublicUrl &&
       'Public address: links lead to this machine. Set HAWSER_PUBLIC_URL=https://hawser.example.com',
     !settings.smtpUrl && 'Mail: none is sent. Set SMTP_URL=smtps://user:password@mail.example.com',
-    !hasStaff && 'Staff: nobody answers tickets. Sign up, then run "npx hawser staff add EMAIL".',
+    !hasStaff && `Staff: nobody answers tickets. Sign up, then run "${COMMAND} staff add EMAIL".`,
   ].filter(Boolean);
 }
 

@@ -1,9 +1,8 @@
-import { ConnectionError, UniqueConstraintError } from 'sequelize';
+import { UniqueConstraintError } from 'sequelize';
 import { LIMITS } from '#domain/limits.js';
 import { ApiError, conflict, notFound, tooLarge, unavailable, unreadable } from '../errors.js';
 import { log } from '../log.js';
-
-const DISK_FULL = ['ENOSPC', 'SQLITE_FULL', '53100'];
+import { isDatabaseBusy, isDatabaseUnavailable, isDiskFailure, isDiskFull, isNetworkFailure } from '../outages.js';
 
 function callerFault(error) {
   if (error instanceof ApiError) return error;
@@ -16,10 +15,12 @@ function callerFault(error) {
 }
 
 function serverFault(error) {
-  if (DISK_FULL.includes(error.code ?? error.parent?.code)) {
+  if (isDiskFull(error))
     return unavailable('The server has run out of disk space, and saved nothing. Try again later.');
-  }
-  if (error instanceof ConnectionError) return unavailable('The database cannot be reached. Try again shortly.');
+  if (isDiskFailure(error)) return unavailable('The server cannot write to its disk. Try again later.');
+  if (isDatabaseUnavailable(error)) return unavailable('The database cannot be reached. Try again shortly.');
+  if (isDatabaseBusy(error)) return unavailable('The database is busy. Try again shortly.');
+  if (isNetworkFailure(error)) return unavailable('A service that Hawser needs cannot be reached. Try again shortly.');
   return new ApiError(500, 'internal', 'Something went wrong on our side. Try again.');
 }
 
@@ -35,5 +36,6 @@ export function errorHandler(error, request, response, _next) {
   // The declared path, because the real one may hold a code from a link.
   const refusal = toApiError(error, { method: request.method, route: request.route?.path });
   if (refusal.retryAfterSeconds) response.set('Retry-After', String(refusal.retryAfterSeconds));
-  response.status(refusal.status).json({ error: refusal });
+  const requestId = refusal.status >= 500 ? request.id : undefined;
+  response.status(refusal.status).json({ error: { ...refusal.toJSON(), requestId } });
 }
