@@ -74,9 +74,9 @@ function exportApp(folder) {
 
 async function compress(file, quick) {
   const bytes = readFileSync(file);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: quick ? 2 : zlib.constants.BROTLI_MAX_QUALITY };
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: quick ? 5 : zlib.constants.BROTLI_MAX_QUALITY };
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
-  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: quick ? 1 : 9 }));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: zlib.constants.Z_BEST_COMPRESSION }));
 }
 
 const { quick } = parseArgs({ options: { quick: { type: 'boolean', default: false } } }).values;
