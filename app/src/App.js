@@ -3,7 +3,7 @@ import { hide as hideSplash, preventAutoHideAsync as holdSplash } from 'expo-spl
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ConfirmHost, ToastHost } from './components';
+import { ConfirmHost, ToastHost, WindowInsetsProvider } from './components';
 import { ErrorBoundary } from './device/ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
 import { GestureRoot } from './navigation/GestureRoot';
@@ -25,12 +25,14 @@ export function App() {
     <GestureRoot>
       <StatusBar style="dark" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ConfirmHost />
-        <DataProvider>
-          <ErrorBoundary>{isReady && <AppNavigation />}</ErrorBoundary>
-        </DataProvider>
+        <WindowInsetsProvider>
+          <ConfirmHost />
+          <DataProvider>
+            <ErrorBoundary>{isReady && <AppNavigation />}</ErrorBoundary>
+          </DataProvider>
+          <ToastHost />
+        </WindowInsetsProvider>
       </SafeAreaProvider>
-      <ToastHost />
     </GestureRoot>
   );
 }

@@ -6,4 +6,4 @@ const DEVELOPMENT_PORT = 4000;
 const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
 const address = process.env.EXPO_PUBLIC_SERVER_URL || `http://${metroHost}:${DEVELOPMENT_PORT}`;
 
-export const serverUrl = address.replace(/\/+$/, '');
+export const serverUrl = new URL(address).origin;

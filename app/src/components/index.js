@@ -31,6 +31,7 @@ export { PasswordField, TextField } from './fields/TextField';
 export { useInputColumn } from './fields/useInputColumn';
 export { ActionBar } from './layout/ActionBar';
 export { Card, ListCard, Section } from './layout/Card';
+export { FORM_LIST_PROPS, FormScrollView } from './layout/FormScrollView';
 export { LoadedScreen } from './layout/LoadedScreen';
 export { Screen } from './layout/Screen';
 export { ScreenContext } from './layout/ScreenContext';
@@ -43,7 +44,9 @@ export { ConfirmHost } from './overlays/ConfirmHost';
 export { OverflowMenu } from './overlays/OverflowMenu';
 export { Sheet } from './overlays/Sheet';
 export { toast } from './overlays/toast';
-export { ToastHost } from './overlays/ToastHost';
+export { ModalToastHost, ToastHost } from './overlays/ToastHost';
+export { useModalDismissal } from './overlays/useModalDismissal';
+export { WindowInsetsProvider } from './overlays/windowInsets';
 export {
   ageText,
   amountText,

@@ -5,10 +5,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { Button, EmptyState } from '../components';
+import { Button, EmptyState, ModalToastHost, useModalDismissal } from '../components';
 import { colors, sizes } from '../theme';
-import { pickedFile } from './files';
 import { pickDocument } from './pickFiles';
+import { preparePhoto } from './preparePhoto';
 
 /** The viewfinder. Where the camera is denied or broken it offers the user's files instead. */
 export function CameraModal({ isAllowed, onDone }) {
@@ -16,23 +16,33 @@ export function CameraModal({ isAllowed, onDone }) {
   const view = useRef(null);
   const [state, setState] = useState(isAllowed ? 'busy' : 'unavailable');
   const isUnavailable = state === 'unavailable';
-  const close = () => onDone(null);
+  const { modalProps, dismissThen } = useModalDismissal();
+  const finishWith = (file) => dismissThen(() => onDone(file));
+  const close = () => finishWith(null);
   const giveUp = () => setState('unavailable');
 
-  function shoot() {
+  async function takePicture() {
     setState('busy');
-    const name = `photo-${dayjs().format('YYYY-MM-DD-HHmmss')}.jpg`;
-    const keep = ({ uri }) => onDone(pickedFile({ uri, name, mimeType: 'image/jpeg' }));
-    return view.current.takePictureAsync({ quality: 0.6 }).then(keep, giveUp);
+    try {
+      const picture = await view.current.takePictureAsync({ quality: 0.9 });
+      finishWith(await preparePhoto({ ...picture, fileName: `photo-${dayjs().format('YYYY-MM-DD-HHmmss')}.jpg` }));
+    } catch {
+      giveUp();
+    }
   }
 
   async function chooseFile() {
     const file = await pickDocument();
-    if (file) onDone(file);
+    if (file) finishWith(file);
   }
 
   return (
-    <Modal animationType="slide" onRequestClose={close}>
+    <Modal
+      animationType="slide"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={close}
+      {...modalProps}
+    >
       <SafeAreaProvider>
         <SafeAreaView style={styles.page}>
           {isUnavailable ? (
@@ -57,12 +67,13 @@ export function CameraModal({ isAllowed, onDone }) {
             {isUnavailable ? (
               <Button kind="secondary" label={t('camera.openSettings')} onPress={openSettings} />
             ) : (
-              <Button label={t('camera.take')} busy={state === 'busy'} onPress={shoot} />
+              <Button label={t('camera.take')} busy={state === 'busy'} onPress={takePicture} />
             )}
             <Button kind="secondary" label={t('camera.close')} onPress={close} />
           </View>
         </SafeAreaView>
       </SafeAreaProvider>
+      <ModalToastHost />
     </Modal>
   );
 }

@@ -2,6 +2,9 @@ import { useImperativeHandle, useRef } from 'react';
 import { WebView as NativeWebView } from 'react-native-webview';
 import { serverUrl } from '../config';
 
+// `originWhitelist` matches by prefix, so it would also admit `https://our-server.example.other-host.example`.
+const isServerRequest = ({ url }) => url.startsWith(`${serverUrl}/`);
+
 /**
  * A page of our own server; other addresses open in the browser. `ref.current.post(text)` raises a `message` event on
  * the page's window, and the page answers with `(window.ReactNativeWebView ?? window.parent).postMessage(text)`.
@@ -18,10 +21,14 @@ export function WebView({ ref, path, title, onMessage, onLoad, onError }) {
       ref={view}
       source={{ uri: serverUrl + path }}
       originWhitelist={[serverUrl]}
+      onShouldStartLoadWithRequest={isServerRequest}
       accessibilityLabel={title}
       onMessage={({ nativeEvent }) => onMessage?.(nativeEvent.data)}
       onLoad={onLoad}
       onError={onError}
+      // The system may end the page's process to free memory, which leaves a blank view.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
       startInLoadingState
     />
   );

@@ -1,15 +1,19 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { newId } from './newId';
 
+// Besides the characters that file systems reject: Android parses the path with java.net.URI, which rejects [ ] and ^.
+const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|%#[\]^\r\n]|^\./g;
+
 // A file is sent and shared under its name on disk, so each one gets a folder of its own.
-const fileIn = (folder, name) => new File(folder, name.replace(/[/\\:*?"<>|%#\r\n]|^\./g, '_'));
+const fileIn = (folder, name) => new File(folder, name.replace(UNSAFE_NAME_CHARACTERS, '_'));
+const getTemporaryDirectory = () => new Directory(Paths.cache, 'temporary');
 const keptFolder = (key) => new Directory(Paths.document, 'outbox', key);
 
 /** Makes a temporary file from text or bytes, in the shape that the pickers give. */
 export function createFile({ name, mime, content }) {
-  const folder = new Directory(Paths.cache, newId());
-  folder.create();
-  const file = fileIn(folder, name);
+  const directory = new Directory(getTemporaryDirectory(), newId());
+  directory.create({ intermediates: true });
+  const file = fileIn(directory, name);
   file.create();
   file.write(content);
   return { name, mime, size: file.size, uri: file.uri };
@@ -18,6 +22,12 @@ export function createFile({ name, mime, content }) {
 export function releaseFile({ uri }) {
   const folder = new File(uri).parentDirectory;
   if (folder.exists) folder.delete();
+}
+
+/** Deletes every file made by `createFile`, including downloads that were handed to the share sheet. */
+export async function clearTemporaryFiles() {
+  const directory = getTemporaryDirectory();
+  if (directory.exists) directory.delete();
 }
 
 /** The bytes of queued files. The system may empty a picker's folder at any time; it leaves this one alone. */

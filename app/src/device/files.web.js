@@ -7,6 +7,9 @@ export function createFile({ name, mime, content }) {
 
 export const releaseFile = ({ uri }) => URL.revokeObjectURL(uri);
 
+// A browser holds temporary files in memory only.
+export async function clearTemporaryFiles() {}
+
 export const keptFiles = {
   // A picked file only points at the disk, where it may be moved or changed, so its bytes are copied.
   keep: async (key, { blob }) => set(key, await blob.arrayBuffer()),

@@ -1,28 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { createChunkedStorage } from '../offline/chunkedStorage';
 import { createShelf } from '../offline/shelf';
 
-// Android writes a larger row without complaint and then cannot read it back.
-const ANDROID_ROW_BYTES = 2_000_000;
+// Android accepts a row larger than 2 MB, and then fails to read it.
+const storage = Platform.OS === 'android' ? createChunkedStorage(AsyncStorage) : AsyncStorage;
 
-const isTooLarge = (text) => Platform.OS === 'android' && new TextEncoder().encode(text).length > ANDROID_ROW_BYTES;
+/** The total length of the cached reads, in characters. A browser's localStorage holds about 5 million. */
+export const MAX_CACHE_LENGTH = Platform.OS === 'web' ? 2_000_000 : 8_000_000;
 
 /** Cached reads, which the server can give again. */
-export const cacheShelf = (userId) => createShelf(AsyncStorage, `cache:${userId}`);
+export const cacheShelf = (userId) => createShelf(storage, `cache:${userId}`);
 
 /** Storage for what exists nowhere else. When the device is full, the cached reads make room for it. */
 export const workStorage = {
-  getAllKeys: () => AsyncStorage.getAllKeys(),
-  getItem: (key) => AsyncStorage.getItem(key),
-  removeItem: (key) => AsyncStorage.removeItem(key),
+  getAllKeys: () => storage.getAllKeys(),
+  getItem: (key) => storage.getItem(key),
+  removeItem: (key) => storage.removeItem(key),
 
   async setItem(key, text) {
-    if (isTooLarge(text)) throw new RangeError('The value is too large for one row');
     try {
-      await AsyncStorage.setItem(key, text);
+      await storage.setItem(key, text);
     } catch {
-      await createShelf(AsyncStorage, 'cache').clear();
-      await AsyncStorage.setItem(key, text);
+      await createShelf(storage, 'cache').clear();
+      await storage.setItem(key, text);
     }
   },
 };

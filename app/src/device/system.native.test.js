@@ -3,9 +3,11 @@ import * as crashlytics from '@react-native-firebase/crashlytics';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { createRef } from 'react';
-import { Platform, Share, Text } from 'react-native';
+import { Linking, Platform, Share, Text } from 'react-native';
+import { toast } from '../components';
 import { serverUrl } from '../config';
 import { ErrorBoundary } from './ErrorBoundary';
+import { openLink } from './openLink';
 import { shareFile, shareText } from './share';
 import { cacheShelf, workStorage } from './storage';
 import { WebView } from './WebView';
@@ -48,17 +50,36 @@ test('the WebView stays on our server, and passes text both ways as text', () =>
   expect(mockInject).toHaveBeenCalledWith(String.raw`window.postMessage("\"); leave(\""); true;`);
 });
 
+test.each([
+  [`${serverUrl}/viewer/index.html`, true],
+  [`${serverUrl}.example.com/`, false],
+])('the WebView loads %s: %s', (url, isLoaded) => {
+  render(<WebView path="/staff" title="Staff Console" />);
+  expect(screen.getByLabelText('Staff Console').props.onShouldStartLoadWithRequest({ url })).toBe(isLoaded);
+});
+
+test('a link that no app can open shows a message', async () => {
+  const showError = jest.spyOn(toast, 'error').mockImplementation(() => {});
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  await openLink('tel:+4755000000');
+  expect(showError).toHaveBeenCalledWith('No app on this device can open that.');
+});
+
 describe('storage', () => {
   test('when full, gives up cached reads for unsent work', async () => {
     await cacheShelf('user').set('vessels', []);
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
     await workStorage.setItem('write', 'typed');
     expect(await AsyncStorage.getAllKeys()).toEqual(['write']);
   });
 
-  test('refuses a row only where it could not be read back', async () => {
-    const [{ status }] = await Promise.allSettled([workStorage.setItem('write', 'ø'.repeat(1_100_000))]);
-    expect(status).toBe(Platform.select({ android: 'rejected', ios: 'fulfilled' }));
+  test('keeps a 6 MB write, on Android in rows below the 2 MB limit', async () => {
+    const text = '船'.repeat(2_000_000);
+    await workStorage.setItem('write', text);
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const largestRowBytes = Math.max(...rows.map(([, value]) => new TextEncoder().encode(value).length));
+    expect(largestRowBytes).toBe(Platform.select({ android: 1_500_000, ios: 6_000_000 }));
+    expect(await workStorage.getItem('write')).toBe(text);
   });
 });
 

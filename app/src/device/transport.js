@@ -1,8 +1,12 @@
+import { Platform } from 'react-native';
 import { createFile } from './files';
 import { httpRequest } from './httpRequest';
 import { upload } from './upload';
 
 export const transport = {
+  // A phone's TCP send buffer accepts about this much at once, and a satellite link needs half a minute to send it.
+  sendBufferBytes: Platform.OS === 'web' ? 0 : 1024 * 1024,
+
   async send({ text, ...call }) {
     const { content, ...response } = await (call.file ? upload(call) : httpRequest({ ...call, content: text }));
     return { ...response, text: content };

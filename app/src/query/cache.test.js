@@ -22,7 +22,12 @@ function show(queryKey, data, meta = {}) {
 
 describe('saved reads', () => {
   async function keep(storage, onStorageError) {
-    const stop = await keepReads({ queryClient, shelf: createShelf(storage, 'cache'), onStorageError });
+    const stop = await keepReads({
+      queryClient,
+      shelf: createShelf(storage, 'cache'),
+      maxLength: 2_000_000,
+      onStorageError,
+    });
     onTestFinished(stop);
     return stop;
   }
@@ -33,7 +38,7 @@ describe('saved reads', () => {
     for (let page = 1; page <= 20; page += 1) {
       queryClient.setQueryData(keyOf(`/${page}`), 'x'.repeat(450_000), { updatedAt: page });
     }
-    queryClient.setQueryData(keyOf('/huge'), 'x'.repeat(700_000));
+    queryClient.setQueryData(keyOf('/huge'), 'x'.repeat(1_100_000));
     stop();
     queryClient.clear();
 

@@ -1,12 +1,11 @@
-// In characters. Together they stay well inside Android's 6 MB and a browser's 5 MB, and each inside a 2 MB row.
-const TOTAL_BUDGET = 2_000_000;
-const READ_BUDGET = 600_000;
-
 // Searches go first, or an hour in the catalogue would push out the fleet and the orders.
 const isSearch = ([hash]) => 'q' in JSON.parse(hash)[0].params;
 
-/** Fills the query cache from `shelf`, and keeps the most recent reads there until the returned function is called. */
-export async function keepReads({ queryClient, shelf, onStorageError }) {
+/**
+ * Fills the query cache from `shelf`, and keeps the most recent reads there until the returned function is called.
+ * All reads together take at most `maxLength` characters, and one read at most half of that.
+ */
+export async function keepReads({ queryClient, shelf, maxLength, onStorageError }) {
   const sizes = new Map(); // by query hash, least recently read first
   let hasReported = false;
 
@@ -23,7 +22,7 @@ export async function keepReads({ queryClient, shelf, onStorageError }) {
   }
 
   function makeRoom() {
-    let excess = [...sizes.values()].reduce((sum, size) => sum + size, -TOTAL_BUDGET);
+    let excess = [...sizes.values()].reduce((sum, size) => sum + size, -maxLength);
     const removals = [];
     const oldestFirst = [...sizes].slice(0, -1);
     for (const [hash, size] of new Set([...oldestFirst.filter(isSearch), ...oldestFirst])) {
@@ -36,7 +35,7 @@ export async function keepReads({ queryClient, shelf, onStorageError }) {
 
   function save({ queryHash, queryKey, state: { data, dataUpdatedAt } }) {
     const size = JSON.stringify(data).length + 2 * queryHash.length;
-    if (size > READ_BUDGET) return forget(queryHash);
+    if (size > maxLength / 2) return forget(queryHash);
     sizes.delete(queryHash);
     sizes.set(queryHash, size);
     return Promise.all([...makeRoom(), shelf.set(queryHash, { queryKey, data, updatedAt: dataUpdatedAt, size })]);

@@ -1,6 +1,7 @@
 import { ApiError } from './ApiError';
 
 const TIMEOUT_MS = 15_000;
+const SLOWEST_UPLOAD_BYTES_PER_MS = 16; // 128 kbit/s
 
 /** Leaves out the filters that are not set. */
 export const presentParams = (params = {}) =>
@@ -44,6 +45,12 @@ function readAnswer({ status, text }) {
  * `{status, text, header(name)}`; `session` has `token()`, `renew(token)` and `end()`.
  */
 export function createClient({ baseUrl, transport, session, onSilence }) {
+  /** Upload progress counts bytes written to the socket, up to `transport.sendBufferBytes` of which are still unsent. */
+  function getDrainTimeMs({ file, text = '' }, share) {
+    const writtenBytes = (file?.size ?? text.length) * (share || 0);
+    return Math.min(writtenBytes, transport.sendBufferBytes ?? 0) / SLOWEST_UPLOAD_BYTES_PER_MS;
+  }
+
   /** Runs one exchange, and gives up on it 15 s after its last progress. */
   async function exchange(move, { path, params, headers, signal, onProgress, ...call }) {
     const token = session.token();
@@ -62,7 +69,7 @@ export function createClient({ baseUrl, transport, session, onSilence }) {
         signal: controller.signal,
         onProgress(share) {
           clearTimeout(timer);
-          timer = setTimeout(abort, TIMEOUT_MS);
+          timer = setTimeout(abort, TIMEOUT_MS + getDrainTimeMs(call, share));
           if (Number.isFinite(share)) onProgress?.(share);
         },
       });

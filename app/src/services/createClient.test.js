@@ -4,7 +4,7 @@ import { createClient } from './createClient';
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-function setUp() {
+function setUp({ sendBufferBytes } = {}) {
   const session = { token: vi.fn(() => 'first'), renew: vi.fn(), end: vi.fn() };
   const wire = {};
   const send = (call) =>
@@ -13,7 +13,7 @@ function setUp() {
       wire.call = call;
       wire.answer = (status, text, headers = {}) => resolve({ status, text, header: (name) => headers[name] });
     });
-  const client = createClient({ baseUrl: '/api', transport: { send }, session });
+  const client = createClient({ baseUrl: '/api', transport: { send, sendBufferBytes }, session });
   return { session, wire, request: (call) => client.request({ path: '/vessels', ...call }).catch((error) => error) };
 }
 
@@ -36,6 +36,16 @@ test('gives up 15 s after the last progress', async () => {
   expect(wire.call.signal.aborted).toBe(false);
   vi.advanceTimersByTime(15_000);
   expect(await outcome).toMatchObject({ code: 'timeout', isTemporary: true });
+});
+
+test('extends the timeout of an upload by the time that the send buffer needs to drain', () => {
+  const { request, wire } = setUp({ sendBufferBytes: 160_000 });
+  request({ method: 'POST', file: { size: 2_000_000 } });
+  wire.call.onProgress(1);
+  vi.advanceTimersByTime(24_999);
+  expect(wire.call.signal.aborted).toBe(false);
+  vi.advanceTimersByTime(1);
+  expect(wire.call.signal.aborted).toBe(true);
 });
 
 test("a proxy's error page becomes the same kind of error as the server's", async () => {

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { createFile, keptFiles } from '../device/files';
 import { transport } from '../device/transport';
 import { setDraft, useDrafts } from '../offline/drafts';
 import { submitWrite, useQueue } from '../offline/queue';
 import { queryClient } from '../query/queryClient';
 import { recordOptions } from '../query/readOptions';
+import { eraseUserWork } from './eraseUserWork';
 import { signIn, signOut, startSession, useSession } from './session';
 
 jest.mock('../device/transport', () => ({ transport: { send: jest.fn() } }));
@@ -66,7 +68,7 @@ test('a keychain that cannot be read leads to sign-in', async () => {
 test("signing out clears a user's cached reads, and keeps their work from the next user", async () => {
   await signIn({ email: 'x' });
   await queryClient.query(recordOptions({ path: '/vessels/1' }));
-  expect(await storedText()).toContain('Polar Tern');
+  await waitFor(async () => expect(await storedText()).toContain('Polar Tern'));
   onlineManager.setOnline(false);
   await submitWrite(sendRequest);
   setDraft('quote', { price: '7.31' });
@@ -91,4 +93,19 @@ test('a 401 signs the user out, and the write waits', async () => {
   expect(await submitWrite(sendRequest)).toMatchObject({ status: 'waiting' });
   await statusBecomes('signedOut');
   expect(await storedText()).toContain('/rfqs/1/send');
+});
+
+test('deleting an account removes its queued writes, files and drafts from the device', async () => {
+  await signIn({ email: 'deleted-user' });
+  onlineManager.setOnline(false);
+  await submitWrite({ ...sendRequest, file: createFile({ name: 'note.txt', mime: 'text/plain', content: 'Note' }) });
+  const [{ file }] = useQueue.getState().writes;
+  setDraft('quote', { price: '7.31' });
+
+  await signOut();
+  await eraseUserWork('deleted-user');
+  onlineManager.setOnline(true);
+
+  expect(await storedText()).not.toContain('deleted-user');
+  expect(await keptFiles.open(file.key, file)).toBeNull();
 });

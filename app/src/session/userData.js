@@ -1,5 +1,6 @@
 import { focusManager, QueryObserver } from '@tanstack/react-query';
-import { cacheShelf, workStorage } from '../device/storage';
+import { clearTemporaryFiles } from '../device/files';
+import { cacheShelf, MAX_CACHE_LENGTH, workStorage } from '../device/storage';
 import { openDrafts } from '../offline/drafts';
 import { openQueue } from '../offline/queue';
 import { reportStorageError } from '../offline/reportStorageError';
@@ -17,12 +18,17 @@ const profiles = createShelf(workStorage, 'profile');
 export const savedProfile = (userId) => profiles.get(userId);
 
 export const forgetUser = (userId) =>
-  Promise.all([profiles.remove(userId), cacheShelf(userId).clear()]).catch(reportStorageError);
+  Promise.all([profiles.remove(userId), cacheShelf(userId).clear(), clearTemporaryFiles()]).catch(reportStorageError);
 
 /** Opens all that belongs to one signed-in user: cached reads, drafts, the send queue and the socket. */
 export async function openUserData(userId) {
   const stops = await Promise.all([
-    keepReads({ queryClient, shelf: cacheShelf(userId), onStorageError: reportStorageError }),
+    keepReads({
+      queryClient,
+      shelf: cacheShelf(userId),
+      maxLength: MAX_CACHE_LENGTH,
+      onStorageError: reportStorageError,
+    }),
     openDrafts(userId),
     openQueue(userId),
   ]);

@@ -47,6 +47,9 @@ export const fonts = {
   monoStrong: family('JetBrainsMono-SemiBold', 'monospace'),
 };
 
+/** The largest factor by which the system's text size setting enlarges text. iOS would go up to 3.6. */
+export const maxFontScale = { body: 2, title: 1.3, fixedWidthInput: 1.2 };
+
 export const type = {
   poster: { fontFamily: fonts.title, fontSize: 52, lineHeight: 57, letterSpacing: -1.2 },
   display: { fontFamily: fonts.title, fontSize: 32, lineHeight: 37, letterSpacing: -0.6 },

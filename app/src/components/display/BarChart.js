@@ -39,7 +39,7 @@ export function BarChart({ label, bars, horizontal }) {
   const labelEvery = Math.ceil(bars.length / MOST_LABELS);
   const reading = bars.map((bar) => `${bar.label} ${figureOf(bar)}`).join('; ');
   return (
-    <Stack gap={4} role="img" aria-label={`${label}: ${reading}`}>
+    <Stack gap={4} accessible role="img" aria-label={`${label}: ${reading}`}>
       <Text variant="small" style={styles.scale}>
         {joinFacts(figureOf(highest), highest.label)}
       </Text>

@@ -5,6 +5,7 @@ export function ProgressBar({ label, value, max = 1, tone = 'navy' }) {
   const percent = Math.min(100, Math.round((Number(value) / Number(max)) * 100) || 0);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

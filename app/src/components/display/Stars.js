@@ -14,7 +14,7 @@ export const Star = ({ filled, size }) => (
 export function Stars({ value }) {
   const { t } = useTranslation();
   return (
-    <Row gap={2} role="img" aria-label={t('rating.stars', { count: value })}>
+    <Row gap={2} accessible role="img" aria-label={t('rating.stars', { count: value })}>
       {STAR_COUNTS.map((count) => (
         <Star key={count} filled={count <= value} size={14} />
       ))}
@@ -29,7 +29,12 @@ export function Rating({ value, count }) {
 
   const average = Number(value).toFixed(1);
   return (
-    <Row gap={3} role="img" aria-label={t(count ? 'rating.fromReviews' : 'rating.average', { average, count })}>
+    <Row
+      gap={3}
+      accessible
+      role="img"
+      aria-label={t(count ? 'rating.fromReviews' : 'rating.average', { average, count })}
+    >
       <Icon name="star-filled" size={11} tone="soft" />
       <Text variant="small">{count ? `${average} (${numberText(count)})` : average}</Text>
     </Row>

@@ -12,7 +12,7 @@ const MOST_LABELS_ON_A_PHONE = 4;
 function StepMark({ state }) {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t(`step.${state}`)}>
+    <View accessible role="img" aria-label={t(`step.${state}`)}>
       {state === 'current' && <View style={[styles.mark, styles.current]} />}
       {state === 'stopped' && (
         <View style={[styles.mark, styles.stopped]}>

@@ -7,7 +7,7 @@ import { Row, Stack } from '../layout/Stack';
 export function Skeleton({ rows = 4 }) {
   const { t } = useTranslation();
   return (
-    <ListCard role="progressbar" aria-label={t('state.loading')} aria-busy>
+    <ListCard accessible role="progressbar" aria-label={t('state.loading')} aria-busy>
       {Array.from({ length: rows }, (_, index) => (
         <Row key={index} gap={12} padding={CARD_PADDING}>
           <View style={styles.tile} />

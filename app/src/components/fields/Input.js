@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radius, sizes, type } from '../../theme';
+import { colors, fonts, maxFontScale, radius, sizes, type } from '../../theme';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
@@ -22,6 +22,7 @@ export function Input({ label, icon, suffix, trailing, invalid, mono, align, wid
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(invalid)}
+        maxFontSizeMultiplier={width ? maxFontScale.fixedWidthInput : maxFontScale.body}
         placeholderTextColor={colors.faint}
         onFocus={trackFocus(true, onFocus)}
         onBlur={trackFocus(false, onBlur)}

@@ -2,6 +2,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readTypedNumber } from '#domain/typedNumber.js';
+import { maxFontScale } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { Row, Stack } from '../layout/Stack';
 import { padDecimals } from '../text/format';
@@ -104,6 +105,7 @@ export function NumberInput({
         align="right"
         inputMode={integer ? 'numeric' : 'decimal'}
         autoComplete="off"
+        maxFontSizeMultiplier={width ? maxFontScale.fixedWidthInput : maxFontScale.body}
         invalid={invalid || number.isUnreadable}
         value={number.text}
         onChangeText={number.type}

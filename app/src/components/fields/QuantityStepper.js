@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { formatQuantity, parseQuantity } from '#domain/money.js';
-import { colors, fonts, tones, type } from '../../theme';
+import { colors, fonts, maxFontScale, tones, type } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Stack } from '../layout/Stack';
 import { boxStyles } from './Input';
@@ -47,6 +47,7 @@ export function QuantityStepper({ name, value, onChange }) {
             <TextInput
               aria-label={t('quantity.of', { name })}
               inputMode="decimal"
+              maxFontSizeMultiplier={maxFontScale.fixedWidthInput}
               value={number.text}
               onChangeText={number.type}
               onFocus={() => setFocused(true)}

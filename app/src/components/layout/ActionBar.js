@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import { Text } from '../text/Text';
@@ -10,6 +11,11 @@ export function ActionBar({ label, value, note, error, primary, secondary, child
   const isDesk = useIsDesk();
   const remark = primary?.disabledReason || secondary?.disabledReason || note;
   const hasSummary = Boolean(value || remark || children);
+
+  // VoiceOver and TalkBack do not announce role="alert".
+  useEffect(() => {
+    if (typeof error === 'string' && error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <Stack gap={8}>

@@ -1,12 +1,14 @@
 import { useContext, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { ScreenContext } from './ScreenContext';
 import { ScreenHeader } from './ScreenHeader';
 import { useIsDesk } from './useIsDesk';
 
 const MAX_WIDTHS = { form: 720, page: 1360, full: '100%' };
+const FOOTER_PADDING = 12;
 
 /** Spins for the user's own pull only, not for reads in the background. A browser has no such gesture. */
 export function usePullToRefresh(onRefresh) {
@@ -40,6 +42,8 @@ export function Screen({ width = 'page', scroll = true, onRefresh, footer, child
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // The keyboard covers the home indicator, so the inset for it is not needed above the keyboard.
+      keyboardVerticalOffset={Math.min(FOOTER_PADDING - insets.bottom, 0)}
       style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <ScreenHeader onBack={onBack} {...header} style={[column, isDesk ? styles.deskHeader : styles.header]} />
@@ -49,19 +53,18 @@ export function Screen({ width = 'page', scroll = true, onRefresh, footer, child
         <View />
       </View>
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           tabIndex={Platform.select({ web: 0 })}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[column, styles.content, { paddingBottom: 24 + bottomInset }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[column, styles.content, styles.fixed, { paddingBottom: bottomInset }]}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, FOOTER_PADDING) }]}>
           <View style={column}>{footer}</View>
         </View>
       )}
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
   deskHeader: { paddingTop: 22, paddingBottom: 16, minHeight: 82 },
   content: { gap: 12 },
   fixed: { flex: 1 },
-  footer: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  footer: { paddingTop: FOOTER_PADDING, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
 });

@@ -7,6 +7,7 @@ import { EmptyState, ErrorState } from '../feedback/EmptyState';
 import { OutdatedNotice } from '../feedback/Loaded';
 import { Skeleton } from '../feedback/Skeleton';
 import { Card, CARD_PADDING } from '../layout/Card';
+import { FORM_LIST_PROPS } from '../layout/FormScrollView';
 import { usePullToRefresh } from '../layout/Screen';
 import { Divider, Row, Stack } from '../layout/Stack';
 import { useIsDesk } from '../layout/useIsDesk';
@@ -47,7 +48,7 @@ export function RecordList({ label, list, columns, card, renderRow, onOpen, empt
     initialNumToRender: 20,
     onEndReached: () => list.hasMore && !list.isLoadingMore && list.loadMore(),
     onEndReachedThreshold: 0.3,
-    keyboardShouldPersistTaps: 'handled',
+    ...FORM_LIST_PROPS,
     refreshControl,
   };
 

@@ -6,9 +6,9 @@ import { ActionBar } from '../layout/ActionBar';
 import { Card } from '../layout/Card';
 import { Text } from '../text/Text';
 import { useQuestions } from './confirm';
-import { Panel } from './Panel';
+import { Panel, StackedPanel } from './Panel';
 
-function Question({ title, message, facts, confirmLabel, cancelLabel, destructive, reasonLabel, answer }) {
+function Question({ title, message, facts, confirmLabel, cancelLabel, destructive, reasonLabel, answer, Container }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
   const [wasTried, setTried] = useState(false);
@@ -17,7 +17,7 @@ function Question({ title, message, facts, confirmLabel, cancelLabel, destructiv
   const agree = () => (lacksReason ? setTried(true) : answer(reason.trim() || true));
 
   return (
-    <Panel
+    <Container
       title={title}
       onClose={decline}
       footer={
@@ -42,12 +42,12 @@ function Question({ title, message, facts, confirmLabel, cancelLabel, destructiv
           error={wasTried && lacksReason && t('field.reasonNeeded')}
         />
       )}
-    </Panel>
+    </Container>
   );
 }
 
 /** The app has one and so has each open sheet, since iOS shows a modal only from the topmost one. */
-export function ConfirmHost() {
+export function ConfirmHost({ isInSheet }) {
   const id = useId();
   const question = useQuestions((state) => (state.hosts.at(-1) === id ? state.question : null));
 
@@ -56,5 +56,5 @@ export function ConfirmHost() {
     return () => useQuestions.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
 
-  return question && <Question key={question.id} {...question} />;
+  return question && <Question key={question.id} {...question} Container={isInSheet ? StackedPanel : Panel} />;
 }

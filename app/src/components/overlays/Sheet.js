@@ -3,13 +3,8 @@ import { ScreenContext } from '../layout/ScreenContext';
 import { ConfirmHost } from './ConfirmHost';
 import { Panel } from './Panel';
 
-export function Sheet({ open = true, children, ...panel }) {
+export function Sheet({ open = true, ...panel }) {
   const { isFocused } = useContext(ScreenContext);
   if (!open || !isFocused) return null;
-  return (
-    <Panel {...panel}>
-      {children}
-      <ConfirmHost />
-    </Panel>
-  );
+  return <Panel {...panel} overlay={<ConfirmHost isInSheet />} />;
 }

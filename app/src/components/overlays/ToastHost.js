@@ -1,10 +1,12 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { colors, radius, sizes } from '../../theme';
 import { Row } from '../layout/Stack';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
-import { windowInsets } from './Panel';
+import { showLastToast } from './toast';
+import { useWindowInsets } from './windowInsets';
 
 const ABOVE_THE_ACTION_BAR = 88;
 
@@ -27,6 +29,7 @@ const config = {
 };
 
 export function ToastHost() {
+  const windowInsets = useWindowInsets();
   return (
     <View role="status" style={[StyleSheet.absoluteFill, styles.layer]}>
       <Toast
@@ -39,9 +42,15 @@ export function ToastHost() {
   );
 }
 
+/** A modal covers the app's ToastHost, so it needs its own. A toast that outlasts the modal moves to the host below. */
+export function ModalToastHost() {
+  useEffect(() => showLastToast, []);
+  return <ToastHost />;
+}
+
 const styles = StyleSheet.create({
-  // Above react-native-web's modals, which lie at 9999.
-  layer: { zIndex: 10_000, overflow: 'hidden', pointerEvents: 'none' },
+  // Above a panel and the confirmation stacked on it.
+  layer: { zIndex: 3, overflow: 'hidden', pointerEvents: 'none' },
   toast: {
     maxWidth: 480,
     marginHorizontal: sizes.gutter,

@@ -1,8 +1,10 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, fonts, type } from '../../theme';
+import { colors, fonts, maxFontScale, type } from '../../theme';
 
 const USUAL_TONE = { small: 'soft', overline: 'faint' };
+
+const TITLE_VARIANTS = ['poster', 'display', 'figure', 'title'];
 
 const OuterText = createContext({});
 
@@ -15,6 +17,7 @@ export function Text({ variant, tone, strong, mono, align, lines, grow, level, s
   return (
     <NativeText
       numberOfLines={lines}
+      maxFontSizeMultiplier={TITLE_VARIANTS.includes(look.variant) ? maxFontScale.title : maxFontScale.body}
       role={level ? 'heading' : undefined}
       aria-level={level}
       style={[
