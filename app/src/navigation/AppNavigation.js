@@ -9,7 +9,7 @@ import { colors } from '../theme';
 import { areas } from './areas';
 import { AreaScreen } from './AreaScreen';
 import { DirectoryContext } from './DirectoryContext';
-import { forgetOpenedLink, linkingFor, stateOnEntering } from './links';
+import { forgetOpenedLink, getInitialRouteName, linkingFor, stateOnEntering } from './links';
 import { listenForPushTaps, openTappedPush } from './pushTaps';
 import { onUnhandledAction, rootNavigation } from './root';
 import { directory, phaseOf, screens, screensWhere, TABS } from './screens';
@@ -63,7 +63,11 @@ function PhaseNavigation({ phase, followsAddress }) {
       onUnhandledAction={onUnhandledAction}
       {...start}
     >
-      <Root.Navigator screenOptions={NO_HEADER} layout={(props) => <Shell phase={phase} {...props} />}>
+      <Root.Navigator
+        initialRouteName={getInitialRouteName(phase)}
+        screenOptions={NO_HEADER}
+        layout={(props) => <Shell phase={phase} {...props} />}
+      >
         {phase === 'member' && <Root.Screen name={TABS} component={Tabs} />}
         {screensWhere((screen) => !screen.isTab && screen.phases.includes(phase)).map(({ name }) => (
           <Root.Screen key={name} name={name} component={AreaScreen} />

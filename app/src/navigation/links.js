@@ -62,6 +62,9 @@ function pendingRouteFor(phase) {
   return path && opensIn(phase, routeAt(path)) ? routeAt(path) : undefined;
 }
 
+/** The root stack's route when the app is opened from its icon, without a link. */
+export const getInitialRouteName = (phase) => (phase === 'member' ? TABS : FIRST_SCREENS[phase]);
+
 /** Where the user lands after signing in, setting up a company or signing out. */
 export const stateOnEntering = (phase) => stateShowing(pendingRouteFor(phase) ?? { name: FIRST_SCREENS[phase] }, phase);
 

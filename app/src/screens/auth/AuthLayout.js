@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Logo, Row, ScreenContext, Stack, Text, useIsDesk } from '../../components';
+import { Button, FormScrollView, Logo, Row, ScreenContext, Stack, Text, useIsDesk } from '../../components';
 import { colors, sizes } from '../../theme';
 import { Waves } from './Waves';
 
@@ -59,10 +59,7 @@ export function AuthLayout({ title, compact, children }) {
       <StatusBar style={isDesk ? 'dark' : 'light'} />
       {isDesk ? <DeskHero /> : <View style={[styles.hero, { height: insets.top }]} />}
       <Stack grow>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[isDesk && styles.centred, { paddingBottom: insets.bottom }]}
-        >
+        <FormScrollView contentContainerStyle={[isDesk && styles.centred, { paddingBottom: insets.bottom }]}>
           {!isDesk && <PhoneHero compact={compact} />}
           <Stack style={styles.form}>
             <Text variant="title" level={1}>
@@ -70,7 +67,7 @@ export function AuthLayout({ title, compact, children }) {
             </Text>
             {children}
           </Stack>
-        </ScrollView>
+        </FormScrollView>
       </Stack>
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { hasBegun } from '#domain/banners.js';
 import { ActionBar, Columns, joinFacts, LoadedScreen, Screen, toast } from '../../components';
+import { openLink } from '../../device/openLink';
 import { useBanner, useBannerTerms, useCheckPayment, useEndBanner, usePayForBanner } from '../../hooks/banners';
 import { BannerCard } from './BannerCard';
 import { BannerFacts, BannerHistory, datesText, priceText } from './bannerParts';
@@ -46,7 +46,7 @@ function useSteps(banner, navigation) {
       label: t('pay.action', { price: priceText(banner) }),
       onPress: () => payForBanner(payQuestion, banner),
     },
-    can('check_payment') && paymentUrl && { label: t('pay.openPage'), onPress: () => Linking.openURL(paymentUrl) },
+    can('check_payment') && paymentUrl && { label: t('pay.openPage'), onPress: () => openLink(paymentUrl) },
     can('check_payment') && { label: t('pay.check'), onPress: checkPayment },
     can('edit') && {
       label: t(status === 'rejected' ? 'editor.correct' : 'action.edit'),

@@ -1,5 +1,5 @@
-import { Linking } from 'react-native';
 import { Card, IconText, Rating, Row, Stack, Text, Touchable } from '../../components';
+import { openLink } from '../../device/openLink';
 import { sizes } from '../../theme';
 import { CompanyLink } from '../companies/CompanyLink';
 
@@ -7,7 +7,7 @@ function ContactLink({ icon, url, children }) {
   return (
     <Touchable
       role="link"
-      onPress={() => Linking.openURL(url)}
+      onPress={() => openLink(url)}
       style={{ minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center' }}
     >
       <IconText icon={icon} tone="navy">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { CONSULTATION_TOPICS } from '#domain/consultations.js';
 import { ActionBar, LoadedScreen, Notice, Screen } from '../../components';
+import { openLink } from '../../device/openLink';
 import { useCancelConsultation, useConsultation } from '../../hooks/consultations';
 import { BookingCard } from './BookingCard';
 import { slotText } from './consultationText';
@@ -25,7 +25,7 @@ function Booking({ booking, navigation, onRefresh }) {
     label: t('cancel.action'),
     onPress: () => cancelBooking(cancelQuestion, booking),
   };
-  const join = link && { label: t('join'), icon: 'videocam', onPress: () => Linking.openURL(link) };
+  const join = link && { label: t('join'), icon: 'videocam', onPress: () => openLink(link) };
   const bookAgain = (hasPassed || ['cancelled', 'done'].includes(status)) && {
     label: t('bookAgain'),
     onPress: () => navigation.navigate('NewConsultation', { topic, question: question ?? undefined }),

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useContext, useImperativeHandle, useRef } from 'react';
 import { Platform } from 'react-native';
-import { ScreenContext, useInputColumn } from '../../components';
+import { FORM_LIST_PROPS, ScreenContext, useInputColumn } from '../../components';
 import { PriceRow } from './PriceRow';
 
 const idOf = ({ id }) => id;
@@ -39,7 +39,7 @@ export function PriceList({ lines, answers, prices, lastPrices, header, footer, 
       maxItemsInRecyclePool={0}
       drawDistance={500}
       maintainVisibleContentPosition={FREE_POSITION}
-      keyboardShouldPersistTaps="handled"
+      {...FORM_LIST_PROPS}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item: line, index }) => (

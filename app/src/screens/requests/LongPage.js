@@ -1,5 +1,5 @@
 import { FlatList, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { Row, Stack, useIsDesk } from '../../components';
+import { FORM_LIST_PROPS, Row, Stack, useIsDesk } from '../../components';
 import { colors, radius, sizes } from '../../theme';
 
 // Links and chips reach a little past their column, and a scrolling box would cut them off.
@@ -21,6 +21,7 @@ export function LongPage({ side, sideFirst, head, items, renderItem, ref }) {
   const list = (
     <FlatList
       {...SCROLLING}
+      {...FORM_LIST_PROPS}
       key="list"
       ref={ref}
       data={items}

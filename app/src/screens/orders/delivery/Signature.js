@@ -24,7 +24,7 @@ const Strokes = ({ path }) => (
 );
 
 export const Signature = ({ path, label }) => (
-  <View role="img" aria-label={label} style={styles.shown}>
+  <View accessible role="img" aria-label={label} style={styles.shown}>
     <Strokes path={path} />
   </View>
 );
@@ -62,6 +62,7 @@ export const SignaturePad = formField(function SignatureControl({ label, value, 
       action={{ label: t('action.clear'), onPress: () => onChange('') }}
     >
       <View
+        accessible
         role="img"
         aria-label={t('sign.pad')}
         style={[styles.pad, error && styles.invalid]}
