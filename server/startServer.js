@@ -6,6 +6,7 @@ import { closeDatabase, openDatabase } from '#platform/database/connection.js';
 import { migrate } from '#platform/database/migrate.js';
 import { requestLimit } from '#platform/http/apiRouter.js';
 import { createApp } from '#platform/http/createApp.js';
+import { startUploadCleanup } from '#platform/jobs/staleUploads.js';
 import { startWorker } from '#platform/jobs/worker.js';
 import { log } from '#platform/log.js';
 import { startSocketServer } from '#platform/realtime/socketServer.js';
@@ -29,6 +30,13 @@ async function finishRequests(server) {
   clearTimeout(deadline);
 }
 
+/** Without HAWSER_METRICS_TOKEN, nothing is measured and prom-client is not loaded. */
+async function loadMetricsRouter({ countSockets }) {
+  if (!settings.metricsToken) return null;
+  const { createMetricsRouter } = await import('#platform/http/metrics.js');
+  return createMetricsRouter({ token: settings.metricsToken, countSockets });
+}
+
 /** Migrates and serves, by the loaded settings. Gives the local address and the way to stop cleanly. */
 export async function startServer() {
   log.level = settings.logLevel;
@@ -44,13 +52,16 @@ export async function startServer() {
     for (const start of starters) stops.push(await start());
 
     const gate = { sessions: { authenticate, renew: renewSession }, limit: requestLimit() };
-    const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp({ routes, pages, ...gate }));
-    stops.push(() => finishRequests(server), await startSocketServer(server, { frames, ...gate }));
+    const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+    const sockets = await startSocketServer({ frames, ...gate });
+    stops.push(() => finishRequests(server), sockets.stop);
+    server.on('request', createApp({ routes, pages, metricsRouter: await loadMetricsRouter(sockets), ...gate }));
+    server.on('upgrade', sockets.handleUpgrade);
     await once(server.listen(settings.port, settings.host), 'listening');
 
     const url = localUrl(server.address());
     Object.assign(settings, { localUrl: url, publicUrl: settings.publicUrl ?? url });
-    stops.push(await startWorker(jobs));
+    stops.push(await startWorker(jobs), startUploadCleanup());
     return { url, stop };
   } catch (error) {
     await stop();

@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import { CompanyItem } from '#models/catalogue.js';
-import { selectRows } from '#platform/database/connection.js';
+import { isPostgres, selectRows } from '#platform/database/connection.js';
 import { buildIndex } from './search/buildIndex.js';
 import { findByCode } from './search/codes.js';
 import { groupItems } from './search/groupItems.js';
 
-// A change made by this process shows at once, and one made by another after at most this long.
-const CHECK_MS = 1000;
+// On PostgreSQL another process may have saved an item just now, so every search checks the version.
+const getCheckIntervalMs = () => (isPostgres() ? 0 : 1000);
 
 const indexByCompany = new LRUCache({
   maxSize: 100_000,
@@ -48,7 +48,7 @@ async function buildOwnIndex(companyId, catalogue) {
 export async function ownIndex(companyId, catalogue) {
   const kept = indexByCompany.get(companyId);
   const isOfThisCatalogue = kept?.catalogue.deref() === catalogue;
-  if (isOfThisCatalogue && performance.now() - kept.checkedAt < CHECK_MS) return kept.index;
+  if (isOfThisCatalogue && performance.now() - kept.checkedAt < getCheckIntervalMs()) return kept.index;
 
   const checkedAt = performance.now();
   const version = await readVersion(companyId);

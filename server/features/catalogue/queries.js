@@ -1,5 +1,6 @@
 import { sectionTitle } from '#domain/catalogueSections.js';
 import { isImpaCode, normaliseItemCode, splitImpaCode } from '#domain/itemCodes.js';
+import { CatalogueItem } from '#models/catalogue.js';
 import { selectRows } from '#platform/database/connection.js';
 import { notFound } from '#platform/errors.js';
 import { listPage, pageWindow } from '#platform/http/paging.js';
@@ -53,13 +54,21 @@ export async function listSections(companyId) {
   return listPage({ page: 1, pageSize: 100 }, items, items.length);
 }
 
+/** A company's own items, then those of an import that another process may already list and this one has yet to index. */
+async function readUnindexedItems(codes, companyId) {
+  if (codes.length === 0) return [];
+  const ownItems = companyId ? await readOwnItems(companyId, codes) : [];
+  const importedRows = await CatalogueItem.findAll({ where: { code: codes }, raw: true });
+  return [...ownItems, ...importedRows.map((row) => ({ ...row, category: row.code.slice(0, 2) }))];
+}
+
 /** The items that have these codes, by code. With a `companyId`, also that company's own IMPA codes. */
 export async function findItems(codes, companyId) {
   if (codes.length === 0) return new Map();
   const catalogue = await currentCatalogue();
-  const lacking = codes.filter((code) => isImpaCode(code) && !findByCode(catalogue, code));
-  const own = companyId && lacking.length > 0 ? await readOwnItems(companyId, lacking) : [];
-  const items = [...codes.flatMap((code) => findByCode(catalogue, code) ?? []), ...own];
+  const unindexedCodes = codes.filter((code) => code && !findByCode(catalogue, code));
+  const unindexedItems = await readUnindexedItems(unindexedCodes, companyId);
+  const items = [...codes.flatMap((code) => findByCode(catalogue, code) ?? []), ...unindexedItems];
   return new Map(items.map((item) => [item.code, item]));
 }
 
@@ -68,7 +77,8 @@ export async function readItem(companyId, typedCode) {
   const code = normaliseItemCode(typedCode);
   const item = (await findItems([code], companyId)).get(code);
   if (!item) throw notFound('item');
-  const family = item.isOwn ? [item] : familyOf(await currentCatalogue(), item);
+  const catalogue = await currentCatalogue();
+  const family = findByCode(catalogue, code) === item ? familyOf(catalogue, item) : [item];
   const start = Math.max(
     0,
     Math.min(family.indexOf(item) - MOST_OTHER_SIZES / 2, family.length - 1 - MOST_OTHER_SIZES),

@@ -10,7 +10,7 @@ import { settings } from '#platform/settings.js';
 import { createColleague, createOwner, createSupplier } from '#test/accounts.js';
 import { blankImage, pdfFile, photoFile } from '#test/files.js';
 import { openSocket } from '#test/socket.js';
-import { useServer } from '#test/useServer.js';
+import { useSingleProcessServer } from '#test/useServer.js';
 import { documentRoutes } from './documentRoutes.js';
 import jobs from './jobs.js';
 import routes from './routes.js';
@@ -23,7 +23,7 @@ function access({ companyId }, id) {
 }
 routes.push(...documentRoutes('/crates/:id/documents', { parentType: 'crate', policy: office(), access }));
 
-const server = useServer();
+const server = useSingleProcessServer();
 
 let owner, supplier, stranger, pdf;
 beforeAll(async () => {

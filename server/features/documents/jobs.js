@@ -1,10 +1,6 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
-import { daysFromNow } from '#domain/days.js';
 import { Document } from '#models/documents.js';
 import { removeStored } from '#platform/files/storeUpload.js';
 import { job } from '#platform/jobs/job.js';
-import { settings } from '#platform/settings.js';
 
 // Long enough for an upload to commit, and for a backup that began before a removal to copy the file.
 const GRACE_MS = 60 * 60 * 1000;
@@ -20,13 +16,4 @@ const removeUnusedFile = job('remove-unused-file', {
 export const removeFileUnlessUsed = ({ storageKey, thumbnailKey }) =>
   removeUnusedFile.enqueue({ storageKey, thumbnailKey }, { runAt: new Date(Date.now() + GRACE_MS) });
 
-/** What was on its way up when the server was killed. */
-async function removeBrokenUploads() {
-  const folder = path.join(settings.dataDir, 'uploads');
-  for (const name of await fs.readdir(folder).catch(() => [])) {
-    const facts = await fs.stat(path.join(folder, name)).catch(() => null);
-    if (facts?.mtime < daysFromNow(-1)) await fs.rm(path.join(folder, name), { force: true });
-  }
-}
-
-export default [removeUnusedFile, job('remove-broken-uploads', { everyMinutes: 60, run: removeBrokenUploads })];
+export default [removeUnusedFile];

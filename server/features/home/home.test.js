@@ -15,7 +15,7 @@ import { signFor } from '#test/deliveries.js';
 import { quoteFreight, requestFreight } from '#test/freight.js';
 import { createPortCall, planCall, stay } from '#test/portCalls.js';
 import { deliver, draftRequest, inDays, invoiceNote, placeOrder, sendQuote, sendRequest } from '#test/supply.js';
-import { useServer } from '#test/useServer.js';
+import { pinCallsToTestProcess, useServer } from '#test/useServer.js';
 import { createVessel } from '#test/vessels.js';
 
 useServer();
@@ -186,6 +186,7 @@ describe('Home', () => {
       const { id: portCallId, vesselId } = await createPortCall(owner, await createVessel(owner), stay(0, 1));
       await placeOrder({ owner, request: { vesselId, portCallId } });
     }
+    await pinCallsToTestProcess();
     const query = vi.spyOn(sequelize, 'query');
     onTestFinished(() => query.mockRestore());
     async function countQueries() {

@@ -8,6 +8,7 @@ import { setClock } from '#test/clock.js';
 import { hurryJobs, queuedJobs } from '#test/jobs.js';
 import { createNotification } from '#test/notifications.js';
 import { useConnectedServer } from '#test/useConnectedServer.js';
+import { pinCallsToTestProcess } from '#test/useServer.js';
 import { queueNoticeMails } from './mail.js';
 
 const server = useConnectedServer({ HAWSER_PUBLIC_URL: 'https://hawser.example.com' });
@@ -91,6 +92,7 @@ it('tries again after a passing refusal, and gives up on an unknown recipient', 
 
 it('answers writes while the mail server says nothing, and sends their mail once it is back', async () => {
   await expect.poll(() => queuedJobs('mail-code')).toEqual([]);
+  await pinCallsToTestProcess();
   const silent = net.createServer();
   await once(silent.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => silent.close());

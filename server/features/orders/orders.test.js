@@ -15,7 +15,7 @@ import {
   sendQuote,
   sendRequest,
 } from '#test/supply.js';
-import { useServer } from '#test/useServer.js';
+import { pinCallsToTestProcess, useServer } from '#test/useServer.js';
 import { createVessel } from '#test/vessels.js';
 
 useServer();
@@ -230,6 +230,7 @@ it('filters and searches the list', async () => {
 
 it('lists any number of orders in the same number of queries', async () => {
   const { owner, supplier } = await placeOrder();
+  await pinCallsToTestProcess();
   const query = vi.spyOn(sequelize, 'query');
   onTestFinished(() => query.mockRestore());
   async function countQueries() {

@@ -2,14 +2,19 @@ import { Router } from 'express';
 import { groupThousands } from '#domain/decimal.js';
 import { inTransaction } from '../database/transaction.js';
 import { notFound } from '../errors.js';
-import { rateLimit } from '../rateLimit.js';
+import { batchedRateLimit } from '../rateLimit.js';
 import { settings } from '../settings.js';
+import { readBearerToken } from './bearerToken.js';
 import { Download } from './Download.js';
 import { writeOnce } from './idempotency.js';
 import { readCall } from './readCall.js';
 import { discardUpload } from './uploads.js';
 
-const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+const getFirstSegment = (path) => path.split('/', 2)[1].toLowerCase();
+
+function rejectUnknownRoute() {
+  throw notFound('route');
+}
 
 async function run(route, call, idempotencyKey) {
   if (route.writes && call.actor && idempotencyKey) return writeOnce(route, call, idempotencyKey);
@@ -25,18 +30,18 @@ function send(response, status, answer) {
 
 /** What one user may send in a minute, over HTTP and the socket together. */
 export const requestLimit = () =>
-  rateLimit({
+  batchedRateLimit({
     name: 'requests',
     count: settings.requestsPerMinute,
     seconds: 60,
     message: `That is over the limit of ${groupThousands(settings.requestsPerMinute)} requests a minute. Try again shortly.`,
   });
 
-/** Turns declared routes into an Express router. `sessions` knows whose a token is. */
+/** Turns declared routes into Express middleware. `sessions` knows whose a token is. */
 export function apiRouter({ routes, sessions, limit }) {
   async function admit(route, request, response) {
     if (route.policy.isPublic) return null;
-    const actor = await sessions.authenticate(bearerToken(request));
+    const actor = await sessions.authenticate(readBearerToken(request));
     await limit.count(actor.userId);
     route.policy.enforce(actor, route);
     if (actor.needsNewToken) response.set('Hawser-Token', await sessions.renew(actor));
@@ -55,13 +60,17 @@ export function apiRouter({ routes, sessions, limit }) {
     }
   };
 
-  const router = Router();
+  // Express tries a router's routes one by one, so each first path segment has a router of its own.
+  const routersBySegment = new Map(routes.map(({ path }) => [getFirstSegment(path), Router()]));
   // `/vessels/import` must be tried before `/vessels/:id`, whichever features declare them.
   const paramCount = ({ path }) => path.split(':').length;
   for (const route of routes.toSorted((a, b) => paramCount(a) - paramCount(b))) {
-    router[route.method.toLowerCase()](route.path, serve(route));
+    routersBySegment.get(getFirstSegment(route.path))[route.method.toLowerCase()](route.path, serve(route));
   }
-  return router.use(() => {
-    throw notFound('route');
-  });
+  for (const router of routersBySegment.values()) router.use(rejectUnknownRoute);
+
+  return (request, response, next) => {
+    const handleRequest = routersBySegment.get(getFirstSegment(request.path)) ?? rejectUnknownRoute;
+    handleRequest(request, response, next);
+  };
 }

@@ -87,6 +87,10 @@ it('refuses a user who is too fast, and nobody else', async () => {
   expect((await owner.call('GET', '/me')).status).toBe(200);
 });
 
+it('serves no metrics without HAWSER_METRICS_TOKEN', async () => {
+  expect((await owner.call('GET', '/metrics')).status).toBe(404);
+});
+
 it('allows scripts from its own host only', async () => {
   const { headers } = await owner.call('GET', '/health');
   expect(headers.get('content-security-policy').split(';')).toContain("script-src 'self'");

@@ -1,14 +1,15 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
-import { Op } from 'sequelize';
+import { setImmediate } from 'node:timers/promises';
 import { daysFromNow } from '#domain/days.js';
 import { LIMITS } from '#domain/limits.js';
 import { key as keyColumn, nullable, text, uuid } from '../database/columns.js';
 import { defineModel, selectRows } from '../database/connection.js';
-import { containsText } from '../database/textSearch.js';
 import { inTransaction } from '../database/transaction.js';
 import { ApiError, invalid, notFound } from '../errors.js';
 import { indexMentions } from './answerMentions.js';
+
+const DELETE_BATCH_SIZE = 500;
 
 export const IdempotentAnswer = defineModel(
   'idempotent_answers',
@@ -75,18 +76,16 @@ export async function writeOnce(route, call, key) {
   });
 }
 
-export const forgetOldAnswers = () =>
-  inTransaction(() =>
-    IdempotentAnswer.destroy({ where: { createdAt: { [Op.lt]: daysFromNow(-LIMITS.idempotencyDays) } } }),
-  );
+/** Deletes expired answers in batches, so that no transaction holds SQLite's only writer for long. */
+export async function forgetOldAnswers() {
+  const deleteBatch = () =>
+    selectRows(
+      `DELETE FROM idempotent_answers WHERE ("userId", key) IN
+         (SELECT "userId", key FROM idempotent_answers WHERE "createdAt" < $cutoff LIMIT ${DELETE_BATCH_SIZE})
+       RETURNING key`,
+      { cutoff: daysFromNow(-LIMITS.idempotencyDays) },
+    );
+  while ((await inTransaction(deleteBatch)).length === DELETE_BATCH_SIZE) await setImmediate();
+}
 
 export const forgetAnswersOf = (userId) => IdempotentAnswer.destroy({ where: { userId } });
-
-/** Passes each stored answer in which one of `texts` is a value through `reviver`, as `JSON.parse` takes it. */
-export async function rewriteAnswers(texts, reviver) {
-  const holding = { [Op.or]: texts.map((value) => containsText('answer', JSON.stringify(value))) };
-  for (const where of await IdempotentAnswer.findAll({ where: holding, attributes: ['userId', 'key'], raw: true })) {
-    const stored = await IdempotentAnswer.findOne({ where });
-    await stored?.update({ answer: JSON.stringify(JSON.parse(stored.answer, reviver)) });
-  }
-}

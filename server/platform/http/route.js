@@ -13,6 +13,7 @@ export function route(signature, declaration) {
   for (const part of ['summary', 'policy', 'handle']) {
     if (!declaration[part]) throw new Error(`The route ${signature} has no ${part}.`);
   }
+  if (!/^\/\w/.test(path)) throw new Error(`The path of the route ${signature} must start with a literal segment.`);
   return {
     status: 200,
     ...declaration,

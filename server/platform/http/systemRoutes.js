@@ -1,4 +1,6 @@
 import { sequelize } from '../database/connection.js';
+import { unavailable } from '../errors.js';
+import { isRelayConnected } from '../realtime/relay.js';
 import { VERSION } from '../version.js';
 import { openApiDocument } from './openApi.js';
 import { anyone } from './policies.js';
@@ -14,8 +16,15 @@ export function withSystemRoutes(featureRoutes) {
       policy: anyone,
       async handle() {
         await sequelize.authenticate();
+        if (!isRelayConnected()) throw unavailable('The server is not ready. Try again shortly.');
         return { status: 'ok', version: VERSION };
       },
+    }),
+    route('GET /health/live', {
+      summary: 'Tell whether the process is running',
+      answer: '`{status}`, also while the database is away.',
+      policy: anyone,
+      handle: () => ({ status: 'ok' }),
     }),
     route('GET /openapi.json', {
       summary: 'Describe the API',

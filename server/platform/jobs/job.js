@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { instant, integer, json, key, nullable, text, uuid } from '../database/columns.js';
-import { defineModel } from '../database/connection.js';
+import { defineModel, selectRows } from '../database/connection.js';
 import { afterCommit } from '../database/transaction.js';
 
 /** `userId` is the user whose personal data the payload holds, so that it can go with their account. */
@@ -12,6 +12,14 @@ export const QueuedJob = defineModel(
 );
 
 export const forgetJobsOf = (userId) => QueuedJob.destroy({ where: { userId } });
+
+export const countQueuedJobs = () =>
+  selectRows(
+    `SELECT name, COUNT(*) FILTER (WHERE "runAt" <= $now) AS "dueCount",
+            COUNT(*) FILTER (WHERE attempts > 1) AS "retriedCount"
+     FROM jobs GROUP BY name`,
+    { now: new Date() },
+  );
 
 export const queueChanges = new EventEmitter();
 

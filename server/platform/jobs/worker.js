@@ -1,13 +1,14 @@
 import { Op } from 'sequelize';
 import { minutesFromNow } from '#domain/days.js';
 import { inTransaction, ROW_LOCK } from '../database/transaction.js';
-import { log } from '../log.js';
+import { log, withLogFields } from '../log.js';
 import { queueChanges, QueuedJob } from './job.js';
 
 const POLL_MS = 1000;
 const AT_ONCE = 4;
 // A job whose process died is taken again after this long.
 const LEASE_MINUTES = 5;
+const LEASE_RENEWAL_MS = 60_000;
 // With waits that double up to an hour, this is about two days.
 const MAX_ATTEMPTS = 56;
 
@@ -23,10 +24,26 @@ async function claimNext(names) {
   });
 }
 
+/** Renews the lease while the job runs, so that no other worker claims a job that takes longer than one lease. */
+async function runWithLease(row, run) {
+  let renewal;
+  const timer = setInterval(() => {
+    renewal = inTransaction(() => row.update({ runAt: minutesFromNow(LEASE_MINUTES) })).catch((err) =>
+      log.warn({ err }, 'The lease of a job was not renewed'),
+    );
+  }, LEASE_RENEWAL_MS);
+  try {
+    await run(row.payload);
+  } finally {
+    clearInterval(timer);
+    await renewal;
+  }
+}
+
 async function perform(row, { run, everyMinutes }) {
   let next = everyMinutes && { runAt: minutesFromNow(everyMinutes), attempts: 0 };
   try {
-    await run(row.payload);
+    await withLogFields({ job: row.name }, () => runWithLease(row, run));
   } catch (err) {
     const triesAgain = row.attempts < MAX_ATTEMPTS;
     log.warn({ err, job: row.name, attempts: row.attempts, triesAgain }, 'A job failed');
@@ -53,7 +70,8 @@ export async function startWorker(jobs) {
 
   function wake() {
     if (lanes.size === AT_ONCE) return;
-    const lane = drain()
+    // A lane outlives the request that woke it, and must not log that request's id.
+    const lane = withLogFields({}, drain)
       .catch((err) => log.warn({ err }, 'The job queue cannot be read'))
       .finally(() => lanes.delete(lane));
     lanes.add(lane);

@@ -1,10 +1,11 @@
-import { expect, it, onTestFinished } from 'vitest';
-import { useServer } from '#test/useServer.js';
+import { EventEmitter, once } from 'node:events';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { useSingleProcessServer } from '#test/useServer.js';
 import { inTransaction } from '../database/transaction.js';
 import { job, QueuedJob } from './job.js';
 import { startWorker } from './worker.js';
 
-useServer();
+useSingleProcessServer();
 
 const stored = (name) => QueuedJob.findAll({ where: { name } });
 
@@ -34,4 +35,24 @@ it('keeps a failed job, and runs it again when its wait is over', async () => {
   onTestFinished(await startWorker([flaky]));
   await expect.poll(() => stored('flaky')).toEqual([]);
   expect(runs).toBe(2);
+});
+
+it('renews the lease of a job that is still running', async () => {
+  vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const progress = new EventEmitter();
+  const slowJob = job('slow', {
+    run() {
+      progress.emit('start');
+      return once(progress, 'finish');
+    },
+  });
+  onTestFinished(await startWorker([slowJob]));
+  onTestFinished(() => progress.emit('finish'));
+  await Promise.all([once(progress, 'start'), inTransaction(() => slowJob.enqueue({}))]);
+
+  const readLeaseEnd = async () => (await stored('slow'))[0].runAt.getTime();
+  const firstLeaseEnd = await readLeaseEnd();
+  vi.advanceTimersByTime(60_000);
+  await expect.poll(readLeaseEnd).toBeGreaterThan(firstLeaseEnd);
 });

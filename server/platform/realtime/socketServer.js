@@ -5,6 +5,7 @@ import { unauthenticated, unreadable } from '../errors.js';
 import { toApiError } from '../http/errorHandler.js';
 import { validate } from '../http/readCall.js';
 import { createListeners } from './listeners.js';
+import { channelsOf } from './publish.js';
 import { listenToRelay } from './relay.js';
 
 const CLOSE = { goingAway: 1001, tryAgain: 1013, signedOut: 4401 };
@@ -25,25 +26,39 @@ function readFrame(data) {
 const sendText = (socket, text) => (socket.bufferedAmount > MAX_UNSENT_BYTES ? socket.terminate() : socket.send(text));
 const send = (socket, frame) => sendText(socket, JSON.stringify(frame));
 
-function keepAlive(server) {
-  const silent = new WeakSet();
-  server.on('connection', (socket) => socket.on('pong', () => silent.delete(socket)));
-  return setInterval(() => {
-    for (const socket of server.clients) {
-      if (silent.has(socket)) socket.terminate();
-      silent.add(socket);
-      socket.ping();
-    }
+/** Terminates a socket that misses a pong. One timer per socket spreads the pings, instead of thousands in one tick. */
+function startHeartbeat(socket) {
+  let isPongPending = false;
+  const timer = setInterval(() => {
+    if (isPongPending) return socket.terminate();
+    isPongPending = true;
+    socket.ping();
   }, HEARTBEAT_MS);
+  socket.on('pong', () => (isPongPending = false));
+  socket.on('close', () => clearInterval(timer));
 }
 
-/** Serves `/api/socket`. Each of `frames` is `{type, schema, handle({actor, frame})}`. Gives the way to stop. */
-export async function startSocketServer(httpServer, { frames, sessions, limit }) {
+/**
+ * Serves `/api/socket`. Each of `frames` is `{type, schema, handle({actor, frame})}`.
+ * Returns `{handleUpgrade, countSockets, stop}`; `handleUpgrade` is the listener for the HTTP server's `upgrade` event.
+ */
+export async function startSocketServer({ frames, sessions, limit }) {
   const server = new WebSocketServer({ noServer: true, path: '/api/socket', maxPayload: LIMITS.socketFrameBytes });
   const listeners = createListeners();
+  // For each session query in flight, the channels that were rechecked since it began.
+  const pendingSignIns = new Set();
 
   async function signIn(socket, token) {
-    const actor = await sessions.authenticate(token);
+    const recheckedChannels = new Set();
+    pendingSignIns.add(recheckedChannels);
+    let actor;
+    try {
+      actor = await sessions.authenticate(token);
+    } finally {
+      pendingSignIns.delete(recheckedChannels);
+    }
+    // A sign-out or role change was committed during the query, whose result may be stale.
+    if (channelsOf(actor).some((channel) => recheckedChannels.has(channel))) return signIn(socket, token);
     if (socket.readyState === WebSocket.OPEN) listeners.add(socket, { actor, token });
     return actor;
   }
@@ -77,6 +92,7 @@ export async function startSocketServer(httpServer, { frames, sessions, limit })
   }
 
   async function deliver({ recheck = [], deliveries = [] }) {
+    for (const recheckedChannels of pendingSignIns) recheck.forEach((channel) => recheckedChannels.add(channel));
     for (const socket of listeners.hearing(recheck)) {
       await signIn(socket, listeners.tokenOf(socket)).catch(({ status }) =>
         drop(socket, status === 401 ? CLOSE.signedOut : CLOSE.tryAgain),
@@ -88,10 +104,7 @@ export async function startSocketServer(httpServer, { frames, sessions, limit })
     }
   }
 
-  httpServer.on('upgrade', (request, connection, head) =>
-    server.handleUpgrade(request, connection, head, (socket) => server.emit('connection', socket)),
-  );
-  server.on('connection', (socket) => {
+  function acceptSocket(socket) {
     const inOrder = pLimit(1);
     const deadline = setTimeout(() => listeners.tokenOf(socket) || socket.close(CLOSE.tryAgain), SIGN_IN_WAIT_MS);
     socket.on('message', (data) =>
@@ -103,7 +116,8 @@ export async function startSocketServer(httpServer, { frames, sessions, limit })
       clearTimeout(deadline);
       listeners.remove(socket);
     });
-  });
+    startHeartbeat(socket);
+  }
 
   // Events keep their order, so that nothing published after a sign-out can overtake it.
   const eventsInOrder = pLimit(1);
@@ -111,15 +125,19 @@ export async function startSocketServer(httpServer, { frames, sessions, limit })
     onEvent: (event) => eventsInOrder(deliver, event),
     onGap: () => server.clients.forEach((socket) => drop(socket, CLOSE.tryAgain)),
   });
-  const heartbeat = keepAlive(server);
 
-  return async () => {
-    clearInterval(heartbeat);
+  async function stop() {
     server.close();
     await stopListening();
     for (const socket of server.clients) {
       drop(socket, CLOSE.goingAway);
       setTimeout(() => socket.terminate(), 1000).unref();
     }
+  }
+
+  return {
+    handleUpgrade: (request, connection, head) => server.handleUpgrade(request, connection, head, acceptSocket),
+    countSockets: () => server.clients.size,
+    stop,
   };
 }

@@ -3,10 +3,10 @@ import { importSettingsModule } from '#platform/modules.js';
 import { settings } from '#platform/settings.js';
 import { createStaff, createSupplier } from '#test/accounts.js';
 import { createBanner, decide, payFor, putBannersOnSale } from '#test/banners.js';
-import { useServer } from '#test/useServer.js';
+import { useSingleProcessServer } from '#test/useServer.js';
 import { checkPendingPayments } from '../commands/payForBanner.js';
 
-useServer({ HAWSER_PAYMENT_MODULE: 'dev/localPaymentService.js', HAWSER_LOG_LEVEL: 'silent' });
+useSingleProcessServer({ HAWSER_PAYMENT_MODULE: 'dev/localPaymentService.js', HAWSER_LOG_LEVEL: 'silent' });
 
 let staff;
 let supplier;
