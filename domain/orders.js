@@ -33,6 +33,7 @@ export const orderLife = stateTable('order', {
   dispute: { by: ['buyer', 'supplier'], from: allBut('cancelled', 'disputed'), done: 'disputed' },
   resolve: { by: ['staff'], from: ['disputed'], done: 'ruled on' },
   cancel: { by: ['buyer', 'supplier'], from: UNDER_WAY, done: 'cancelled', unless: hasDelivery },
+  tieToCall: { by: ['buyer'], from: UNDER_WAY, done: 'tied to a port call' },
   closeShort: { by: ['buyer'], from: UNDER_WAY, done: 'closed short', unless: hasNoDelivery },
   carryOver: {
     by: ['buyer'],

@@ -1,4 +1,4 @@
-import { dayOf } from './days.js';
+import { dayOf, daysBetween } from './days.js';
 import { requiredByFor } from './rfqs.js';
 
 export const ETD_BEFORE_ETA = 'The ETD cannot be before the ETA.';
@@ -14,4 +14,13 @@ export function requiredByAfterMove(requiredBy, { before, after, today }) {
   const wasChosen = requiredBy && ![dayOf(before.eta), requiredByFor(before, today)].includes(requiredBy);
   const stillFits = before.port === after.port && requiredBy <= dayOf(after.etd);
   return wasChosen && stillFits ? requiredBy : requiredByFor(after, today);
+}
+
+/** Whether the `portCall` that a request or an order is tied to has moved away from its delivery `port`. */
+export const isDiverted = ({ port, portCall }) => Boolean(portCall) && portCall.port !== port;
+
+/** The call at `port` whose ETA is closest to `day`, or undefined when `calls` has none at that port. */
+export function findClosestCall(calls, port, day) {
+  const getDistance = ({ eta }) => Math.abs(daysBetween(day, dayOf(eta)));
+  return calls.filter((call) => call.port === port).sort((a, b) => getDistance(a) - getDistance(b))[0];
 }

@@ -21,6 +21,8 @@ export const rescheduleSchema = z.object({ expectedOn: day, reason: optionalText
 
 export const dispatchSchema = z.object({ note: optionalText(500), contact: optionalText(200) });
 
+export const tieToCallSchema = z.object({ portCallId: id });
+
 export const closeShortSchema = z.object({ reason: optionalText(500) });
 
 export const tradeSide = z.enum(['buyer', 'supplier']);

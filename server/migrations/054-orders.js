@@ -66,6 +66,7 @@ export default {
       unit: text(),
       remark: nullable(text()),
       substitute: nullable(text()),
+      supplierNote: nullable(text()),
       unitPrice: scaled(),
       qtyOffered: scaled(),
       qtyOrdered: scaled(),

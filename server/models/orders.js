@@ -52,6 +52,7 @@ export const OrderLine = defineModel(
     unit: text(),
     remark: nullable(text()),
     substitute: nullable(text()),
+    supplierNote: nullable(text()),
     unitPrice: scaled(),
     qtyOffered: scaled(),
     qtyOrdered: scaled(),

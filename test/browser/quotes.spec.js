@@ -49,7 +49,9 @@ async function invitedRequest(lines) {
 
 const comparePath = ({ id }) => `/requests/${id}/compare`;
 
-test('check 4: the supplier quotes both lines, and the buyer’s Compare shows the correct total', async ({ openAs }) => {
+test('acceptance check 4: the supplier quotes both lines, and the buyer’s Compare shows the correct total', async ({
+  openAs,
+}) => {
   const { owner, supplier, rfq } = await invitedRequest(STORES.slice(0, 2));
   const buyer = await openAs(owner, comparePath(rfq));
   await expect(text(buyer, 'No quotes yet')).toBeVisible();
@@ -63,7 +65,7 @@ test('check 4: the supplier quotes both lines, and the buyer’s Compare shows t
   await expect(text(buyer, 'USD 1,580.80')).toBeVisible();
 });
 
-test('check 5: the buyer accepts one line, and the order has only that line’s total', async ({ openAs }) => {
+test('acceptance check 5: the buyer accepts one line, and the order has only that line’s total', async ({ openAs }) => {
   const offers = { 'Straits Marine Supply': { prices: ['8.40', '1480'] } };
   const { owner, rfq } = await quotedRequest([], offers, { request: { lines: STORES.slice(0, 2) } });
   const page = await openAs(owner, comparePath(rfq));
@@ -73,7 +75,9 @@ test('check 5: the buyer accepts one line, and the order has only that line’s 
   expect((await owner.get('/orders')).items).toMatchObject([{ total: '100.80', lineCount: 1 }]);
 });
 
-test('check 9: a quote valid until yesterday is labelled expired, and Accept is disabled', async ({ openAs }) => {
+test('acceptance check 9: a quote valid until yesterday is labelled expired, and Accept is disabled', async ({
+  openAs,
+}) => {
   const offers = { 'Straits Marine Supply': { prices: ['8.40'], validUntil: inDays(-1) } };
   const { owner, rfq } = await quotedRequest(['12'], offers);
   const page = await openAs(owner, comparePath(rfq));

@@ -178,3 +178,34 @@ test(
     });
   },
 );
+
+test('a row that the import skipped is added as a line in its position', { tag: '@anyWidth' }, async ({ openAs }) => {
+  const owner = await createOwner();
+  const { id } = await draftRequest(owner, { lines: [] });
+  const page = await openAs(owner, `/requests/${id}`);
+  const bytes = Buffer.from('Description;Qty;Unit\nOnions;20;kg\nFresh fruit;;\nRice;50;kg');
+
+  await importFile(page, { name: 'Provisions.csv', bytes }, async () => {
+    await text(page, /^Skipped rows/).click();
+    await press(page, 'Add row 3 as a line');
+    await fill(sheet(page), 'Quantity', '15');
+    await press(sheet(page), 'Add line');
+  });
+
+  await expect
+    .poll(async () => (await owner.get(`/rfqs/${id}`)).lines)
+    .toMatchObject([{ description: 'Onions' }, { description: 'Fresh fruit', qty: '15' }, { description: 'Rice' }]);
+});
+
+test('the lines that no supplier offered go into a new draft', { tag: '@anyWidth' }, async ({ openAs }) => {
+  const { owner, rfq } = await placeOrder({ quantities: ['5', '6', '7'], prices: ['1', null, '3'] });
+  const page = await openAs(owner, `/requests/${rfq.id}`);
+  await menuAction(page, /^Request the line not ordered/);
+  await press(page, 'Save draft');
+
+  await expect.poll(async () => (await owner.get('/rfqs?status=draft')).total).toBe(1);
+  const [draft] = (await owner.get('/rfqs?status=draft')).items;
+  expect((await owner.get(`/rfqs/${draft.id}`)).lines).toMatchObject([
+    { description: 'Deck stores, item 2', qty: '6' },
+  ]);
+});

@@ -51,8 +51,13 @@ function repeatOf({ title, port, portName, lines, supplier, suppliers = [] }) {
   };
 }
 
+/** The lines of a request that are on no order. Port and suppliers are not copied, since they did not yield them. */
+function copyUnorderedLines({ title, lines }) {
+  return { title, lines: lines.filter(({ ordered }) => !ordered).map(newLine) };
+}
+
 /** A new draft as a query: with the only vessel or the one named, its port call, and what it repeats. */
-export function useNewRequest({ vesselId, portCallId, supplierId, fromRequest, fromOrder } = {}) {
+export function useNewRequest({ vesselId, portCallId, supplierId, fromRequest, fromOrder, lineFilter } = {}) {
   const isCrew = useSession(({ user }) => user?.companyRole === 'crew');
   const today = useCompanyToday();
   const fleet = useWholeFleet();
@@ -65,10 +70,11 @@ export function useNewRequest({ vesselId, portCallId, supplierId, fromRequest, f
     suppliers = [],
     invitedSupplierIds,
     ...repeated
-  } = useMemo(
-    () => (source.data ? repeatOf(supplierId ? { supplier: source.data, lines: [] } : source.data) : {}),
-    [source.data, supplierId],
-  );
+  } = useMemo(() => {
+    if (!source.data) return {};
+    if (supplierId) return repeatOf({ supplier: source.data, lines: [] });
+    return lineFilter === 'unordered' ? copyUnorderedLines(source.data) : repeatOf(source.data);
+  }, [source.data, supplierId, lineFilter]);
   if (source.error) return source;
   if (fleet.isLoading || source.isLoading || calls.isLoading) return { isLoading: true };
 

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { dispatchSchema, rescheduleSchema } from '#domain/schemas/orders.js';
+import { deviceToday } from '../components';
 import { useRole } from '../navigation/useRole';
 import { useAppForm } from '../offline/useAppForm';
 import { useWrite } from '../offline/useWrite';
@@ -56,11 +57,11 @@ export function useFreshOrder(id) {
   return isReady || query.error ? query : { ...query, data: undefined, isLoading: true };
 }
 
-/** `step` is `confirm` or `reschedule`. */
+/** `step` is `confirm` or `reschedule`. An `expectedOn` in the past defaults to today. */
 export const useDeliveryDayForm = (order, step, onDone) =>
   useAppForm({
     schema: rescheduleSchema,
-    defaultValues: { expectedOn: order.expectedOn, reason: '' },
+    defaultValues: { expectedOn: order.expectedOn < deviceToday() ? deviceToday() : order.expectedOn, reason: '' },
     write: (values) => ordersService[step](order, values),
     onDone,
   });
@@ -72,6 +73,8 @@ export const useDispatchForm = (order, onDone) =>
     write: (values) => ordersService.dispatch(order, values),
     onDone,
   });
+
+export const useTieToCall = () => useWrite(ordersService.tieToCall);
 
 export const useCancelOrder = () => useWrite(ordersService.cancel);
 

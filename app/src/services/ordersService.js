@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { orderLife } from '#domain/orders.js';
+import { isAtRisk, orderLife } from '#domain/orders.js';
 
 const step = (name, changesOf) => (order, body) => {
   const changes = changesOf(body);
@@ -22,6 +22,14 @@ export const ordersService = {
   confirm: step('confirm', ({ expectedOn }) => ({ status: 'confirmed', expectedOn })),
   reschedule: step('reschedule', ({ expectedOn }) => ({ expectedOn })),
   dispatch: step('dispatch', () => ({ status: 'in_delivery' })),
+  tieToCall: (order, portCall) => ({
+    method: 'POST',
+    path: `/orders/${order.id}/port-call`,
+    body: { portCallId: portCall.id },
+    record: { type: 'order', id: order.id },
+    preview: { portCall, suggestedPortCall: null, atRisk: isAtRisk(order, portCall) },
+    label: t('orders:outbox.port-call', { reference: order.reference }),
+  }),
   cancel: step('cancel', ending('cancelled', 'cancelledAt')),
   closeShort: step('close-short', ending('delivered', 'closedShortAt')),
   carryOver: ({ id, reference }) => ({

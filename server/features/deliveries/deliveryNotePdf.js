@@ -1,8 +1,8 @@
 import { displayDay } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
 import { SIGNATURE_BOX } from '#domain/deliveries.js';
-import { printedCall, printedCompany, printedVessel } from '#features/orders/printedParts.js';
 import { LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
+import { printedCall, printedVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
 import { Receipt } from '#models/deliveries.js';
 import { pdfDownload } from '#platform/pdf/index.js';
 import { readDeliveryNote } from './queries.js';
@@ -30,10 +30,10 @@ const printedSignature = ({ signerName, signature, source, date }) => ({
   image: signature && signatureImage(signature),
 });
 
-function rowOf({ qtyDelivered, qtyReceived, ...item }, index) {
+function rowOf({ qtyDelivered, qtyReceived, ...item }) {
   const differs = qtyReceived !== null && qtyReceived !== qtyDelivered;
   return {
-    ...printedLine({ ...item, qty: qtyDelivered, note: differs && 'The ship’s count differs' }, index),
+    ...printedLine({ ...item, qty: qtyDelivered, note: differs && 'The ship’s count differs' }),
     received: groupThousands(qtyReceived ?? ''),
   };
 }
@@ -49,8 +49,8 @@ export async function deliveryNotePdf(actor, id) {
     reference: note.reference,
     status: note.voidedAt && 'Void',
     parties: [
-      await printedCompany('From', order.supplierId),
-      await printedCompany('Buyer', order.buyerId),
+      await readPrintedCompany('From', order.supplierId),
+      await readPrintedCompany('Buyer', order.buyerId),
       printedVessel('Deliver to', order.vessel, order.portName),
     ],
     facts: [

@@ -19,13 +19,13 @@ export const presentVessel = (vessel, actor) => ({
   actions: actor.isCrew ? [] : ['edit', 'delete'],
 });
 
+/** The fields of a port call that a supplier without an order may see: no berth and no agent. */
+export const presentCallSchedule = ({ port, eta, etd }) => ({ port, portName: portName(port), eta, etd });
+
 export const presentPortCall = ({ id, vesselId, port, eta, etd, berth, agent, agentPhone }) => ({
   id,
   vesselId,
-  port,
-  portName: portName(port),
-  eta,
-  etd,
+  ...presentCallSchedule({ port, eta, etd }),
   berth,
   agent,
   agentPhone,

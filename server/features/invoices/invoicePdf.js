@@ -1,9 +1,9 @@
 import { displayDay } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
 import { tradedBy } from '#features/orders/policy.js';
-import { printedAddressee, printedVessel } from '#features/orders/printedParts.js';
-import { printedTotals } from '#features/quotes/printedTotals.js';
-import { PRICED_LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
+import { formatPayable, printedTotals } from '#features/quotes/printedTotals.js';
+import { getPricedLineColumns, printedLine } from '#features/rfqs/printedLines.js';
+import { printedAddressee, printedVessel } from '#features/rfqs/printedParts.js';
 import { CreditNote } from '#models/invoices.js';
 import { notFound } from '#platform/errors.js';
 import { pdfDownload } from '#platform/pdf/index.js';
@@ -29,13 +29,14 @@ export async function invoicePdf(actor, id) {
     facts: [
       { label: 'Issued', value: displayDay(invoice.issuedOn) },
       { label: 'Due', value: displayDay(invoice.dueOn) },
+      formatPayable(invoice),
       { label: 'Order', value: invoice.orderReference },
       { label: 'Delivery note', value: invoice.deliveryNote.reference },
       { label: 'Delivered', value: displayDay(invoice.deliveryNote.date) },
       { label: 'Buyer’s reference', value: invoice.order.buyerReference },
       { label: 'Supplier’s reference', value: invoice.supplierReference },
     ],
-    table: { columns: PRICED_LINE_COLUMNS, rows: invoice.lines.map(printedLine) },
+    table: { columns: getPricedLineColumns(invoice.currency), rows: invoice.lines.map(printedLine) },
     totals: printedTotals(invoice),
     notes: [
       { label: 'Bank details', text: invoice.supplier.bankDetails },

@@ -1,15 +1,15 @@
 import { displayDay, todayIn } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
-import { printedTotals } from '#features/quotes/printedTotals.js';
-import { LINE_COLUMNS, PRICED_LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
+import { formatPayable, printedTotals } from '#features/quotes/printedTotals.js';
+import { getPricedLineColumns, LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
+import { printedCall, printedVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
 import { pdfDownload } from '#platform/pdf/index.js';
-import { printedCall, printedCompany, printedVessel } from './printedParts.js';
 import { readOrder } from './queries.js';
 
-const withShortfall = (line) => ({
-  ...line,
-  note: line.qty !== line.qtyOrdered && `${groupThousands(line.qtyOrdered)} ordered`,
-});
+function buildRow(line) {
+  const shortfall = line.qty !== line.qtyOrdered && `${groupThousands(line.qtyOrdered)} ordered`;
+  return printedLine({ ...line, note: [line.supplierNote, shortfall].filter(Boolean).join(' · ') });
+}
 
 export async function orderPdf(actor, id) {
   const order = await readOrder(actor, id);
@@ -19,8 +19,8 @@ export async function orderPdf(actor, id) {
     reference: order.reference,
     status: (order.cancelledAt && 'Cancelled') ?? (order.closedShortAt && 'Closed short'),
     parties: [
-      await printedCompany('From', order.buyerId),
-      await printedCompany('To', order.supplierId),
+      await readPrintedCompany('From', order.buyerId),
+      await readPrintedCompany('To', order.supplierId),
       printedVessel('Deliver to', order.vessel, order.portName),
     ],
     facts: [
@@ -29,10 +29,11 @@ export async function orderPdf(actor, id) {
       { label: 'Request', value: order.rfqReference },
       { label: 'Buyer’s reference', value: order.buyerReference },
       ...printedCall(order),
+      !actor.isCrew && formatPayable(order),
     ],
     table: {
-      columns: actor.isCrew ? LINE_COLUMNS : PRICED_LINE_COLUMNS,
-      rows: order.lines.map(withShortfall).map(printedLine),
+      columns: actor.isCrew ? LINE_COLUMNS : getPricedLineColumns(order.currency),
+      rows: order.lines.map(buildRow),
     },
     totals: actor.isCrew ? [] : printedTotals(order),
     notes: [{ label: 'Delivery terms', text: order.deliveryTerms }],

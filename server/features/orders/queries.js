@@ -1,11 +1,13 @@
 import { todayIn } from '#domain/days.js';
+import { callAfter } from '#domain/orders.js';
 import { portName } from '#domain/ports.js';
 import { documentsOf } from '#features/documents/queries.js';
+import { presentPortCall } from '#features/fleet/presenter.js';
 import { readRfqThread } from '#features/rfqs/threads.js';
 import { readTimeline } from '#features/timeline/timeline.js';
 import { Company } from '#models/accounts.js';
+import { findCallToTie, findComingCalls } from './comingCalls.js';
 import { findOrderLines } from './lines.js';
-import { findNextCall } from './nextCall.js';
 import { findDeliveryNotes, findInvoices, findReceipts, findSigner } from './papers.js';
 import { findAnyOrder, findOrder, orderSide } from './policy.js';
 import { presentDeliveryNote, presentReceipt } from './presenters/deliveryNote.js';
@@ -54,22 +56,29 @@ async function presentFile(file) {
   };
 }
 
-async function carryOverPlan(actor, order) {
-  const call = await findNextCall(actor, order, order.portCall);
-  return { carryOverRfqId: order.carryOverRfqId, nextPortName: call ? portName(call.port) : null };
+/** The targets of the buyer's `carryOver` and `tieToCall` actions. */
+async function readCallOptions(actor, order, actions) {
+  const comingCalls = await findComingCalls(actor, order.vesselId);
+  const nextCall = callAfter(order, order.portCall, comingCalls);
+  const callToTie = actions.includes('tieToCall') && findCallToTie(order, comingCalls);
+  return {
+    carryOverRfqId: order.carryOverRfqId,
+    nextPortName: nextCall ? portName(nextCall.port) : null,
+    suggestedPortCall: callToTie ? presentPortCall(callToTie) : null,
+  };
 }
 
 export async function readOrder(actor, id) {
   const file = await openOrderFile(actor, id);
   const order = await presentFile(file);
-  const mayCarryOver = order.actions.includes('closeShort') || order.actions.includes('carryOver');
+  const hasCallOptions = order.actions.includes('tieToCall') || order.actions.includes('carryOver');
   return {
     ...order,
     contact: await Company.findByPk(order.side === 'supplier' ? order.buyerId : order.supplierId, {
       attributes: ['email', 'phone'],
       raw: true,
     }),
-    ...(mayCarryOver && (await carryOverPlan(actor, file.order))),
+    ...(hasCallOptions && (await readCallOptions(actor, file.order, order.actions))),
     ...(!actor.isCrew && (await readRfqThread(actor, order.rfqId, order.supplierId))),
   };
 }

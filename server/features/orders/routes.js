@@ -8,6 +8,7 @@ import {
   orderFiltersQuery,
   orderListQuery,
   rescheduleSchema,
+  tieToCallSchema,
 } from '#domain/schemas/orders.js';
 import { documentRoutes } from '#features/documents/documentRoutes.js';
 import { readRfq } from '#features/rfqs/queries.js';
@@ -19,6 +20,7 @@ import { closeShort } from './commands/closeShort.js';
 import { confirmOrder, rescheduleOrder } from './commands/confirmOrder.js';
 import { dispatchOrder } from './commands/dispatchOrder.js';
 import { acceptQuote, awardRfq } from './commands/placeOrders.js';
+import { tieToCall } from './commands/tieToCall.js';
 import { listOrderFilters, listOrders } from './list.js';
 import { orderPdf } from './orderPdf.js';
 import { orderDocumentAccess } from './policy.js';
@@ -102,6 +104,14 @@ export default [
     body: reasonSchema,
     ...answersOrder(cancelOrder),
   }),
+  route('POST /orders/:id/port-call', {
+    summary: 'Tie an undelivered order to a port call of its vessel at its port',
+    description: 'For a call that was planned after the order, or a later call at the same port for an order at risk.',
+    policy: office('owner'),
+    body: tieToCallSchema,
+    ...answersOrder(tieToCall),
+  }),
+
   route('POST /orders/:id/close-short', {
     summary: 'End a part-delivered order at what was delivered',
     policy: office('owner'),

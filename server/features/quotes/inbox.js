@@ -1,6 +1,6 @@
 import { literal, Op, where } from 'sequelize';
 import { todayIn } from '#domain/days.js';
-import { ACTIVE_RFQ_STATUSES, rfqLife } from '#domain/rfqs.js';
+import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
 import { rfqsSentTo } from '#features/rfqs/policy.js';
 import { presentRfqSummary, RFQ_PARTS } from '#features/rfqs/presenter.js';
 import { readRfq } from '#features/rfqs/queries.js';
@@ -21,6 +21,9 @@ const SEARCHED_PARTS = RFQ_PARTS.map((part) => {
 });
 const SEARCHED_COLUMNS = ['rfqs.reference', 'rfqs.title', 'rfqs.buyerReference', 'vessel.name', 'buyer.name'];
 
+const BUYER_SUSPENDED_SQL = `EXISTS (
+  SELECT 1 FROM companies c WHERE c.id = rfqs."buyerCompanyId" AND c."suspendedAt" IS NOT NULL)`;
+
 /** Where a supplier stands with a request, as SQL, so that a filter and what it shows cannot disagree. */
 function standingOf(supplierId) {
   const supplier = sequelize.escape(supplierId);
@@ -28,7 +31,7 @@ function standingOf(supplierId) {
   const hasQuote = (condition) => has('quotes', `t."supplierCompanyId" = ${supplier} AND ${condition}`);
   const hasMark = (condition) => has('rfq_suppliers', `t."supplierId" = ${supplier} AND ${condition}`);
   const activeStatuses = ACTIVE_RFQ_STATUSES.map((status) => sequelize.escape(status)).join(', ');
-  const isOpen = `rfqs.status IN (${activeStatuses}) AND rfqs."openLineCount" > 0`;
+  const isOpen = `(rfqs.status IN (${activeStatuses}) AND rfqs."openLineCount" > 0 AND NOT ${BUYER_SUSPENDED_SQL})`;
   return {
     isOpen: literal(isOpen),
     hasQuoted: literal(`rfqs.id IN (SELECT "rfqId" FROM quotes WHERE "supplierCompanyId" = ${supplier})`),
@@ -45,16 +48,17 @@ function standingOf(supplierId) {
   };
 }
 
-const withStanding = ({ state, scopes }) => ({
+const withStanding = ({ state, isOpen, scopes }) => ({
   include: [
     [state, 'state'],
+    [isOpen, 'isOpen'],
     [scopes.invited, 'invited'],
   ],
 });
 
 const presentStanding = (rfq) => ({
   state: rfq.get('state'),
-  actions: [...rfqLife.actions('supplier', rfq), ...(rfq.get('state') === 'new' ? ['decline'] : [])],
+  actions: [rfq.get('isOpen') && 'quote', rfq.get('state') === 'new' && 'decline'].filter(Boolean),
   invited: Boolean(rfq.get('invited')),
   dueOn: rfq.quoteBy ?? rfq.requiredBy,
 });

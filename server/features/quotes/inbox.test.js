@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createOwner, createSupplier } from '#test/accounts.js';
+import { createOwner, createStaff, createSupplier } from '#test/accounts.js';
 import { sendOffer } from '#test/quotes.js';
 import { draftRequest, inDays, sendQuote, sendRequest } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
@@ -112,5 +112,30 @@ describe('last prices', () => {
     await order(['8.10', null, '3', null]);
     await owner.post(`/orders/${(await order(['9', '9', '9', '9'])).id}/cancel`, { reason: 'Not needed' });
     expect(await pricesOf(owner, await sendRequest(owner, { lines: now }))).toEqual(['8.10', null, null, null]);
+  });
+});
+
+describe('the request of a suspended buyer', () => {
+  async function sendRequestAndSuspend(title) {
+    const [owner, supplier, staff] = [await createOwner(), await createSupplier(), await createStaff()];
+    const rfq = await sendRequest(owner, { title });
+    const companyPath = `/staff/companies/${owner.company.id}`;
+    await staff.post(`${companyPath}/suspend`, { reason: 'Unpaid invoices.' });
+    return { supplier, rfq, reinstateBuyer: () => staff.post(`${companyPath}/reinstate`) };
+  }
+
+  it('is left out of the inbox until the buyer is reinstated', async () => {
+    const { supplier, rfq, reinstateBuyer } = await sendRequestAndSuspend('Hawsepipe');
+    expect((await supplier.get('/inbox?q=Hawsepipe')).items).toEqual([]);
+
+    await reinstateBuyer();
+    expect((await supplier.get('/inbox?q=Hawsepipe')).items).toMatchObject([{ id: rfq.id }]);
+  });
+
+  it('accepts no quote', async () => {
+    const { supplier, rfq } = await sendRequestAndSuspend();
+
+    expect((await supplier.get(`/inbox/${rfq.id}`)).actions).toEqual([]);
+    await expect(sendQuote(supplier, rfq)).rejects.toMatchObject({ status: 409 });
   });
 });

@@ -5,10 +5,11 @@ import { groupThousands } from '#domain/decimal.js';
 import { formatQuantity } from '#domain/money.js';
 import { portName } from '#domain/ports.js';
 import { findRfqLines } from '#features/rfqs/lines.js';
-import { PRICED_LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
+import { getPricedLineColumns, printedLine } from '#features/rfqs/printedLines.js';
+import { printedVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
 import { pdfDownload } from '#platform/pdf/index.js';
 import { findQuote } from './policy.js';
-import { printedTotals } from './printedTotals.js';
+import { formatPayable, printedTotals } from './printedTotals.js';
 import { readQuote } from './queries.js';
 
 const STAMPS = { expired: 'Expired', withdrawn: 'Withdrawn' };
@@ -18,7 +19,7 @@ function printedOffer(requested, offered) {
   const { qty, available } = offered;
   const difference = available ? qty !== asked && `${groupThousands(asked)} asked for` : 'Not available';
   const note = [difference, offered.note].filter(Boolean).join(' · ');
-  return printedLine({ ...requested, ...offered, qty: qty ?? asked, note }, requested.position);
+  return printedLine({ ...requested, ...offered, lineNumber: requested.position + 1, qty: qty ?? asked, note });
 }
 
 export async function drawQuotePdf(actor, id) {
@@ -34,9 +35,9 @@ export async function drawQuotePdf(actor, id) {
     reference: rfq.reference,
     status: STAMPS[quote.status],
     parties: [
-      { label: 'From', name: supplier.name, lines: [supplier.address, countryName(supplier.countryCode)] },
+      await readPrintedCompany('From', supplier.id, { withContact: supplier.id === actor.companyId }),
       { label: 'To', name: rfq.buyer.name, lines: [countryName(rfq.buyer.countryCode)] },
-      { label: 'Deliver to', name: rfq.vessel.name, lines: [`IMO ${rfq.vessel.imo}`, portName(rfq.port)] },
+      printedVessel('Deliver to', rfq.vessel, portName(rfq.port)),
     ],
     facts: [
       { label: 'Date', value: displayDay(todayIn(rfq.timeZone, quote.createdAt)) },
@@ -44,8 +45,12 @@ export async function drawQuotePdf(actor, id) {
       { label: 'Lead time', value: countOf(quote.leadDays, 'day') },
       { label: 'Buyer’s reference', value: rfq.buyerReference },
       quote.revision > 1 && { label: 'Revision', value: String(quote.revision) },
+      formatPayable(quote),
     ],
-    table: { columns: PRICED_LINE_COLUMNS, rows: lines.map((line) => printedOffer(line, quote.lines[line.position])) },
+    table: {
+      columns: getPricedLineColumns(quote.currency),
+      rows: lines.map((line) => printedOffer(line, quote.lines[line.position])),
+    },
     totals: printedTotals(quote),
     notes: [
       { label: 'Delivery terms', text: quote.deliveryTerms },

@@ -11,10 +11,16 @@ export const LINE_COLUMNS = [
   { key: 'unit', header: 'Unit' },
 ];
 
-export const lineCells = ({ itemCode, description, remark, qty, unit }, position) => ({
+/** The catalogue item's `name`, followed by the buyer's own `description` where that differs. */
+export const describeItem = ({ name, description }) => (name === description ? name : `${name} (${description})`);
+
+export const lineCells = ({ itemCode, name, description, remark, qty, unit }, position) => ({
   number: position + 1,
   code: itemCode && itemCodeLabel(itemCode),
-  ...{ description, remark, qty, unit },
+  description: describeItem({ name, description }),
+  remark,
+  qty,
+  unit,
 });
 
 export const describeRequest = ({ buyer, vessel, portName, requiredBy }) =>

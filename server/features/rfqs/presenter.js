@@ -2,7 +2,7 @@ import { formatQuantity } from '#domain/money.js';
 import { portName } from '#domain/ports.js';
 import { rfqLife } from '#domain/rfqs.js';
 import { party, presentParty } from '#features/accounts/presenter.js';
-import { presentVesselParticulars } from '#features/fleet/presenter.js';
+import { presentCallSchedule, presentVesselParticulars } from '#features/fleet/presenter.js';
 
 /** The `include` that `presentRfqSummary` needs. */
 export const RFQ_PARTS = ['vessel', party('buyer')];
@@ -36,6 +36,12 @@ export const presentRfqSummary = (rfq, side) => ({
     updatedAt: rfq.updatedAt,
   }),
 });
+
+/** The schedule of `rfq.portCall`, or null. A supplier gets it only while the request accepts quotes. */
+export function presentRfqPortCall(rfq, side) {
+  const isVisible = side !== 'supplier' || !rfqLife.refusal('quote', side, rfq);
+  return rfq.portCall && isVisible ? presentCallSchedule(rfq.portCall) : null;
+}
 
 export const presentRfqLine = ({ id, itemCode, name, description, qty, unit, remark, ordered }) => ({
   id,

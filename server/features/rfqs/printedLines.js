@@ -10,17 +10,17 @@ export const LINE_COLUMNS = [
   { key: 'unit', header: 'Unit' },
 ];
 
-export const PRICED_LINE_COLUMNS = [
+export const getPricedLineColumns = (currency) => [
   ...LINE_COLUMNS,
   { key: 'unitPrice', header: 'Unit price', type: 'number' },
-  { key: 'amount', header: 'Amount', type: 'number' },
+  { key: 'amount', header: `Amount ${currency}`, type: 'number' },
 ];
 
 const figure = (decimal) => (decimal ? groupThousands(decimal) : '');
 
-/** A row from a line as the API gives it. Its `note` is printed below the item. */
-export const printedLine = ({ itemCode, name, description, remark, substitute, note, ...line }, index) => ({
-  number: String(index + 1),
+/** A row from a line as the API gives it. `lineNumber` is the request's on every document; `note` goes below the item. */
+export const printedLine = ({ lineNumber, itemCode, name, description, remark, substitute, note, ...line }) => ({
+  number: String(lineNumber),
   code: itemCode ? itemCodeLabel(itemCode) : '',
   item: {
     text: name,

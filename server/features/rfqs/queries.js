@@ -8,7 +8,7 @@ import { findPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
 import { invitationLinkOf, takesNewcomers } from './invitationLink.js';
 import { findLinesWithOrders } from './lines.js';
 import { findRfq, ownRfqs, rfqSide } from './policy.js';
-import { presentRfqLine, presentRfqSummary, RFQ_PARTS } from './presenter.js';
+import { presentRfqLine, presentRfqPortCall, presentRfqSummary, RFQ_PARTS } from './presenter.js';
 import { readStandings } from './suppliers.js';
 import { presentThread, readRfqThread } from './threads.js';
 
@@ -74,10 +74,11 @@ const PARTS_BY_SIDE = {
 };
 
 export async function readRfq(actor, id) {
-  const rfq = await findRfq(actor, id, { include: RFQ_PARTS });
+  const rfq = await findRfq(actor, id, { include: [...RFQ_PARTS, 'portCall'] });
   const side = rfqSide(actor, rfq);
   return {
     ...presentRfqSummary(rfq, side),
+    portCall: presentRfqPortCall(rfq, side),
     lines: (await findLinesWithOrders(id)).map(presentRfqLine),
     ...(await PARTS_BY_SIDE[side](actor, rfq)),
   };

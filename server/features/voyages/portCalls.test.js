@@ -53,6 +53,28 @@ describe('port calls', () => {
   });
 });
 
+describe('the schedule of a tied call', () => {
+  it('is current on the request for a supplier that has no order', async () => {
+    const { owner, request, move } = await planCall(PRIVATE);
+    const [rfq, supplier] = [await sendRequest(owner, request), await createSupplier()];
+    await move(stay(2, 3));
+
+    expect((await supplier.get(`/inbox/${rfq.id}`)).portCall).toEqual({
+      port: 'SGSIN',
+      portName: 'Singapore',
+      ...stay(2, 3),
+    });
+  });
+
+  it('is hidden from suppliers once the request has ended', async () => {
+    const { owner, request } = await planCall();
+    const [rfq, supplier] = [await sendRequest(owner, request), await createSupplier()];
+    await owner.post(`/rfqs/${rfq.id}/cancel`);
+
+    expect((await supplier.get(`/inbox/${rfq.id}`)).portCall).toBeNull();
+  });
+});
+
 describe('moving a call', () => {
   it('puts an order at risk once it is expected after the ETD’s day, or the port changes', async () => {
     const { owner, request, move } = await planCall();

@@ -1,4 +1,5 @@
 import { photoFile } from '#test/files.js';
+import { createPortCall } from '#test/portCalls.js';
 import { inDays } from '#test/supply.js';
 import { row } from '../cast.js';
 import { onTrade, ordered, partDelivered, quoted } from '../trade.js';
@@ -15,6 +16,12 @@ async function closedShort(cast) {
   const trade = await partDelivered(cast);
   await cast.owner.post(`/orders/${trade.order.id}/close-short`);
   return trade;
+}
+
+async function orderWithUntiedCall(cast) {
+  const trade = await ordered(cast);
+  const { vessel, port } = trade.order;
+  return { ...trade, call: await createPortCall(cast.owner, vessel, { port }) };
 }
 
 // signed out, stranger, rival supplier, crew, wrong role
@@ -38,6 +45,10 @@ export default {
     onTrade(confirmed, 'supplier', 'order', () => ({ body: { expectedOn: inDays(5) } })),
   ),
   'POST /orders/:id/close-short': row([401, 404, 403, 403, 403], onTrade(partDelivered, 'owner', 'order', withReason)),
+  'POST /orders/:id/port-call': row(
+    [401, 404, 403, 403, 403],
+    onTrade(orderWithUntiedCall, 'owner', 'order', ({ call }) => ({ body: { portCallId: call.id } })),
+  ),
   'POST /orders/:id/carry-over': row([401, 404, 403, 403, 403], onTrade(closedShort, 'owner', 'order')),
   'POST /orders/:id/confirm': row([401, 404, 404, 403, 403], onTrade(ordered, 'supplier', 'order')),
   'POST /orders/:id/dispatch': row([401, 404, 404, 403, 403], onTrade(confirmed, 'supplier', 'order')),

@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { useComparison, useExportComparison, useLastPrices } from '../../hooks/quotes';
 import { RatesSheet } from '../profile/RatesSheet';
+import { DiversionNotice } from '../requests/portCallParts';
 import { ByLine } from './ByLine';
 import { BySupplier } from './BySupplier';
 import { canAccept } from './choice';
@@ -37,6 +38,7 @@ function Notices({ comparison: { request, quotes, orders }, navigation, onRates 
     orders.length === 1 ? navigation.navigate('Order', { id: orders[0].id }) : navigation.navigate('Orders');
   return (
     <>
+      <DiversionNotice request={request} />
       {hasEnded && <Notice tone="grey">{t(`notice.${request.status}`)}</Notice>}
       {orders.length > 0 && (
         <Notice tone="green" action={{ label: t('notice.seeOrders', { count: orders.length }), onPress: showOrders }}>

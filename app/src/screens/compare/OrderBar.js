@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, Badge, confirm, joinFacts, moneyText, toast, useIsDesk } from '../../components';
 import { useAward } from '../../hooks/quotes';
 import { useWaiting } from '../../offline/useWaiting';
+import { getDiversionWarning } from '../requests/portCallParts';
 import { canAccept, totalsByCurrency } from './choice';
 import { gainText, refusalText } from './quoteParts';
 
@@ -32,6 +33,7 @@ export function OrderBar({ comparison, choice: { kind, orders } }) {
 
   async function place() {
     const warnings = [
+      getDiversionWarning(request)?.message,
       leftOut > 0 && t('order.leftOut', { count: leftOut }),
       countOf('substituteCount') > 0 && t('order.substitutes', { count: countOf('substituteCount') }),
       ...orders.map(({ quote }) => quote.leftOut.includes('late') && t('order.late', quote.supplier)),

@@ -21,6 +21,7 @@ import { useInboxRequest, useNoteOpened, useWithdrawQuote } from '../../hooks/qu
 import { useOpenRequestPdf } from '../../hooks/requests';
 import { Attachments } from '../documents/Attachments';
 import { LongPage } from '../requests/LongPage';
+import { DiversionNotice, getScheduleFacts } from '../requests/portCallParts';
 import { DeclineSheet } from './DeclineSheet';
 import { OwnQuote, StandingNotice } from './OwnQuote';
 import { RequestLine } from './RequestLine';
@@ -39,6 +40,7 @@ function Particulars({ request, navigation }) {
             { label: t('request.vessel'), value: joinFacts(vessel.name, t('request.imo', vessel)) },
             { label: t('request.port'), value: request.portName },
             { label: t('request.requiredBy'), value: dayText(request.requiredBy) },
+            ...getScheduleFacts(request),
             { label: t('request.quoteBy'), value: request.quoteBy && dayText(request.quoteBy) },
             { label: t('request.buyerReference'), value: request.buyerReference },
           ]}
@@ -113,6 +115,7 @@ function InboxRequest({ request, navigation }) {
       ) : (
         <StandingNotice request={request} />
       )}
+      <DiversionNotice request={request} />
       <LongPage
         side={
           <>

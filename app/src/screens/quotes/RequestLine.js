@@ -23,7 +23,7 @@ export function RequestLine({ request: { lines, quote }, position }) {
         <RequestedItem line={line}>
           <OfferNotes offer={offer ?? {}} line={line} marks={[line.ordered && orderedMark(line)]} />
         </RequestedItem>
-        {offer && <Price offer={offer} currency={quote.currency} />}
+        {offer && (offer.available || !line.ordered) && <Price offer={offer} currency={quote.currency} />}
       </Row>
     </CardSlice>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { currencyDecimals } from '#domain/currencies.js';
-import { todayIn } from '#domain/days.js';
+import { dayOf, todayIn } from '#domain/days.js';
 import { arrivesLate } from '#domain/quotes.js';
 import { MAX_CHARGES, MAX_LEAD_DAYS } from '#domain/schemas/quotes.js';
 import {
@@ -14,6 +14,7 @@ import {
   Notice,
   NumberField,
   TextField,
+  timeText,
 } from '../../components';
 
 function Charges({ terms: { charges, currency }, errors, onChange }) {
@@ -60,17 +61,28 @@ function Charges({ terms: { charges, currency }, errors, onChange }) {
   );
 }
 
-export function TermsFields({ request: { requiredBy, timeZone }, terms, errors, onChange }) {
+/** Warns when `leadDays` ends after the required-by day or after the tied call's ETD, naming the earlier of the two. */
+function LateNotice({ request: { requiredBy, portCall }, leadDays, today }) {
   const { t } = useTranslation('quotes');
-  const today = todayIn(timeZone);
+  const etd = portCall?.etd;
+  const isValid = Number.isInteger(leadDays) && leadDays <= MAX_LEAD_DAYS;
+  if (!isValid || !arrivesLate(leadDays, { today, requiredBy, etd })) return null;
+  const sailsFirst = Boolean(etd) && dayOf(etd) < requiredBy;
+  return (
+    <Notice>
+      {sailsFirst ? t('terms.afterSailing', { time: timeText(etd) }) : t('terms.late', { day: dayText(requiredBy) })}
+    </Notice>
+  );
+}
+
+export function TermsFields({ request, terms, errors, onChange }) {
+  const { t } = useTranslation('quotes');
+  const today = todayIn(request.timeZone);
   const field = (name) => ({
     value: terms[name],
     error: errors[name],
     onChange: (value) => onChange({ [name]: value }),
   });
-  const { leadDays } = terms;
-  const isLate =
-    Number.isInteger(leadDays) && leadDays <= MAX_LEAD_DAYS && arrivesLate(leadDays, { today, requiredBy });
 
   return (
     <>
@@ -78,7 +90,7 @@ export function TermsFields({ request: { requiredBy, timeZone }, terms, errors, 
         <CurrencyField label={t('terms.currency')} {...field('currency')} />
         <NumberField integer label={t('terms.leadTime')} suffix={t('terms.days')} {...field('leadDays')} />
       </Grid>
-      {isLate && <Notice>{t('terms.late', { day: dayText(requiredBy) })}</Notice>}
+      <LateNotice request={request} leadDays={terms.leadDays} today={today} />
       <DayField label={t('terms.validUntil')} min={today} {...field('validUntil')} />
       <TextField
         optional

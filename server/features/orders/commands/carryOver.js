@@ -1,11 +1,12 @@
 import { formatQuantity } from '#domain/money.js';
+import { callAfter } from '#domain/orders.js';
 import { createDraft } from '#features/rfqs/commands/saveDraft.js';
 import { addToTimeline } from '#features/timeline/timeline.js';
 import { Rfq } from '#models/rfqs.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { conflict } from '#platform/errors.js';
+import { findComingCalls } from '../comingCalls.js';
 import { findOrderLines } from '../lines.js';
-import { findNextCall } from '../nextCall.js';
 import { findOrder, lockOrder } from '../policy.js';
 import { announceOrder } from './settleOrder.js';
 
@@ -28,7 +29,7 @@ export async function carryOver(actor, id) {
   const lines = shortfallOf(await findOrderLines(id));
   if (lines.length === 0) throw conflict('Nothing is missing from this order.');
 
-  const call = await findNextCall(actor, order, await order.getPortCall());
+  const call = callAfter(order, await order.getPortCall(), await findComingCalls(actor, vessel.id));
   const draft = await createDraft(actor, {
     vesselId: vessel.id,
     portCallId: call?.id,

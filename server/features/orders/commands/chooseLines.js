@@ -49,6 +49,7 @@ export async function chooseLines(quote, requestedLines, { lineIds, quantities, 
     return {
       ...{ rfqLineId: id, position, itemCode, name, description, unit, remark },
       substitute: offered.substitute,
+      supplierNote: offered.note,
       unitPrice: offered.unitPrice,
       qtyOffered: offered.qty,
       qtyOrdered: qty,

@@ -67,6 +67,7 @@ export const presentOrderSummary = (order, side) => ({
 /** What an order's line is, for each paper that names it. */
 export const presentItem = (line) => ({
   rfqLineId: line.rfqLineId,
+  lineNumber: line.position + 1,
   itemCode: line.itemCode,
   name: line.name,
   description: line.description,
@@ -75,7 +76,7 @@ export const presentItem = (line) => ({
   substitute: line.substitute,
 });
 
-/** Without a `currency`, as for crew, the line has no prices. */
+/** Without a `currency`, as for crew, the line has no prices and no `supplierNote`, which may name one. */
 export const presentOrderLine = (line, currency) =>
   Object.assign(presentItem(line), {
     qty: formatQuantity(line.qty),
@@ -84,4 +85,5 @@ export const presentOrderLine = (line, currency) =>
     qtyDelivered: formatQuantity(line.qtyDelivered),
     unitPrice: currency && formatUnitPrice(line.unitPrice, currency),
     amount: currency && formatMoney(line.amount, currency),
+    supplierNote: currency && line.supplierNote,
   });

@@ -64,6 +64,8 @@ async function makeWay(rfq, supplierId) {
 export async function sendQuote(actor, rfqId, { lines: answers, ...fields }) {
   const rfq = await lockRfqAsSupplier(actor, rfqId);
   assertAllowed(rfqLife, 'quote', 'supplier', rfq);
+  const buyer = await rfq.getBuyer({ attributes: ['suspendedAt'] });
+  if (buyer.suspendedAt) throw conflict('This request takes no quotes at the moment.');
 
   const { currency } = fields;
   const lines = offeredLines(await findRfqLines(rfqId), { lines: answers, currency });

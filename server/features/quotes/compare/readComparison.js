@@ -1,5 +1,5 @@
 import { findRfq, rfqSide } from '#features/rfqs/policy.js';
-import { presentRfqLine, presentRfqSummary } from '#features/rfqs/presenter.js';
+import { presentRfqLine, presentRfqPortCall, presentRfqSummary } from '#features/rfqs/presenter.js';
 import { forbidden } from '#platform/errors.js';
 import { listLiveOrders, withOrderIds } from '../liveOrders.js';
 import { COMPARED_PARTS, compareQuotes } from './compareQuotes.js';
@@ -13,7 +13,7 @@ export async function readComparison(actor, rfqId) {
   const orders = await listLiveOrders({ rfqId });
   return {
     id: rfq.id,
-    request: presentRfqSummary(rfq, 'buyer'),
+    request: { ...presentRfqSummary(rfq, 'buyer'), portCall: presentRfqPortCall(rfq, 'buyer') },
     lines: await withOrderIds(requestedLines.map(presentRfqLine), orders),
     quotes: await presentWeighed(weighed, rfq, asTableCell),
     orders,

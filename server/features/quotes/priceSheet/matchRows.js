@@ -1,6 +1,7 @@
 import { foldText } from '#domain/foldText.js';
 import { itemCodeFromCell } from '#domain/itemCodes.js';
 import { cellText } from '#platform/spreadsheets/index.js';
+import { describeItem } from '../requestSheet.js';
 
 /** Ties a row to its line however the sheet is sorted, and to no line of another request. */
 export const lineKey = ({ id }, position) => `L${position + 1}-${id.slice(-6).toUpperCase()}`;
@@ -26,12 +27,15 @@ function narrow(candidates, test) {
 export function lineFinder(lines) {
   const byKey = indexBy(lines, lineKey);
   const byDescription = indexBy(lines, ({ description }) => plain(description));
+  const bySheetDescription = indexBy(lines, (line) => plain(describeItem(line)));
   const byCode = indexBy(lines, ({ itemCode }) => itemCode);
   const remarks = new Map(lines.map((line) => [line, plain(line.remark)]));
 
   return ({ key, description, code, remark, requestedQty }) => {
     if (key) return byKey.get(cellText(key).toUpperCase()) ?? [];
-    const sameItem = byDescription.get(plain(description)) ?? byCode.get(itemCodeFromCell(code)) ?? [];
+    const text = plain(description);
+    const sameItem =
+      bySheetDescription.get(text) ?? byDescription.get(text) ?? byCode.get(itemCodeFromCell(code)) ?? [];
     const rowRemark = plain(remark);
     const sameRemark = narrow(sameItem, (line) => remarks.get(line) === rowRemark);
     return narrow(sameRemark, ({ qty }) => qty === cellText(requestedQty));

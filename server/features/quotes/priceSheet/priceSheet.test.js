@@ -114,3 +114,11 @@ it('marks nothing as not available while it has found no price column', async ()
   expect(await upload(text)).toMatchObject({ rows: [], layout: { problem: 'No column was found for: Unit price.' } });
   expect((await upload(text, { columns: '{"unitPrice": 2}' })).rows).toMatchObject([{ unitPrice: '5' }]);
 });
+
+it('names the catalogue item of a matched line beside the buyer’s description', async () => {
+  const [item] = (await owner.get('/catalogue?q=pressure+gauge')).items;
+  const request = await sendRequest(owner, { lines: [{ itemCode: item.code, description: 'GUAGE', qty: '4' }] });
+  const [{ data }] = await readExcelFile(await download(request));
+
+  expect(data.at(-1)).toContain(`${item.name} (GUAGE)`);
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Card, dayText, Facts, joinFacts, RecordCard, timeText } from '../../../components';
+import { Linking } from 'react-native';
+import { Button, Card, dayText, Facts, joinFacts, RecordCard, timeText } from '../../../components';
 import { OrderBadge } from '../OrderBadge';
 
 /** The order's port call, unless the ship now calls elsewhere. */
@@ -21,6 +22,17 @@ export function ShipCard({ order }) {
   );
 }
 
+function PhoneLink({ number }) {
+  return (
+    <Button
+      kind="link"
+      compact
+      label={number}
+      onPress={() => Linking.openURL(`tel:${number.replace(/[^+\d]/g, '')}`)}
+    />
+  );
+}
+
 export function DeliveryFacts({ order }) {
   const { t } = useTranslation('orders');
   const call = callOf(order);
@@ -33,7 +45,7 @@ export function DeliveryFacts({ order }) {
       etd: timeText(call.etd),
       berth: call.berth,
       agent: call.agent,
-      agentPhone: call.agentPhone,
+      agentPhone: call.agentPhone && <PhoneLink number={call.agentPhone} />,
     }),
     deliveryTerms: order.deliveryTerms,
     buyerReference: order.buyerReference,

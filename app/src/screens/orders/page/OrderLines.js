@@ -33,7 +33,8 @@ export function OrderLines({ order, narrow }) {
   return (
     <LineList
       lines={order.lines}
-      factsOf={({ qtyOrdered, qtyOffered }) => [
+      factsOf={({ supplierNote, qtyOrdered, qtyOffered }) => [
+        supplierNote,
         qtyOrdered !== qtyOffered && t('line.lessThanOffered', { offered: numberText(qtyOffered) }),
       ]}
       renderRow={(line, item) => (

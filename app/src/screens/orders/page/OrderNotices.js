@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { joinFacts, Notice, shortDayText, timeText } from '../../../components';
+import { useTieToCall } from '../../../hooks/orders';
 import { DisputeNotice } from '../../tickets/Dispute';
 import { shortfallText } from './shortfall';
 
@@ -7,14 +8,26 @@ function RiskNotice({ order, action }) {
   const { t } = useTranslation('orders');
   const { portCall: call, vessel } = order;
   return (
-    <Notice
-      tone="red"
-      title={t('notice.atRisk')}
-      action={action && { ...action, icon: undefined, label: t('notice.changeDay') }}
-    >
+    <Notice tone="red" title={t('notice.atRisk')} action={action}>
       {call.port === order.port
         ? t('notice.sailsFirst', { vessel: vessel.name, time: timeText(call.etd), day: shortDayText(order.expectedOn) })
         : t('notice.diverted', { vessel: vessel.name, port: call.portName, formerPort: order.portName })}
+    </Notice>
+  );
+}
+
+function SuggestedCallNotice({ order }) {
+  const { t } = useTranslation('orders');
+  const tie = useTieToCall();
+  const call = order.suggestedPortCall;
+  return (
+    <Notice
+      tone="blue"
+      icon="location"
+      title={t('tieToCall.title', { vessel: order.vessel.name, port: call.portName, day: shortDayText(call.eta) })}
+      action={{ label: t('tieToCall.action'), onPress: () => tie.send(order, call) }}
+    >
+      {t(order.atRisk ? 'tieToCall.atRisk' : 'tieToCall.untied')}
     </Notice>
   );
 }
@@ -26,11 +39,13 @@ export function OrderNotices({ order, actions }) {
   const dispatch = order.status === 'in_delivery' && order.noteCount === 0 && stepOf('dispatched');
   const missing = order.noteCount > 0 && shortfallText(order);
   const carry = actions.carryOver && { ...actions.carryOver, icon: undefined };
+  const changeDay = actions.reschedule && { label: t('notice.changeDay'), onPress: actions.reschedule.onPress };
 
   return (
     <>
       <DisputeNotice type="order" record={order} />
-      {order.atRisk && <RiskNotice order={order} action={actions.reschedule} />}
+      {order.atRisk && <RiskNotice order={order} action={changeDay || (!missing && carry)} />}
+      {order.suggestedPortCall && order.actions.includes('tieToCall') && <SuggestedCallNotice order={order} />}
       {Boolean(dispatch?.note || dispatch?.contact) && (
         <Notice tone="blue" icon="navigate" title={t('notice.onItsWay')}>
           {joinFacts(dispatch.note, dispatch.contact)}

@@ -48,8 +48,8 @@ function OrderPage({ order, onRefresh }) {
         }
       >
         <ShipCard order={order} />
-        {!isDesk && <OrderProgress order={order} />}
         <OrderNotices order={order} actions={all} />
+        {!isDesk && <OrderProgress order={order} />}
         <OrderLines order={order} />
         {isOffice && <Totals document={order} />}
         <OrderPapers order={order} />

@@ -22,27 +22,54 @@ export function useEndings(order) {
     if (reason) await cancelling.send(order, { reason });
   }
 
-  async function closeShort(wording) {
+  const getCloseShortQuestion = () => ({
+    title: t('closeShort.title', { reference }),
+    facts: [
+      { label: t('closeShort.missing'), value: shortfallText(order) },
+      { label: t('closeShort.before'), value: moneyText(order.total, currency), mono: true },
+      { label: t('closeShort.after'), value: moneyText(deliveredTotal(order), currency), mono: true, strong: true },
+    ],
+  });
+
+  async function closeShort() {
     const reason = await confirm({
-      title: t('closeShort.title', { reference }),
-      message: t(`${wording}.message`),
-      facts: [
-        { label: t('closeShort.missing'), value: shortfallText(order) },
-        { label: t('closeShort.before'), value: moneyText(order.total, currency), mono: true },
-        { label: t('closeShort.after'), value: moneyText(deliveredTotal(order), currency), mono: true, strong: true },
-      ],
+      ...getCloseShortQuestion(),
+      message: t('closeShort.message'),
       reasonLabel: t('reason'),
-      confirmLabel: t(`${wording}.action`),
+      confirmLabel: t('closeShort.action'),
     });
-    return Boolean(reason) && (await closing.send(order, { reason })).status !== 'refused';
+    if (reason) await closing.send(order, { reason });
   }
 
+  /** Resolves to whether the order was closed short. */
+  async function closeShortForCarryOver() {
+    const isConfirmed = await confirm({
+      ...getCloseShortQuestion(),
+      message: t('carryOver.message'),
+      confirmLabel: t('carryOver.action'),
+    });
+    return isConfirmed && (await closing.send(order, {})).status !== 'refused';
+  }
+
+  /** Resolves to whether the order was cancelled. */
+  async function cancelForCarryOver() {
+    const isConfirmed = await confirm({
+      title: t('cancel.title', { reference }),
+      message: t('cancelAndCarry.message', { amount: moneyText(order.payable, currency) }),
+      confirmLabel: t('cancelAndCarry.action'),
+      destructive: true,
+    });
+    return isConfirmed && (await cancelling.send(order, { reason: t('cancelAndCarry.reason') })).status !== 'refused';
+  }
+
+  /** Ends the order first if it is still under way, then opens the draft with what it did not deliver. */
   async function carryOver() {
-    if (!order.actions.includes('carryOver') && !(await closeShort('carryOver'))) return;
+    if (order.actions.includes('closeShort') && !(await closeShortForCarryOver())) return;
+    if (order.actions.includes('cancel') && !(await cancelForCarryOver())) return;
     const { status, answer } = await carrying.send(order);
     if (status === 'sent') navigation.navigate('Request', { id: answer.id });
     if (status === 'waiting') toast.info(t('carryOver.waiting'));
   }
 
-  return { cancel, closeShort: () => closeShort('closeShort'), carryOver };
+  return { cancel, closeShort, carryOver };
 }

@@ -18,6 +18,12 @@ function leadingActions({ side, status, deliveryNotes }) {
   return [status === 'invoiced' && 'openInvoice', (awaitsSignature || status === 'in_delivery') && 'sign'];
 }
 
+/** An ended or part-delivered order can be carried over, and so can an undelivered one that is at risk. */
+function canCarryOver({ side, actions, atRisk }) {
+  if (actions.includes('carryOver') || actions.includes('closeShort')) return true;
+  return side === 'buyer' && atRisk && actions.includes('cancel');
+}
+
 /** `all` that can be done with an order by name, sorted into the bar's buttons and the menu, and the open `sheet`. */
 export function useOrderActions(order) {
   const { t } = useTranslation('orders');
@@ -55,7 +61,7 @@ export function useOrderActions(order) {
       onPress: open('RequestEditor', { fromOrder: id }),
     },
     closeShort: action('closeShort', 'stop-circle', endings.closeShort),
-    carryOver: ['closeShort', 'carryOver'].some((name) => order.actions.includes(name)) && {
+    carryOver: canCarryOver(order) && {
       label: order.carryOverRfqId ? t('carryOver.open') : carryLabel,
       icon: 'arrow-redo',
       onPress: endings.carryOver,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { dayOf } from '#domain/days.js';
 import { RFQ_TEXT_LENGTHS } from '#domain/schemas/rfqLine.js';
 import {
   Button,
@@ -63,9 +64,8 @@ function VesselField({ draft: { request, change }, error }) {
   );
 }
 
-function PortCallField({ draft: { request, change }, today }) {
+function PortCallField({ draft: { request, change }, calls, today }) {
   const { t } = useTranslation('requests');
-  const calls = useComingCalls(request.vesselId).items;
   if (calls.length === 0 && !request.portCallId) return null;
   const nameOf = (call) => joinFacts(call.portName, timeText(call.eta));
   const tied = calls.find(({ id }) => id === request.portCallId);
@@ -136,17 +136,29 @@ const Details = memo(function Details({ problems, atPortCount, ...draft }) {
     error: problems[name],
   });
   const quoteBy = request.quoteBy && t('editor.quoteBy', { day: shortDayText(request.quoteBy) });
+  const calls = useComingCalls(request.vesselId).items;
+  const tiedCall = calls.find(({ id }) => id === request.portCallId);
+  const sailsEarlier = tiedCall && request.requiredBy > dayOf(tiedCall.etd);
+
+  // Only an order tied to a call is checked against the ETD, so choosing a port with a planned call ties that call.
+  function choosePort(port, option) {
+    const chosenDay = request.portCallId ? null : request.requiredBy;
+    const call = calls.find((each) => each.port === port && (!chosenDay || chosenDay <= dayOf(each.etd)));
+    if (call) change({ ...portCallFields(call, today), ...(chosenDay && { requiredBy: chosenDay }) });
+    else change({ port, portName: option?.label ?? null, portCallId: null });
+  }
 
   return (
     <>
       <VesselField draft={draft} error={problems.vesselId} />
-      <PortCallField draft={draft} today={today} />
-      <PortField
-        {...field('port')}
+      <PortCallField draft={draft} calls={calls} today={today} />
+      <PortField {...field('port')} optional={!isOffice} onChange={choosePort} />
+      <DayField
+        {...field('requiredBy')}
         optional={!isOffice}
-        onChange={(port, option) => change({ port, portName: option?.label ?? null, portCallId: null })}
+        min={today}
+        hint={sailsEarlier && t('editor.sailsEarlier', { time: timeText(tiedCall.etd) })}
       />
-      <DayField {...field('requiredBy')} optional={!isOffice} min={today} />
       {isOffice && <Suppliers draft={draft} atPortCount={atPortCount} error={problems.invitedSupplierIds} />}
       <MoreOptions
         summary={joinFacts(request.buyerReference, quoteBy) || t('editor.moreSummary')}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemsBeforeHandOver, problemsBeforeSend } from '#domain/rfqs.js';
-import { ActionBar, confirm, joinFacts, LoadedScreen, Screen, toast } from '../../../components';
+import { ActionBar, confirm, joinFacts, LoadedScreen, Screen, toast, useIsDesk } from '../../../components';
 import { useCompanyToday, useNewRequest } from '../../../hooks/newRequest';
 import { quantityProblem, useRequestDraft } from '../../../hooks/requestDraft';
 import { useOpenRequestPdf } from '../../../hooks/requests';
@@ -22,6 +22,7 @@ function Editor({ draft, navigation }) {
   const { id, status, actions, reference, isNew } = request;
   const today = useCompanyToday();
   const isFocused = useIsFocused();
+  const isDesk = useIsDesk();
   const atPortCount = useSuppliersAtPort(request);
   const openPdf = useOpenRequestPdf();
   const page = useRef(null);
@@ -52,6 +53,13 @@ function Editor({ draft, navigation }) {
     if (isOnItsWay && action === 'handOver') navigation.navigate('Requests');
   }
 
+  async function saveAndClose() {
+    if (isNew) await draft.begin();
+    if (!(await draft.flush())) return;
+    toast.success(t('editor.saved'));
+    navigation.navigate('Requests');
+  }
+
   async function remove() {
     const question = {
       title: t('editor.deleteQuestion', { name: reference ?? t('editor.thisDraft') }),
@@ -64,15 +72,15 @@ function Editor({ draft, navigation }) {
     navigation.navigate('Requests');
   }
 
-  const primary =
-    actions.includes(action) || isPassing
-      ? {
-          label: t(`editor.${action}`),
-          icon: 'paper-plane',
-          onPress: pass,
-          disabledReason: draft.hasConflict && t('conflict.first'),
-        }
-      : { label: t('action.done'), onPress: () => navigation.navigate('Requests') };
+  const canSend = actions.includes(action) || isPassing;
+  const primary = canSend
+    ? {
+        label: t(`editor.${action}`),
+        icon: 'paper-plane',
+        onPress: pass,
+        disabledReason: draft.hasConflict && t('conflict.first'),
+      }
+    : { label: t('action.done'), onPress: () => navigation.navigate('Requests') };
 
   return (
     <Screen
@@ -99,8 +107,9 @@ function Editor({ draft, navigation }) {
       footer={
         <ActionBar
           error={Object.values(problems)[0]}
-          note={!isNew && t(draft.isSaved ? 'editor.saved' : 'editor.savedHere')}
+          note={isDesk && !isNew && t(draft.isSaved ? 'editor.saved' : 'editor.savedHere')}
           primary={primary}
+          secondary={canSend && !draft.hasConflict && { label: t('editor.save'), onPress: saveAndClose }}
         />
       }
     >

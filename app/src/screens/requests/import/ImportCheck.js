@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/limits.js';
 import { ActionBar, Chips, Grid, Notice, Screen, Section, Stack, StatTile } from '../../../components';
 import { useLeaveWarning } from '../../../offline/useLeaveWarning';
+import { LineSheet } from '../editor/LineSheet';
 import { CardSlice, LongPage } from '../LongPage';
 import { checkRow } from './checkRow';
 import { MatchRow, MatchSheet } from './MatchRow';
@@ -27,7 +28,8 @@ function useCheckedRows(rows) {
       ),
     [answerAll],
   );
-  return { checked, answerAll, answerOne };
+  const addRow = (row) => setChecked((all) => [...all, checkRow(row)].sort((a, b) => a.row.row - b.row.row));
+  return { checked, answerAll, answerOne, addRow };
 }
 
 const inOneCard = (name, entries, draw) =>
@@ -46,12 +48,14 @@ const awaitsLastChoice = ({ row, answer }) => row.suggestions[0]?.remembered && 
 
 export function ImportCheck({ spreadsheet, linesSoFar, onShowLayout, onAdd }) {
   const { t } = useTranslation('requests');
-  const { rows, skipped, layout } = spreadsheet.answer;
-  const { checked, answerAll, answerOne } = useCheckedRows(rows);
+  const { rows, layout } = spreadsheet.answer;
+  const { checked, answerAll, answerOne, addRow } = useCheckedRows(rows);
+  const [skipped, setSkipped] = useState(spreadsheet.answer.skipped);
+  const [rowToRestore, setRowToRestore] = useState(null);
   const [matching, setMatching] = useState(null);
   const isAdded = useRef(false);
   useLeaveWarning(
-    checked.some(({ answer }) => Object.keys(answer).length > 0),
+    checked.length > rows.length || checked.some(({ answer }) => Object.keys(answer).length > 0),
     () => isAdded.current,
   );
 
@@ -69,6 +73,11 @@ export function ImportCheck({ spreadsheet, linesSoFar, onShowLayout, onAdd }) {
     label: t('import.useAsBefore', { count: asBeforeCount }),
     onPress: () => answerAll(awaitsLastChoice, ({ row }) => ({ match: row.suggestions[0] })),
   };
+  function restoreSkippedRow(line) {
+    addRow({ ...line, row: rowToRestore.row, suggestions: [], problems: [] });
+    setSkipped(skipped.filter((row) => row !== rowToRestore));
+  }
+
   const views = {
     review: () => [
       ...questions.map((one) =>
@@ -80,7 +89,7 @@ export function ImportCheck({ spreadsheet, linesSoFar, onShowLayout, onAdd }) {
       ...inOneCard('match', suggested, (one) => <MatchRow checked={one} onAnswer={answerOne} onOpen={setMatching} />),
     ],
     all: () => inOneCard('row', checked, (one) => <ReadRow checked={one} onAnswer={answerOne} />),
-    skipped: () => inOneCard('skipped', skipped, (one) => <SkippedRow {...one} />),
+    skipped: () => inOneCard('skipped', skipped, (one) => <SkippedRow {...one} onAdd={() => setRowToRestore(one)} />),
   };
 
   const excess = linesSoFar + kept.length - LIMITS.requestLines;
@@ -129,7 +138,7 @@ export function ImportCheck({ spreadsheet, linesSoFar, onShowLayout, onAdd }) {
           questions.length > 0
             ? { value: 'review', label: t('import.needYou'), count: openCount }
             : hasReview && { value: 'review', label: t('import.suggestions'), count: suggested.length },
-          { value: 'all', label: t('list.all'), count: rows.length },
+          { value: 'all', label: t('list.all'), count: checked.length },
           { value: 'skipped', label: t('import.skipped'), count: skipped.length },
         ]}
       />
@@ -158,6 +167,13 @@ export function ImportCheck({ spreadsheet, linesSoFar, onShowLayout, onAdd }) {
       footer={<ActionBar error={spreadsheet.error?.message} primary={{ ...add, busy: spreadsheet.isReading }} />}
     >
       <LongPage head={head} items={views[view]()} renderItem={({ draw }) => draw()} />
+      {rowToRestore && (
+        <LineSheet
+          line={{ description: rowToRestore.text }}
+          onSave={restoreSkippedRow}
+          onClose={() => setRowToRestore(null)}
+        />
+      )}
       {matching && <MatchSheet checked={matching} onAnswer={answerOne} onClose={() => setMatching(null)} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemCodeLabel } from '#domain/itemCodes.js';
-import { Badge, IconButton, joinFacts, ListRow, quantityText, Text } from '../../../components';
+import { Badge, Button, IconButton, joinFacts, ListRow, quantityText, Text } from '../../../components';
 import { lineNote } from '../itemText';
 
 export const rowName = ({ row, line }, t) =>
@@ -39,7 +39,20 @@ export const ReadRow = memo(function ReadRow({ checked, onAnswer }) {
   );
 });
 
-export function SkippedRow({ row, sheet, text }) {
+export function SkippedRow({ row, sheet, text, onAdd }) {
   const { t } = useTranslation('requests');
-  return <ListRow title={text} subtitle={joinFacts(sheet, t('imports:row', { row }))} />;
+  return (
+    <ListRow
+      title={text}
+      subtitle={joinFacts(sheet, t('imports:row', { row }))}
+      action={
+        <Button
+          kind="link"
+          label={t('import.addSkipped')}
+          aria-label={t('import.addSkippedRow', { row })}
+          onPress={onAdd}
+        />
+      }
+    />
+  );
 }

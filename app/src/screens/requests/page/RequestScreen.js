@@ -3,6 +3,7 @@ import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
+  Chips,
   confirm,
   LoadedScreen,
   quantityText,
@@ -16,6 +17,7 @@ import { useOpenRequestPdf, useRequest, useRequestStep } from '../../../hooks/re
 import { Attachments } from '../../documents/Attachments';
 import { LineRow, placeOf } from '../LineRow';
 import { LongPage } from '../LongPage';
+import { DiversionNotice } from '../portCallParts';
 import { useLineSearch } from '../useLineSearch';
 import { UnsentNotice } from './UnsentNotice';
 import { RequestOrders, RequestSummary } from './RequestSummary';
@@ -40,7 +42,12 @@ function SentRequest({ request, navigation }) {
   const { t } = useTranslation('requests');
   const step = useRequestStep();
   const openPdf = useOpenRequestPdf();
-  const { found, field } = useLineSearch(request.lines);
+  const [lineFilter, setLineFilter] = useState('all');
+  const unorderedLines = request.lines.filter(({ ordered }) => !ordered);
+  const isPartlyOrdered = unorderedLines.length > 0 && unorderedLines.length < request.lines.length;
+  const { found, field } = useLineSearch(
+    isPartlyOrdered && lineFilter === 'unordered' ? unorderedLines : request.lines,
+  );
   const [isInviting, setInviting] = useState(false);
   const { id, reference, actions, quoteCount, side } = request;
 
@@ -48,6 +55,12 @@ function SentRequest({ request, navigation }) {
     label: t('page.again'),
     icon: 'repeat',
     onPress: () => navigation.navigate('RequestEditor', { fromRequest: id }),
+  };
+  const requestUnordered = isPartlyOrdered && {
+    label: t('page.openAgain', { count: unorderedLines.length }),
+    note: t('page.openAgainNote'),
+    icon: 'arrow-redo',
+    onPress: () => navigation.navigate('RequestEditor', { fromRequest: id, lineFilter: 'unordered' }),
   };
   const invite = actions.includes('invite') && { label: t('page.invite'), onPress: () => setInviting(true) };
   const compare = side === 'buyer' &&
@@ -76,6 +89,7 @@ function SentRequest({ request, navigation }) {
       title={request.title || request.vessel?.name || t('untitled')}
       menu={[
         again,
+        requestUnordered,
         reference && { label: t('pdf'), icon: 'document', onPress: () => openPdf(request) },
         ending('close', 'lock-closed'),
         ending('cancel', 'close-circle'),
@@ -89,6 +103,7 @@ function SentRequest({ request, navigation }) {
       }
     >
       <UnsentNotice request={request} onCopy={again.onPress} />
+      <DiversionNotice request={request} />
       <LongPage
         side={
           <>
@@ -98,7 +113,22 @@ function SentRequest({ request, navigation }) {
             <Attachments path={`/rfqs/${id}/documents`} title={t('attachments')} />
           </>
         }
-        head={<Section title={t('lines', { count: request.lines.length })}>{field}</Section>}
+        head={
+          <Section title={t('lines', { count: request.lines.length })}>
+            {isPartlyOrdered && (
+              <Chips
+                label={t('import.show')}
+                value={lineFilter}
+                onChange={setLineFilter}
+                options={[
+                  { value: 'all', label: t('list.all') },
+                  { value: 'unordered', label: t('page.notOrdered'), count: unorderedLines.length },
+                ]}
+              />
+            )}
+            {field}
+          </Section>
+        }
         items={found}
         renderItem={(line, index) => <SentLine line={line} {...placeOf(index, found, request.lines)} />}
       />

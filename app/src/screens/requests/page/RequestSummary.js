@@ -13,6 +13,7 @@ import {
   timeText,
 } from '../../../components';
 import { useOpenRecord } from '../../../navigation/useOpenRecord';
+import { getScheduleFacts } from '../portCallParts';
 import { RequestBadge } from '../RequestBadge';
 
 export function RequestSummary({ request }) {
@@ -31,6 +32,7 @@ export function RequestSummary({ request }) {
         <Facts
           items={[
             { label: t('field.requiredBy'), value: requiredBy && dayText(requiredBy) },
+            ...getScheduleFacts(request),
             { label: t('field.quoteBy'), value: quoteBy && dayText(quoteBy) },
             { label: t('field.buyerReference'), value: buyerReference, mono: true },
             ...timeline.map(({ action, at, by, reason }) => ({
