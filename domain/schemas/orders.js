@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '../limits.js';
 import { ORDER_STATUS_GROUPS, ORDER_STATUSES } from '../orders.js';
-import { day, id, listOf, listQuery, optional, optionalText, quantity, text } from './fields.js';
+import { day, id, listOf, listQuery, optional, optionalText, quantity, recordOf, text } from './fields.js';
 
 export const acceptSchema = z.object({
   id: z.optional(id),
   lineIds: optional(listOf(id, LIMITS.requestLines)),
-  quantities: optional(z.record(id, quantity)),
+  quantities: optional(recordOf(id, quantity, LIMITS.requestLines)),
 });
 
 export const awardSchema = z.object({

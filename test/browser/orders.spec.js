@@ -1,3 +1,4 @@
+import { createColleague } from '#test/accounts.js';
 import { signFor } from '#test/deliveries.js';
 import { photoFile } from '#test/files.js';
 import { deliver, inDays, invoiceNote } from '#test/supply.js';
@@ -155,4 +156,22 @@ test('a buyer cancels an order, and carries all of it into a draft', { tag: '@an
   await press(page, 'Carry to next port');
   await expect(page).toHaveURL(/\/requests\//);
   await expect(text(page, RAGS)).toBeVisible();
+});
+
+test('crew who have only opened Home sign for a delivery offline', { tag: '@anyWidth' }, async ({ openAs }) => {
+  const { owner, supplier, order } = await placeDeckOrder();
+  await deliver(supplier, order);
+  const page = await openAs(await createColleague(owner, 'crew', order.vesselId));
+  await page.waitForFunction(
+    (url) => performance.getEntriesByName(url).length > 0,
+    `${owner.url}/api/orders/${order.id}`,
+  );
+  await goOffline(page);
+
+  await press(page, /Sign for a delivery/);
+  await press(page, 'Sign');
+  await signAndConfirm(page);
+  await goOnline(page);
+
+  await expect.poll(async () => (await owner.get(`/orders/${order.id}`)).unsignedNoteCount).toBe(0);
 });

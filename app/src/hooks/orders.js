@@ -37,6 +37,11 @@ export function useOrders(params) {
   return orders;
 }
 
+/** Caches the vessel's order list and its orders to sign, so that crew who only opened Home can sign offline. */
+export function usePrefetchCrewOrders(isCrew) {
+  useReadAhead(useList(isCrew && ordersService.list({ side: 'buyer' })).items);
+}
+
 export const useOrderFilters = (side) => useRecord(ordersService.filters(side)).data ?? { vessels: [], ports: [] };
 
 export function useOrder(id) {

@@ -131,6 +131,14 @@ describe('Home', () => {
     expect(await supplier.get('/home')).toMatchObject({ needs: [], counts: { orders: 0, invoices: 0 } });
   });
 
+  it('reminds the buyer of an invoice in the week before it is due', async () => {
+    const { owner, supplier, order } = await placeOrder();
+    const note = await deliver(supplier, order);
+    await supplier.post(`/orders/${order.id}/invoices`, { deliveryNoteId: note.id, dueOn: inDays(7) });
+
+    expect(await needsOf(owner)).toEqual([{ type: 'invoice_due_soon', total: 1 }]);
+  });
+
   it('passes the crew’s draft to the office, and shows crew nothing of a sister ship', async () => {
     const { owner, vessel } = await planCall();
     const crew = await createColleague(owner, 'crew', vessel.id);

@@ -24,6 +24,7 @@ const NEED_TYPES = [
   'order_to_invoice',
   'payment_to_confirm',
   'invoice_to_pay',
+  'invoice_due_soon',
   'invoice_to_chase',
   'shipment_to_close',
   'draft_to_hand_over',

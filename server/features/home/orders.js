@@ -72,17 +72,21 @@ export async function summariseOrders(actor, side) {
 }
 
 export async function summariseInvoices({ companyId, timeZone }, side) {
-  const isOverdue = `"dueOn" < '${todayIn(timeZone)}'`;
-  const { unanswered, reported, ...counts } = await countEach(
+  const today = todayIn(timeZone);
+  const isOverdue = `"dueOn" < '${today}'`;
+  const { unanswered, dueSoon, reported, ...counts } = await countEach(
     Invoice,
     { [OWN_COLUMN[side]]: companyId, status: 'issued' },
     {
       invoices: 'TRUE',
       invoicesOverdue: isOverdue,
       unanswered: `${isOverdue} AND "paymentSentOn" IS NULL`,
+      dueSoon: `"dueOn" BETWEEN '${today}' AND '${addDays(today, 7)}' AND "paymentSentOn" IS NULL`,
       reported: '"paymentSentOn" IS NOT NULL',
     },
   );
-  if (side === 'buyer') return { counts, needs: asOne('invoice_to_pay', unanswered) };
+  if (side === 'buyer') {
+    return { counts, needs: [...asOne('invoice_to_pay', unanswered), ...asOne('invoice_due_soon', dueSoon)] };
+  }
   return { counts, needs: [...asOne('invoice_to_chase', unanswered), ...asOne('payment_to_confirm', reported)] };
 }

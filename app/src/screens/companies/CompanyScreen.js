@@ -26,6 +26,8 @@ import { ReviewRow } from './ReviewRow';
 
 function TrackRecord({ company: { ratingAvg, ratingCount, deliveries, shipments } }) {
   const { t } = useTranslation('companies');
+  if (ratingCount === 0 && !deliveries && !shipments) return null;
+
   const share = (name, icon, value, note) => (
     <StatTile label={t(name)} icon={icon} value={t('percent', { value })} note={note} />
   );

@@ -44,7 +44,7 @@ export function OrderBar({ comparison, choice: { kind, orders } }) {
       message: warnings.filter(Boolean).join(' '),
       facts: [
         ...orders.map(({ quote, lineCount, payable }) => ({
-          label: joinFacts(quote.supplier.name, t('quotes:lines', { count: lineCount })),
+          label: `${quote.supplier.name}\n${t('quotes:lines', { count: lineCount })}`,
           value: moneyText(payable, quote.currency),
           mono: true,
         })),

@@ -87,28 +87,35 @@ export const TableRow = memo(function TableRow({
   const lowest = lowestFor(comparison, line, position);
   const order = orders.find(({ id }) => id === line.orderId);
   const note = lineNote(line);
-  const history = order?.reference ?? lastPaidText(lastPaid, currency);
+  const history = order?.reference ?? lastPaidText(lastPaid, currency, { withDay: !line.remark });
 
   return (
     <View role="row" style={[table.row, { height }]}>
       <Pinned role="rowheader" style={table.item}>
         <Touchable style={table.inside} onPress={() => handlers.onOpenLine(position)}>
           <Stack gap={0} grow>
-            <Text strong lines={note && history ? 1 : 2}>
-              {nameText(line.name)}
-            </Text>
-            {[note, history].filter(Boolean).map((words, index) => (
-              <Text key={index} variant="small" lines={1}>
-                {words}
+            <Row gap={10} align="start">
+              <Text strong grow lines={2}>
+                {nameText(line.name)}
               </Text>
-            ))}
-          </Stack>
-          <Stack gap={0} align="end" style={styles.quantity}>
-            <Text lines={1}>{quantityText(line.qty, line.unit)}</Text>
-            {Boolean(pick && quantity) && (
-              <Text variant="small" tone="navy" lines={1}>
-                {t('line.ordering', { quantity })}
-              </Text>
+              <Stack gap={0} align="end" style={styles.quantity}>
+                <Text lines={1}>{quantityText(line.qty, line.unit)}</Text>
+                {Boolean(pick && quantity) && (
+                  <Text variant="small" tone="navy" lines={1}>
+                    {t('line.ordering', { quantity })}
+                  </Text>
+                )}
+              </Stack>
+            </Row>
+            {Boolean(note || history) && (
+              <Row gap={10}>
+                <Text variant="small" grow lines={1}>
+                  {note}
+                </Text>
+                <Text variant="small" tone="faint" lines={1}>
+                  {history}
+                </Text>
+              </Row>
             )}
           </Stack>
         </Touchable>

@@ -58,9 +58,9 @@ export function offerTexts(quote, offer, currency) {
 export const offerLabel = (quote, line, position, { unitPrice, amount }) =>
   t('compare:line.offer', { number: position + 1, item: line.name, ...quote.supplier, unitPrice, amount });
 
-export const lastPaidText = (price, currency) =>
+export const lastPaidText = (price, currency, { withDay = true } = {}) =>
   price &&
-  t('compare:line.lastPaid', {
+  t(withDay ? 'compare:line.lastPaidOn' : 'compare:line.lastPaid', {
     price: (price.currency === currency ? amountText : moneyText)(price.unitPrice, price.currency),
     day: shortDayText(price.day),
   });

@@ -31,6 +31,7 @@ export function OrderRow({ order }) {
       overline={order.reference}
       title={order.supplier.name}
       subtitle={joinFacts(
+        order.title,
         order.portName,
         t(deliveredOn ? 'vessel.delivered' : 'vessel.expected', { day: shortDayText(deliveredOn ?? expectedOn) }),
       )}

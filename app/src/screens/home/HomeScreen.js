@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Columns, joinFacts, Loaded, Screen, useIsDesk } from '../../components';
 import { useHome } from '../../hooks/home';
+import { usePrefetchCrewOrders } from '../../hooks/orders';
 import { RoleSwitch } from '../../navigation/RoleSwitch';
 import { useRole } from '../../navigation/useRole';
 import { useSession } from '../../session/session';
@@ -69,6 +70,7 @@ export function HomeScreen() {
   const { user, company } = useSession();
   const { role } = useRole();
   const query = useHome(role);
+  usePrefetchCrewOrders(role === 'crew');
 
   return (
     <Screen

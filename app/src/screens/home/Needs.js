@@ -12,7 +12,7 @@ const DRAFTS = ['Requests', { status: 'draft' }];
 // `list` is where a need that stands for many records leads. One that names a record opens it, or its `screen`.
 const NEEDS = {
   order_at_risk: { icon: 'warning', tone: 'red', list: ['Orders', { atRisk: 'true' }] },
-  delivery_to_sign: { icon: 'create', tone: 'navy', list: OPEN_ORDERS },
+  delivery_to_sign: { icon: 'create', tone: 'navy', screen: 'SignForDelivery', list: OPEN_ORDERS },
   order_to_confirm: { icon: 'checkmark-circle', tone: 'navy', list: ['Orders', { status: 'placed' }] },
   order_to_deliver: { icon: 'cube', tone: 'amber', list: UNDER_WAY },
   order_arriving: { icon: 'cube', list: UNDER_WAY },
@@ -32,6 +32,7 @@ const NEEDS = {
   order_to_invoice: { icon: 'receipt', list: OPEN_ORDERS },
   payment_to_confirm: { icon: 'cash', list: ['Invoices', { state: 'due' }] },
   invoice_to_pay: { icon: 'cash', tone: 'amber', list: OVERDUE },
+  invoice_due_soon: { icon: 'cash', list: ['Invoices', { state: 'due' }] },
   invoice_to_chase: { icon: 'cash', tone: 'amber', list: OVERDUE },
   shipment_to_close: { icon: 'checkmark-circle', list: ['Shipments', { status: 'delivered' }] },
   draft_to_hand_over: { icon: 'document-text', list: DRAFTS },

@@ -23,7 +23,7 @@ const LATE = ['amber', 'upcoming.overdue'];
 
 const BY_ROLE = {
   owner: { ...CALLS, list: 'Fleet' },
-  crew: { ...CALLS, list: 'Vessel' },
+  crew: { ...CALLS, icon: 'location', list: 'Vessel', isOneVessel: true },
   supplier: { icon: 'cube', list: 'Orders', begun: LATE },
   forwarder: { icon: 'navigate', list: 'Shipments', begun: LATE, nameTitle: 'cargo', placeTitle: 'destination' },
   charterer: { icon: 'boat', list: 'Fixtures', begun: ['green', 'upcoming.running'] },
@@ -31,10 +31,15 @@ const BY_ROLE = {
 
 const whenText = (when) => (isDay(when) ? shortDayText(when) : timeText(when));
 
-function Entries({ kind: { icon, hasOrders, begun, nameTitle = 'vessel', placeTitle = 'port' }, entries }) {
+function Entries({
+  kind: { icon, hasOrders, isOneVessel, begun, nameTitle = 'vessel', placeTitle = 'port' },
+  entries,
+}) {
   const { t } = useTranslation('home');
   const openRecord = useOpenRecord();
   const open = ({ linkedType, linkedId }) => openRecord(linkedType, linkedId);
+  const formatPeriod = ({ from, to }) =>
+    to ? t('fleet:call.stay', { eta: whenText(from), etd: whenText(to) }) : whenText(from);
   const countdown = ({ from }) => <Countdown to={from} afterwards={{ tone: begun[0], label: t(begun[1]) }} />;
 
   if (!useIsDesk()) {
@@ -44,8 +49,8 @@ function Entries({ kind: { icon, hasOrders, begun, nameTitle = 'vessel', placeTi
           <ListRow
             key={entry.id}
             {...(entry.atRiskCount > 0 ? { icon: 'warning', tone: 'red' } : { icon })}
-            title={entry.name}
-            subtitle={joinFacts(entry.place, whenText(entry.from))}
+            title={isOneVessel ? entry.place : entry.name}
+            subtitle={isOneVessel ? formatPeriod(entry) : joinFacts(entry.place, whenText(entry.from))}
             trailing={countdown(entry)}
             onPress={() => open(entry)}
           />
@@ -62,12 +67,17 @@ function Entries({ kind: { icon, hasOrders, begun, nameTitle = 'vessel', placeTi
       orderCount || t('upcoming.noOrders')
     );
   const columns = [
-    { title: t(`upcoming.${nameTitle}`), flex: 1.2, render: ({ name }) => name, note: ({ reference }) => reference },
+    !isOneVessel && {
+      title: t(`upcoming.${nameTitle}`),
+      flex: 1.2,
+      render: ({ name }) => name,
+      note: ({ reference }) => reference,
+    },
     {
       title: t(`upcoming.${placeTitle}`),
       flex: 1.6,
       render: ({ place }) => place,
-      note: ({ from, to }) => (to ? t('fleet:call.stay', { eta: whenText(from), etd: whenText(to) }) : whenText(from)),
+      note: formatPeriod,
     },
     hasOrders && { title: t('upcoming.orders'), width: 124, render: ordersOf },
     { title: t('upcoming.when'), width: 88, align: 'right', render: countdown },

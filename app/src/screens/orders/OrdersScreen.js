@@ -1,73 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { ORDER_STATUSES } from '#domain/orders.js';
 import {
-  Chip,
   dayText,
   IconText,
   joinFacts,
   Money,
   RecordList,
-  Row,
   Screen,
   SearchField,
-  SelectField,
   shortDayText,
   Stack,
   Text,
   Toolbar,
   useSearch,
 } from '../../components';
-import { useOrderFilters, useOrders, useTradeSide } from '../../hooks/orders';
+import { useOrders, useTradeSide } from '../../hooks/orders';
 import { useRole } from '../../navigation/useRole';
 import { AtRiskBadge, OrderBadge } from './OrderBadge';
-
-const NO_FILTERS = {
-  status: undefined,
-  atRisk: undefined,
-  vesselId: undefined,
-  port: undefined,
-  portCallId: undefined,
-};
-
-function Filters({ side, filters, onChange }) {
-  const { t } = useTranslation('orders');
-  const { vessels, ports } = useOrderFilters(side);
-  const choices = {
-    status: [
-      ...['open', 'under_way'].map((value) => ({ value, label: t(`list.group.${value}`) })),
-      ...ORDER_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
-    ],
-    vesselId: vessels.map(({ id, name }) => ({ value: id, label: name })),
-    port: ports.map(({ code, name }) => ({ value: code, label: name })),
-  };
-  const useful = Object.entries(choices).filter(([name, options]) => options.length > 1 || filters[name]);
-
-  return (
-    <Row wrap gap={0} style={{ columnGap: 6, marginVertical: -6, flexShrink: 1 }}>
-      <Chip
-        label={t('list.all')}
-        selected={!Object.values(filters).some(Boolean)}
-        onPress={() => onChange(NO_FILTERS)}
-      />
-      <Chip
-        label={t('atRisk')}
-        selected={Boolean(filters.atRisk)}
-        onPress={() => onChange({ atRisk: filters.atRisk ? undefined : 'true' })}
-      />
-      {useful.map(([name, options]) => (
-        <SelectField
-          key={name}
-          chip
-          label={t(`list.filter.${name}`)}
-          options={options}
-          labelOf={(value) => options.find((option) => option.value === value)?.label ?? t(`list.filter.${name}`)}
-          value={filters[name] ?? null}
-          onChange={(value) => onChange({ [name]: value ?? undefined })}
-        />
-      ))}
-    </Row>
-  );
-}
+import { NO_FILTERS, OrderFilters } from './OrderFilters';
 
 const badgesOf = (order) => (
   <Stack gap={4} align="end">
@@ -126,7 +75,7 @@ export function OrdersScreen({ route, navigation }) {
       ]}
     >
       <Toolbar search={<SearchField label={t('list.search')} value={search.text} onChange={search.setText} />}>
-        <Filters side={side} filters={filters} onChange={(changes) => navigation.setParams(changes)} />
+        <OrderFilters side={side} filters={filters} onChange={(changes) => navigation.setParams(changes)} />
       </Toolbar>
       <RecordList
         label={t('menu.Orders')}

@@ -91,19 +91,25 @@ function InboxRequest({ request, navigation }) {
   }
 
   const editorLabel = (isStarted && 'continueQuote') || ((quote || unsent) && 'reviseQuote') || 'writeQuote';
-  const footer = actions.includes('quote') && (
-    <ActionBar
-      secondary={actions.includes('decline') && { label: t('decline.action'), onPress: () => setDeclining(true) }}
-      primary={{ label: t(`request.${editorLabel}`), onPress: () => navigation.navigate('QuoteEditor', { id }) }}
-    />
-  );
+  const latestOrder = request.orders.at(-1);
+  const [primary, secondary] = [
+    latestOrder && {
+      label: t('request.openOrder'),
+      onPress: () => navigation.navigate('Order', { id: latestOrder.id }),
+    },
+    actions.includes('quote') && {
+      label: t(`request.${editorLabel}`),
+      onPress: () => navigation.navigate('QuoteEditor', { id }),
+    },
+    actions.includes('decline') && { label: t('decline.action'), onPress: () => setDeclining(true) },
+  ].filter(Boolean);
 
   return (
     <Screen
       overline={reference}
-      title={request.title ?? joinFacts(request.vessel.name, request.portName)}
+      title={request.title ?? request.vessel.name}
       scroll={false}
-      footer={footer}
+      footer={primary && <ActionBar primary={primary} secondary={secondary} />}
       menu={[
         { label: t('request.requestPdf'), icon: 'document-text', onPress: () => openPdf(request) },
         quote?.actions.includes('withdraw') &&

@@ -79,6 +79,9 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
       <NumberInput
         label={named(t('line.price'))}
         width="100%"
+        suffix={
+          !answer.price && (answer.packSize ? t('line.perPack') : t('line.perUnit', { unit: unitText(line.unit) }))
+        }
         decimals={currencyDecimals(currency)}
         column={column}
         row={position}

@@ -4,6 +4,7 @@ import { EmptyState, Loaded, Screen, Skeleton } from '../../components';
 import { useJoinRequest, useRequestInvitation } from '../../hooks/requests';
 import { pendingLink } from '../../navigation/pendingLink';
 import { useSession } from '../../session/session';
+import { AuthLayout } from '../auth/AuthLayout';
 
 export function JoinRequestScreen({ route, navigation }) {
   const { t } = useTranslation('requests');
@@ -43,7 +44,7 @@ function Welcome({ route, navigation }) {
   };
 
   return (
-    <Screen width="form" overline={t('appName')} title={t('invitation.title')}>
+    <AuthLayout title={t('invitation.title')}>
       {invitation.error?.status === 404 ? (
         <EmptyState icon="link" title={t('invitation.refusedTitle')} message={t('invitation.unknown')} />
       ) : (
@@ -59,7 +60,7 @@ function Welcome({ route, navigation }) {
           )}
         </Loaded>
       )}
-    </Screen>
+    </AuthLayout>
   );
 }
 

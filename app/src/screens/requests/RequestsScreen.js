@@ -37,7 +37,11 @@ export function RequestsScreen({ route, navigation }) {
   const counts = requests.data?.counts ?? {};
   const add = { label: t('list.add'), onPress: () => navigation.navigate('RequestEditor', { vesselId }) };
   const nameOf = (request) => request.title || request.vessel?.name || t('untitled');
-  const quotesOf = ({ sentAt, quoteCount }) => sentAt && t('quotes', { count: quoteCount });
+
+  function formatProgress({ status, sentAt, quoteCount, openLineCount }) {
+    if (status === 'ordered' && openLineCount > 0) return t('list.openLines', { count: openLineCount });
+    return sentAt && t('quotes', { count: quoteCount });
+  }
 
   function showAll() {
     search.setText('');
@@ -105,7 +109,7 @@ export function RequestsScreen({ route, navigation }) {
                   request.requiredBy && shortDayText(request.requiredBy),
                 )}
               </IconText>
-              <Text variant="small">{quotesOf(request)}</Text>
+              <Text variant="small">{formatProgress(request)}</Text>
             </>
           ),
         })}
@@ -126,7 +130,7 @@ export function RequestsScreen({ route, navigation }) {
             mono: true,
             render: ({ lineCount }) => numberText(lineCount),
           },
-          { title: t('field.quotes'), width: 100, render: quotesOf },
+          { title: t('field.quotes'), width: 100, render: formatProgress },
           {
             title: t('field.status'),
             width: 130,

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createOwner, createSupplier } from '#test/accounts.js';
 import { createPortCall, stay } from '#test/portCalls.js';
 import { launchHire, quotedRequest } from '#test/quotes.js';
-import { inDays, sendQuote, sendRequest } from '#test/supply.js';
+import { sendQuote, sendRequest } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 import { createVessel } from '#test/vessels.js';
 

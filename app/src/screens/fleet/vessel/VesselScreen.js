@@ -101,7 +101,7 @@ function VesselPage({ vessel, calls, onRefresh, navigation }) {
       )}
       <Columns side={side}>
         <PortCalls vesselId={id} coming={calls} orders={orders} canChange={isOffice} />
-        {nextCall && <DueAtCall call={nextCall} orders={due} />}
+        {nextCall && orders.length > 0 && <DueAtCall call={nextCall} orders={due} />}
         <OpenOrders vesselId={id} orders={orders.filter((order) => !due.includes(order))} areOthers={due.length > 0} />
         <OpenRequests vesselId={id} requests={vessel.requests} calls={calls.items} />
       </Columns>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconText, joinFacts, ListCard, ListRow, Section, shortDayText, StatusBadge } from '../../../components';
+import { IconText, joinFacts, ListCard, ListRow, Section, shortDayText } from '../../../components';
+import { RequestBadge } from '../../requests/RequestBadge';
 import { OrderRow } from '../OrderRow';
 
 const MOST_SHOWN = 8;
@@ -58,7 +59,7 @@ function RequestRow({ request, call }) {
         title && lines,
         quoteCount && t('vessel.quotes', { count: quoteCount }),
       )}
-      trailing={<StatusBadge status={request.status} />}
+      trailing={<RequestBadge request={request} />}
       onPress={() => navigation.navigate('Request', { id })}
     >
       {call && call.port !== request.port && (

@@ -22,6 +22,14 @@ export function ReceiptScreen({ route, navigation }) {
             </Notice>
             <LineList
               lines={receipt.lines}
+              columns={[
+                {
+                  title: t('line.received'),
+                  align: 'right',
+                  mono: true,
+                  render: ({ qtyReceived, unit }) => quantityText(qtyReceived, unit),
+                },
+              ]}
               renderRow={({ qtyReceived, unit }, item) => (
                 <ListRow
                   {...item}

@@ -14,6 +14,7 @@ import {
   Stack,
   Text,
   TextField,
+  toast,
 } from '../../../components';
 import { useReceiptForm } from '../../../hooks/deliveries';
 import { useFreshOrder } from '../../../hooks/orders';
@@ -63,6 +64,7 @@ function ReceiptForm({ order, note, onPaper, header, onDone, children }) {
 
   function finish() {
     isDone.current = true;
+    toast.success(t('sign.saved'));
     onDone();
   }
 

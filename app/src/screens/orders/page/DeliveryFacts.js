@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button, Card, dayText, Facts, joinFacts, RecordCard, timeText } from '../../../components';
+import { openLink } from '../../../device/openLink';
 import { OrderBadge } from '../OrderBadge';
 
 /** The order's port call, unless the ship now calls elsewhere. */
@@ -10,7 +10,7 @@ export function ShipCard({ order }) {
   const { t } = useTranslation('orders');
   const call = callOf(order);
   const whereAndWhen = call
-    ? joinFacts(call.berth, t('ship.sails', { time: timeText(call.etd) }).replace(/ /g, '\u00a0'))
+    ? [call.berth, t('ship.sails', { time: timeText(call.etd) })].filter(Boolean).join('\n')
     : t('ship.requiredBy', { day: dayText(order.requiredBy) });
   return (
     <RecordCard
@@ -23,14 +23,7 @@ export function ShipCard({ order }) {
 }
 
 function PhoneLink({ number }) {
-  return (
-    <Button
-      kind="link"
-      compact
-      label={number}
-      onPress={() => Linking.openURL(`tel:${number.replace(/[^+\d]/g, '')}`)}
-    />
-  );
+  return <Button kind="link" compact label={number} onPress={() => openLink(`tel:${number.replace(/[^+\d]/g, '')}`)} />;
 }
 
 export function DeliveryFacts({ order }) {

@@ -1,19 +1,24 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   amountText,
+  Chips,
   ListRow,
   Money,
   numberText,
   ProgressBar,
   quantityText,
   Row,
+  Section,
   Stack,
   Text,
 } from '../../../components';
 import { LineList, priceColumns } from '../LineList';
+import { getShortLines } from './shortfall';
 
-/** In a `narrow` column the lines are rows, also on the desk. */
-export function OrderLines({ order, narrow }) {
+const MAX_LINES_WITHOUT_FILTER = 8;
+
+function OrderLineList({ order, lines, narrow }) {
   const { t } = useTranslation('orders');
   const { currency } = order;
   const hasBegun =
@@ -32,7 +37,7 @@ export function OrderLines({ order, narrow }) {
 
   return (
     <LineList
-      lines={order.lines}
+      lines={lines}
       factsOf={({ supplierNote, qtyOrdered, qtyOffered }) => [
         supplierNote,
         qtyOrdered !== qtyOffered && t('line.lessThanOffered', { offered: numberText(qtyOffered) }),
@@ -67,5 +72,31 @@ export function OrderLines({ order, narrow }) {
         ]
       }
     />
+  );
+}
+
+/** In a `narrow` column the lines are rows, also on the desk. A long, part-delivered order gets a filter. */
+export function OrderLines({ order, narrow }) {
+  const { t } = useTranslation('orders');
+  const [filter, setFilter] = useState('all');
+  const lineCount = order.lines.length;
+  const shortLines = getShortLines(order);
+  const hasFilter = lineCount > MAX_LINES_WITHOUT_FILTER && shortLines.length > 0 && shortLines.length < lineCount;
+  return (
+    <Section title={t('lineCount', { count: lineCount })}>
+      {hasFilter && (
+        <Chips
+          wrap
+          label={t('line.lines')}
+          value={filter}
+          onChange={setFilter}
+          options={[
+            { value: 'all', label: t('list.all') },
+            { value: 'short', label: t('line.short'), count: shortLines.length },
+          ]}
+        />
+      )}
+      <OrderLineList order={order} lines={hasFilter && filter === 'short' ? shortLines : order.lines} narrow={narrow} />
+    </Section>
   );
 }

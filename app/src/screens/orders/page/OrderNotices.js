@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { joinFacts, Notice, shortDayText, timeText } from '../../../components';
 import { useTieToCall } from '../../../hooks/orders';
 import { DisputeNotice } from '../../tickets/Dispute';
+import { Differences } from '../Differences';
 import { shortfallText } from './shortfall';
 
 function RiskNotice({ order, action }) {
@@ -32,6 +34,21 @@ function SuggestedCallNotice({ order }) {
   );
 }
 
+/** One notice per delivery note that differs from the ship's receipt, since the order's lines show the note's figures. */
+function ReceiptDifferences({ deliveryNotes }) {
+  const { t } = useTranslation('orders');
+  const navigation = useNavigation();
+  return deliveryNotes
+    .filter(({ status }) => status !== 'void')
+    .map(({ id, differences }) => (
+      <Differences
+        key={id}
+        differences={differences}
+        action={{ label: t('receipt.openNote'), onPress: () => navigation.navigate('DeliveryNote', { id }) }}
+      />
+    ));
+}
+
 /** What needs a look now, each with the action that deals with it. */
 export function OrderNotices({ order, actions }) {
   const { t } = useTranslation('orders');
@@ -56,6 +73,7 @@ export function OrderNotices({ order, actions }) {
           {stepOf('cancelled')?.reason}
         </Notice>
       )}
+      {order.status !== 'closed' && <ReceiptDifferences deliveryNotes={order.deliveryNotes} />}
       {missing && (
         <Notice action={carry}>
           {t(order.closedShortAt ? 'notice.closedShort' : 'notice.stillToCome', { missing })}

@@ -27,7 +27,7 @@ function OrderPage({ order, onRefresh }) {
       overline={order[other].name}
       title={order.reference}
       actions={[isDesk && all.pdf]}
-      menu={menu}
+      menu={menu.filter((item) => !isDesk || item !== all.pdf)}
       onRefresh={onRefresh}
       footer={
         (payable || primary) && (
@@ -50,10 +50,10 @@ function OrderPage({ order, onRefresh }) {
         <ShipCard order={order} />
         <OrderNotices order={order} actions={all} />
         {!isDesk && <OrderProgress order={order} />}
-        <OrderLines order={order} />
-        {isOffice && <Totals document={order} />}
         <OrderPapers order={order} />
         <RecordReviews type="order" record={order} />
+        <OrderLines order={order} />
+        {isOffice && <Totals document={order} />}
         {isDesk && <OrderHistory steps={order.timeline} />}
       </Columns>
       {sheet}

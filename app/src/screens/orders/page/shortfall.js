@@ -3,9 +3,11 @@ import { lineAmount, parseQuantity, parseUnitPrice } from '#domain/money.js';
 import { sum } from '#domain/decimal.js';
 import { quantityText } from '../../../components';
 
+export const getShortLines = ({ lines }) => lines.filter(({ qtyOrdered, qtyDelivered }) => qtyOrdered !== qtyDelivered);
+
 /** What has not come: `25 kg of Cotton rags`, `3 lines`, or null. */
-export function shortfallText({ lines }) {
-  const short = lines.filter(({ qtyOrdered, qtyDelivered }) => qtyOrdered !== qtyDelivered);
+export function shortfallText(order) {
+  const short = getShortLines(order);
   if (short.length !== 1) return short.length > 0 ? t('orders:lineCount', { count: short.length }) : null;
   const [{ name, unit, qtyOrdered, qtyDelivered }] = short;
   return t('orders:line.quantityOf', {
