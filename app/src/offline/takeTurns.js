@@ -2,7 +2,7 @@
 export function takeTurns() {
   let last = Promise.resolve();
   return (task) => {
-    const result = last.then(task);
+    const result = last.then(() => task());
     last = result.catch(() => {}); // The caller gets the failure; the next task only needs its turn.
     return result;
   };

@@ -109,3 +109,13 @@ test('deleting an account removes its queued writes, files and drafts from the d
   expect(await storedText()).not.toContain('deleted-user');
   expect(await keptFiles.open(file.key, file)).toBeNull();
 });
+
+test('after a sign-out, a token stored by another tab resumes its own user', async () => {
+  await signIn({ email: 'x' });
+  await signOut();
+  await SecureStore.setItemAsync('hawser.token', tokenOf('y'));
+  stopSession();
+  stopSession = startSession();
+  await statusBecomes('signedIn');
+  expect(useSession.getState().user).toEqual({ id: 'y' });
+});
