@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useIsDesk } from '../components';
-import { colors } from '../theme';
+import { colors, maxFontScale } from '../theme';
 import { MenuLink } from './MenuLink';
 import { useMenu } from './useMenu';
 
@@ -20,7 +20,14 @@ export function TabBar({ state, insets }) {
         return (
           <MenuLink key={tab.name} entry={tab} label={tab.tabLabel} isCurrent={isCurrent} style={styles.tab}>
             <Icon name={tab.icon} size={23} tone={tone} />
-            <Text variant="small" strong tone={tone} lines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+            <Text
+              variant="small"
+              strong
+              tone={tone}
+              lines={1}
+              maxFontSizeMultiplier={maxFontScale.fixedSize}
+              style={styles.label}
+            >
               {tab.tabLabel}
             </Text>
           </MenuLink>

@@ -48,13 +48,14 @@ export const fonts = {
 };
 
 /** The largest factor by which the system's text size setting enlarges text. iOS would go up to 3.6. */
-export const maxFontScale = { body: 2, title: 1.3, fixedWidthInput: 1.2 };
+export const maxFontScale = { body: 2, title: 1.3, fixedSize: 1.2 };
 
 export const type = {
   poster: { fontFamily: fonts.title, fontSize: 52, lineHeight: 57, letterSpacing: -1.2 },
   display: { fontFamily: fonts.title, fontSize: 32, lineHeight: 37, letterSpacing: -0.6 },
   figure: { fontFamily: fonts.title, fontSize: 28, lineHeight: 32, letterSpacing: -0.5 },
   title: { fontFamily: fonts.title, fontSize: 24, lineHeight: 29, letterSpacing: -0.5 },
+  narrowTitle: { fontFamily: fonts.title, fontSize: 20, lineHeight: 25, letterSpacing: -0.5 },
   heading: { fontFamily: fonts.heading, fontSize: 16, lineHeight: 22 },
   large: { fontFamily: fonts.text, fontSize: 17, lineHeight: 24 },
   // Below 16 px, Safari on a phone zooms in on a field.

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radius, sizes } from '../../theme';
+import { colors, maxFontScale, radius, sizes } from '../../theme';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { Touchable } from './Touchable';
@@ -18,7 +18,7 @@ export function IconButton({ icon, label, tone, count, plain, busy, onPress, ...
       {isBusy ? <ActivityIndicator aria-hidden color={colors.ink} /> : <Icon name={icon} tone={tone} />}
       {count > 0 && (
         <View style={styles.count} aria-hidden>
-          <Text variant="small" tone="inverse" strong>
+          <Text variant="small" tone="inverse" strong maxFontSizeMultiplier={maxFontScale.fixedSize}>
             {count}
           </Text>
         </View>

@@ -22,7 +22,7 @@ export function Input({ label, icon, suffix, trailing, invalid, mono, align, wid
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(invalid)}
-        maxFontSizeMultiplier={width ? maxFontScale.fixedWidthInput : maxFontScale.body}
+        maxFontSizeMultiplier={width ? maxFontScale.fixedSize : maxFontScale.body}
         placeholderTextColor={colors.faint}
         onFocus={trackFocus(true, onFocus)}
         onBlur={trackFocus(false, onBlur)}

@@ -105,7 +105,7 @@ export function NumberInput({
         align="right"
         inputMode={integer ? 'numeric' : 'decimal'}
         autoComplete="off"
-        maxFontSizeMultiplier={width ? maxFontScale.fixedWidthInput : maxFontScale.body}
+        maxFontSizeMultiplier={width ? maxFontScale.fixedSize : maxFontScale.body}
         invalid={invalid || number.isUnreadable}
         value={number.text}
         onChangeText={number.type}

@@ -47,7 +47,7 @@ export function QuantityStepper({ name, value, onChange }) {
             <TextInput
               aria-label={t('quantity.of', { name })}
               inputMode="decimal"
-              maxFontSizeMultiplier={maxFontScale.fixedWidthInput}
+              maxFontSizeMultiplier={maxFontScale.fixedSize}
               value={number.text}
               onChangeText={number.type}
               onFocus={() => setFocused(true)}

@@ -4,7 +4,7 @@ import { colors, fonts, maxFontScale, type } from '../../theme';
 
 const USUAL_TONE = { small: 'soft', overline: 'faint' };
 
-const TITLE_VARIANTS = ['poster', 'display', 'figure', 'title'];
+const TITLE_VARIANTS = ['poster', 'display', 'figure', 'title', 'narrowTitle'];
 
 const OuterText = createContext({});
 
