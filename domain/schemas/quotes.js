@@ -22,6 +22,7 @@ import {
 
 export const MAX_CHARGES = 20;
 export const MAX_LEAD_DAYS = 999;
+export const QUOTE_LINE_TEXT_LENGTHS = { substitute: 300, note: 500 };
 
 const line = tidied(
   // What was typed before a line was marked "not available" no longer counts.
@@ -34,9 +35,12 @@ const line = tidied(
       qty: optional(quantity),
       // What is offered instead. A plain `true` leaves that to the note.
       substitute: z.optional(
-        tidied((value) => (typeof value === 'boolean' ? (value && 'Substitute') || null : value), optionalText(300)),
+        tidied(
+          (value) => (typeof value === 'boolean' ? (value && 'Substitute') || null : value),
+          optionalText(QUOTE_LINE_TEXT_LENGTHS.substitute),
+        ),
       ),
-      note: optionalText(500),
+      note: optionalText(QUOTE_LINE_TEXT_LENGTHS.note),
     })
     .check(
       z.refine((offered) => !offered.available || Boolean(offered.unitPrice), {

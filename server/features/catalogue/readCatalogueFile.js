@@ -5,7 +5,7 @@ import { invalidField } from '#platform/errors.js';
 import { cellText, isPlaceholder, readTable, sortRows } from '#platform/spreadsheets/index.js';
 
 const MB = 1024 * 1024;
-const FILE_LIMITS = { bytes: 200 * MB, unpackedBytes: 500 * MB, rows: LIMITS.catalogueRows };
+const FILE_LIMITS = { bytes: 200 * MB, unpackedBytes: 500 * MB, rows: LIMITS.catalogueRows, cellLength: 4000 };
 const LONGEST = { name: 500, unit: 20, description: 2000 };
 const DEFAULT_UNIT = 'piece';
 

@@ -6,24 +6,26 @@ const PLACEHOLDER = /^([\p{Pd}._?*/]*|#?n\.?\/?a\.?|nil|none|null|tb[acd]|unknow
 /** A formula's result without its float noise: 0.30000000000000004 is 0.3. */
 export const withoutNoise = (number) => Number(Number(number.toPrecision(15)).toFixed(9));
 
+export const truncateText = (text, maxLength) =>
+  text.length > maxLength ? `${text.slice(0, maxLength).toWellFormed()}…` : text;
+
 /** Every cell is a number, a text on one line, or null. */
-function tidyCell(value) {
+function tidyCell(value, maxLength) {
   if (value === null || value === '') return null;
   if (typeof value === 'number') return withoutNoise(value);
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? null;
+  const line = String(value).toWellFormed().replace(/\s+/g, ' ').replace(INVISIBLE, '').trim();
+  // Truncated first, because normalising takes time quadratic in a run of combining marks.
   return (
-    String(value)
-      .replace(/\s+/g, ' ')
-      .replace(INVISIBLE, '')
+    truncateText(line, maxLength)
       .replace(FULL_WIDTH, (text) => text.normalize('NFKC'))
-      .trim()
       .normalize('NFC') || null
   );
 }
 
-/** A row's tidied cells, up to its last filled one. */
-export function tidyCells(values) {
-  const cells = values.map(tidyCell);
+/** A row's tidied cells, up to its last filled one, each truncated to `maxLength` characters. */
+export function tidyCells(values, maxLength) {
+  const cells = values.map((value) => tidyCell(value, maxLength));
   cells.length = cells.findLastIndex((cell) => cell !== null) + 1;
   return cells;
 }

@@ -3,6 +3,7 @@ import { cellText, isPlaceholder } from './cells.js';
 
 const LONGEST_HEADING = 80;
 const SAMPLE_ROWS = 30;
+const MAX_CACHED_CELLS = 50_000;
 const [NAMED, PARTLY_NAMED, ALIKE, VAGUE] = [4000, 3000, 2000, 1000];
 
 // "Q'ty." and "Q T Y" are both "qty".
@@ -51,6 +52,7 @@ export function headingMatcher(columns) {
 
   function meanings(cell) {
     if (typeof cell !== 'string' || cell.length > LONGEST_HEADING) return [];
+    if (remembered.size === MAX_CACHED_CELLS) remembered.clear();
     if (!remembered.has(cell)) remembered.set(cell, meaningsOf(cell));
     return remembered.get(cell);
   }

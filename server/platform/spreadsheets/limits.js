@@ -6,6 +6,8 @@ export const DEFAULT_LIMITS = {
   bytes: LIMITS.spreadsheetBytes,
   unpackedBytes: LIMITS.spreadsheetUnpackedBytes,
   rows: LIMITS.spreadsheetRows,
+  // Twice the length of the longest imported field, so a truncated value is still refused as too long.
+  cellLength: 2000,
 };
 
 /** How many filled rows may stand above a table's header. */
@@ -17,5 +19,8 @@ export const megabytes = (bytes) => `${groupThousands(Math.round(bytes / 2 ** 20
 
 export const tooManyRows = (limits) =>
   tooLarge(`A spreadsheet can have at most ${groupThousands(limits.rows)} rows. Split it into smaller files.`);
+
+export const tooLargeUnpacked = (limits) =>
+  tooLarge(`A spreadsheet can hold at most ${megabytes(limits.unpackedBytes)} when unpacked.`);
 
 export const tooManyColumns = () => tooLarge(`A spreadsheet can have at most ${MOST_COLUMNS} columns.`);

@@ -1,11 +1,16 @@
+import pLimit from 'p-limit';
 import { invalidField, tooLarge } from '../errors.js';
-import { cellText, columnLetter, filledCells } from './cells.js';
+import { inSlices } from '../inSlices.js';
+import { cellText, columnLetter, filledCells, truncateText } from './cells.js';
 import { findHeader, headerAt, laterHeaderAt } from './findHeader.js';
 import { headingMatcher, mostlyHolds } from './headings.js';
 import { DEFAULT_LIMITS, megabytes, tooManyRows } from './limits.js';
 
+// Parsing takes many times a file's size in memory, which concurrent uploads must not multiply.
+const runExclusively = pLimit(1);
+
 const startsWith = (bytes, hex) => bytes.subarray(0, hex.length / 2).toString('hex') === hex;
-const rowText = ({ cells }) => filledCells(cells).join(' · ');
+const rowText = ({ cells }) => truncateText(filledCells(cells).join(' · '), DEFAULT_LIMITS.cellLength);
 const widthOf = (rows) => rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
 
 async function readSheets(bytes, limits, matcher) {
@@ -77,27 +82,30 @@ function describeColumns(rows, header, fields) {
   }));
 }
 
-function splitRows(sheet, firstHeader, firstFields, { columns, matcher, canRemap }) {
+function* splitRows(sheet, firstHeader, firstFields, { columns, matcher, canRemap }) {
   const rows = [];
   const skipped = [];
   const names = Object.keys(columns);
   const headerText = firstHeader && rowText(sheet.rows[firstHeader.start]);
   let [header, fields] = [firstHeader, firstFields];
 
-  sheet.rows.forEach((source, index) => {
+  for (const [index, source] of sheet.rows.entries()) {
+    yield;
     const { row, cells } = source;
     const text = rowText(source);
     const next = header && index >= header.end && laterHeaderAt(sheet.rows, index, matcher);
     if (next) [header, fields] = [next, canRemap && text !== headerText ? next.fields : firstFields];
-    if (index < header?.end || text === headerText || Object.keys(fields).length === 0)
-      return skipped.push({ row, text });
+    if (index < header?.end || text === headerText || Object.keys(fields).length === 0) {
+      skipped.push({ row, text });
+      continue;
+    }
     rows.push({
       row,
       text,
       cells: Object.fromEntries(names.map((field) => [field, cells[fields[field]] ?? null])),
       overflows: cells.length > header?.width,
     });
-  });
+  }
   return { rows, skipped };
 }
 
@@ -108,7 +116,7 @@ function splitRows(sheet, firstHeader, firstFields, { columns, matcher, canRemap
 export async function readTable(bytes, { columns, guesses = {}, choice = {}, limits: ownLimits }) {
   const limits = { ...DEFAULT_LIMITS, ...ownLimits };
   const matcher = headingMatcher(columns);
-  const sheets = (await readSheets(bytes, limits, matcher))
+  const sheets = (await runExclusively(readSheets, bytes, limits, matcher))
     .filter(({ rows }) => rows.length)
     .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows, matcher) }));
   if (sheets.length === 0) throw invalidField('file', 'This file is empty.');
@@ -119,7 +127,9 @@ export async function readTable(bytes, { columns, guesses = {}, choice = {}, lim
   if (body.length > limits.rows) throw tooManyRows(limits);
 
   const fields = withChoices(header?.fields ?? guessFields(body, guesses), choice.columns, columns);
-  const { rows, skipped } = splitRows(sheet, header, fields, { columns, matcher, canRemap: !choice.columns });
+  const { rows, skipped } = await inSlices(
+    splitRows(sheet, header, fields, { columns, matcher, canRemap: !choice.columns }),
+  );
   const unreadSheets = sheets.filter((other) => other !== sheet && hasTable(other) && !isAside(other));
   const missing = matcher.missing(fields);
 

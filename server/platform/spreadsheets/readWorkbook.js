@@ -1,10 +1,8 @@
-import { buffer } from 'node:stream/consumers';
 import { zipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
-import { ApiError, invalidField, tooLarge } from '../errors.js';
-import { tidyCells } from './cells.js';
-import { megabytes } from './limits.js';
+import { ApiError, invalidField } from '../errors.js';
+import { tooLargeUnpacked } from './limits.js';
+import { runParser } from './runParser.js';
 import { surveyWorkbook } from './surveyWorkbook.js';
 
 // The library reads a failed formula as empty, which would turn a price of #DIV/0! into "not available".
@@ -18,11 +16,10 @@ async function unpackXml(bytes, limits) {
   let unpackedBytes = 0;
   for await (const entry of archive.eachEntry()) {
     unpackedBytes += entry.uncompressedSize;
-    if (unpackedBytes > limits.unpackedBytes) {
-      throw tooLarge(`A spreadsheet can hold at most ${megabytes(limits.unpackedBytes)} when unpacked.`);
-    }
+    if (unpackedBytes > limits.unpackedBytes) throw tooLargeUnpacked(limits);
     if (/^xl\/.+\.xml(\.rels)?$/.test(entry.fileName)) {
-      parts.set(entry.fileName, withErrorsAsText(await buffer(await archive.openReadStreamPromise(entry))));
+      const stream = await archive.openReadStreamPromise(entry);
+      parts.set(entry.fileName, withErrorsAsText(Buffer.concat(await stream.toArray())));
     }
   }
   return parts;
@@ -34,15 +31,10 @@ export async function readWorkbook(bytes, limits) {
     const parts = await unpackXml(bytes, limits);
     const { hiddenSheets } = await surveyWorkbook(parts, limits);
     // The library has no limits of its own, so it is given only the parts that were measured.
-    const measured = zipSync(Object.fromEntries(parts), { level: 0 });
-    const sheets = await readExcelFile(Buffer.from(measured.buffer, measured.byteOffset, measured.length));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      hidden: hiddenSheets.has(sheet),
-      rows: data
-        .map((values, index) => ({ row: index + 1, cells: tidyCells(values) }))
-        .filter(({ cells }) => cells.length),
-    }));
+    const archive = zipSync(Object.fromEntries(parts), { level: 0 });
+    parts.clear();
+    const sheets = await runParser('./parseXlsx.js', archive, { limits });
+    return sheets.map((sheet) => ({ ...sheet, hidden: hiddenSheets.has(sheet.name) }));
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw invalidField('file', 'This file is damaged or is not an Excel workbook. Save as .xlsx and try again.');

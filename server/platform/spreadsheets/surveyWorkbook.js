@@ -3,12 +3,14 @@ import { StringDecoder } from 'node:string_decoder';
 import { setImmediate } from 'node:timers/promises';
 import { Parser } from 'saxen';
 import { tooLarge } from '../errors.js';
-import { MOST_COLUMNS, MOST_SHEETS, tooManyColumns, tooManyRows } from './limits.js';
+import { megabytes, MOST_COLUMNS, MOST_SHEETS, tooManyColumns, tooManyRows } from './limits.js';
 
 // Leaves room for a look-up sheet beside the table, and for borders drawn down to a sheet's last row.
 const SPARE_CELLS = 3_000_000;
 const CELLS_PER_ROW = 50;
 const SLICE_BYTES = 256 * 1024;
+// The parser rescans an unfinished element with each slice, which takes time quadratic in the element's size.
+const MAX_ELEMENT_BYTES = 2 ** 20;
 
 const localName = (name) => name.slice(name.indexOf(':') + 1);
 
@@ -25,9 +27,16 @@ function parseAddress(address) {
 async function forEachTag(xml, handlers) {
   const parser = new Parser();
   const decoder = new StringDecoder();
-  parser.on('openTag', (name, attributes, decode) => handlers.get(localName(name))?.(attributes(), decode));
+  let bytesWithoutTag = 0;
+  parser.on('openTag', (name, attributes, decode) => {
+    bytesWithoutTag = 0;
+    handlers.get(localName(name))?.(attributes(), decode);
+  });
   for (let start = 0; start < xml.length; start += SLICE_BYTES) {
+    bytesWithoutTag += SLICE_BYTES;
     parser.write(decoder.write(xml.subarray(start, start + SLICE_BYTES)));
+    if (bytesWithoutTag > MAX_ELEMENT_BYTES)
+      throw tooLarge(`A value in a workbook can be at most ${megabytes(MAX_ELEMENT_BYTES)}.`);
     await setImmediate();
   }
   parser.end();

@@ -1,4 +1,6 @@
 import { isValidImo } from '#domain/imo.js';
+import { messagesByField } from '#domain/schemas/messages.js';
+import { vesselSchema } from '#domain/schemas/vessels.js';
 import { cellText, isPlaceholder, readTable, sortRows } from '#platform/spreadsheets/index.js';
 import { flagOf, FLEET_COLUMNS, FLEET_GUESSES, imoOf, readWholeNumber } from './fleetColumns.js';
 import { vesselTypeOf } from './vesselTypeOf.js';
@@ -43,12 +45,14 @@ export async function readFleetList(bytes, choice = {}) {
       flag: isPlaceholder(cells.flag) ? null : flagOf(cells.flag),
       dwt: Math.round(readWholeNumber(tonnage(cells.dwt)).value) || null,
     };
+    const { error } = vesselSchema.safeParse(ship);
+    const schemaMessages = error ? messagesByField(error) : {};
     const messages = {
-      name: !ship.name && 'There is no name.',
+      name: ship.name ? schemaMessages.name : 'There is no name.',
       imo: imoProblem(cells.imo, ship.imo, rowByImo.get(ship.imo)),
       type: !ship.type && lacking(cells.type, 'ship type'),
       flag: !ship.flag && lacking(cells.flag, 'flag'),
-      dwt: !ship.dwt && lacking(cells.dwt, 'DWT'),
+      dwt: ship.dwt ? schemaMessages.dwt : lacking(cells.dwt, 'DWT'),
     };
     if (!rowByImo.has(ship.imo)) rowByImo.set(ship.imo, row);
     return {

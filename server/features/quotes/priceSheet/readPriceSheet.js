@@ -1,3 +1,4 @@
+import { QUOTE_LINE_TEXT_LENGTHS } from '#domain/schemas/quotes.js';
 import { cellText, isPlaceholder, readTable, sortRows } from '#platform/spreadsheets/index.js';
 import { lineFinder } from './matchRows.js';
 import { currencyNamedIn, priceReader, quantityReader } from './priceCells.js';
@@ -31,6 +32,11 @@ function lineProblem(candidates, earlierRow) {
   if (candidates.length > 1) return 'Several lines of the request read like this row. Price them in the editor.';
   return earlierRow && `Row ${earlierRow} is for the same line.`;
 }
+
+const findLengthProblems = (cells) =>
+  Object.entries(QUOTE_LINE_TEXT_LENGTHS)
+    .filter(([field, maxLength]) => cellText(cells[field]).length > maxLength)
+    .map(([field, maxLength]) => ({ field, message: `The ${field} is longer than ${maxLength} characters.` }));
 
 /**
  * Reads a filled price sheet for a request's presented `lines`. A currency in the price's heading wins over the one
@@ -70,6 +76,7 @@ export async function readPriceSheet(bytes, lines, { currency: expected, ...choi
         message && { field: 'rfqLineId', message },
         available && price.problem && { field: 'unitPrice', ...price.problem },
         available && qty.problem && { field: 'qty', ...qty.problem },
+        ...findLengthProblems(cells),
       ].filter(Boolean),
     };
   }
