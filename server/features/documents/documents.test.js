@@ -118,6 +118,19 @@ it.each(['jpeg', 'png', 'webp'])(
   },
 );
 
+it.each([3, 5, 6, 8])('stores the upright pixels of a photo with EXIF orientation %i', async (orientation) => {
+  const raw = { width: 300, height: 200, channels: 4 };
+  const bytes = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .withMetadata({ orientation })
+    .png()
+    .toBuffer();
+  const expectedPixels = await sharp(bytes).autoOrient().raw().toBuffer();
+  const storedPixels = await sharp(await storedAgain({ name: 'Photo', bytes }))
+    .raw()
+    .toBuffer();
+  expect(storedPixels.equals(expectedPixels)).toBe(true);
+});
+
 it('has a thumbnail for an image', async () => {
   const { id, hasThumbnail } = await owner.upload(createCrate(), await photoFile());
   expect(hasThumbnail).toBe(true);

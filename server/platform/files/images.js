@@ -1,16 +1,40 @@
+import { execFile } from 'node:child_process';
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import pLimit from 'p-limit';
+import { groupThousands } from '#domain/decimal.js';
+import { LIMITS } from '#domain/limits.js';
+import { tooLarge } from '../errors.js';
 
-export const MOST_MEGAPIXELS = 110;
 const THUMBNAIL = { width: 240, height: 240, quality: 70 };
+const TILED_TIFF = { tile: true, tileWidth: 128, tileHeight: 128, compression: 'none' };
+const ROTATE_SCRIPT = fileURLToPath(new URL('rotatePhotoProcess.js', import.meta.url));
 
-// Turning a photo holds all of its pixels in memory, so photos take turns.
-const oneAtATime = pLimit(1);
+// One image at a time, so that concurrent uploads do not multiply the decoder's memory.
+const runExclusively = pLimit(1);
 
-function withImage(source, work) {
-  return oneAtATime(async () => {
+function assertWithinPixelLimits({ width, height, format, isProgressive }) {
+  // These decoders buffer the whole image. The others stream it by rows.
+  const isBuffered = isProgressive || format === 'webp';
+  const maxMegapixels = isBuffered ? LIMITS.bufferedImageMegapixels : LIMITS.imageMegapixels;
+  if (width * height > maxMegapixels * 1e6) {
+    throw tooLarge(`An image${isBuffered ? ' of this kind' : ''} can have at most ${maxMegapixels} megapixels.`);
+  }
+  if (Math.max(width, height) > LIMITS.imageSidePixels) {
+    throw tooLarge(`An image can be at most ${groupThousands(LIMITS.imageSidePixels)} pixels wide or high.`);
+  }
+}
+
+/** Calls `transform(image, metadata)` with a sharp instance for `source`, once its header is within the limits. */
+function withImage(source, transform, inputOptions) {
+  return runExclusively(async () => {
     const { default: sharp } = await import('sharp');
     sharp.cache(false);
-    return work(sharp(source, { autoOrient: true, failOn: 'error', limitInputPixels: MOST_MEGAPIXELS * 1e6 }));
+    const image = sharp(source, { autoOrient: true, failOn: 'error', limitInputPixels: false, ...inputOptions });
+    const metadata = await image.metadata();
+    assertWithinPixelLimits(metadata);
+    return transform(image, metadata);
   });
 }
 
@@ -20,27 +44,42 @@ const GPS_ENTRY = /882500(04|0d)00000001|2588(04|0d)0001000000/;
 const PLACE_ENTRY = /1c025[ac]/;
 const PLACE_WORDS = /GPS|Location|photoshop:City|Raw profile type (exif|APP1|xmp)/i;
 
-function needsCleaning({ orientation = 1, exif, iptc, xmp, comments = [] }) {
+function hasLocation({ exif, iptc, xmp, comments = [] }) {
   const notes = [xmp, ...comments.map(({ keyword }) => keyword)].join();
-  return (
-    orientation > 1 ||
-    GPS_ENTRY.test(exif?.toString('hex')) ||
-    PLACE_ENTRY.test(iptc?.toString('hex')) ||
-    PLACE_WORDS.test(notes)
-  );
+  return GPS_ENTRY.test(exif?.toString('hex')) || PLACE_ENTRY.test(iptc?.toString('hex')) || PLACE_WORDS.test(notes);
 }
 
-/** Writes an upright copy without metadata to `target` and gives true, if the photo is turned or says where it was taken. */
-export const writeCleanPhoto = (source, target) =>
-  withImage(source, async (image) => {
-    const metadata = await image.metadata();
-    if (!needsCleaning(metadata)) return false;
-    await image
-      .keepIccProfile()
-      .toFormat(metadata.format, metadata.format === 'png' ? {} : { quality: 90, optimiseCoding: false })
-      .toFile(target);
-    return true;
-  });
+const writeWithoutMetadata = (image, target, format) =>
+  image
+    .keepIccProfile()
+    .toFormat(format, format === 'png' ? {} : { quality: 90, optimiseCoding: false })
+    .toFile(target);
+
+/** To rotate a JPEG or PNG, sharp buffers all of its pixels. From a tiled TIFF it reads only the tiles that it needs. */
+export async function rotateThroughTiles({ source, tiledPath, target, format }) {
+  await withImage(source, (image) => image.keepMetadata().tiff(TILED_TIFF).toFile(tiledPath), { autoOrient: false });
+  await withImage(tiledPath, (image) => writeWithoutMetadata(image, target, format), { sequentialRead: false });
+}
+
+// A process returns its memory when it exits. In the server, each of the decoder's threads would keep its buffers.
+async function rotateInChildProcess(source, target, format) {
+  const task = { source, tiledPath: `${target}.tiff`, target, format };
+  try {
+    await promisify(execFile)(process.execPath, [ROTATE_SCRIPT, JSON.stringify(task)]);
+  } finally {
+    await rm(task.tiledPath, { force: true });
+  }
+}
+
+/** Writes an upright copy without metadata to `target` and returns true, if the photo is rotated or has a location. */
+export async function writeCleanPhoto(source, target) {
+  const metadata = await withImage(source, (_, header) => header);
+  const { format, orientation } = metadata;
+  if (orientation > 1) await runExclusively(rotateInChildProcess, source, target, format);
+  else if (hasLocation(metadata)) await withImage(source, (image) => writeWithoutMetadata(image, target, format));
+  else return false;
+  return true;
+}
 
 /** Writes a JPEG of exactly this size and without metadata, cut from the middle of the image. */
 export const writeCropped = (source, target, { width, height, quality }) =>

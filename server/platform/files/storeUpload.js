@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { rm, stat } from 'node:fs/promises';
 import { DOCUMENT_TYPES, isImage } from '#domain/documents.js';
-import { invalidField, tooLarge } from '../errors.js';
+import { ApiError, invalidField } from '../errors.js';
 import { fileStore } from './fileStore.js';
-import { MOST_MEGAPIXELS, writeCleanPhoto, writeCropped, writeThumbnail } from './images.js';
+import { writeCleanPhoto, writeCropped, writeThumbnail } from './images.js';
 
 const LONGEST_NAME = 150;
 
@@ -27,7 +27,7 @@ async function checkedType(path, imagesOnly) {
 }
 
 function refuseImage(error) {
-  if (/pixel limit/.test(error.message)) throw tooLarge(`An image can have at most ${MOST_MEGAPIXELS} megapixels.`);
+  if (error instanceof ApiError) throw error;
   if (/No space left/.test(error.message)) throw Object.assign(error, { code: 'ENOSPC' });
   throw invalidField('file', 'This image is damaged and cannot be opened.');
 }

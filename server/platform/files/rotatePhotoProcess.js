@@ -1,0 +1,3 @@
+import { rotateThroughTiles } from './images.js';
+
+await rotateThroughTiles(JSON.parse(process.argv[2]));
