@@ -18,31 +18,35 @@ async function readSection(folderName) {
   return { category, families: topics.flatMap((topic) => topic.default), ledger, ledgerFile };
 }
 
+const listSectionDirectories = () =>
+  readdirSync(SECTIONS_FOLDER)
+    .filter((name) => /^\d\d-/.test(name))
+    .sort();
+
 /** Each section as it is written: `{category, families, ledger, ledgerFile}`. */
-export const readSections = () =>
-  Promise.all(
-    readdirSync(SECTIONS_FOLDER)
-      .filter((name) => /^\d\d-/.test(name))
-      .sort()
-      .map(readSection),
-  );
+export const readSections = () => Promise.all(listSectionDirectories().map(readSection));
+
+function expandFamilies({ category, families, ledger }) {
+  const codeByName = readLedger(ledger);
+  return families
+    .map((family) => {
+      const { unit, description } = family;
+      const items = itemNames(family).map((name) => ({
+        code: codeByName.get(name),
+        name,
+        category,
+        unit,
+        description,
+      }));
+      return { ...family, items: items.filter(({ code }) => code) };
+    })
+    .filter(({ items }) => items.length > 0);
+}
 
 /** The starter catalogue's families, each with its `items`. An item is left out until the ledger has a code for it. */
 export async function loadStarterFamilies() {
-  return (await readSections()).flatMap(({ category, families, ledger }) => {
-    const codeByName = readLedger(ledger);
-    return families
-      .map((family) => {
-        const { unit, description } = family;
-        const items = itemNames(family).map((name) => ({
-          code: codeByName.get(name),
-          name,
-          category,
-          unit,
-          description,
-        }));
-        return { ...family, items: items.filter(({ code }) => code) };
-      })
-      .filter(({ items }) => items.length > 0);
-  });
+  const families = [];
+  // One section at a time, so that the event loop runs between them.
+  for (const directory of listSectionDirectories()) families.push(...expandFamilies(await readSection(directory)));
+  return families;
 }

@@ -11,7 +11,7 @@ export default [
   { name: 'Beef shank', unit: 'kg', description: 'Shin for soup and stew.', aka: ['bulalo', 'osso buco', 'beef shin'], made: ['{bone-in|boneless}, frozen'] },
   { name: 'Beef short ribs', unit: 'kg', description: 'Meaty ribs for braising.', aka: ['beef spare ribs'], made: ['frozen'] },
   { name: 'T-bone steak', unit: 'kg', description: 'Cut beef steaks on the bone.', aka: ['porterhouse', 'beef steak'], made: ['frozen'] },
-  { name: 'Minced beef', unit: 'kg', description: 'Mince in small packs.', aka: ['ground beef', 'giniling', 'minced meat'], made: ['{frozen|halal, frozen}'] },
+  { name: 'Minced beef', unit: 'kg', description: 'Mince in small packs.', aka: ['ground beef', 'giniling', 'minced meat'], made: ['{frozen|halal, frozen|lean, frozen}'] },
   { name: 'Oxtail', unit: 'kg', description: 'Jointed tail for stew.', aka: ['beef tail'], made: ['frozen'] },
   { name: 'Beef offal', unit: 'kg', description: 'Cleaned and trimmed.', aka: ['ox offal', 'tuwalya'], made: ['{liver|tripe|tongue|heart|kidney}, frozen'] },
   { name: 'Beef bones', unit: 'kg', description: 'Sawn marrow bones for stock.', aka: ['soup bones'], made: ['frozen'] },

@@ -1,5 +1,5 @@
 export default [
-  { name: 'Stock pot', unit: 'piece', description: 'Deep lidded pot with two handles.', aka: ['soup pot', 'cooking pot', 'kaldero'], made: ['{stainless|aluminium}, {10|15|20|25|36|50} l'] },
+  { name: 'Stock pot', unit: 'piece', description: 'Deep lidded pot with two handles.', aka: ['soup pot', 'cooking pot', 'kaldero'], made: ['{stainless|aluminium}, {10|15|20|25|30|36|40|50} l'] },
   { name: 'Casserole pot', unit: 'piece', description: 'Wide lidded pot for stews.', aka: ['stew pot', 'stew pan'], made: ['{stainless|aluminium}, {24|28|32|36|40} cm'] },
   { name: 'Saucepan', unit: 'piece', description: 'Long-handled pan with a lid.', aka: ['sauce pan'], made: ['{stainless|aluminium|non-stick}, {16|18|20|24|28} cm'] },
   { name: 'Frying pan', unit: 'piece', description: 'Flat heavy base for an electric range.', aka: ['fry pan', 'skillet', 'Teflon pan'], made: ['{non-stick|stainless|carbon steel}, {20|24|26|28|30|32|36|40} cm', 'cast iron, {20|26|30} cm'] },

@@ -6,7 +6,7 @@ export default [
   { name: 'Rain jacket', unit: 'piece', description: 'Hooded waterproof jacket.', aka: ['windbreaker'], made: [`{yellow|orange|navy}, ${SIZES}`] },
   { name: 'Rain trousers', unit: 'piece', description: 'Waterproof overtrousers.', aka: ['rain pants'], made: [`{yellow|orange|navy}, ${SIZES}`] },
   { name: "Sou'wester", unit: 'piece', description: 'Waterproof hat with a long back brim.', aka: ['rain hat'], made: ['{M|L|XL}'] },
-  { name: 'Winter parka', unit: 'piece', description: 'Padded hooded jacket with reflective tape.', aka: ['winter jacket', 'cold weather jacket', 'pilot jacket'], made: [`{orange|navy|yellow}, ${SIZES}`] },
+  { name: 'Winter parka', unit: 'piece', description: 'Padded hooded jacket with reflective tape.', aka: ['winter jacket', 'cold weather jacket', 'pilot jacket'], made: [`{orange|navy|yellow}, ${SIZES}`, `high-visibility {orange|yellow}, ${SIZES}`] },
   { name: 'Winter trousers', unit: 'piece', description: 'Padded windproof trousers.', aka: ['insulated pants'], made: [`{orange|navy}, ${SIZES}`] },
   { name: 'Freezer jacket', unit: 'piece', description: 'For work in the provision cold rooms.', aka: ['cold room jacket'], made: [SIZES] },
   { name: 'Fleece jacket', unit: 'piece', description: 'Zipped warm middle layer.', made: [`{navy|black}, ${SIZES}`] },

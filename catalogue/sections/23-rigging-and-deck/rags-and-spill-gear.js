@@ -15,7 +15,7 @@ export default [
   { name: 'Oil containment boom', unit: 'length', description: 'Floating barrier with a ballasted skirt.', aka: ['oil fence'], made: ['{450|750} mm × {15|25} m'] },
   { name: 'Oily waste disposal bag', unit: 'pack', description: 'Thick bags for used sorbents.', aka: ['SOPEP bag'], made: ['{100|200} l, pack of 25'] },
   { name: 'Scupper plug', unit: 'piece', description: 'Expanding rubber plug that seals a deck drain during bunkering.', aka: ['deck drain plug', 'scupper stopper'], made: ['{30–45|45–65|52–75|65–85|85–110|90–115|110–135|135–160|160–185} mm'] },
-  { name: 'Wooden plug', unit: 'piece', description: 'Tapered softwood bung for damage control.', aka: ['wooden bung', 'leak stopper'], made: ['{25|50|75|100|125|150|200} mm'] },
+  { name: 'Wooden plug', unit: 'piece', description: 'Tapered softwood bung for damage control.', aka: ['wooden bung', 'wooden scupper plug', 'leak stopper'], made: ['{25|50|75|100|125|150|200} mm'] },
   { name: 'Drip tray', unit: 'piece', description: 'Portable tray for catching leaks.', aka: ['oil pan', 'save-all'], made: ['{galvanised|polyethylene}, {10|20|40|60} l'] },
   { name: 'Spill pallet', unit: 'piece', description: 'Bunded stand for oil and chemical drums.', made: ['{1|2|4} drum'] },
 ];

@@ -10,7 +10,7 @@ export default [
   { name: 'Graphite grease', unit: 'can', description: 'Grease for slides and threads.', made: ['{500 g|1 kg|5 kg}'] },
   { name: 'Silicone grease', unit: 'tube', description: 'Lubricant for O-rings and rubber seals.', aka: ['O-ring grease', 'Molykote 111', 'dielectric grease'], made: ['{50|100|400} g'] },
   { name: 'Technical petroleum jelly', unit: 'can', description: 'Protects battery terminals and door rubbers.', aka: ['industrial Vaseline'], made: ['{500 g|1 kg|5 kg}'] },
-  { name: 'Anti-seize compound', unit: 'can', description: 'Keeps hot or wet threads from seizing.', aka: ['Never-Seez', 'Copaslip', 'copper paste', 'Molykote 1000', 'antiseize'], made: ['{copper|nickel|aluminium|ceramic}, {250 g|500 g|1 kg|400 ml aerosol}'] },
+  { name: 'Anti-seize compound', unit: 'can', description: 'Keeps hot or wet threads from seizing.', aka: ['Never-Seez', 'Copaslip', 'copper paste', 'copper slip', 'copper grease', 'Molykote 1000', 'antiseize'], made: ['{copper|nickel|aluminium|ceramic}, {250 g|500 g|1 kg|400 ml aerosol}'] },
   { name: 'Molybdenum assembly paste', unit: 'can', description: 'Running-in paste for press fits and studs.', aka: ['Molykote G-n', 'moly paste'], made: ['{250 g|500 g|1 kg}'] },
   { name: 'Lubricant spray', unit: 'can', description: '400 ml aerosol for small mechanisms.', aka: ['spray grease'], made: ['{silicone|PTFE|dry molybdenum|graphite|white lithium|chain and wire}'] },
   { name: 'Graphite powder', unit: 'can', description: 'Dry lubricant for locks and gaskets.', aka: ['flake graphite'], made: ['{100 g|500 g|1 kg}'] },

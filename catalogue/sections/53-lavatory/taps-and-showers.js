@@ -13,7 +13,7 @@ export default [
   { name: 'Shower head', unit: 'piece', description: 'With a standard 1/2" thread.', aka: ['shower rose', 'hand shower', 'telephone shower'], made: ['{hand-held|fixed}, {standard|water-saving}'] },
   { name: 'Shower hose', unit: 'piece', description: 'With 1/2" nuts at both ends.', aka: ['flexible shower tube'], made: ['{stainless|PVC}, {1.2|1.5|2} m'] },
   { name: 'Shower holder', unit: 'piece', description: 'Carries a hand shower.', made: ['{wall bracket|slide rail}'] },
-  { name: 'Shower curtain', unit: 'piece', description: 'Waterproof curtain with eyelets.', aka: ['bath curtain'], made: ['{polyester|PEVA}, {white|blue}, {90 × 180|120 × 180|180 × 180|180 × 200} cm'] },
+  { name: 'Shower curtain', unit: 'piece', description: 'Waterproof curtain with eyelets.', aka: ['bath curtain'], made: ['{polyester|PEVA}, {white|blue}, {90 × 180|120 × 180|180 × 180|180 × 200} cm', '{polyester|PEVA}, {white|blue}, {180 × 180|180 × 200} cm, with hooks'] },
   { name: 'Shower curtain rings', unit: 'pack', description: 'Twelve to a pack.', aka: ['shower curtain hooks'], made: ['{plastic|stainless}'] },
   { name: 'Shower curtain rail', unit: 'piece', description: 'Telescopic rod.', aka: ['shower rod'], made: ['{70–120|120–200} cm'] },
   { name: 'Basin trap', unit: 'piece', description: 'Water seal under a basin or sink.', aka: ['siphon', 'sink trap'], made: ['{bottle|P-trap}, {plastic|chromed brass}, {1-1/4|1-1/2}"', 'flexible, plastic, {1-1/4|1-1/2}"'] },

@@ -9,7 +9,7 @@ export default [
   { name: 'Portable submersible pump', unit: 'piece', description: 'Electric pump for draining holds and tanks. State head and frequency.', aka: ['sump pump', 'dewatering pump'], made: [`{1"|1-1/2"|2"}, ${VOLTS}`, '{2"|3"|4"}, 440 V'] },
   { name: 'Engine-driven water pump', unit: 'piece', description: 'Portable self-priming pump in a frame.', aka: ['salvage pump'], made: ['{diesel|petrol}, {2"|3"|4"}'] },
   { name: 'Portable eductor', unit: 'piece', description: 'Water-driven ejector for stripping holds and lockers.', aka: ['portable ejector'], made: ['{1-1/2"|2"|2-1/2"}'] },
-  { name: 'Portable electric ventilation fan', unit: 'piece', description: 'Axial fan for tanks and enclosed spaces.', aka: ['portable blower', 'air blower', 'tank ventilator'], made: [`{standard|explosion-proof}, {200|300|400} mm, ${VOLTS}`] },
+  { name: 'Portable electric ventilation fan', unit: 'piece', description: 'Axial fan for tanks and enclosed spaces.', aka: ['portable blower', 'air blower', 'tank ventilator'], made: [`{standard|explosion-proof}, {200|300|400} mm, ${VOLTS}`, `standard, {200|300} mm, ${VOLTS}, with 10 m duct`] },
   { name: 'Portable pneumatic ventilation fan', unit: 'piece', description: 'Air-driven fan for hazardous spaces.', aka: ['air driven blower'], made: ['{300|400} mm'] },
   { name: 'Water-driven gas freeing fan', unit: 'piece', description: 'Turbine fan for a 318 mm tank cleaning opening.', aka: ['gas free fan'] },
   { name: 'Venturi air mover', unit: 'piece', description: 'Compressed-air ventilator with no moving parts.', aka: ['air horn blower'], made: ['{3"|6"|8"}'] },

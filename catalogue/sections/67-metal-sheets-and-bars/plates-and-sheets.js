@@ -16,6 +16,7 @@ export default [
   { name: 'Expanded metal', unit: 'sheet', description: 'Diamond mesh for guards and walkways.', aka: ['expanded mesh'], made: ['{steel|galvanised|stainless 304}, {1.5|3|4.5} mm, 1220 × 2440 mm'] },
   { name: 'Floor grating', unit: 'sheet', description: 'Open panel for walkways and platforms.', aka: ['walkway grating', 'FRP grating'], made: ['{galvanised steel|GRP}, {25|30|38} mm deep, {1000 × 1000|1000 × 2000} mm'] },
   { name: 'Shim stock', unit: 'roll', description: 'Precision foil for aligning machinery.', aka: ['shim plate', 'shim sheet', 'liner sheet'], made: ['{brass|steel|stainless|copper}, {0.025|0.05|0.1|0.15|0.2|0.25|0.3|0.4|0.5} mm, 150 mm × 2.5 m'] },
+  { name: 'Shim stock assortment', unit: 'set', description: 'Sheets of precision foil in mixed thicknesses.', made: ['{brass|steel|stainless}'] },
   { name: 'Slotted shim set', unit: 'set', description: 'Pre-cut stainless shims of mixed thickness for motor feet.', aka: ['alignment shims', 'assorted shims'], made: ['{50 × 50|75 × 75|100 × 100} mm'] },
   { name: 'Woven wire mesh', unit: 'm', description: 'Gauze 1 m wide for strainers and vent flame screens.', aka: ['wire gauze', 'wire net', 'flame screen mesh', 'filter mesh', 'wire cloth', 'strainer mesh'], made: ['{stainless 304|stainless 316|brass|copper}, {10|16|20|24|30|40|50|60|80|100|120|150|200} mesh'] },
   { name: 'Welded wire mesh', unit: 'm', description: 'Square mesh 1 m wide for guards and ventilator screens.', aka: ['rat screen', 'wire netting'], made: ['{galvanised|stainless 304}, {6|13|25|50} mm opening'] },

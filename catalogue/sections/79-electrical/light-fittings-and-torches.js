@@ -1,5 +1,5 @@
 export default [
-  { name: 'LED floodlight', unit: 'piece', description: 'Weatherproof floodlight for decks, cranes and holds.', aka: ['flood light', 'deck light', 'LED projector'], made: ['IP66, {110 V|220 V}, {20|30|50|100|150|200|300|400} W', 'IP66, 24 V DC, {10|20|30|50} W'] },
+  { name: 'LED floodlight', unit: 'piece', description: 'Weatherproof floodlight for decks, cranes and holds.', aka: ['flood light', 'deck light', 'LED projector'], made: ['IP66, {110 V|220 V}, {20|30|50|100|150|200|300|400} W', 'IP66, 24 V DC, {10|20|30|50} W', 'IP67, {110 V|220 V}, {50|100|150|200|300} W'] },
   { name: 'Floodlight fitting', unit: 'piece', description: 'Marine floodlight for a halogen or discharge lamp.', aka: ['flood light fixture'], made: ['halogen, 220 V, {300|500|1000} W', '{sodium|metal halide}, 220 V, {250|400|1000} W'] },
   { name: 'Fluorescent light fitting', unit: 'piece', description: 'Marine luminaire for straight tubes.', aka: ['tube light fixture', 'ceiling light'], made: ['{watertight|cabin ceiling|explosion-proof}, 220 V, {1|2} × {18|20|36|40} W'] },
   { name: 'LED light fitting', unit: 'piece', description: 'Linear luminaire with built-in LEDs.', aka: ['LED batten', 'LED fixture'], made: ['{watertight|cabin ceiling|explosion-proof}, 220 V, {20 W, 600 mm|40 W, 1200 mm}'] },

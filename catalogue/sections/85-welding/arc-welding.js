@@ -7,7 +7,7 @@ export default [
   { name: 'Welding cable', unit: 'm', description: 'Very flexible rubber-covered copper cable.', aka: ['welding lead', 'H01N2-D'], made: ['{16|25|35|38|50|60|70|95} mm²'] },
   { name: 'Welding cable connector', unit: 'piece', description: 'Twist-lock connector for welding leads.', aka: ['Dinse connector', 'welding cable joint'], made: ['{male|female|panel socket}, {10–25|35–50|70–95} mm²'] },
   { name: 'Electrode holder', unit: 'piece', description: 'Insulated handle for stick electrodes.', aka: ['welding holder', 'stinger', 'welding handle'], made: ['{jaw|twist} type, {200|300|400|500} A'] },
-  { name: 'Welding earth clamp', unit: 'piece', description: 'Connects the return cable to the work.', aka: ['ground clamp', 'return clamp'], made: ['{spring|screw|magnetic}, {200|300|500|600} A'] },
+  { name: 'Welding earth clamp', unit: 'piece', description: 'Connects the return cable to the work.', aka: ['ground clamp', 'return clamp'], made: ['{spring|screw|magnetic}, {200|300|400|500|600} A'] },
   { name: 'Electrode drying oven', unit: 'piece', description: 'Keeps low hydrogen electrodes dry.', aka: ['rod oven', 'electrode quiver', 'electrode dryer'], made: ['{5|10|20} kg, {110|220} V'] },
   { name: 'TIG torch', unit: 'piece', description: 'Air-cooled torch with its hose.', aka: ['argon torch'], made: ['{WP-9|WP-17|WP-26}, {4|8} m'] },
   { name: 'TIG ceramic nozzle', unit: 'piece', description: 'Gas cup for a TIG torch.', aka: ['alumina cup'], made: ['size {4|5|6|7|8|10}'] },

@@ -21,5 +21,6 @@ export default [
   { name: 'Automatic condensate drain', unit: 'piece', description: 'Empties water from air receivers and filters.', aka: ['auto drain'], made: ['{float|timer, 220 V|timer, 24 V}, 1/2" BSP'] },
   { name: 'Air filter regulator', unit: 'piece', description: 'Cleans compressed air and holds it at a set pressure.', aka: ['air regulator', 'air pressure regulator', 'FRL unit', 'air service unit'], made: ['{with|without} lubricator, {1/4"|3/8"|1/2"|3/4"|1"} BSP'] },
   { name: 'Air line lubricator', unit: 'piece', description: 'Feeds oil mist to air tools.', aka: ['inline oiler'], made: ['{1/4"|3/8"|1/2"|3/4"|1"} BSP'] },
-  { name: 'Tube cleaning brush', unit: 'piece', description: 'Threaded brush for cooler, condenser and boiler tubes.', aka: ['tube brush', 'condenser brush', 'boiler tube brush'], made: ['{nylon|brass|steel}, {8|10|12|14|16|19|25|32|38|50} mm'] },
+  { name: 'Tube cleaning brush', unit: 'piece', description: 'Threaded brush for cooler, condenser and boiler tubes.', aka: ['tube brush', 'condenser brush'], made: ['{nylon|brass|steel}, {8|10|12|14|16|19|25|32|38|50} mm'] },
+  { name: 'Boiler tube brush', unit: 'piece', description: 'Double-spiral steel wire brush for soot in smoke tubes.', aka: ['flue brush'], made: ['{32|38|45|50|63|75} mm'] },
 ];

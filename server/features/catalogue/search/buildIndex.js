@@ -1,10 +1,8 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { inSlices } from '#platform/inSlices.js';
 import { sortCodes } from './codes.js';
 import { readName, readTerms } from './labels.js';
 import { Tally } from './Tally.js';
 import { Vocabulary } from './Vocabulary.js';
-
-const ITEMS_PER_TURN = 4000;
 
 function post(terms, field, position) {
   for (const term of terms) {
@@ -57,23 +55,23 @@ function addFamily({ families, items, vocabulary }, read, { name, aka = [], desc
   families.push(family);
 }
 
-/**
- * Indexes families, each `{name, aka?, description?, items}`, whose items' names start with the family's. It pauses
- * now and then, so that a server keeps answering while it takes in a large list.
- */
-export async function buildIndex(families) {
+function* indexFamilies(families) {
   const index = { families: [], items: [], vocabulary: new Vocabulary() };
   const read = createReader(index.vocabulary);
-  let pausedAt = 0;
   for (const family of families) {
     addFamily(index, read, family);
-    if (index.items.length - pausedAt < ITEMS_PER_TURN) continue;
-    pausedAt = index.items.length;
-    await letOthersRun();
+    yield;
   }
 
   const familyOfItem = new Int32Array(index.items.length);
   index.families.forEach(({ start, end }, position) => familyOfItem.fill(position, start, end));
   index.vocabulary.finish(familyOfItem);
+  yield;
   return { ...index, familyOfItem, sortedCodes: sortCodes(index.items), tally: new Tally({ ...index, familyOfItem }) };
 }
+
+/**
+ * Indexes families, each `{name, aka?, description?, items}`, whose items' names start with the family's. It yields to
+ * the event loop, so that a server keeps answering while it indexes a large list.
+ */
+export const buildIndex = (families) => inSlices(indexFamilies(families));

@@ -15,9 +15,13 @@ const QUALITY = {
   longerWord: 0.45,
 };
 
+// Trying every split takes time quadratic in the length of the word.
+const MAX_JOINED_WORD_LENGTH = 40;
+
 export const isInNames = (term) => term?.uses > 0;
 
 function findSeam({ text, word }, vocabulary) {
+  if (text.length > MAX_JOINED_WORD_LENGTH) return 0;
   const term = vocabulary.get(word);
   const seam = vocabulary.seamOf(word);
   if (seam && (!isInNames(term) || (seam > 2 && text.length - seam > 2))) return seam;

@@ -30,6 +30,9 @@ it.each([
   ['safety helmet c/w chin strap', /^Safety helmet,/],
   ['plate mild steel 10mm 4x8 ft', /^Mild steel plate, 10 mm, 1220 × 2440 mm/],
   ['on', /^Onions/],
+  ['copper slip', /^Anti-seize compound, copper/],
+  ['triangle scraper', /^Triangular scraper/],
+  ['winter parka hi vis', /^Winter parka, high-visibility/],
   ['wd40', /^Penetrating oil/],
 ])('"%s" finds %s first', (line, name) => {
   expect(search([index], line).items[0].name).toMatch(name);

@@ -120,5 +120,13 @@ first, 1st
 square, sq
 flame retardant, fire retardant, fire resistant, flame resistant, fr
 mutton, lamb
+triangular, triangle
+rectangular, rectangle
+conical, cone
+fluorescent, fluoro
+temperature, temp
+molybdenum, moly
+fresh water, fw
+sea water, sw
 chequer, chequered, checker, checkered
 `;
