@@ -39,14 +39,25 @@ function parameters(route) {
 function requestBody({ body, upload }) {
   const schema = body && jsonSchema(body);
   const json = schema && { 'application/json': { schema } };
-  if (!upload) return json && { content: json };
+  const requiredFields = [...(upload && !upload.optional ? ['file'] : []), ...(schema?.required ?? [])];
+  const required = requiredFields.length > 0;
+  if (!upload) return json && { required, content: json };
   const properties = { file: { type: 'string', format: 'binary' }, ...schema?.properties };
   return {
-    content: { 'multipart/form-data': { schema: { type: 'object', properties } }, ...(upload.optional && json) },
+    required,
+    content: {
+      'multipart/form-data': { schema: { type: 'object', properties, required: requiredFields } },
+      ...(upload.optional && json),
+    },
   };
 }
 
+/** `POST /rfqs/:id/price-sheet` as `postRfqsIdPriceSheet`, which client generators use as a function name. */
+const buildOperationId = ({ method, path }) =>
+  method.toLowerCase() + path.replace(/\W+(\w)/g, (_, letter) => letter.toUpperCase());
+
 const operation = (route) => ({
+  operationId: buildOperationId(route),
   summary: route.summary,
   description: [route.description, `Who may call it: ${route.policy.description}`].filter(Boolean).join('\n\n'),
   tags: [route.path.split('/')[1]],
