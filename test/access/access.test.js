@@ -4,10 +4,9 @@ import { beforeAll, expect, it } from 'vitest';
 import { useConnectedServer } from '#test/useConnectedServer.js';
 import { loadFeatures } from '../../server/loadFeatures.js';
 import { CALLERS, createCast } from './cast.js';
+import { accessRows, callRoute } from './routeCalls.js';
 
 useConnectedServer();
-
-const rows = Object.values(import.meta.glob('./rows/*.js', { eager: true, import: 'default' })).flatMap(Object.entries);
 
 let sharedCast;
 beforeAll(async () => {
@@ -16,22 +15,20 @@ beforeAll(async () => {
 
 it('has one row for each route', async () => {
   const { routes } = await loadFeatures();
-  expect(rows.map(([signature]) => signature).sort()).toEqual(routes.map(({ signature }) => signature).sort());
+  expect(accessRows.map(([signature]) => signature).sort()).toEqual(routes.map(({ signature }) => signature).sort());
 });
 
-it.each(rows)('%s', async (signature, { statuses, arrange, changesCast }) => {
-  const [method, path] = signature.split(' ');
-  let cast;
+it.each(accessRows)('%s', async (signature, { statuses, arrange, changesCast }) => {
+  const [method] = signature.split(' ');
+  const cast = changesCast ? await createCast() : sharedCast;
   let request;
 
   async function callAs(pick) {
-    cast ??= changesCast ? await createCast() : sharedCast;
     request ??= await arrange(cast);
-    const { params = {}, query, secrets = [], body, file, fields } = request;
-    const address = `${path.replace(/:(\w+)/g, (_, name) => params[name])}?${new URLSearchParams(query)}`;
-    const answer = await pick({ ...cast, ...request }).call(method, address, { body, file, fields });
+    const { secrets = [] } = request;
+    const answer = await callRoute(pick({ ...cast, ...request }), signature, request);
     // A write that went through has used up what was arranged for it.
-    if (method !== 'GET' && answer.status < 300) cast = request = undefined;
+    if (method !== 'GET' && answer.status < 300) request = undefined;
     const text = JSON.stringify(answer.body ?? '');
     return {
       status: answer.status < 300 ? 200 : answer.status,

@@ -56,9 +56,13 @@ export default {
     body: { name: 'Nordkapp Shipping', roles: ['owner'], countryCode: 'NO' },
   })),
   'GET /time-zones': row(ANY_USER, ({ owner }) => ({ as: owner })),
-  'PATCH /company': row([401, 200, 200, 403, 200], ({ owner }) => ({
-    as: owner,
-    body: { paymentDays: 30 },
-    secrets: [owner.company.id],
-  })),
+  'PATCH /company': row(
+    [401, 200, 200, 403, 200],
+    ({ owner }) => ({
+      as: owner,
+      body: { paymentDays: 30 },
+      secrets: [owner.company.id],
+    }),
+    { changesCast: true },
+  ),
 };
