@@ -12,3 +12,8 @@ export async function hurryJobs(name) {
   queueChanges.emit('due');
   return count;
 }
+
+/** Makes the job worker of this process find no due job from now on. */
+export function pauseJobWorker() {
+  QueuedJob.findOne = async () => null;
+}
