@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import {
   boolean,
   day,
@@ -47,7 +48,13 @@ async function addFreight(schema) {
     dangerousGoodsDetails: nullable(text()),
   });
   await schema.addIndex('freight_requests', ['shipperId', 'createdAt', 'id']);
-  await schema.addIndex('freight_requests', ['status', 'createdAt', 'id', 'shipperId', 'mode', 'readyDate']);
+  await schema.addIndex('freight_requests', ['status', 'createdAt', 'id', 'shipperId', 'mode', 'readyDate'], {
+    name: 'freight_requests_inbox',
+  });
+  await schema.addIndex('freight_requests', ['createdAt', 'id'], {
+    name: 'freight_requests_decided',
+    where: { status: { [Op.ne]: 'open' } },
+  });
 
   await schema.createTable('freight_quotes', {
     ...bid('freight_requests'),
@@ -79,8 +86,11 @@ async function addFreight(schema) {
   });
   await schema.addIndex('shipments', ['freightQuoteId'], { unique: true });
   await schema.addIndex('shipments', ['requestId']);
-  await schema.addIndex('shipments', ['shipperId', 'createdAt', 'id', 'status']);
-  await schema.addIndex('shipments', ['forwarderId', 'createdAt', 'id', 'status']);
+  // These cover the list's filters and search, so that a count reads no table row.
+  for (const side of ['shipper', 'forwarder']) {
+    const fields = [`${side}Id`, 'createdAt', 'id', 'status', 'mode', 'subject', 'reference', 'documentNumber'];
+    await schema.addIndex('shipments', fields, { name: `shipments_by_${side}` });
+  }
 }
 
 async function addCharter(schema) {

@@ -12,7 +12,7 @@ import { quoteQueries, shipmentParties } from './market.js';
 import { assertQuotesFreight, findFreightRequest } from './policy.js';
 import { presentFreightQuote, presentFreightRequest } from './presenter.js';
 
-const SEARCHED = ['reference', 'cargo', 'originName', 'destinationName'];
+const SEARCHED = ['destinationName', 'originName', 'cargo', 'reference'];
 
 async function presentRequests(actor, requests) {
   const standingOf = await quoteQueries.standings(actor, requests);
@@ -37,7 +37,7 @@ function excludeStaleRequests(timeZone) {
 export function inInbox({ companyId, timeZone }, view) {
   const hasQuoted = view === 'quoted' || view === 'decided';
   const conditions = [
-    { status: view === 'decided' ? ['booked', 'cancelled'] : 'open' },
+    { status: view === 'decided' ? { [Op.ne]: 'open' } : 'open' },
     !hasQuoted && { shipperId: { [Op.ne]: companyId, ...NOT_SUSPENDED } },
     view === 'new' && excludeStaleRequests(timeZone),
     view && quoteQueries.bidOnBy(companyId, 'freight_requests.id', hasQuoted),

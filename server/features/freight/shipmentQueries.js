@@ -7,7 +7,7 @@ import { shipmentParties } from './market.js';
 import { findShipment } from './policy.js';
 import { presentHistory, presentShipment } from './presenter.js';
 
-const SEARCHED = ['reference', 'subject', 'documentNumber'];
+const SEARCHED = ['subject', 'reference', 'documentNumber'];
 
 const parts = () => [{ association: 'request' }, { association: 'quote' }, party('shipper'), party('forwarder')];
 
