@@ -1,6 +1,7 @@
 import { consultationSchema } from '#domain/schemas/consultations.js';
 import { deviceTimeZone } from '../device/timeZone';
 import { useAppForm } from '../offline/useAppForm';
+import { useSaveFile } from '../query/useFile';
 import { useList } from '../query/useList';
 import { useRecord } from '../query/useRecord';
 import { consultationsService } from '../services/consultationsService';
@@ -13,6 +14,8 @@ export const useConsultations = () => useList(consultationsService.list());
 export const useConsultation = (id) => useRecord(consultationsService.get(id));
 
 export const useCancelConsultation = () => useConfirmedWrite(consultationsService.cancel);
+
+export const useSaveCalendarFile = () => useSaveFile(consultationsService.getCalendarFile);
 
 export const useConsultationForm = ({ topic = null, question = '' }, onDone) =>
   useAppForm({

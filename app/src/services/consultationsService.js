@@ -9,6 +9,7 @@ export const consultationsService = {
   slots: () => ({ path: '/consultations/slots' }),
   list: () => ({ path: '/consultations', type }),
   get: (id) => ({ path: `/consultations/${id}`, type, id }),
+  getCalendarFile: ({ id }) => ({ path: `/consultations/${id}/calendar`, name: t('consultations:calendarFileName') }),
   book: (booking, id) => ({
     method: 'POST',
     path: '/consultations',

@@ -130,3 +130,15 @@ it.each([
   await owner.delete('/me', { password: PASSWORD });
   await expect(read()).rejects.toMatchObject({ status: 404 });
 });
+
+it('exports a confirmed consultation as a calendar event, with its text escaped', async () => {
+  const owner = await createOwner();
+  const booking = await bookConsultation(owner, { slot: at(30, '09:00'), question: 'Bunkers\r\nEND:VEVENT' });
+  await confirmConsultation(staff, booking, { place: 'Pier 4, Bergen' });
+
+  const lines = String(await owner.get(`/consultations/${booking.id}/calendar`)).split('\r\n');
+
+  expect(lines).toContain(`DTSTART:${inDays(30).replaceAll('-', '')}T090000Z`);
+  expect(lines).toContain('LOCATION:Pier 4\\, Bergen');
+  expect(lines).toContain('DESCRIPTION:Bunkers\\nEND:VEVENT');
+});

@@ -2,6 +2,7 @@ import { confirmationSchema, consultationSchema, staffConsultationQuery } from '
 import { listQuery, reasonSchema } from '#domain/schemas/fields.js';
 import { anyColleague, staff } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
+import { createCalendarFile } from './calendarFile.js';
 import { bookConsultation } from './commands/bookConsultation.js';
 import {
   cancelAsStaff,
@@ -47,6 +48,12 @@ export default [
     answer: '`{id, topic, question, slot, endsAt, status, hasPassed, place, heldBy, cancelReason, actions}`',
     policy: anyColleague,
     handle: ({ actor, params }) => readConsultation(actor, 'user', params.id),
+  }),
+  route('GET /consultations/:id/calendar', {
+    summary: 'Download a confirmed consultation of yours for your calendar',
+    answer: 'An iCalendar file.',
+    policy: anyColleague,
+    handle: ({ actor, params }) => createCalendarFile(actor, params.id),
   }),
   route('POST /consultations/:id/cancel', {
     summary: 'Cancel a consultation of yours',

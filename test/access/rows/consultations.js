@@ -30,6 +30,11 @@ export default {
     body: await consultationFields(owner),
   })),
   'GET /consultations/:id': row([401, 404, 404, 404, 404], booked),
+  'GET /consultations/:id/calendar': row([401, 404, 404, 404, 404], async (cast) => {
+    const call = await booked(cast);
+    await confirmConsultation(cast.staff, call.params);
+    return call;
+  }),
   'POST /consultations/:id/cancel': row([401, 404, 404, 404, 404], booked),
   'GET /staff/consultations': staffOnly(),
   'GET /staff/consultations/:id': onBooking(),

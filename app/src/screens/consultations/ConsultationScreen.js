@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CONSULTATION_TOPICS } from '#domain/consultations.js';
 import { ActionBar, LoadedScreen, Notice, Screen } from '../../components';
 import { openLink } from '../../device/openLink';
-import { useCancelConsultation, useConsultation } from '../../hooks/consultations';
+import { useCancelConsultation, useConsultation, useSaveCalendarFile } from '../../hooks/consultations';
 import { BookingCard } from './BookingCard';
 import { slotText } from './consultationText';
 
@@ -11,8 +11,10 @@ const WEB_LINK = /https?:\/\/\S*[^\s.,;)]/;
 function Booking({ booking, navigation, onRefresh }) {
   const { t } = useTranslation('consultations');
   const cancelBooking = useCancelConsultation();
+  const calendarFile = useSaveCalendarFile();
   const { status, topic, question, place, hasPassed } = booking;
-  const link = status === 'confirmed' && !hasPassed && place.match(WEB_LINK)?.[0];
+  const isUpcoming = status === 'confirmed' && !hasPassed;
+  const link = isUpcoming && place.match(WEB_LINK)?.[0];
 
   const cancelQuestion = {
     title: t('cancel.title'),
@@ -23,6 +25,7 @@ function Booking({ booking, navigation, onRefresh }) {
   };
   const cancel = booking.actions.includes('cancel') && {
     label: t('cancel.action'),
+    icon: 'close-circle',
     onPress: () => cancelBooking(cancelQuestion, booking),
   };
   const join = link && { label: t('join'), icon: 'videocam', onPress: () => openLink(link) };
@@ -30,6 +33,13 @@ function Booking({ booking, navigation, onRefresh }) {
     label: t('bookAgain'),
     onPress: () => navigation.navigate('NewConsultation', { topic, question: question ?? undefined }),
   };
+  const addToCalendar = isUpcoming && {
+    label: t('addToCalendar'),
+    icon: 'calendar',
+    onPress: () => calendarFile.save(booking),
+  };
+  const primary = join || addToCalendar || bookAgain;
+  const secondary = join ? addToCalendar : cancel;
 
   return (
     <Screen
@@ -37,7 +47,8 @@ function Booking({ booking, navigation, onRefresh }) {
       overline={t('consultation')}
       title={CONSULTATION_TOPICS[topic]}
       onRefresh={onRefresh}
-      footer={(join || bookAgain || cancel) && <ActionBar primary={join || bookAgain} secondary={cancel} />}
+      menu={[join && cancel && { ...cancel, destructive: true }]}
+      footer={(primary || secondary) && <ActionBar primary={primary} secondary={secondary} />}
     >
       {status === 'requested' && !booking.isUnsent && (
         <Notice tone={hasPassed ? 'amber' : 'grey'}>{t(hasPassed ? 'missed' : 'awaitsStaff')}</Notice>

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CONSULTATION_TOPICS } from '#domain/consultations.js';
-import { ActionBar, ChipsField, EmptyState, LoadedScreen, Screen, TextField } from '../../components';
+import { ActionBar, EmptyState, LoadedScreen, Screen, SelectField, TextField } from '../../components';
 import { useConsultationForm, useFreeSlots } from '../../hooks/consultations';
 import { slotText } from './consultationText';
 import { SlotField } from './SlotField';
@@ -27,8 +27,8 @@ export function NewConsultationScreen({ route: { params = {} }, navigation }) {
         />
       }
     >
-      <ChipsField control={control} name="topic" label={t('topic')} options={TOPICS} />
-      <SlotField control={control} name="slot" label={t('form.slot', { minutes })} slots={slots} />
+      <SelectField control={control} name="topic" icon="chatbubbles" label={t('topic')} options={TOPICS} />
+      <SlotField control={control} name="slot" minutes={minutes} slots={slots} />
       <TextField
         control={control}
         name="question"

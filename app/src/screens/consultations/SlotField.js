@@ -1,7 +1,19 @@
 import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar, Card, Chips, dayText, FieldNote, formField, Grid, Stack, Text } from '../../components';
+import {
+  Calendar,
+  Card,
+  ChipsField,
+  DayField,
+  dayText,
+  formField,
+  Grid,
+  joinFacts,
+  Stack,
+  Text,
+  useIsDesk,
+} from '../../components';
 import { clockText, zoneText } from './consultationText';
 
 function groupByDeviceDay(slots) {
@@ -11,8 +23,9 @@ function groupByDeviceDay(slots) {
 }
 
 /** One of the free `slots`, picked by its day and time on this device. */
-export const SlotField = formField(function SlotControl({ slots, value, onChange, label, error }) {
+export const SlotField = formField(function SlotControl({ slots, minutes, value, onChange, error }) {
   const { t } = useTranslation('consultations');
+  const isDesk = useIsDesk();
   const byDay = useMemo(() => groupByDeviceDay(slots), [slots]);
   const days = Object.keys(byDay);
   const [pickedDay, setPickedDay] = useState(() => days.find((each) => byDay[each].includes(value)));
@@ -23,27 +36,36 @@ export const SlotField = formField(function SlotControl({ slots, value, onChange
     onChange('');
   }
 
+  const calendar = { min: days[0], isDayOff: (each) => !byDay[each] };
+  const times = (
+    <ChipsField
+      label={t('form.time', { weekday: dayjs(day).format('dddd') })}
+      hint={joinFacts(t('form.duration', { count: minutes }), zoneText())}
+      error={error}
+      options={byDay[day].map((slot) => ({ value: slot, label: clockText(slot) }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+
+  // On a phone, an inline month would push the times off the screen.
+  if (!isDesk) {
+    return (
+      <>
+        <DayField {...calendar} label={t('form.day')} value={day} onChange={pickDay} />
+        {times}
+      </>
+    );
+  }
   return (
-    <Stack gap={6}>
-      <Card title={label}>
-        <Grid columns={1} deskColumns={2} gap={20}>
-          <Calendar from={day} min={days[0]} isDayOff={(each) => !byDay[each]} onPick={pickDay} />
-          <Stack>
-            <Stack gap={0}>
-              <Text strong>{`${dayjs(day).format('dddd')} ${dayText(day)}`}</Text>
-              <Text variant="small">{zoneText()}</Text>
-            </Stack>
-            <Chips
-              wrap
-              label={t('form.time')}
-              options={byDay[day].map((slot) => ({ value: slot, label: clockText(slot) }))}
-              value={value}
-              onChange={onChange}
-            />
-          </Stack>
-        </Grid>
-      </Card>
-      <FieldNote error={error} />
-    </Stack>
+    <Card>
+      <Grid gap={28}>
+        <Calendar {...calendar} from={day} onPick={pickDay} />
+        <Stack>
+          <Text variant="heading">{dayText(day)}</Text>
+          {times}
+        </Stack>
+      </Grid>
+    </Card>
   );
 });

@@ -6,8 +6,11 @@ import { formatTimeZone } from '../profile/formatTimeZone';
 
 export const clockText = (instant) => dayjs(instant).format('HH:mm');
 
-/** `Wed 10 Mar 2027, 14:00–14:30`, in the device's time zone. An unsent booking has no end yet. */
+/** `14:00–14:30`. An unsent booking has no `endsAt`. */
+export const formatTimeRange = ({ slot, endsAt }) => [slot, endsAt].filter(Boolean).map(clockText).join('–');
+
+/** `Wed 10 Mar 2027, 14:00–14:30`, in the device's time zone. */
 export const slotText = ({ slot, endsAt }) =>
-  `${dayjs(slot).format('ddd')} ${dayText(slot)}, ${[slot, endsAt].filter(Boolean).map(clockText).join('–')}`;
+  `${dayjs(slot).format('ddd')} ${dayText(slot)}, ${formatTimeRange({ slot, endsAt })}`;
 
 export const zoneText = () => t('consultations:inYourZone', { zone: formatTimeZone(deviceTimeZone()) });
