@@ -7,6 +7,8 @@ export const BANNER_TARGET_TYPES = ['port', 'category'];
 /** Small enough for a ship's link, whatever was uploaded. */
 export const BANNER_IMAGE = { width: 600, height: 400, quality: 85 };
 
+export const MAX_HEADLINE_LENGTH = 60;
+
 export const BANNER_VIEWS_FOR_STAFF = ['payment', 'review', 'live'];
 
 /** Both end days count. */

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { BANNER_TARGET_TYPES, BANNER_VIEWS_FOR_STAFF, bannerDays } from '../banners.js';
+import { BANNER_TARGET_TYPES, BANNER_VIEWS_FOR_STAFF, bannerDays, MAX_HEADLINE_LENGTH } from '../banners.js';
 import { LIMITS } from '../limits.js';
 import { day, id, listQuery, optional, text, wholeNumber } from './fields.js';
 
@@ -11,7 +11,7 @@ const aboutTheDays = (error) => ({ path: ['endDate'], error });
 export const bannerSchema = z
   .object({
     id: z.optional(id),
-    headline: text(60).check(z.overwrite((headline) => headline.replace(/\s+/g, ' '))),
+    headline: text(MAX_HEADLINE_LENGTH).check(z.overwrite((headline) => headline.replace(/\s+/g, ' '))),
     targetType: z.enum(BANNER_TARGET_TYPES),
     target: text(80),
     startDate: day,

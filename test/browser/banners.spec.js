@@ -53,7 +53,7 @@ test('a banner is paid, rejected, corrected and approved, and then a buyer sees 
   await expectFinished(supplier, 'banner-transfer');
 
   const staff = await openAs(staffAccount, '/staff');
-  await press(staff, new RegExp(await text(supplier, /^BAN-/).textContent()));
+  await press(staff, new RegExp(await text(supplier, /^BAN-\w+$/).textContent()));
   await expect(text(sheet(staff), 'Look for this transfer')).toBeVisible();
   await expectFinished(staff, 'staff-banner');
   await press(sheet(staff), 'Payment received');

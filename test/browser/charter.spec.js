@@ -50,7 +50,7 @@ test('acceptance check 8: from listing to completed, fixing one of two offers de
   await press(charterer, 'Invite an offer of Puffin');
   await expect(text(charterer, /^Invited$/)).toBeVisible();
 
-  await goTo(owner, 'Charter market');
+  await expect(text(owner, 'Cargoes that fit')).toBeVisible();
   await press(owner, /Piraeus → Rotterdam/);
   await expect(text(owner, 'Fits · The charterer invites an offer')).toBeVisible();
   await expect(text(owner, '48,500 DWT too large')).toBeVisible();

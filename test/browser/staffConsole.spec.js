@@ -21,7 +21,8 @@ test('staff set the operator up, suspend a company, and find both in the log', a
   const desk = await openAs(staff, '/staff');
   await expect(text(desk, 'Finish setting up')).toBeVisible();
   await expectFinished(desk, 'console-queue');
-  await press(desk, 'Set up');
+  // The checklist is compact when other journeys have left work in the queue.
+  await press(desk, /^(Set up$|Give your e-mail address)/);
   await desk.getByRole('textbox', { name: /^E-mail/ }).fill('support@example.com');
   await fill(desk, 'Price per day', '27,5');
   await fill(desk, 'Bank details', 'Example Bank, account 000-000000-0');

@@ -18,14 +18,6 @@ const quote = (forwarder, request, price, transitDays, details) =>
     ...details,
   });
 
-async function book(shipper, forwarder, { id }, milestones) {
-  const shipment = await shipper.post(`/freight-quotes/${id}/accept`);
-  for (const [status, place, note] of milestones) {
-    await forwarder.post(`/shipments/${shipment.id}/milestones`, { status, place, note });
-  }
-  return shipment;
-}
-
 async function attach(account, shipment, kind, title) {
   const facts = [
     { label: 'From', value: shipment.originName },
@@ -36,45 +28,63 @@ async function attach(account, shipment, kind, title) {
   await account.upload(`/shipments/${shipment.id}/documents`, { name: `${title}.pdf`, bytes }, { kind });
 }
 
-async function addShipments({ owner, shipper, forwarder, meridian }) {
-  const liners = await ask(owner, 0, {
-    mode: 'road',
-    origin: 'Kiel',
-    destination: 'Rotterdam',
-    cargo: 'Two cylinder liners',
-    weightKg: '2600',
-    volumeM3: '3.4',
-    packages: 2,
-    incoterm: 'FCA',
-  });
-  const delivered = await book(owner, forwarder, await quote(forwarder, liners, '890', 1), [
-    ['picked_up', 'Kiel'],
-    ['delivered', 'Waalhaven, Rotterdam', 'Signed for by the chief engineer'],
-  ]);
+async function addMilestones({ daysAgo, forwarder }, shipment, milestones) {
+  for (const [dayCount, status, place, note] of milestones) {
+    await daysAgo(dayCount, () => forwarder.post(`/shipments/${shipment.id}/milestones`, { status, place, note }));
+  }
+}
 
-  const pumps = await ask(shipper, 0, {
-    mode: 'ocean',
-    origin: 'DEHAM',
-    destination: 'KRPUS',
-    cargo: 'Ballast pumps',
-    weightKg: '36400',
-    containerType: '40HC',
-    containerCount: 2,
-    incoterm: 'CIF',
+async function addDeliveredShipment(world) {
+  const { daysAgo, owner, forwarder } = world;
+  const shipment = await daysAgo(4.3, async () => {
+    const request = await ask(owner, 1, {
+      mode: 'road',
+      origin: 'Kiel',
+      destination: 'Rotterdam',
+      cargo: 'Two cylinder liners',
+      weightKg: '2600',
+      volumeM3: '3.4',
+      packages: 2,
+      incoterm: 'FCA',
+    });
+    const { id } = await quote(forwarder, request, '890', 2);
+    return owner.post(`/freight-quotes/${id}/accept`);
   });
-  const pumpQuote = await quote(forwarder, pumps, '3180', 38, {
-    includes: ['pick_up', ...PORT_TO_PORT],
-    carrier: 'Northern Star Line',
-  });
-  await quote(meridian, pumps, '3890', 34, { includes: PORT_TO_PORT });
-  const inTransit = await book(shipper, forwarder, pumpQuote, [
-    ['picked_up', 'Lüneburg works', 'Both containers sealed'],
-    ['in_transit', 'Hamburg', 'Loaded on board'],
+  await addMilestones(world, shipment, [
+    [3.2, 'picked_up', 'Kiel'],
+    [2.1, 'delivered', 'Waalhaven, Rotterdam', 'Signed for by the chief engineer'],
   ]);
-  await forwarder.patch(`/shipments/${inTransit.id}`, { eta: `${inDays(36)}T07:00`, documentNumber: 'NSLU4471902' });
-  await attach(shipper, inTransit, 'packing_list', 'Packing list');
-  await attach(forwarder, inTransit, 'bill_of_lading', 'Bill of lading');
-  return { delivered, inTransit };
+  return shipment;
+}
+
+async function addShipmentInTransit(world) {
+  const { daysAgo, shipper, forwarder, meridian } = world;
+  const shipment = await daysAgo(8.2, async () => {
+    const request = await ask(shipper, 2, {
+      mode: 'ocean',
+      origin: 'DEHAM',
+      destination: 'KRPUS',
+      cargo: 'Ballast pumps',
+      weightKg: '36400',
+      containerType: '40HC',
+      containerCount: 2,
+      incoterm: 'CIF',
+    });
+    await quote(meridian, request, '3890', 34, { includes: PORT_TO_PORT });
+    const { id } = await quote(forwarder, request, '3180', 38, {
+      includes: ['pick_up', ...PORT_TO_PORT],
+      carrier: 'Northern Star Line',
+    });
+    return shipper.post(`/freight-quotes/${id}/accept`);
+  });
+  await addMilestones(world, shipment, [
+    [5.9, 'picked_up', 'Lüneburg works', 'Both containers sealed'],
+    [2.6, 'in_transit', 'Hamburg', 'Loaded on board'],
+  ]);
+  await forwarder.patch(`/shipments/${shipment.id}`, { eta: `${inDays(33)}T07:00`, documentNumber: 'NSLU4471902' });
+  await attach(shipper, shipment, 'packing_list', 'Packing list');
+  await attach(forwarder, shipment, 'bill_of_lading', 'Bill of lading');
+  return shipment;
 }
 
 async function addOpenRequests({ owner, shipper, straits, forwarder, meridian }) {
@@ -137,6 +147,6 @@ export default async function addFreight(world) {
     quotesFreight: false,
   });
   await world.shipper.patch('/company', { rates: { USD: '0.91' } });
-  world.shipments = await addShipments(world);
+  world.shipments = { delivered: await addDeliveredShipment(world), inTransit: await addShipmentInTransit(world) };
   await addOpenRequests(world);
 }

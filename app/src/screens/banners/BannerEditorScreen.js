@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BANNER_IMAGE, BANNER_TARGET_TYPES, bannerPrice, isPriceFixed } from '#domain/banners.js';
+import { BANNER_IMAGE, BANNER_TARGET_TYPES, bannerPrice, isPriceFixed, MAX_HEADLINE_LENGTH } from '#domain/banners.js';
 import { sectionTitle } from '#domain/catalogueSections.js';
 import { todayIn } from '#domain/days.js';
 import { formatMoney, parseMoney } from '#domain/money.js';
@@ -116,7 +116,13 @@ function BannerForm({ banner, start, terms, onDone }) {
           label={t('editor.image')}
           hint={t('editor.imageHint', BANNER_IMAGE)}
         />
-        <TextField control={control} name="headline" label={t('editor.headline')} />
+        <TextField
+          control={control}
+          name="headline"
+          label={t('editor.headline')}
+          placeholder={t('editor.headlineExample')}
+          hint={t('editor.headlineLength', { length: values.headline.length, max: MAX_HEADLINE_LENGTH })}
+        />
         <ChipsField
           control={control}
           name="targetType"

@@ -73,8 +73,8 @@ function Banner({ banner, navigation, onRefresh }) {
   const hasRun = banner.views > 0 || (banner.status === 'live' && hasBegun(banner));
   return (
     <Screen
-      overline={joinFacts(t('banner'), banner.reference)}
-      title={banner.targetName}
+      overline={joinFacts(banner.reference, banner.targetName)}
+      title={t('yourBanner')}
       menu={[end]}
       onRefresh={onRefresh}
       footer={primary && <ActionBar primary={primary} secondary={secondary} />}

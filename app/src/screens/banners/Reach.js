@@ -8,6 +8,10 @@ export function Reach({ banner }) {
   const { views, taps, daily, startDate } = banner;
   const viewsOn = new Map(daily.map((counts) => [counts.day, counts.views]));
   const days = Array.from({ length: bannerDays(banner) }, (_, index) => addDays(startDate, index));
+  const bars = days.map((day) => {
+    const count = viewsOn.get(day) ?? 0;
+    return { label: shortDayText(day), value: count, text: t('count.views', { count }) };
+  });
 
   return (
     <>
@@ -22,10 +26,7 @@ export function Reach({ banner }) {
       </Grid>
       {views > 0 && (
         <Card title={t('reach.byDay')}>
-          <BarChart
-            label={t('reach.byDay')}
-            bars={days.map((day) => ({ label: shortDayText(day), value: viewsOn.get(day) ?? 0 }))}
-          />
+          <BarChart label={t('reach.byDay')} bars={bars} />
         </Card>
       )}
     </>

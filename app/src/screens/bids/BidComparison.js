@@ -29,6 +29,7 @@ export function BidComparison({ title, request, list, empty, describe, choice, c
   const [isSettingRates, setSettingRates] = useState(false);
   const bids = list.items;
   const foreign = [...new Set(bids.map(({ currency }) => currency))].filter((code) => code !== list.data.currency);
+  const hasNoLiveBid = request.status === 'open' && !request.hasLapsed && !bids.some((bid) => describe(bid).isLive);
   const openRates = () => setSettingRates(true);
 
   if (request.isUnsent || list.data?.total === 0) return <EmptyState {...empty} />;
@@ -45,6 +46,7 @@ export function BidComparison({ title, request, list, empty, describe, choice, c
                 {t('missingRate', { missing: missingRates.join(', '), currency })}
               </Notice>
             )}
+            {hasNoLiveBid && <Notice tone="grey">{t('noLiveBid')}</Notice>}
             {children}
             {isDesk ? (
               <BidMatrix bids={bids} describe={describe} choice={choice} {...matrix} />

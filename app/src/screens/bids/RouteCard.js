@@ -1,10 +1,12 @@
-import { Card, Divider, Grid, Icon, IconTile, Row, Stack, Text, useIsDesk } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Divider, Grid, Icon, IconTile, MoreOptions, Row, Stack, Text, useIsDesk } from '../../components';
 
 const MOST_FACTS_ACROSS = 6;
 
-function Place({ label, name, grow }) {
+function Place({ label, name }) {
   return (
-    <Stack gap={0} grow={grow} style={{ flexShrink: 1 }}>
+    <Stack gap={0} style={styles.shrink}>
       <Text variant="overline">{label}</Text>
       <Text variant="heading">{name}</Text>
     </Stack>
@@ -29,9 +31,30 @@ export function FactGrid({ facts, deskColumns = MOST_FACTS_ACROSS }) {
   );
 }
 
-/** The head of a request, a shipment or a fixture: what goes, from where to where, and then `children`. */
-export function RouteCard({ icon, title, subtitle, status, from, to, children }) {
+/**
+ * The head of a request, a shipment or a fixture: what goes, from where to where, and then `children`.
+ * With `isCollapsed`, a phone shows `children` only on request.
+ */
+export function RouteCard({ icon, title, subtitle, status, from, to, isCollapsed, children }) {
+  const { t } = useTranslation('bids');
   const isDesk = useIsDesk();
+  const route = (
+    <Row gap={isDesk ? 28 : 12} align="start">
+      <Row gap={isDesk ? 28 : 8} justify="between" style={isDesk ? styles.shrink : styles.phoneOrigin}>
+        <Place {...from} />
+        <Icon name="arrow-forward" size={18} tone="navy" />
+      </Row>
+      <Place {...to} />
+    </Row>
+  );
+  const collapsedDetails = (
+    <Stack style={styles.toggle}>
+      <MoreOptions label={t('details')}>
+        <Stack style={styles.details}>{children}</Stack>
+      </MoreOptions>
+    </Stack>
+  );
+
   return (
     <Card>
       <Row gap={12}>
@@ -43,14 +66,17 @@ export function RouteCard({ icon, title, subtitle, status, from, to, children })
         {status}
       </Row>
       <Divider />
-      <Row gap={isDesk ? 28 : 12} align="start">
-        <Row gap={isDesk ? 28 : 8} grow={!isDesk} style={{ flexShrink: 1 }}>
-          <Place {...from} grow={!isDesk} />
-          <Icon name="arrow-forward" size={18} tone="navy" />
-        </Row>
-        <Place {...to} grow={!isDesk} />
-      </Row>
-      {children}
+      {route}
+      {isCollapsed && !isDesk ? collapsedDetails : children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  // Half the row, like the facts below it, unless a long name needs more.
+  phoneOrigin: { flexShrink: 1, minWidth: '48%' },
+  // The toggle's touch target is taller than its text.
+  toggle: { marginVertical: -8 },
+  details: { paddingBottom: 8 },
+});

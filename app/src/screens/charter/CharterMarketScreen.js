@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Chips, Divider, Screen } from '../../components';
+import { Button, Chips, Divider, Row, Screen } from '../../components';
 import { useMarket } from '../../hooks/charter';
 import { useRole } from '../../navigation/useRole';
 import { noMatch } from '../bids/noMatch';
@@ -53,21 +53,20 @@ export function CharterMarketScreen({ route, navigation }) {
       scroll={false}
       title={t('menu.CharterMarket')}
       overline={list.data && t(tab === 'listings' ? 'market.vessels' : 'bids:requests', { count: list.total })}
-      actions={[
-        roles.includes('owner') && {
-          label: t('offer.ours'),
-          icon: 'pricetag',
-          onPress: () => navigation.navigate('CharterOffers'),
-        },
-        mainAction && { ...mainAction, icon: 'add', primary: true },
-      ]}
+      actions={[mainAction && { ...mainAction, icon: 'add', primary: true }]}
     >
-      <Chips
-        label={t('menu.CharterMarket')}
-        options={Object.keys(LISTS).map((value) => ({ value, label: t(`market.${value}`) }))}
-        value={tab}
-        onChange={(next) => navigation.setParams({ tab: next, from: undefined, ownerId: undefined })}
-      />
+      <Row justify="between" wrap>
+        <Chips
+          wrap
+          label={t('menu.CharterMarket')}
+          options={Object.keys(LISTS).map((value) => ({ value, label: t(`market.${value}`) }))}
+          value={tab}
+          onChange={(next) => navigation.setParams({ tab: next, from: undefined, ownerId: undefined })}
+        />
+        {roles.includes('owner') && (
+          <Button kind="link" compact label={t('offer.ours')} onPress={() => navigation.navigate('CharterOffers')} />
+        )}
+      </Row>
       <Divider />
       <MarketFilters tab={tab} filters={filters} onChange={navigation.setParams} />
       <List list={list} empty={empty} navigation={navigation} />

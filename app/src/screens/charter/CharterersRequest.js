@@ -58,7 +58,12 @@ export function CharterersRequest({ request, offers, navigation, onRefresh }) {
       {request.hasLapsed && (
         <Notice action={{ label: t('bids:requestAgain'), onPress: repeat }}>{t('request.ended.open')}</Notice>
       )}
-      <VoyageCard voyage={request} deskColumns={5} status={<CharterRequestStatus request={request} />} />
+      <VoyageCard
+        voyage={request}
+        deskColumns={5}
+        isCollapsed={request.liveOffers > 1}
+        status={<CharterRequestStatus request={request} />}
+      />
       <OfferComparison {...{ request, offers, choice }} />
       {request.actions.includes('invite') && (
         <FittingListings request={request} offers={offers.items} navigation={navigation} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { IconText, joinFacts, Money, RecordList, Text } from '../../components';
+import { IconText, Money, RecordList, Text } from '../../components';
+import { joinLines } from '../bids/joinLines';
 import { RecordStatus } from '../bids/RecordStatus';
 import { cargoText, laycanText, rateText, routeText } from './charterText';
 
@@ -12,7 +13,7 @@ export function DealList({ voyageOf = (deal) => deal, noteOf, ...list }) {
       card={(deal) => ({
         icon: 'boat',
         title: deal.vessel.name,
-        subtitle: joinFacts(routeText(voyageOf(deal)), voyageOf(deal).cargo),
+        subtitle: joinLines(routeText(voyageOf(deal)), voyageOf(deal).cargo),
         trailing: <RecordStatus record={deal} />,
         footer: (
           <>

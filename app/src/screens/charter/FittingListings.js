@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { joinFacts, ListCard, ListRow, Loaded, Section, StatusBadge, Text } from '../../components';
 import { useFittingListings } from '../../hooks/charter';
 import { WaitingBadge } from '../../offline/WaitingBadge';
+import { joinLines } from '../bids/joinLines';
 import { dwtText, positionText } from './charterText';
 import { InviteButton } from './InviteButton';
 
@@ -38,7 +39,7 @@ export function FittingListings({ request, offers, navigation }) {
                   key={listing.id}
                   icon="boat"
                   title={listing.vessel.name}
-                  subtitle={joinFacts(dwtText(listing.vessel), positionText(listing), listing.owner.name)}
+                  subtitle={joinLines(joinFacts(dwtText(listing.vessel), listing.owner.name), positionText(listing))}
                   action={<WaitingBadge recordId={listing.id} fallback={standingOf(listing)} />}
                   onPress={() => navigation.navigate('Listing', { id: listing.id })}
                 />

@@ -1,5 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Card, Columns, joinFacts, LoadedScreen, Screen, Timeline, timeText } from '../../components';
+import {
+  ActionBar,
+  Card,
+  Columns,
+  joinFacts,
+  LoadedScreen,
+  Notice,
+  Screen,
+  Timeline,
+  timeText,
+} from '../../components';
 import { useCancelFixture, useCompleteFixture, useFixture } from '../../hooks/charter';
 import { useOpenDocument } from '../../hooks/documents';
 import { PartyCard } from '../bids/PartyCard';
@@ -38,6 +48,10 @@ function Fixture({ fixture, navigation, onRefresh }) {
     );
   const openRecap = () => openDocument({ path: `/fixtures/${id}/pdf`, name: t('fixture.fileName', { reference }) });
 
+  const openRequest = {
+    label: t('bids:openRequest'),
+    onPress: () => navigation.navigate('CharterRequest', { id: fixture.requestId }),
+  };
   const history = fixture.timeline.map(({ action, at, by, reason }) => ({
     title: t(`status.${action}`),
     time: timeText(at),
@@ -51,11 +65,7 @@ function Fixture({ fixture, navigation, onRefresh }) {
       title={vessel.name}
       onRefresh={onRefresh}
       menu={[
-        {
-          label: t('bids:openRequest'),
-          icon: 'compass',
-          onPress: () => navigation.navigate('CharterRequest', { id: fixture.requestId }),
-        },
+        { ...openRequest, icon: 'compass' },
         askSupport,
         can('cancel') && { label: t('cancel.action'), icon: 'close-circle', destructive: true, onPress: cancel },
       ]}
@@ -66,6 +76,11 @@ function Fixture({ fixture, navigation, onRefresh }) {
         />
       }
     >
+      {fixture.status === 'cancelled' && (
+        <Notice tone="grey" title={t('fixture.cancelled')} action={openRequest}>
+          {fixture.timeline.find(({ action }) => action === 'cancelled')?.reason}
+        </Notice>
+      )}
       <Columns
         side={
           <>

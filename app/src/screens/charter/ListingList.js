@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { IconText, joinFacts, numberText, Rating, RecordList, Text } from '../../components';
-import { RecordStatus } from '../bids/RecordStatus';
+import { WaitingBadge } from '../../offline/WaitingBadge';
 import { openDayText, positionText, typeText, vesselText } from './charterText';
+
+const OwnerRating = ({ listing: { id, owner } }) => (
+  <WaitingBadge recordId={id} fallback={<Rating value={owner.ratingAvg} count={owner.ratingCount} />} />
+);
 
 export function ListingList({ navigation, ...list }) {
   const { t } = useTranslation('charter');
@@ -14,7 +18,7 @@ export function ListingList({ navigation, ...list }) {
         icon: 'boat',
         title: listing.vessel.name,
         subtitle: vesselText(listing.vessel),
-        trailing: <RecordStatus record={listing} />,
+        trailing: listing.isUnsent || listing.owner.ratingCount > 0 ? <OwnerRating listing={listing} /> : undefined,
         footer: (
           <>
             <IconText icon="location">{positionText(listing)}</IconText>
@@ -41,14 +45,9 @@ export function ListingList({ navigation, ...list }) {
         { title: t('party.owner'), flex: 3, render: ({ owner }) => owner.name },
         {
           title: t('party.rating'),
-          width: 90,
-          render: ({ owner }) => <Rating value={owner.ratingAvg} count={owner.ratingCount} />,
-        },
-        {
-          title: t('bids:statusLabel'),
-          width: 100,
+          width: 120,
           align: 'right',
-          render: (listing) => <RecordStatus record={listing} />,
+          render: (listing) => <OwnerRating listing={listing} />,
         },
       ]}
     />

@@ -5,7 +5,6 @@ import {
   Card,
   Columns,
   dayText,
-  joinFacts,
   ListCard,
   ListRow,
   Loaded,
@@ -19,10 +18,12 @@ import {
 } from '../../components';
 import { useCharterRequests, useListing, useWithdrawListing } from '../../hooks/charter';
 import { useSession } from '../../session/session';
+import { joinLines } from '../bids/joinLines';
 import { PartyCard } from '../bids/PartyCard';
 import { RecordStatus } from '../bids/RecordStatus';
 import { Remark } from '../bids/Remark';
 import { cargoText, laycanText, routeText } from './charterText';
+import { FittingCargoes } from './FittingCargoes';
 import { InviteButton } from './InviteButton';
 import { VesselCard } from './VesselCard';
 
@@ -39,7 +40,7 @@ function FittingRequests({ listing, navigation }) {
       <ListRow
         key={request.id}
         title={routeText(request)}
-        subtitle={joinFacts(cargoText(request), laycanText(request))}
+        subtitle={joinLines(cargoText(request), laycanText(request))}
         action={
           <InviteButton
             {...{ request, listing }}
@@ -122,6 +123,7 @@ function Listing({ listing, navigation, onRefresh }) {
           </Row>
           <Remark label={t('listing.ownersNote')}>{listing.note}</Remark>
         </Card>
+        {listing.actions.includes('edit') && <FittingCargoes listing={listing} navigation={navigation} />}
         {canInvite && <FittingRequests listing={listing} navigation={navigation} />}
       </Columns>
     </Screen>

@@ -27,7 +27,12 @@ function OwnOffer({ offer, onRevise }) {
           {offer.actions.includes('withdraw') && (
             <Button kind="secondary" compact label={t('bids:withdraw')} onPress={() => withdraw(question, offer)} />
           )}
-          <Button kind="secondary" compact label={t('offer.revise')} onPress={() => onRevise(offer.vesselId)} />
+          <Button
+            kind="secondary"
+            compact
+            label={t(offer.status === 'offered' ? 'offer.revise' : 'offer.again')}
+            onPress={() => onRevise(offer.vesselId)}
+          />
         </Row>
       )}
     </RateCard>

@@ -17,6 +17,7 @@ function Total({ offer, label }) {
 
 export function OfferComparison({ request, offers, choice }) {
   const { t } = useTranslation('charter');
+  const isOpen = request.status === 'open' && !request.hasLapsed;
   const hasMixedBases = new Set(offers.items.filter(choice.canChoose).map(({ rateBasis }) => rateBasis)).size > 1;
 
   function describe(offer) {
@@ -58,8 +59,8 @@ export function OfferComparison({ request, offers, choice }) {
       {...{ request, describe, choice }}
       empty={{
         icon: 'pricetag',
-        title: t('offer.none'),
-        message: request.status === 'open' && !request.hasLapsed && t('offer.noneMessage'),
+        title: t(isOpen ? 'offer.waiting' : 'offer.none'),
+        message: isOpen && t('offer.noneMessage'),
       }}
       rows={[
         { label: t('offer.total'), render: (offer) => offer.estimatedTotal && <Total offer={offer} /> },

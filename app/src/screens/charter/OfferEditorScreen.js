@@ -20,6 +20,7 @@ import {
   TextField,
 } from '../../components';
 import { useCharterOffers, useCharterRequest, useFleetFit, useOfferForm } from '../../hooks/charter';
+import { joinLines } from '../bids/joinLines';
 import { cargoText, laycanText, misfitText, routeText, sizeText, vesselText } from './charterText';
 
 function OfferForm({ request, offers, fleet, askedVesselId, onDone }) {
@@ -56,7 +57,7 @@ function OfferForm({ request, offers, fleet, askedVesselId, onDone }) {
         icon="compass"
         tone="navy"
         title={routeText(request)}
-        subtitle={joinFacts(cargoText(request), laycanText(request), sizeText(request))}
+        subtitle={joinLines(cargoText(request), joinFacts(laycanText(request), sizeText(request)))}
       />
       <SelectField
         control={control}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { IconText, joinFacts, RecordList, Text } from '../../components';
+import { IconText, RecordList, Text } from '../../components';
+import { joinLines } from '../bids/joinLines';
 import { CharterRequestStatus } from './CharterRequestStatus';
 import { cargoText, laycanText, routeText, sizeText, typeText } from './charterText';
 
@@ -15,7 +16,7 @@ export function RequestList({ isOwn, navigation, ...list }) {
       card={(request) => ({
         icon: 'compass',
         title: routeText(request),
-        subtitle: joinFacts(cargoText(request), sizeText(request)),
+        subtitle: joinLines(cargoText(request), sizeText(request)),
         trailing: <CharterRequestStatus request={request} />,
         footer: (
           <>

@@ -4,7 +4,7 @@ import { FactGrid, RouteCard } from '../bids/RouteCard';
 import { laycanText, sizeText, tonnesText, typeText } from './charterText';
 
 /** The cargo, ports and laycan of a request or a fixture. Only a request has a size and a type of vessel. */
-export function VoyageCard({ voyage, status, deskColumns = 4 }) {
+export function VoyageCard({ voyage, status, deskColumns = 4, isCollapsed }) {
   const { t } = useTranslation('charter');
   const { maxDwt, vesselType, durationDays } = voyage;
   return (
@@ -13,6 +13,7 @@ export function VoyageCard({ voyage, status, deskColumns = 4 }) {
       title={voyage.cargo}
       subtitle={tonnesText(voyage)}
       status={status}
+      isCollapsed={isCollapsed}
       from={{ label: t('request.loadPort'), name: voyage.loadPortName }}
       to={{ label: t('request.dischargePort'), name: voyage.dischargePortName }}
     >

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { dayText, Notice, numberText, quantityText } from '../../components';
+import { dayText, joinFacts, Notice, numberText, quantityText } from '../../components';
 import { Remark } from '../bids/Remark';
 import { FactGrid, RouteCard } from '../bids/RouteCard';
 import { containersText, MODE_ICONS } from './freightText';
 
 /** What is to be carried, for a request or a shipment. */
-export function ConsignmentCard({ consignment, status, deskColumns }) {
+export function ConsignmentCard({ consignment, status, deskColumns, isCollapsed }) {
   const { t } = useTranslation('freight');
   const { mode, volumeM3, chargeableWeightKg, packages } = consignment;
   return (
     <RouteCard
       icon={MODE_ICONS[mode]}
       title={consignment.cargo}
-      subtitle={t(`freightBy.${mode}`)}
+      subtitle={joinFacts(t(`freightBy.${mode}`), consignment.dangerousGoods && t('request.dangerousGoods'))}
       status={status}
+      isCollapsed={isCollapsed}
       from={{ label: t('request.from'), name: consignment.originName }}
       to={{ label: t('request.to'), name: consignment.destinationName }}
     >

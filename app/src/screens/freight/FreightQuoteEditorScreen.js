@@ -22,6 +22,8 @@ import {
   TextField,
 } from '../../components';
 import { useFreightQuoteForm, useFreightQuotes, useFreightRequest } from '../../hooks/freight';
+import { joinLines } from '../bids/joinLines';
+import { Remark } from '../bids/Remark';
 import { loadText, MODE_ICONS, routeText } from './freightText';
 
 /** Forwarders buy by the chargeable kilo or by the container, so that is how they check a price. */
@@ -56,14 +58,13 @@ function QuoteForm({ request, lastQuote, onDone }) {
         icon={MODE_ICONS[request.mode]}
         tone="navy"
         title={routeText(request)}
-        subtitle={joinFacts(
-          request.cargo,
-          loadText(request),
-          request.incoterm,
-          t('list.ready', { day: shortDayText(request.readyDate) }),
+        subtitle={joinLines(
+          joinFacts(request.cargo, loadText(request)),
+          joinFacts(t('list.ready', { day: shortDayText(request.readyDate) }), request.incoterm),
         )}
       >
         {request.dangerousGoods && <Badge tone="amber" label={t('request.dangerousGoods')} />}
+        <Remark label={t('request.shippersNote')}>{request.note}</Remark>
       </RecordCard>
       <Grid>
         <NumberField control={control} name="price" label={t('quote.price')} hint={priceCheck} />

@@ -77,7 +77,11 @@ function ShippersRequest({ request, quotes, navigation, onRefresh }) {
         )
       }
     >
-      <ConsignmentCard consignment={request} status={<FreightRequestStatus request={request} />} />
+      <ConsignmentCard
+        consignment={request}
+        isCollapsed={request.liveQuotes > 1}
+        status={<FreightRequestStatus request={request} />}
+      />
       <QuoteComparison {...{ request, quotes, choice }} />
     </Screen>
   );
@@ -87,6 +91,7 @@ function ForwardersRequest({ request, quotes, navigation, onRefresh }) {
   const { t } = useTranslation('freight');
   const withdrawQuote = useWithdrawFreightQuote();
   const [quote] = quotes.items;
+  const reviseLabel = t(quote?.status === 'sent' ? 'quote.revise' : 'quote.again');
 
   const withdraw = () =>
     withdrawQuote(
@@ -113,7 +118,7 @@ function ForwardersRequest({ request, quotes, navigation, onRefresh }) {
             <ActionBar
               secondary={quote?.actions.includes('withdraw') && { label: t('bids:withdraw'), onPress: withdraw }}
               primary={{
-                label: t(quote ? 'quote.revise' : 'quote.write'),
+                label: quote ? reviseLabel : t('quote.write'),
                 onPress: () => navigation.navigate('FreightQuoteEditor', { id: request.id }),
               }}
             />

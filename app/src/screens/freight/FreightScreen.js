@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FREIGHT_REQUEST_STATUSES, INBOX_VIEWS } from '#domain/freight.js';
 import { Badge, Chips, IconText, joinFacts, shortDayText, Text, useSearch } from '../../components';
 import { useFreightRequests, useQuotesFreight } from '../../hooks/freight';
+import { joinLines } from '../bids/joinLines';
 import { StatusChips } from '../bids/StatusChips';
 import { FreightListScreen } from './FreightListScreen';
 import { FreightRequestStatus } from './FreightRequestStatus';
@@ -54,7 +55,7 @@ export function FreightScreen({ route, navigation }) {
       card={(item) => ({
         icon: MODE_ICONS[item.mode],
         title: routeText(item),
-        subtitle: joinFacts(item.cargo, loadText(item)),
+        subtitle: joinLines(item.cargo, loadText(item)),
         trailing: <FreightRequestStatus request={item} />,
         children: item.dangerousGoods && <Badge tone="amber" label={t('request.dangerousGoods')} />,
         footer: (

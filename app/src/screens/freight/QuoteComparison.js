@@ -72,7 +72,11 @@ export function QuoteComparison({ request, quotes, choice }) {
       figureLabel={t('quote.price')}
       list={quotes}
       {...{ request, describe, choice }}
-      empty={{ icon: 'pricetag', title: t('quote.none'), message: request.status === 'open' && t('quote.noneMessage') }}
+      empty={{
+        icon: 'pricetag',
+        title: t(request.status === 'open' ? 'quote.waiting' : 'quote.none'),
+        message: request.status === 'open' && t('quote.noneMessage'),
+      }}
       rows={[
         { label: t('quote.transit'), render: transitText },
         { label: t('quote.arrives'), render: (quote) => request.status === 'open' && dayText(quote.arrivesOn) },

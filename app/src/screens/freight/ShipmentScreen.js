@@ -74,12 +74,13 @@ function Shipment({ shipment, navigation, onRefresh }) {
       {status === 'cancelled' && (
         <Notice
           tone="grey"
+          title={t('shipment.cancelled')}
           action={{
             label: t('bids:openRequest'),
             onPress: () => navigation.navigate('FreightRequest', { id: shipment.requestId }),
           }}
         >
-          {t('shipment.cancelled')}
+          {shipment.timeline.find(({ action }) => action === 'cancelled')?.note}
         </Notice>
       )}
       <Columns
@@ -100,9 +101,14 @@ function Shipment({ shipment, navigation, onRefresh }) {
           </>
         }
       >
+        <ConsignmentCard
+          consignment={shipment}
+          deskColumns={3}
+          isCollapsed
+          status={<RecordStatus record={shipment} />}
+        />
         {status !== 'cancelled' && <ShipmentProgress shipment={shipment} />}
         {side !== 'staff' && <RecordReviews type="shipment" record={shipment} />}
-        <ConsignmentCard consignment={shipment} deskColumns={3} status={<RecordStatus record={shipment} />} />
         <Attachments
           title={t('shipment.documents')}
           path={`/shipments/${id}/documents`}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconText, joinFacts, Money, Text, useSearch } from '../../components';
 import { useShipments } from '../../hooks/freight';
+import { joinLines } from '../bids/joinLines';
 import { RecordStatus } from '../bids/RecordStatus';
 import { StatusChips } from '../bids/StatusChips';
 import { FreightListScreen } from './FreightListScreen';
@@ -39,7 +40,7 @@ export function ShipmentsScreen({ route, navigation }) {
       card={(shipment) => ({
         icon: MODE_ICONS[shipment.mode],
         title: routeText(shipment),
-        subtitle: joinFacts(shipment.cargo, otherParty(shipment)),
+        subtitle: joinLines(shipment.cargo, otherParty(shipment)),
         trailing: <RecordStatus record={shipment} />,
         footer: (
           <>

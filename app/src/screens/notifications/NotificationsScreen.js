@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ageText, Badge, Chips, RecordList, Screen, Text, Toolbar } from '../../components';
+import { ageText, Badge, Chips, joinFacts, ListRow, RecordList, Screen, Text, Toolbar } from '../../components';
 import { useMarkAllRead, useNotifications, useOpenNotification } from '../../hooks/notifications';
 import { EmailPrompt } from './EmailPrompt';
 import { PushPrompt } from './PushPrompt';
@@ -77,14 +77,16 @@ export function NotificationsScreen({ route, navigation }) {
         list={list}
         empty={empty}
         onOpen={open}
-        card={(notification) => ({
-          icon: ICONS[notification.kind],
-          tone: notification.readAt ? undefined : 'navy',
-          overline: ageText(notification.createdAt),
-          title: notification.title,
-          subtitle: notification.body,
-          trailing: markOf(notification) || undefined,
-        })}
+        renderRow={(notification) => (
+          <ListRow
+            icon={ICONS[notification.kind]}
+            tone={notification.readAt ? undefined : 'navy'}
+            overline={joinFacts(!notification.readAt && t('status.new'), ageText(notification.createdAt))}
+            title={notification.title}
+            subtitle={notification.body}
+            onPress={() => open(notification)}
+          />
+        )}
         columns={[
           { title: t('column.what'), flex: 1, render: ({ title }) => title, note: ({ body }) => body },
           { title: t('column.kind'), width: 170, render: ({ kind }) => t(`kind.${kind}`) },

@@ -106,7 +106,12 @@ function LeavingSection({ open }) {
           trailing={false}
           onPress={signOut}
         />
-        <ListRow icon="exit" title={t('leave.title')} subtitle={t('leave.summary')} onPress={open('LeaveCompany')} />
+        <ListRow
+          icon="person-remove"
+          title={t('leave.title')}
+          subtitle={t('leave.summary')}
+          onPress={open('LeaveCompany')}
+        />
         <ListRow
           icon="trash"
           tone="red"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, dayText, EmptyState, joinFacts, ListCard, ListRow, Loaded, Section } from '../../components';
+import { Button, dayText, EmptyState, ListCard, ListRow, Loaded, Section } from '../../components';
+import { joinLines } from '../bids/joinLines';
 import { RecordStatus } from '../bids/RecordStatus';
 
 function InviteeRow({ invitee }) {
@@ -8,7 +9,7 @@ function InviteeRow({ invitee }) {
     <ListRow
       icon={companyName ? 'business' : 'mail'}
       title={companyName ?? inviteeEmail}
-      subtitle={joinFacts(companyName && inviteeEmail, dayText(at))}
+      subtitle={joinLines(companyName && inviteeEmail, dayText(at))}
       trailing={<RecordStatus record={invitee} />}
     />
   );

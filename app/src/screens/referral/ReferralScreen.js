@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { POINTS } from '#domain/points.js';
 import {
   ActionBar,
   Button,
   Card,
   Columns,
+  ListCard,
+  ListRow,
   LoadedScreen,
-  Notice,
   Row,
   Screen,
+  Section,
   Text,
-  Timeline,
   toast,
 } from '../../components';
 import { copyText } from '../../device/clipboard';
@@ -20,6 +22,7 @@ import { useInvitees, useReferral } from '../../hooks/referral';
 import { Invitees } from './Invitees';
 import { MailSheet } from './MailSheet';
 
+const STEP_ICONS = { invited: 'paper-plane', joined: 'business', qualified: 'trophy' };
 const REWARD = { points: POINTS.referral_qualified };
 
 function CodeCard({ referral }) {
@@ -46,6 +49,25 @@ function CodeCard({ referral }) {
   );
 }
 
+function ReferralSteps() {
+  const { t } = useTranslation('referral');
+  return (
+    <Section title={t('steps.title')}>
+      <ListCard>
+        {Object.entries(STEP_ICONS).map(([status, icon]) => (
+          <ListRow
+            key={status}
+            icon={icon}
+            tone="navy"
+            title={t(`status.${status}`)}
+            subtitle={t(`steps.${status}`, REWARD)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
 export function ReferralScreen() {
   const { t } = useTranslation('referral');
   const query = useReferral();
@@ -56,17 +78,12 @@ export function ReferralScreen() {
     if ((await shareText(t('shared', { code, link }))) === 'copied') toast.success(t('copied.message'));
   }
 
-  const steps = (
-    <Card title={t('steps.title')}>
-      <Timeline
-        items={['invited', 'joined', 'qualified'].map((status) => ({
-          title: t(`status.${status}`),
-          note: t(`steps.${status}`, REWARD),
-          state: 'todo',
-        }))}
-      />
-    </Card>
-  );
+  // Without a mail server, the user's own mail app sends the invitation.
+  function inviteByMail({ sendsMail, code, link }) {
+    if (sendsMail) return setMailing(true);
+    const [subject, body] = [t('mail.subject'), t('shared', { code, link })].map(encodeURIComponent);
+    return Linking.openURL(`mailto:?subject=${subject}&body=${body}`).catch(() => toast.error(t('mail.noApp')));
+  }
 
   return (
     <LoadedScreen query={query} title={t('menu.Referral')}>
@@ -77,20 +94,13 @@ export function ReferralScreen() {
           onRefresh={invitees.refetch}
           footer={
             <ActionBar
-              secondary={
-                referral.sendsMail && { label: t('mail.title'), icon: 'mail', onPress: () => setMailing(true) }
-              }
+              secondary={{ label: t('mail.title'), icon: 'mail', onPress: () => inviteByMail(referral) }}
               primary={{ label: t('share'), icon: 'share', onPress: () => share(referral) }}
             />
           }
         >
-          <Columns side={steps}>
-            <CodeCard referral={referral} />
-            {!referral.sendsMail && (
-              <Notice tone="grey" icon="mail">
-                {t('mail.none')}
-              </Notice>
-            )}
+          <CodeCard referral={referral} />
+          <Columns side={<ReferralSteps />}>
             <Invitees list={invitees} />
           </Columns>
           {isMailing && <MailSheet onClose={() => setMailing(false)} />}

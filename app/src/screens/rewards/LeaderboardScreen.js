@@ -1,13 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LEADERBOARD_PERIODS } from '#domain/points.js';
-import { Card, Chips, numberText, RecordList, Row, Screen, Stack, Text } from '../../components';
+import {
+  Card,
+  Chips,
+  numberText,
+  ProgressBar,
+  RecordList,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useIsDesk,
+} from '../../components';
 import { useLeaderboard } from '../../hooks/rewards';
 import { colors, radius, tones } from '../../theme';
 
 const PODIUM = 3;
 
-export function RankRow({ row: { rank, companyId, name, points }, own }) {
+/** With `maxPoints`, a bar compares the row's points with the leader's. */
+export function RankRow({ row: { rank, companyId, name, points }, own, maxPoints }) {
   const { t } = useTranslation('rewards');
   const isOwn = companyId === own.companyId;
   const isOnPodium = rank !== null && rank <= PODIUM;
@@ -28,7 +40,12 @@ export function RankRow({ row: { rank, companyId, name, points }, own }) {
           </Text>
         )}
       </Stack>
-      <Text mono strong>
+      {maxPoints > 0 && (
+        <Stack grow>
+          <ProgressBar label={name} value={points} max={maxPoints} />
+        </Stack>
+      )}
+      <Text mono strong align="right" style={maxPoints > 0 && styles.points}>
         {numberText(points)}
       </Text>
     </Row>
@@ -40,17 +57,18 @@ export function LeaderboardScreen({ route, navigation }) {
   const period = route.params?.period ?? 'month';
   const board = useLeaderboard({ period });
   const own = board.data?.own;
+  const maxPoints = useIsDesk() ? board.items[0]?.points : undefined;
 
   return (
     <Screen
       scroll={false}
-      width="form"
+
       overline={t('board.overline')}
       title={t('board.title')}
       footer={
         own && (
           <Card flush role="group" aria-label={t('board.ownRank')}>
-            <RankRow row={own} own={own} />
+            <RankRow row={own} own={own} maxPoints={maxPoints} />
           </Card>
         )
       }
@@ -65,7 +83,7 @@ export function LeaderboardScreen({ route, navigation }) {
         label={t('board.title')}
         list={board}
         keyOf={({ companyId }, index) => `${index}:${companyId}`}
-        renderRow={(row) => <RankRow row={row} own={own} />}
+        renderRow={(row) => <RankRow row={row} own={own} maxPoints={maxPoints} />}
         empty={{
           icon: 'podium',
           title: t('board.emptyTitle'),
@@ -88,5 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  points: { width: 80 },
   podium: { backgroundColor: colors.navy },
 });

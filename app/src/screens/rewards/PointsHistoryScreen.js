@@ -1,3 +1,4 @@
+import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dayText, joinFacts, ListRow, RecordList, Screen, shortDayText, Text } from '../../components';
@@ -14,23 +15,30 @@ const ICONS = {
   redemption: 'gift',
 };
 
-export function EntryRow({ entry: { action, points, subject, at, takenBackAt, linkedType, linkedId } }) {
-  const { t } = useTranslation('rewards');
-  const openRecord = useOpenRecord();
-  const undone =
-    takenBackAt && t(points > 0 ? 'history.takenBack' : 'history.givenBack', { day: shortDayText(takenBackAt) });
+const formatAction = ({ action, linkedType }) => translate(`rewards:history.${action}`, { context: linkedType });
+
+const formatReversal = ({ points, takenBackAt }) =>
+  takenBackAt &&
+  translate(points > 0 ? 'rewards:history.takenBack' : 'rewards:history.givenBack', { day: shortDayText(takenBackAt) });
+
+function EntryPoints({ entry: { points, takenBackAt } }) {
   const tone = points > 0 ? 'green' : 'ink';
   return (
+    <Text mono strong tone={takenBackAt ? 'faint' : tone} style={takenBackAt && styles.struck}>
+      {signedText(points, '+')}
+    </Text>
+  );
+}
+
+export function EntryRow({ entry }) {
+  const openRecord = useOpenRecord();
+  return (
     <ListRow
-      icon={ICONS[action]}
-      title={t(`history.${action}`)}
-      subtitle={joinFacts(subject, dayText(at), undone)}
-      onPress={linkedType && (() => openRecord(linkedType, linkedId))}
-      trailing={
-        <Text mono strong tone={undone ? 'faint' : tone} style={undone && styles.struck}>
-          {signedText(points, '+')}
-        </Text>
-      }
+      icon={ICONS[entry.action]}
+      title={formatAction(entry)}
+      subtitle={joinFacts(entry.subject, dayText(entry.at), formatReversal(entry))}
+      onPress={entry.linkedType && (() => openRecord(entry.linkedType, entry.linkedId))}
+      trailing={<EntryPoints entry={entry} />}
     />
   );
 }
@@ -38,10 +46,11 @@ export function EntryRow({ entry: { action, points, subject, at, takenBackAt, li
 export function PointsHistoryScreen({ navigation }) {
   const { t } = useTranslation('rewards');
   const history = usePointsHistory();
+  const openRecord = useOpenRecord();
   return (
     <Screen
       scroll={false}
-      width="form"
+
       overline={history.data && pointsText(history.data.balance)}
       title={t('history.title')}
     >
@@ -49,6 +58,13 @@ export function PointsHistoryScreen({ navigation }) {
         label={t('history.title')}
         list={history}
         renderRow={(entry) => <EntryRow entry={entry} />}
+        onOpen={({ linkedType, linkedId }) => linkedType && openRecord(linkedType, linkedId)}
+        columns={[
+          { title: t('history.action'), flex: 2, render: formatAction, note: formatReversal },
+          { title: t('history.subject'), flex: 3, render: ({ subject }) => subject },
+          { title: t('day'), width: 120, render: ({ at }) => dayText(at) },
+          { title: t('history.points'), width: 90, align: 'right', render: (entry) => <EntryPoints entry={entry} /> },
+        ]}
         empty={{
           icon: 'trophy',
           title: t('history.emptyTitle'),

@@ -4,17 +4,37 @@ import { useCancelRedemption, useRedemptions } from '../../hooks/rewards';
 import { RecordStatus } from '../bids/RecordStatus';
 import { pointsText } from './pointsText';
 
-export function RedemptionRow({ redemption }) {
+function CancelButton({ redemption }) {
   const { t } = useTranslation('rewards');
   const cancelRedemption = useCancelRedemption();
-  const { name, cost, at, note, actions } = redemption;
+  const { name, cost } = redemption;
   const question = {
     title: t('cancel.question', { name }),
     message: t('cancel.message', { points: pointsText(cost) }),
     confirmLabel: t('cancel.confirm'),
     destructive: true,
   };
+  return (
+    <Button
+      kind="link"
+      compact
+      label={t('action.cancel')}
+      aria-label={`${t('action.cancel')} ${name}`}
+      onPress={() => cancelRedemption(question, redemption)}
+    />
+  );
+}
 
+const RedemptionStatusCell = ({ redemption }) => (
+  <Row gap={16}>
+    {redemption.actions.includes('cancel') && <CancelButton redemption={redemption} />}
+    <RecordStatus record={redemption} />
+  </Row>
+);
+
+export function RedemptionRow({ redemption }) {
+  const { t } = useTranslation('rewards');
+  const { name, cost, at, note, actions } = redemption;
   return (
     <ListRow
       icon="gift"
@@ -32,13 +52,7 @@ export function RedemptionRow({ redemption }) {
           <Text variant="small" grow>
             {t('redeemed.waiting')}
           </Text>
-          <Button
-            kind="link"
-            compact
-            label={t('action.cancel')}
-            aria-label={`${t('action.cancel')} ${name}`}
-            onPress={() => cancelRedemption(question, redemption)}
-          />
+          <CancelButton redemption={redemption} />
         </Row>
       )}
     </ListRow>
@@ -48,11 +62,30 @@ export function RedemptionRow({ redemption }) {
 export function RedemptionsScreen({ navigation }) {
   const { t } = useTranslation('rewards');
   return (
-    <Screen scroll={false} width="form" overline={t('menu.Rewards')} title={t('redeemed.title')}>
+    <Screen scroll={false} overline={t('menu.Rewards')} title={t('redeemed.title')}>
       <RecordList
         label={t('redeemed.title')}
         list={useRedemptions()}
         renderRow={(redemption) => <RedemptionRow redemption={redemption} />}
+        columns={[
+          { title: t('console.reward'), flex: 2, render: ({ name }) => name, note: ({ cost }) => pointsText(cost) },
+          {
+            title: t('redeemed.note'),
+            flex: 3,
+            render: ({ note, status }) => (
+              <Text tone="soft" selectable>
+                {status === 'requested' ? t('redeemed.waiting') : note}
+              </Text>
+            ),
+          },
+          { title: t('day'), width: 120, render: ({ at }) => dayText(at) },
+          {
+            title: t('console.status'),
+            width: 180,
+            align: 'right',
+            render: (redemption) => <RedemptionStatusCell redemption={redemption} />,
+          },
+        ]}
         empty={{
           icon: 'gift',
           title: t('redeemed.emptyTitle'),

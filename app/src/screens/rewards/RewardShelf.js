@@ -11,12 +11,14 @@ import {
   Stack,
   Text,
   toast,
+  useIsDesk,
 } from '../../components';
 import { useRedeem, useRewards } from '../../hooks/rewards';
 import { pointsText } from './pointsText';
 
 function RewardRow({ reward, balance }) {
   const { t } = useTranslation('rewards');
+  const isDesk = useIsDesk();
   const redeemReward = useRedeem();
   const { name, description, cost } = reward;
   const isWithinReach = cost <= balance;
@@ -40,8 +42,8 @@ function RewardRow({ reward, balance }) {
       tone={isWithinReach ? 'navy' : undefined}
       overline={pointsText(cost)}
       title={name}
-      subtitle={description}
-      action={
+      subtitle={isDesk && description}
+      trailing={
         isWithinReach && (
           <Button
             kind="secondary"
@@ -53,6 +55,7 @@ function RewardRow({ reward, balance }) {
         )
       }
     >
+      {!isDesk && Boolean(description) && <Text variant="small">{description}</Text>}
       {!isWithinReach && (
         <Row gap={12}>
           <Stack grow>

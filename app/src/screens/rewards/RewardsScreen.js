@@ -91,7 +91,7 @@ export function RewardsScreen({ navigation }) {
               />
               <StatTile
                 icon="podium"
-                label={t('board.ownRank')}
+                label={t('board.rank')}
                 value={own?.rank ? rankText(own.rank) : '–'}
                 note={own && t('board.thisMonth', { points: pointsText(own.points) })}
                 onPress={open('Leaderboard')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { joinFacts, ListRow, RecordList, Screen, Text, timeText } from '../../components';
+import { joinFacts, ListRow, RecordList, Screen, timeText } from '../../components';
 import { useStaffLog } from '../../hooks/staff';
+import { joinLines } from '../bids/joinLines';
 
 const textKeyOf = ({ action }) => action.replace('.', ':log.');
 
@@ -8,12 +9,10 @@ export function LogRow({ entry }) {
   const { t } = useTranslation();
   return (
     <ListRow
-      overline={timeText(entry.at)}
+      overline={joinFacts(timeText(entry.at), entry.by)}
       title={t(textKeyOf(entry))}
-      subtitle={joinFacts(entry.by, entry.companyName, entry.subject)}
-    >
-      {Boolean(entry.note) && <Text tone="soft">{entry.note}</Text>}
-    </ListRow>
+      subtitle={joinLines(joinFacts(entry.companyName, entry.subject), entry.note)}
+    />
   );
 }
 

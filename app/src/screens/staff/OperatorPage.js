@@ -12,6 +12,7 @@ import {
   NumberField,
   Screen,
   SelectField,
+  Stack,
   TextField,
   toast,
 } from '../../components';
@@ -34,39 +35,41 @@ function OperatorForm({ operator, ...screen }) {
 
   return (
     <Screen {...screen} footer={<ActionBar error={refusal} primary={{ label: t('action.save'), onPress: submit }} />}>
-      <Card title={t('operator.contact')}>
-        <TextField {...field('name')} kind="name" hint={t('operator.nameHint')} />
-        <Grid columns={1} deskColumns={2}>
-          <TextField {...field('email')} kind="email" optional />
-          <TextField {...field('phone')} kind="phone" optional />
-        </Grid>
-        <TextField {...field('address')} multiline optional />
-      </Card>
-      <Card title={t('operator.banners')}>
-        <Grid>
-          <CurrencyField {...field('currency')} />
-          <NumberField {...field('bannerDayPrice')} decimals={currencyDecimals(currency)} />
-        </Grid>
-        <TextField {...field('bankDetails')} multiline hint={t('operator.bankHint')} />
-      </Card>
-      <Card title={t('operator.consultations')}>
-        <SelectField {...field('consultationDays')} multiple options={WEEKDAYS} hint={t('operator.daysHint')} />
-        <Grid>
-          <SelectField {...field('consultationsFrom')} options={TIME_OPTIONS.slice(0, -1)} />
-          <SelectField {...field('consultationsUntil')} options={TIME_OPTIONS.slice(1)} />
-        </Grid>
-        <Grid columns={1} deskColumns={2}>
+      <Grid columns={1} deskColumns={2}>
+        <Stack>
+          <Card title={t('operator.contact')}>
+            <TextField {...field('name')} kind="name" hint={t('operator.nameHint')} />
+            <Grid columns={1} deskColumns={2}>
+              <TextField {...field('email')} kind="email" optional />
+              <TextField {...field('phone')} kind="phone" optional />
+            </Grid>
+            <TextField {...field('address')} multiline optional />
+          </Card>
+          <Card title={t('operator.banners')}>
+            <Grid>
+              <CurrencyField {...field('currency')} />
+              <NumberField {...field('bannerDayPrice')} decimals={currencyDecimals(currency)} />
+            </Grid>
+            <TextField {...field('bankDetails')} multiline hint={t('operator.bankHint')} />
+          </Card>
+        </Stack>
+        <Card title={t('operator.consultations')}>
+          <SelectField {...field('consultationDays')} multiple options={WEEKDAYS} hint={t('operator.daysHint')} />
+          <Grid>
+            <SelectField {...field('consultationsFrom')} options={TIME_OPTIONS.slice(0, -1)} />
+            <SelectField {...field('consultationsUntil')} options={TIME_OPTIONS.slice(1)} />
+          </Grid>
           <TimeZoneField {...field('timeZone')} hint={t('operator.zoneHint')} />
           <SelectField {...field('consultationMinutes')} options={lengths} />
-        </Grid>
-      </Card>
+        </Card>
+      </Grid>
     </Screen>
   );
 }
 
 export function OperatorPage() {
   const { t } = useTranslation('staff');
-  const screen = { overline: t('frame.group.operator'), title: t('operator.title'), width: 'form' };
+  const screen = { overline: t('frame.group.operator'), title: t('operator.title') };
   return (
     <LoadedScreen query={useOperator()} {...screen}>
       {/* Keyed, so that a saved copy never puts back what a colleague has changed since. */}

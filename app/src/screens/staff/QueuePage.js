@@ -1,30 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { WORK_TYPES } from '#domain/schemas/staff.js';
-import { Badge, Chips, joinFacts, Notice, RecordList, Screen, timeText } from '../../components';
-import { useOperator, useWorkCounts, useWorkQueue } from '../../hooks/staff';
+import { Badge, Chips, joinFacts, RecordList, Screen, timeText } from '../../components';
+import { useWorkCounts, useWorkQueue } from '../../hooks/staff';
 import { consolePages } from '../../navigation/consolePages';
+import { SetupChecklist } from './SetupChecklist';
 import { WaitingTime } from './WaitingTime';
 
 const pageFor = (type) => Object.keys(consolePages).find((name) => consolePages[name].work?.includes(type));
 
 const slotOf = ({ slot }) => slot && timeText(slot);
-
-function SetupNotice({ navigation }) {
-  const { t } = useTranslation('staff');
-  const operator = useOperator().data;
-  const missing = ['email', 'bankDetails', 'bannerDayPrice'].filter((field) => operator && !operator[field]);
-  if (missing.length === 0) return null;
-  return (
-    <Notice
-      tone="navy"
-      icon="construct"
-      title={t('setup.title')}
-      action={{ label: t('setup.action'), onPress: () => navigation.navigate('StaffOperator') }}
-    >
-      {missing.map((field) => t(`setup.${field}`)).join(' ')}
-    </Notice>
-  );
-}
 
 export function QueuePage({ route, navigation }) {
   const { t } = useTranslation('staff');
@@ -40,7 +24,7 @@ export function QueuePage({ route, navigation }) {
 
   return (
     <Screen scroll={false} overline={t('queue.overline')} title={t('queue.title')}>
-      <SetupNotice navigation={navigation} />
+      <SetupChecklist isCompact={types.length > 0} navigation={navigation} />
       {types.length > 0 && (
         <Chips
           label={t('queue.kind')}

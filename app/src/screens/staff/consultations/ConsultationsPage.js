@@ -20,7 +20,7 @@ export function ConsultationsPage({ route, navigation }) {
         onOpen={({ id }) => navigation.navigate('StaffConsultation', { id })}
         empty={{
           icon: 'calendar',
-          title: t('staff:noneHere'),
+          title: t('desk.emptyTitle'),
           message: t('desk.empty'),
           secondary: { label: t('desk.setHours'), onPress: () => navigation.navigate('StaffOperator') },
         }}

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, ScreenContext, Sheet, Stack } from '../../../components';
 import { consolePages } from '../../../navigation/consolePages';
-import { colors, sizes } from '../../../theme';
+import { colors } from '../../../theme';
 import { PageLinks } from './PageLinks';
 import { TopBar } from './TopBar';
 
 // The narrowest tablet, held upright.
 const SIDEBAR_FROM = 744;
+// Fits the longest page name and its count on one line.
+const SIDEBAR_WIDTH = 264;
 
 export function ConsoleFrame({ route, children }) {
   const { t } = useTranslation('staff');
@@ -38,7 +40,7 @@ export function ConsoleFrame({ route, children }) {
 const styles = StyleSheet.create({
   sidebar: {
     flexGrow: 0,
-    width: sizes.sidebar,
+    width: SIDEBAR_WIDTH,
     padding: 14,
     borderRightWidth: 1,
     borderColor: colors.line,

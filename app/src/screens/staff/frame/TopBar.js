@@ -28,7 +28,7 @@ export function TopBar({ onMenu }) {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 56,
+    minHeight: 64,
     paddingHorizontal: 8,
     borderBottomWidth: 1,
     borderColor: colors.line,

@@ -36,7 +36,7 @@ function ListPage({ kind, title, about, recordScreen, route, navigation }) {
         empty={
           search.query
             ? noMatch(show)
-            : { icon: 'checkmark-done', title: t('noneHere'), message: t(`tickets.empty.${kind}`) }
+            : { icon: 'checkmark-done', title: t(`tickets.emptyTitle.${status}`), message: t(`tickets.empty.${kind}`) }
         }
       />
     </Screen>
