@@ -32,3 +32,15 @@ test('an e-mailed link opens its record after sign-in, and new notices come live
   await expect.poll(async () => (await owner.get('/me')).user.mutedKinds).toEqual(['quotes', 'charter']);
   await expectFinished(page, 'notification-settings');
 });
+
+test('opening a record marks its notifications as read', { tag: '@anyWidth' }, async ({ openAs }) => {
+  const owner = await createOwner();
+  const vessel = await createVessel(owner);
+  await createNotification(owner, { linkedType: 'vessel', linkedId: vessel.id });
+  const page = await openAs(owner, '/fleet');
+  await expect(page.getByRole('link', { name: 'Notifications 1' })).toBeVisible();
+
+  await press(page, /^Polar Tern/);
+
+  await expect(page.getByRole('link', { name: 'Notifications', exact: true })).toBeVisible();
+});

@@ -1,8 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useOpenRecord } from '../navigation/useOpenRecord';
 import { submitWrite, useQueuedWrites } from '../offline/queue';
 import { useWrite } from '../offline/useWrite';
+import { useCall } from '../query/useCall';
 import { useList } from '../query/useList';
 import { useRecord } from '../query/useRecord';
+import { useIsOnline } from '../realtime/online';
 import { notificationsService } from '../services/notificationsService';
 import { profileService } from '../services/profileService';
 import { updateProfile } from '../session/session';
@@ -24,6 +27,20 @@ export const useNotification = (id) => useRecord(notificationsService.get(id));
 export const useUnreadCount = () => useRecord(notificationsService.unread()).data?.unread ?? 0;
 
 export const useMarkAllRead = () => useWrite(notificationsService.markAllRead);
+
+/** Marks the notifications about `recordId` as read when its screen opens. Later ones stay unread: the user may be away. */
+export function useMarkRecordRead(recordId) {
+  const { data } = useRecord(notificationsService.unread());
+  const { send } = useCall(notificationsService.markRecordRead);
+  const isOnline = useIsOnline();
+  const isCountLoaded = Boolean(data);
+  const markRead = useEffectEvent(() => {
+    if (isOnline && data.unread > 0) send(recordId);
+  });
+  useEffect(() => {
+    if (recordId && isCountLoaded) markRead();
+  }, [recordId, isCountLoaded]);
+}
 
 /** Marks a notification as read, and opens its record. */
 export function useOpenNotification() {

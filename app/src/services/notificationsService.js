@@ -13,6 +13,13 @@ export const notificationsService = {
     preview: { readAt: new Date().toISOString() },
     label: t('notifications:outbox.read', { title }),
   }),
+  // Not queued: sent late, it would also mark what arrived after the visit. The socket refreshes the count.
+  markRecordRead: (linkedId) => ({
+    method: 'POST',
+    path: '/notifications/read',
+    body: { linkedId },
+    savesNothing: true,
+  }),
   markAllRead: (upToId) => ({
     method: 'POST',
     path: '/notifications/read',

@@ -94,6 +94,16 @@ export function bidQueries({ Request, Bid, life, askerKey, describe, linkedType 
       life.isLive,
     );
 
+  /** Counts a company's live bids on the requests that match `requestConditions`. */
+  async function countSentBids(bidderId, requestConditions) {
+    const bids = await liveBids({ bidderId });
+    if (!requestConditions || bids.length === 0) return bids.length;
+    const where = { ...requestConditions, id: bids.map(({ requestId }) => requestId) };
+    const requests = await Request.findAll({ where, attributes: ['id'], raw: true });
+    const requestIds = new Set(requests.map(({ id }) => id));
+    return bids.filter(({ requestId }) => requestIds.has(requestId)).length;
+  }
+
   /** For Home: a company's open requests (that also meet `where`), the live bids on them, and its own live bids. */
   async function summarise({ companyId }, where) {
     const requests = await Request.findAll({
@@ -107,8 +117,7 @@ export function bidQueries({ Request, Bid, life, askerKey, describe, linkedType 
       const expiringToday = bids.filter(({ validUntil }) => validUntil === todayIn(request.timeZone)).length;
       return { linkedType, linkedId: request.id, subject: describe(request), count: bids.length, expiringToday };
     });
-    const sent = await liveBids({ bidderId: companyId });
-    return { open: requests.length, received: received.length, sent: sent.length, toCompare };
+    return { open: requests.length, received: received.length, sent: await countSentBids(companyId, where), toCompare };
   }
 
   return { findBid, visibleBids, presentBid, compare, standings, bidOnBy, summarise };

@@ -170,6 +170,14 @@ it('takes a request off the market once its laycan has passed', async () => {
   await expect(fixOffer(charterer, offer)).rejects.toThrow('laycan of this request has passed');
 });
 
+it('reports an offer as expired to its owner once the laycan has passed', async () => {
+  const bidder = await createOwner();
+  await offerVessel(bidder, await requestCharter(charterer, laycan(1, 2)), await createVessel(bidder));
+  setClock(`${inDays(3)}T00:00:00Z`);
+  expect((await bidder.get('/charter-offers')).items).toMatchObject([{ status: 'expired' }]);
+  expect((await summariseCharter(await authenticate(bidder.token))).counts.offersSent).toBe(0);
+});
+
 it('ends the requests, offers and listings of a company that leaves', async () => {
   const leaver = await createCompany(['owner', 'charterer']);
   const vessel = await createVessel(leaver, { status: 'idle' });

@@ -1,5 +1,5 @@
 import { lowestBids } from '#domain/bids.js';
-import { charterRequestTable, RATE_BASES } from '#domain/charter.js';
+import { charterOfferLife, charterRequestTable, laycanHasPassed, RATE_BASES } from '#domain/charter.js';
 import { comparedUnitPrice, formatUnitPrice } from '#domain/money.js';
 import { party } from '#features/accounts/presenter.js';
 import { CharterOffer } from '#models/charter.js';
@@ -13,6 +13,7 @@ const parts = () => [{ association: 'vessel' }, { association: 'request' }, part
 
 const presentWithVoyage = (offer, actor) => ({
   ...presentOffer(offer, offer.request, actor),
+  ...(charterOfferLife.isLive(offer) && laycanHasPassed(offer.request) && { status: 'expired', actions: [] }),
   request: presentVoyage(offer.request),
 });
 

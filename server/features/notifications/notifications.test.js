@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { createOwner, signInAgain } from '#test/accounts.js';
@@ -30,6 +31,14 @@ describe('the list', () => {
     await socket.next('changed');
     expect((await owner.post(`/notifications/${first.id}/read`)).readAt).toBe(readAt);
     expect(await owner.get('/notifications?unread=true')).toMatchObject({ items: [second], total: 1, unread: 1 });
+  });
+
+  it('marks only the notifications about one record as read', async () => {
+    const owner = await createOwner();
+    const { linkedId } = await createNotification(owner, { linkedType: 'order', linkedId: randomUUID() });
+    const other = await createNotification(owner, { linkedType: 'order', linkedId: randomUUID() });
+    await owner.post('/notifications/read', { linkedId });
+    expect((await owner.get('/notifications?unread=true')).items).toEqual([other]);
   });
 
   it('marks all as read up to the newest that the user saw', async () => {

@@ -33,7 +33,7 @@ export default [
     handle: async ({ actor, params }) => presentNotification(await markRead(actor, params.id)),
   }),
   route('POST /notifications/read', {
-    summary: 'Mark all your notifications as read, or those up to one',
+    summary: 'Mark all your notifications as read, or only those up to one or about one record',
     policy: signedIn,
     body: readAllSchema,
     handle: ({ actor, body }) => markAllRead(actor, body),

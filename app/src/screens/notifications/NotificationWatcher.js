@@ -1,7 +1,8 @@
+import { findFocusedRoute, useNavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { toast } from '../../components';
 import { pushService } from '../../device/pushService';
-import { useNotificationKinds } from '../../hooks/notifications';
+import { useMarkRecordRead, useNotificationKinds } from '../../hooks/notifications';
 import { registerForPush } from '../../hooks/push';
 import { noteChange } from '../../query/staleness';
 import { useFrames } from '../../realtime/socket';
@@ -10,6 +11,8 @@ import { useFrames } from '../../realtime/socket';
 export function NotificationWatcher() {
   const { isOn } = useNotificationKinds();
   const shownIds = useRef(new Set());
+  const openRecordId = useNavigationState((state) => findFocusedRoute(state).params?.id);
+  useMarkRecordRead(openRecordId);
 
   function show({ id, kind, title }) {
     if (isOn(kind) && !shownIds.current.has(id)) toast.info(title);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { POINTS } from '#domain/points.js';
 import {
   ActionBar,
@@ -17,6 +16,7 @@ import {
   toast,
 } from '../../components';
 import { copyText } from '../../device/clipboard';
+import { openLink } from '../../device/openLink';
 import { shareText } from '../../device/share';
 import { useInvitees, useReferral } from '../../hooks/referral';
 import { Invitees } from './Invitees';
@@ -82,7 +82,7 @@ export function ReferralScreen() {
   function inviteByMail({ sendsMail, code, link }) {
     if (sendsMail) return setMailing(true);
     const [subject, body] = [t('mail.subject'), t('shared', { code, link })].map(encodeURIComponent);
-    return Linking.openURL(`mailto:?subject=${subject}&body=${body}`).catch(() => toast.error(t('mail.noApp')));
+    return openLink(`mailto:?subject=${subject}&body=${body}`);
   }
 
   return (

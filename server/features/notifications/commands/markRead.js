@@ -17,4 +17,5 @@ export async function markRead(actor, id) {
 }
 
 /** Ids sort in the order of making. */
-export const markAllRead = (actor, { upToId }) => markReadWhere(actor, upToId && { id: { [Op.lte]: upToId } });
+export const markAllRead = (actor, { upToId, linkedId }) =>
+  markReadWhere(actor, { ...(upToId && { id: { [Op.lte]: upToId } }), ...(linkedId && { linkedId }) });

@@ -2,6 +2,7 @@ import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, ScreenContext, Sheet, Stack } from '../../../components';
+import { useMarkRecordRead } from '../../../hooks/notifications';
 import { consolePages } from '../../../navigation/consolePages';
 import { colors } from '../../../theme';
 import { PageLinks } from './PageLinks';
@@ -17,6 +18,8 @@ export function ConsoleFrame({ route, children }) {
   const context = useContext(ScreenContext);
   const hasSidebar = useWindowDimensions().width >= SIDEBAR_FROM;
   const [isMenuOpen, setMenuOpen] = useState(false);
+  // NotificationWatcher does this too, but is not mounted for staff without a company.
+  useMarkRecordRead(route.params?.id);
   const { parent } = consolePages[route.name];
   const links = <PageLinks current={parent ?? route.name} onOpen={() => setMenuOpen(false)} />;
 
