@@ -59,7 +59,7 @@ test('acceptance check 11: an invitee’s first order earns the inviter 100 poin
   await acceptInCompare(invitee);
 
   await expect(ownRank).toHaveText(new RegExp(`^\\d+${name}Your company100$`));
-  await expect(inviter.getByText(name).filter({ visible: true })).toHaveCount(2);
+  await expect(inviter.getByRole('main').getByText(name).filter({ visible: true })).toHaveCount(2);
   await expectFinished(inviter, 'leaderboard');
   await press(inviter, 'Back');
   await press(inviter, /^Your points.*100/);

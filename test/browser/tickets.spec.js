@@ -22,9 +22,11 @@ import {
   text,
 } from './support/index.js';
 
-/** Below desk width, a ticket's record and its messages take turns. */
-async function show(page, name) {
-  if (!isDesk(page)) await page.getByRole('radio', { name }).click();
+const MIN_TABLET_WIDTH = 744;
+
+/** A phone shows either a ticket's record or its messages. */
+async function selectTicketView(page, name) {
+  if (page.viewportSize().width < MIN_TABLET_WIDTH) await page.getByRole('radio', { name }).click();
 }
 
 test('acceptance check 12: a dispute on a delivered order sets it to disputed, and staff see the linked ticket', async ({
@@ -49,7 +51,7 @@ test('acceptance check 12: a dispute on a delivered order sets it to disputed, a
   const desk = await openAs(await createStaff(), '/');
   await press(desk, /Short delivery/);
   await expect(text(desk, 'The note says ten, and the ship counted seven.')).toBeVisible();
-  await show(desk, 'Order');
+  await selectTicketView(desk, 'Order');
   await expect(desk.getByRole('img', { name: 'Signature of Chief Officer' })).toBeVisible();
   await expectFinished(desk, 'console-dispute');
   await press(desk, 'Rule');

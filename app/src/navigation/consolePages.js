@@ -1,7 +1,7 @@
 /**
  * The Staff Console's pages, with their paths under `/staff`. One with a `group` is in the sidebar, where it counts the
  * types of `work` that it handles. The work queue opens such work on the page's `record` screen, or else on the page
- * itself, with `{id}`. A page without a group names its `parent`.
+ * itself, with `{id}`. A page without a group names its `parent`. One that `hasTwoColumns` has no sidebar on a tablet.
  */
 export const consolePages = {
   StaffQueue: { path: '', group: 'work', icon: 'file-tray-full', label: 'staff:queue.title' },
@@ -13,7 +13,7 @@ export const consolePages = {
     work: ['ticket'],
     record: 'StaffTicket',
   },
-  StaffTicket: { path: 'tickets/:id', parent: 'StaffTickets' },
+  StaffTicket: { path: 'tickets/:id', parent: 'StaffTickets', hasTwoColumns: true },
   StaffDisputes: {
     path: 'disputes',
     group: 'work',
@@ -22,7 +22,7 @@ export const consolePages = {
     work: ['dispute'],
     record: 'StaffDispute',
   },
-  StaffDispute: { path: 'disputes/:id', parent: 'StaffDisputes' },
+  StaffDispute: { path: 'disputes/:id', parent: 'StaffDisputes', hasTwoColumns: true },
   StaffConsultations: {
     path: 'consultations',
     group: 'work',

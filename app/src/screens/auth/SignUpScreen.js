@@ -12,7 +12,7 @@ export function SignUpScreen({ route, navigation }) {
   const { control, submit } = form;
 
   return (
-    <AuthLayout title={t('signUp.title')}>
+    <AuthLayout title={t('signUp.title')} compact>
       <TextField
         control={control}
         name="name"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Grid, Stack, useIsDesk } from '../../components';
 import { useAdvertCounts, useAdverts } from '../../hooks/adverts';
+import { useIsPhone } from '../bids/useIsPhone';
 import { BannerCard } from './BannerCard';
 
 function Advert({ banner }) {
@@ -19,7 +20,8 @@ function Advert({ banner }) {
  * `atFoot` is for below a list, where a banner that arrives late moves no row from under the thumb.
  */
 export function BannerStrip({ category, deskColumns = 3, atFoot }) {
-  const columns = useIsDesk() ? deskColumns : 1;
+  const touchColumns = useIsPhone() ? 1 : 2;
+  const columns = useIsDesk() ? deskColumns : touchColumns;
   const banners = useAdverts(category).slice(0, columns);
   if (banners.length === 0) return null;
   return (

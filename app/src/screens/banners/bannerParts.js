@@ -17,6 +17,7 @@ import {
   timeText,
 } from '../../components';
 import { WaitingBadge } from '../../offline/WaitingBadge';
+import { joinLines } from '../bids/joinLines';
 import { BannerImage } from './BannerCard';
 
 const SETBACKS = ['payment_failed', 'rejected', 'ended'];
@@ -55,7 +56,7 @@ export const BannerCell = ({ banner, note }) => (
 /** A banner's card in a phone's list, with a `figure` at its foot. */
 export const bannerListCard = (banner, { note, figure }) => ({
   title: banner.headline,
-  subtitle: joinFacts(note, datesText(banner)),
+  subtitle: joinLines(note, datesText(banner)),
   trailing: <BannerImage banner={banner} width={66} />,
   footer: (
     <>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, EmptyState, Loaded, Notice, Row, Section, Stack, useIsDesk } from '../../components';
+import { Card, Divider, EmptyState, Loaded, Notice, Row, Section, Stack } from '../../components';
 import { RatesSheet } from '../profile/RatesSheet';
 import { BidFigure, BidHead, radioProps } from './BidHead';
 import { BidMatrix } from './BidMatrix';
+import { useIsPhone } from './useIsPhone';
 
 function BidCard({ bid, view, choice }) {
   return (
@@ -25,7 +26,7 @@ function BidCard({ bid, view, choice }) {
  */
 export function BidComparison({ title, request, list, empty, describe, choice, children, ...matrix }) {
   const { t } = useTranslation('bids');
-  const isDesk = useIsDesk();
+  const showsMatrix = !useIsPhone();
   const [isSettingRates, setSettingRates] = useState(false);
   const bids = list.items;
   const foreign = [...new Set(bids.map(({ currency }) => currency))].filter((code) => code !== list.data.currency);
@@ -48,7 +49,7 @@ export function BidComparison({ title, request, list, empty, describe, choice, c
             )}
             {hasNoLiveBid && <Notice tone="grey">{t('noLiveBid')}</Notice>}
             {children}
-            {isDesk ? (
+            {showsMatrix ? (
               <BidMatrix bids={bids} describe={describe} choice={choice} {...matrix} />
             ) : (
               <Stack gap={10}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Divider, Grid, Icon, IconTile, MoreOptions, Row, Stack, Text, useIsDesk } from '../../components';
+import { useIsPhone } from './useIsPhone';
 
 const MOST_FACTS_ACROSS = 6;
 
@@ -38,6 +39,7 @@ export function FactGrid({ facts, deskColumns = MOST_FACTS_ACROSS }) {
 export function RouteCard({ icon, title, subtitle, status, from, to, isCollapsed, children }) {
   const { t } = useTranslation('bids');
   const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
   const route = (
     <Row gap={isDesk ? 28 : 12} align="start">
       <Row gap={isDesk ? 28 : 8} justify="between" style={isDesk ? styles.shrink : styles.phoneOrigin}>
@@ -67,7 +69,7 @@ export function RouteCard({ icon, title, subtitle, status, from, to, isCollapsed
       </Row>
       <Divider />
       {route}
-      {isCollapsed && !isDesk ? collapsedDetails : children}
+      {isCollapsed && isPhone ? collapsedDetails : children}
     </Card>
   );
 }

@@ -61,7 +61,7 @@ function Fixture({ fixture, navigation, onRefresh }) {
 
   return (
     <Screen
-      overline={joinFacts(t('fixture.title'), reference)}
+      overline={joinFacts(reference, t('fixture.title'))}
       title={vessel.name}
       onRefresh={onRefresh}
       menu={[

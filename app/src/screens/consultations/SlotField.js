@@ -58,7 +58,7 @@ export const SlotField = formField(function SlotControl({ slots, minutes, value,
     );
   }
   return (
-    <Card>
+    <Card title={t('form.slot')}>
       <Grid gap={28}>
         <Calendar {...calendar} from={day} onPick={pickDay} />
         <Stack>

@@ -1,26 +1,24 @@
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Row, ScreenContext, Sheet, Stack } from '../../../components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Row, ScreenContext, Sheet, Stack, useIsDesk } from '../../../components';
 import { useMarkRecordRead } from '../../../hooks/notifications';
 import { consolePages } from '../../../navigation/consolePages';
-import { colors } from '../../../theme';
+import { colors, sizes } from '../../../theme';
+import { useIsPhone } from '../../bids/useIsPhone';
 import { PageLinks } from './PageLinks';
 import { TopBar } from './TopBar';
-
-// The narrowest tablet, held upright.
-const SIDEBAR_FROM = 744;
-// Fits the longest page name and its count on one line.
-const SIDEBAR_WIDTH = 264;
 
 export function ConsoleFrame({ route, children }) {
   const { t } = useTranslation('staff');
   const context = useContext(ScreenContext);
-  const hasSidebar = useWindowDimensions().width >= SIDEBAR_FROM;
+  const { parent, hasTwoColumns } = consolePages[route.name];
+  const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
+  const hasSidebar = hasTwoColumns ? isDesk : !isPhone;
   const [isMenuOpen, setMenuOpen] = useState(false);
   // NotificationWatcher does this too, but is not mounted for staff without a company.
   useMarkRecordRead(route.params?.id);
-  const { parent } = consolePages[route.name];
   const links = <PageLinks current={parent ?? route.name} onOpen={() => setMenuOpen(false)} />;
 
   return (
@@ -43,7 +41,7 @@ export function ConsoleFrame({ route, children }) {
 const styles = StyleSheet.create({
   sidebar: {
     flexGrow: 0,
-    width: SIDEBAR_WIDTH,
+    width: sizes.sidebar,
     padding: 14,
     borderRightWidth: 1,
     borderColor: colors.line,

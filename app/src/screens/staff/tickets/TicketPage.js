@@ -1,19 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import {
-  Button,
-  Chips,
-  joinFacts,
-  LoadedScreen,
-  Notice,
-  Row,
-  Screen,
-  Stack,
-  StatusBadge,
-  useIsDesk,
-} from '../../../components';
+import { Button, Chips, joinFacts, LoadedScreen, Notice, Row, Screen, Stack, StatusBadge } from '../../../components';
 import { useStaffTicket } from '../../../hooks/supportDesk';
+import { useIsPhone } from '../../bids/useIsPhone';
 import { TicketChat } from '../../tickets/TicketChat';
 import { PersonCard } from '../PersonCard';
 import { LinkedRecord } from './LinkedRecord';
@@ -36,7 +26,7 @@ function Details({ ticket, style }) {
 
 function TicketDesk({ ticket }) {
   const { t } = useTranslation('staff');
-  const isDesk = useIsDesk();
+  const isSideBySide = !useIsPhone();
   const [view, setView] = useState('messages');
   const [isResolving, setResolving] = useState(false);
   const { kind, record } = ticket;
@@ -56,22 +46,22 @@ function TicketDesk({ ticket }) {
       scroll={false}
       overline={joinFacts(ticket.reference, ticket.linkedReference)}
       title={ticket.subject}
-      accessory={isDesk && action}
+      accessory={isSideBySide && action}
     >
-      {!isDesk && (
+      {!isSideBySide && (
         <Row justify="between">
           <Chips wrap label={t('tickets.view')} options={views} value={view} onChange={setView} />
           {action}
         </Row>
       )}
       <Row grow gap={24} align="stretch">
-        {(isDesk || view === 'messages') && (
+        {(isSideBySide || view === 'messages') && (
           <Stack grow>
             <TicketChat ticket={ticket} placeholder={t(`tickets.placeholder.${kind}`)} />
           </Stack>
         )}
-        {(isDesk || view === 'details') && (
-          <Details ticket={ticket} style={record || !isDesk ? styles.half : styles.narrow} />
+        {(isSideBySide || view === 'details') && (
+          <Details ticket={ticket} style={record || !isSideBySide ? styles.half : styles.narrow} />
         )}
       </Row>
       {isResolving && <RulingSheet ticket={ticket} onClose={() => setResolving(false)} />}
