@@ -37,6 +37,7 @@ const getOwnerPaths = ({ vessels, portCalls, orders, straits }, records) => ({
   Leaderboard: '/rewards/leaderboard',
   PointsHistory: '/rewards/history',
   Redemptions: '/rewards/redeemed',
+  Assistant: '/assistant',
   Referral: '/referral',
   Consultations: '/consultations',
   NewConsultation: '/consultations/new',

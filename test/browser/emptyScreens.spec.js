@@ -24,6 +24,7 @@ test('a new owner’s screens are accessible and fit the window', async ({ openA
     Leaderboard: '/rewards/leaderboard',
     PointsHistory: '/rewards/history',
     Redemptions: '/rewards/redeemed',
+    Assistant: '/assistant',
     Referral: '/referral',
     Consultations: '/consultations',
     NewConsultation: '/consultations/new',

@@ -44,7 +44,7 @@ async function otherCompanyNames({ companyId }, { readers: { companyIds = [] } }
 export async function listMessages(actor, threadId, query) {
   const thread = await findThread(actor, threadId);
   const { id, kind, title, linkedType, linkedId } = thread;
-  const { takesFiles, closedReason } = kindOf(thread);
+  const { takesFiles, closedReason, countsUnread } = kindOf(thread);
   const options = { where: { threadId }, include: WITH_NAMES, order: [['position', 'DESC']] };
   return {
     ...(await findPage(Message, query, options, presentMessages)),
@@ -57,7 +57,7 @@ export async function listMessages(actor, threadId, query) {
       otherCompanies: await otherCompanyNames(actor, thread),
       takesFiles,
       closedReason: (await closedReason?.(thread)) || null,
-      unread: (await unreadCounts(actor, [id])).get(id),
+      unread: countsUnread ? (await unreadCounts(actor, [id])).get(id) : 0,
     },
   };
 }

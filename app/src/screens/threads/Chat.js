@@ -10,7 +10,17 @@ import { useStayAtEnd } from './useStayAtEnd';
 const startsDay = ({ at }, previous) => Boolean(at) && (!previous || dayText(previous.at) !== dayText(at));
 
 /** A conversation with its composer. It fills a `<Screen scroll={false}>`; docs/documents-and-threads.md has its props. */
-export function Chat({ threadId, header, empty, renderDetails, placeholder, disabledReason, onSend, children }) {
+export function Chat({
+  threadId,
+  header,
+  empty,
+  renderBody,
+  renderDetails,
+  renderFooter,
+  placeholder,
+  disabledReason,
+  onSend,
+}) {
   const { t } = useTranslation('threads');
   const { list, thread, messages } = useMessages(threadId);
   const { scrollProps, goToEnd, keepPlace } = useStayAtEnd();
@@ -46,10 +56,12 @@ export function Chat({ threadId, header, empty, renderDetails, placeholder, disa
                       {dayText(message.at)}
                     </Text>
                   )}
-                  <MessageBubble message={message}>{renderDetails?.(message)}</MessageBubble>
+                  <MessageBubble message={message} content={renderBody?.(message, messages)}>
+                    {renderDetails?.(message)}
+                  </MessageBubble>
                 </Fragment>
               ))}
-              {children}
+              {renderFooter?.(messages)}
             </>
           )}
         </Loaded>

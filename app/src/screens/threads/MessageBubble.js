@@ -9,7 +9,8 @@ import { colors, radius, tones } from '../../theme';
 import { FileLine } from '../documents/FileLine';
 import { SendingState } from '../documents/SendingState';
 
-export function MessageBubble({ message, children }) {
+/** `content` replaces the message's plain `body`, and `children` follow it. */
+export function MessageBubble({ message, content, children }) {
   const { t } = useTranslation('threads');
   const open = useOpenDocument();
   const ownId = useSession(({ user }) => user?.id);
@@ -30,7 +31,7 @@ export function MessageBubble({ message, children }) {
   return (
     <Stack gap={6} style={[styles.bubble, isOwn ? styles.own : styles.theirs]}>
       <Text variant="small">{joinFacts(byline, at && dayjs(at).format('HH:mm'))}</Text>
-      {Boolean(body) && <Text selectable>{body}</Text>}
+      {content ?? (Boolean(body) && <Text selectable>{body}</Text>)}
       {documents.map((document) => (
         <FileLine key={document.id} file={document} onPress={isUnsent ? undefined : () => open(document)} />
       ))}

@@ -1,4 +1,5 @@
 import { forgetNotifications } from '#features/notifications/commands/forgetNotifications.js';
+import { deletePersonalThreads } from '#features/threads/commands/deleteThreads.js';
 import { User } from '#models/accounts.js';
 import { conflict } from '#platform/errors.js';
 import { recheckSockets } from '#platform/realtime/publish.js';
@@ -13,6 +14,9 @@ export async function joinCompany(userId, { companyId, companyRole, vesselId = n
 /** Gives a user another role, vessel or company. What they were told goes if they may no longer see its records. */
 export async function moveUser(user, place) {
   await saveUser(user, place);
-  if (!user.companyId || user.companyRole === 'crew') await forgetNotifications(user.id);
+  if (!user.companyId || user.companyRole === 'crew') {
+    await forgetNotifications(user.id);
+    await deletePersonalThreads(user.id);
+  }
   await recheckSockets([user.id]);
 }

@@ -6,6 +6,7 @@ import { forgetConsultations } from '#features/consultations/commands/forgetCons
 import { forgetSigner } from '#features/deliveries/commands/forgetSigner.js';
 import { forgetReferralDetails } from '#features/referrals/commands/forgetReferralDetails.js';
 import { forgetRedemptions } from '#features/rewards/commands/endRedemption.js';
+import { deletePersonalThreads } from '#features/threads/commands/deleteThreads.js';
 import { forgetTickets } from '#features/tickets/commands/forgetTickets.js';
 import { conflict } from '#platform/errors.js';
 import { forgetJobsOf } from '#platform/jobs/job.js';
@@ -22,6 +23,7 @@ export async function deleteAccount(actor) {
   await forgetInvitations({ email: personal.email });
   await forgetReferralDetails(user.id, personal.email);
   await forgetTickets(user.id);
+  await deletePersonalThreads(user.id);
   await forgetConsultations(user.id);
   await forgetRedemptions(user.id);
   await forgetVisitsOf(user.id);

@@ -1,0 +1,71 @@
+// An intent's fields are described in matchIntents.js.
+
+export const ACCOUNT_INTENTS = [
+  {
+    lookup: 'leaderboard',
+    subject:
+      'leaderboard|rank|ranked|ranking|most points|points(?=.* PERIOD)|top (?:ten|five|three|\\d+)$|(?:what|which) (?:place|position) (?:are|am)|who is (?:leading|first|top|number (?:one|1))|(?:our|my) standing',
+    accepts:
+      'points|earn\\w*|company|position|place|stand|standing|top|first|leading|leads?|leader|winning|time|overall|ahead',
+  },
+  {
+    lookup: 'points',
+    ignoresPeriod: true,
+    subject: 'points|reward|redeem(?:ed)?|redemptions?',
+    accepts:
+      'balance|loyalty|total|earn|earned|worth|collected|left|enough|afford|available|offer|catalogue|fulfilled|last|latest|spend|buy',
+  },
+  {
+    lookup: 'referral',
+    subject: 'referral|invitees?|referred|invite (?:code|link)|my code|(?:i|we) invited|my (?:invites?|link)',
+    accepts: 'code|link|share|joined|join|signup|qualified|qualify|used|people|company|invited',
+  },
+  {
+    lookup: 'tickets',
+    subject:
+      'ticket|TKT|(?:my|our) (?:claim|case|support \\w+)|from support|dispute|support(?= replied| answered| responded| reply| answer| got| get)',
+    states: { dispute: 'dispute|claim' },
+    generalStates: { unresolved: 'open|unresolved|pending|outstanding' },
+    details: 'say|said',
+    accepts:
+      'support|staff|repl\\w+|answer\\w*|respon\\w+|resolved|sorted|solved|settled|closed|ruled|ruling|outcome|decided|decision|back|open|ongoing|order|raised|opened|against|active',
+    priority: 1,
+  },
+  {
+    lookup: 'consultations',
+    subject: 'consultation|appointment|meeting|my call with|expert',
+    accepts: 'booked|booking|confirmed|next|upcoming|scheduled|time|link|coming|team',
+  },
+  {
+    lookup: 'banners',
+    audiences: ['supplier'],
+    subject: 'banner|campaign',
+    accepts:
+      'live|running|approved|reviewed|paid|views?|taps?|tapped|click\\w*|impressions|perform\\w*|ends?|starts?|expires?|people|seen|saw|active',
+  },
+  {
+    lookup: 'notifications',
+    subject: 'unread|(?:any|new|my|latest|many) (?:notification|messages)',
+    accepts: 'notification|messages',
+  },
+  {
+    lookup: 'ratings',
+    subject:
+      'ratings?|rated|reviews|stars|reliable|reputation|track record|on time (?:rate|share|percentage|delivery)|(?:who is|about) COMPANY|port does COMPANY|COMPANY any good',
+    accepts: 'average|company|score|supplier|buyer|good|serve|cover|supply|star|overall|forwarder|owner|rate',
+    priority: 2,
+  },
+  {
+    lookup: 'profile',
+    subject:
+      '(?:my|our)(?: company| account| default| base| currency)? (?:currency|time ?zone|role|exchange rate|supply port|country|company name)|(?:port|currency|rate|role|time ?zone)(?: \\w+){0,2} (?:do|am|are|have|did) (?:i|we)|who am i|am i (?:an |the )?admin|(?:my|our) currency rate',
+    accepts: 'exchange|rate|currency|set|use|using|serve|serving|cover|supply|listed|registered|company|port|deliver',
+    priority: -1,
+  },
+  {
+    lookup: 'colleagues',
+    subject:
+      '(?:who are|list|show|many|which)(?: \\w+)? (?:colleague|admins?)|who (?:is (?:the |our |an )?admin|has access|is in (?:my|our) company)',
+    accepts: 'company|account|team',
+  },
+];

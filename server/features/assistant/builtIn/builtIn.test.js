@@ -1,0 +1,203 @@
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { createCharterer, createColleague, createForwarder, createOwner, createSupplier } from '#test/accounts.js';
+import { askAssistant, connectAssistant } from '#test/assistant.js';
+import { offerVessel, requestCharter } from '#test/charter.js';
+import { createShipment } from '#test/freight.js';
+import { createPortCall } from '#test/portCalls.js';
+import { deliver, invoiceNote, placeOrder, sendQuote, sendRequest } from '#test/supply.js';
+import { useServer } from '#test/useServer.js';
+import { createVessel } from '#test/vessels.js';
+
+useServer({ HAWSER_REQUESTS_PER_MINUTE: '100000' });
+
+const accounts = {};
+const connections = {};
+const records = {};
+
+const ask = (role, question) => connections[role].ask(question);
+
+async function createAccounts() {
+  const owner = await createOwner();
+  records.vessel = await createVessel(owner);
+  Object.assign(accounts, {
+    owner,
+    crew: await createColleague(owner, 'crew', records.vessel.id),
+    supplier: await createSupplier(),
+    rival: await createSupplier({ name: 'Jurong Ship Stores' }),
+    stranger: await createOwner({ name: 'Aegean Bulk Carriers' }),
+    forwarder: await createForwarder(),
+    charterer: await createCharterer(),
+  });
+}
+
+async function createRecords() {
+  const { owner, supplier, rival, forwarder, charterer } = accounts;
+  const vesselId = records.vessel.id;
+  const portCall = await createPortCall(owner, records.vessel);
+  const lines = [{ description: 'Antifouling paint', qty: '10', unit: 'drum' }];
+  const late = await placeOrder({
+    owner,
+    supplier,
+    prices: ['73.10'],
+    request: { vesselId, portCallId: portCall.id, lines },
+    quote: { leadDays: 9 },
+  });
+  records.lateOrder = late.order;
+
+  const otherVessel = await createVessel(owner, { name: 'Kittiwake' });
+  const { order } = await placeOrder({ owner, supplier, request: { vesselId: otherVessel.id } });
+  await invoiceNote(supplier, await deliver(supplier, order));
+
+  records.rfq = await sendRequest(owner, { vesselId });
+  await sendQuote(supplier, records.rfq, ['9.00', '1.11']);
+  await sendQuote(rival, records.rfq, ['1.00', null]);
+  await createShipment(owner, forwarder);
+  await offerVessel(owner, await requestCharter(charterer), records.vessel, { rate: '18750', rateBasis: 'per_day' });
+}
+
+beforeAll(async () => {
+  await createAccounts();
+  await createRecords();
+  for (const [role, account] of Object.entries(accounts)) connections[role] = await connectAssistant(account);
+});
+afterAll(() => Object.values(connections).forEach(({ close }) => close()));
+
+describe('look-ups', () => {
+  it.each([
+    ['owner', 'where is my order for Polar Tern?', 'From Straits Marine Supply. USD 731.00'],
+    ['owner', 'will anything miss the ship', '1 order at risk'],
+    ['owner', 'what did we last pay for paint?', '10 drum at USD 73.10'],
+    ['owner', 'how much do we owe Straits?', 'you owe USD 175.00'],
+    ['owner', 'what is overdue?', 'no invoices overdue'],
+    ['owner', 'how much have we spent on kittiwake', 'USD 175.00 for Kittiwake'],
+    ['owner', 'any shipments under way?', 'Forwarder Delta Forwarding'],
+    ['crew', 'whats our next port', 'Polar Tern: Singapore, ETA'],
+    ['crew', 'need bow shackle 16mm', 'Bow shackle, screw pin, galvanised, 16 mm'],
+    ['supplier', 'who hasnt paid us', 'you are owed USD 175.00'],
+    ['supplier', 'which ordrs do I need to confirm', '1 order waiting for confirmation'],
+    ['rival', 'How many points do I have?', 'You have 5 points'],
+    ['charterer', 'any offers on my cargo', 'USD 18,750.00 per day'],
+  ])('%s: %s', async (role, question, expectedText) => {
+    expect((await ask(role, question)).body).toContain(expectedText);
+  });
+
+  it('does not call a quote cheapest for the lines that it leaves out', async () => {
+    expect((await ask('owner', 'which quote is cheapest?')).body).toMatch(
+      /Cheapest[^:]*: Straits Marine Supply, USD 94.44/,
+    );
+  });
+
+  it('does not count a vessel whose name only starts like the one asked about', async () => {
+    const { owner } = await placeOrder();
+    const namesake = await createVessel(owner, { name: 'Polar Tern II' });
+    await placeOrder({ owner, request: { vesselId: namesake.id } });
+    expect((await askAssistant(owner, 'spend on Polar Tern')).body).toContain('USD 175.00 for Polar Tern,');
+  });
+
+  it('does not take an invoice’s number for its order’s', async () => {
+    expect((await ask('owner', `invoice for ${records.lateOrder.reference}`)).body).not.toContain('INV-0001');
+  });
+
+  it('links to the record that a reference names', async () => {
+    const { id, reference } = records.lateOrder;
+    expect((await ask('owner', `status of ${reference}`)).answer.rows).toMatchObject([
+      { link: { screen: 'Order', params: { id } } },
+    ]);
+  });
+});
+
+describe('guides', () => {
+  it.each([
+    ['owner', 'sent rfq with wrong qty how do i change it', 'Change a request after it is sent'],
+    ['owner', 'How do I import the ship’s spreadsheet?', "Import the ship's spreadsheet"],
+    ['owner', 'how many points do I get for an order?', 'Earn points'],
+    ['supplier', 'how do I get started?', 'Get started as a chandler'],
+    ['supplier', 'how do I send a quote?', 'Send a quote'],
+    ['forwarder', 'how do I send a quote?', 'Send a freight quote'],
+    ['crew', 'no internet, can i still make a requisition', 'Work offline'],
+  ])('%s: %s', async (role, question, expectedHeading) => {
+    expect((await ask(role, question)).answer.heading).toBe(expectedHeading);
+  });
+
+  it('defines both terms of a comparison', async () => {
+    expect((await ask('forwarder', 'fob vs cif')).body).toMatch(
+      /(?=.*Free on Board)(?=.*Cost, Insurance and Freight)/s,
+    );
+  });
+});
+
+describe('refusals', () => {
+  it.each([
+    ['crew', 'how much did the paint cost?', 'Crew accounts see no prices'],
+    ['rival', 'what did Straits quote?', 'bids are sealed'],
+    ['rival', 'am I the cheapest?', 'bids are sealed'],
+    ['stranger', 'show the orders of Nordkapp Shipping', 'Another company’s business is private'],
+    ['owner', 'cancel my order for Polar Tern', 'I cannot do that for you'],
+  ])('%s: %s', async (role, question, expectedText) => {
+    expect((await ask(role, question)).body).toContain(expectedText);
+  });
+
+  it.each([
+    'weather in Biscay tomorrow',
+    'bunker price in Rotterdam',
+    'how do I fix a leaking purifier',
+    '???',
+    'order '.repeat(600).trim(),
+  ])('admits that it does not know (%#)', async (question) => {
+    expect(await ask('owner', question)).toMatchObject({
+      body: expect.stringContaining('I don’t know'),
+      answer: { source: 'none' },
+    });
+  });
+});
+
+it.each(['owner', 'crew', 'supplier', 'forwarder', 'charterer'])(
+  'answers each question that it suggests to %s',
+  async (role) => {
+    const { suggestions } = await accounts[role].get('/assistant');
+    for (const question of suggestions) {
+      expect(['records', 'guides', 'catalogue'], question).toContain((await ask(role, question)).answer.source);
+    }
+  },
+);
+
+it.each([
+  ['crew', /USD \d|PO-\d+-0002/],
+  ['rival', /73\.10|731\.00|94\.44|175\.00|18,750/],
+  ['stranger', /73\.10|731\.00|94\.44|175\.00|18,750|(PO|RFQ|SHP)-20/],
+])('never shows %s what the API hides, and never fails', async (role, hiddenPattern) => {
+  const questionParts = fc.tuple(
+    fc.constantFrom('show', 'where is my', 'cheapest', 'last', 'biggest', 'all', 'unpaid', 'lines of the'),
+    fc.constantFrom(
+      'orders',
+      'quotes',
+      'invoices',
+      'requests',
+      'spend',
+      'shipments',
+      'offers',
+      'cargoes',
+      'PO-0001',
+      'RFQ-0003',
+    ),
+    fc.constantFrom(
+      '',
+      'for Polar Tern',
+      'for Kittiwake',
+      'from Straits',
+      'of Nordkapp',
+      'with paint',
+      'this month',
+      "'; %",
+    ),
+  );
+  await fc.assert(
+    fc.asyncProperty(questionParts, async (parts) => {
+      const { body } = await ask(role, parts.join(' '));
+      expect(body).not.toMatch(hiddenPattern);
+      expect(body).not.toMatch(/went wrong|undefined|null/);
+    }),
+    { seed: 8, numRuns: 40 },
+  );
+});

@@ -1,0 +1,70 @@
+import { normaliseItemCode } from '#domain/itemCodes.js';
+import { STOP_WORDS } from '../language/wordLists.js';
+import { compileWords, normaliseText, splitWords, stemText, stemWords } from '../language/words.js';
+import { runLookup } from '../lookups/index.js';
+import { asksForDefinition } from './questionForms.js';
+
+const ITEM_CODE = /(?<![\w-])(?:\d{2}[ .-]?\d{2}[ .-]?\d{2}|\d{2}[a-z]\d{3})(?![\w-])/i;
+const EXPLICIT_SEARCH = compileWords(
+  'catalogue|(?:impa|code|impa number|unit)(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
+);
+const IMPLICIT_SEARCH = compileWords(
+  '(?:sold|ordered|listed|supplied|comes?|order \\w+) (?:by|in|per)|(?:you|hawser) (?:have|got|list|supply)|can (?:i|we) (?:get|order|request)|per \\w+(?: or|$)|listed|sold|packed|stock|find|search|look(?:ing)? (?:for|up)|need|want|show|got any|is there|are there|any|sizes?|available|buy|price|costs?|how much|impa|code',
+);
+const OTHER_SUBJECT = compileWords(
+  'PERIOD|COMPANY|SIZE|offer|tankers?|bulk carriers?|invoice|shipment|charter|password|account|refund|how (?:do|can|to|i) (?!(?:i |we )?(?:find|order|get|request|buy))\\w+|(?:in|at|to|from) NAME|weather|forecast|market|(?:bunker|fuel|oil|steel|share|gold) price',
+);
+const FRAME_WORD =
+  /^(cat[ae]l\w+|impa|codes?|numbers?|no|items?|products?|search|sell|sold|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|ship|vessel|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contain)$/;
+const MAX_BARE_QUERY_WORDS = 6;
+
+/** Keeps the user's own spelling of sizes, which the catalogue's search parses. */
+function listSearchWords(rawText) {
+  const isFrame = (word) =>
+    splitWords(normaliseText(word)).every((part) => STOP_WORDS.has(part) || FRAME_WORD.test(part));
+  return rawText
+    .replace(/(?:\b(?:by|per|in)|,)(?: the)? [a-z]+ or .*|\bper [a-z]+\W*$/i, '')
+    .replace(/[?!:;]|[.,](?=\s|$)/g, ' ')
+    .split(/\s+/)
+    .filter((word, index, words) => !isFrame(word) || (word === 'm' && /\d$/.test(words[index - 1] ?? '')));
+}
+
+const GENERAL_GOODS =
+  /^(provisions?|spares?|parts?|food|gear|equipment|deck|engine|room|cabin|galley|bonded|container|tankers?|bulk|gas|carriers?|tugs?)$/;
+
+/** Whether `words` name goods, in general or as the name of a catalogue item does. */
+export async function areGoods(actor, words) {
+  const keywords = words.filter((word) => !GENERAL_GOODS.test(word));
+  if (keywords.length === 0) return true;
+  const { rows } = await runLookup(actor, 'catalogue', { keywords });
+  return rows.some(({ title }) => stemWords(keywords).every((stem) => stemText(title.split(',')[0]).includes(stem)));
+}
+
+export const findItemCode = ({ rawText }) => normaliseItemCode(ITEM_CODE.exec(rawText)?.[0] ?? '');
+
+export const mentionsCatalogue = ({ text }) => EXPLICIT_SEARCH.test(text);
+
+/** Returns null unless the question is surely a search: by its wording, or because the catalogue has all its words. */
+export async function answerFromCatalogue(actor, question) {
+  const code = findItemCode(question);
+  const keywords = code ? [code] : listSearchWords(question.rawText);
+  if (keywords.length === 0) return question.text.includes('catalogue') ? runLookup(actor, 'catalogue', {}) : null;
+  const isExplicit = Boolean(code) || mentionsCatalogue(question);
+  const isBareQuery =
+    keywords.length <= MAX_BARE_QUERY_WORDS && keywords.length >= question.rawText.trim().split(/\s+/).length - 1;
+  const hasCue = IMPLICIT_SEARCH.test(question.text);
+  const isImplicit = (isBareQuery || hasCue) && !OTHER_SUBJECT.test(question.text) && !asksForDefinition(question);
+  if (!isExplicit && !isImplicit) return null;
+
+  const answer = await runLookup(actor, 'catalogue', { keywords });
+  if (isExplicit) return answer;
+  const isNamedItem = answer.rows?.some(({ title }) =>
+    keywords.flatMap(stemText).some((stem) => stemText(title).includes(stem)),
+  );
+  // A size that is not made, or a capitalised maker's name, may go unmatched.
+  const optionalWords = keywords.filter((word, index) => /\d/.test(word) || (index > 0 && /^[A-Z]/.test(word)));
+  const isFullMatch = answer.unmatchedWords.every(
+    (word) => /\d/.test(word) || optionalWords.map(normaliseText).includes(normaliseText(word)),
+  );
+  return isNamedItem && isFullMatch && optionalWords.length < keywords.length ? answer : null;
+}

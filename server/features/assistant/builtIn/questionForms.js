@@ -1,0 +1,87 @@
+// Predicates on a parsed question's `text` that tell what kind of answer it asks for.
+import { compileWords } from '../language/words.js';
+
+const PARTY =
+  '(?:i|we|one|someone|anyone|(?:a |an |the |my |our |other |two )?(?:crew|supplier|buyer|owner|charterer|forwarder|shipper|colleague|member|admin|office|company|competitors?))';
+const RECORD =
+  '(?:order|quote|request|invoice|shipment|banner|offer|fixture|dispute|ticket|vessel|review|delivery|consultation|referral|charter|draft|port call|supplier|buyer)';
+const ACTION_VERB =
+  '(?:cancel|accept|approve|delete|send|place|create|make|pay|mark|confirm|change|add|book|fix|close|withdraw|decline|reject|sign|invite|redeem|raise|issue|submit|move|set|reset|award|transfer|buy|upload|write|post|email|message|lower|increase|credit|extend|order(?= \\d| me| us| some| more| the| it)|give me \\d+)';
+
+const PROCEDURE = compileWords(
+  'how (?:do|can|could|should|would|shall|to|does|i|we)',
+  'how (?:is|are) .*(?:calculated|worked|ranked|chosen|decided|numbered|rounded|handled|converted|compared|resolved|earned|priced)',
+  'where (?:do|can|should|to|(?:i|we)(?= (?:see|find|can|put|sign|add|change|write|enter)))(?! (?:i|we) (?:stand|rank|deliver|go|call|sail))',
+  `(?<!\\b(?:which|what) (?:\\w+ ){0,2})(?:can|could|may|must) ${PARTY}(?! (?:see|get|have) (?:a list|my open|my latest))`,
+  '(?:is it|it is) (?:possible|ok|okay|allowed|safe|mandatory|necessary)|is there a (?:way|maximum)|allowed to|able to|possible|normal$',
+  '(?<!\\b(?:which|what|who|when)\\b.*)(?:do|does) (?:i|we) (?:need|have to|lose|get|earn)(?! to (?:sign|confirm|quote|do|pay|deliver|invoice|approve) (?:for )?any)|what do (?:i|we) (?:get|earn) for|what should i (?:change|put|enter|write)',
+  'what (?:happens|if|now)|what (?:do|should|can|shall) (?:i|we) do(?! PERIOD| first| with (?:my|our) points)|what to do',
+  'can not|(?:will|does|do) not (?:let|work|accept|allow|send)',
+  '^(?:i |we )?(?:want|need|would like|like|have) to(?! know| see)|what i do',
+  'who (?:can|may|has to|must|should|needs to|is supposed to) (?!supply|deliver|serve|pay us)\\w+|who (?:signs|sees|decides|closes|approves|marks)|steps|difference between|means?',
+);
+const GENERAL_RULE = new RegExp(
+  `^(?!.*\\b(?:have|there|got|without|no|waiting|needs?|with|has)(?: \\w+)? an? ).*\\ban? (?:\\w+ )?${RECORD}\\b|^(?:do|does|are|will) (?:${RECORD}|points)\\b|\\b(?:if|why)\\b`,
+);
+const ACTION_REQUEST = new RegExp(
+  `^(?:please |just |ok |now |go ahead and |(?:can|could|would|will) you |i (?:want|need) you to )*${ACTION_VERB}\\b(?! sure)`,
+);
+const DELEGATION = compileWords('please|you|for me|for us|my|our|the|all|this|it|me|[A-Z]{2,}|\\d+');
+const OWNERSHIP = compileWords('my|our|we|i|us|mine|ours');
+const NAMED_RECORD = compileWords('VESSEL|COMPANY|RFQ|PO|INV|SHP|FRQ|CHR|FIX|TKT');
+const DEFINITION = compileWords(
+  'means?|meaning|stands? for|define|definition|explain|short for|what (?:is|are) (?:that|this|it|those)$',
+);
+
+const FACTUAL =
+  /^(?:what (?:is|are|was|were|did|have|has)|which|when|who|any|anything|did|has|have|(?:is|are|was|were) (?:my|our|we|the)|am i|how (?:much|many) (?:\w+ ){0,2}(?:did|have|has)|show|list)\b/;
+const ADVICE = compileWords(
+  '(?:what (?:price|rate)|how much) should|(?:fair|good|reasonable|going|market|average|typical) (?:price|rate)',
+  'go (?:up|down)|forecast|predict|sue|court|lawyer|legal\\w*|liable|sanction\\w*|hs code (?:for|of)|(?:tax|duty) rate|how much (?:tax|duty)',
+);
+
+export const asksForFacts = ({ text }) => FACTUAL.test(text);
+
+/** Market, legal or tax advice, which neither the records nor the guides hold. */
+export const asksForAdvice = ({ text }) => ADVICE.test(text);
+
+export const namesRecord = ({ text }) => NAMED_RECORD.test(text);
+
+export const mentionsOwnBusiness = (question) => OWNERSHIP.test(question.text) || namesRecord(question);
+
+export const asksAboutOwnRecords = (question) =>
+  mentionsOwnBusiness(question) ||
+  /^(?:where|when|which|any|anything|did|has|have|show|list|status|is the|are the)\b/.test(question.text);
+
+export const asksForDefinition = ({ text }) => DEFINITION.test(text);
+
+/** "How do I cancel an order?", or "When does a quote expire?" */
+export const asksForGuidance = (question) =>
+  PROCEDURE.test(question.text) || (GENERAL_RULE.test(question.text) && !namesRecord(question));
+
+/** "Cancel my order." A bare "cancel order" is a search of the guides. */
+export const asksForAction = ({ text }) => ACTION_REQUEST.test(text) && DELEGATION.test(text) && !PROCEDURE.test(text);
+
+const PLACEHOLDER_NOUNS = {
+  VESSEL: 'vessel',
+  RFQ: 'request',
+  PO: 'order',
+  INV: 'invoice',
+  SHP: 'shipment',
+  FRQ: 'freight request',
+  CHR: 'charter request',
+  FIX: 'fixture',
+  TKT: 'ticket',
+  SIZE: 'dwt',
+};
+
+/** The question with a common noun for each name, as the guides would put it. */
+export const generaliseText = ({ text, otherCompanies }) =>
+  text.replace(/\b[A-Z]{2,}\b/g, (placeholder) =>
+    placeholder === 'COMPANY' ? otherCompanies[0].roles[0] : (PLACEHOLDER_NOUNS[placeholder] ?? ''),
+  );
+
+/** The part that asks, without the story before it or the purpose after it: "truck is here, [where do i sign] for the paint". */
+export const findMainClause = (text) =>
+  /\b(?:how|where|what|can|could|is there|do (?:i|we))\b.*?(?= (?:for|because|so|but|since)\b|$)/.exec(text)?.[0] ??
+  text;

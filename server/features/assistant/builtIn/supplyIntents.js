@@ -1,0 +1,195 @@
+// An intent's fields are described in matchIntents.js.
+
+const NOT_YET = '(?:not|never)(?: yet| been| i| we| fully)*';
+const STILL_TO =
+  '(?:(?:need|needs|have|has|got|left|still|ready|waiting|yet) )?(?:to|must i|should i|can i|can we)(?: be)?';
+const WAITING_FOR = '(?:waiting (?:for|on)|awaiting|pending|needs?|needing)(?: my| our| a| an)?';
+export const NO_QUOTE = `(?:no|without(?: a| any)?|${NOT_YET}(?: got| received| had| have)?(?: a| any)?|${WAITING_FOR}|zero) (?:quote|quoted|answer\\w*|repl\\w+|respon\\w+|offer|priced?)|unquoted|unanswered|(?:nobody|no one)(?: has)? (?:quoted|answered)`;
+export const TO_QUOTE = `${NO_QUOTE}|${STILL_TO} (?:quoted?|priced?|answer\\w*|respond)|new|waiting for (?:me|us)`;
+export const WON = 'won|win|wins|accept(?:ed)?|awarded|successful';
+export const LOST = 'lost|lose|rejected|unsuccessful';
+export const COMPARISON_WORDS =
+  'cheap\\w*|lowest|lower|best|better|fast\\w*|quick\\w*|shortest|soonest|expensive|highest|compare\\w*|comparison|expir\\w+|valid\\w*|until|received?|come|came|back|deal|value|option|sent|gave|good|decision|decide|review|price|cost\\w*|total|offer\\w*|quot\\w+';
+
+export const OUTCOME_INTENT = {
+  subject: `^(?:was|has|did|is|have|any news on|how are)\\b(?=.*\\b(?:my|our)(?: last| latest)?(?: freight)? quote)|many (?:freight )?quote (?:did|have) (?:i|we) sen[dt]|(?:win|success|hit) rate|did (?:i|we) (?:win|get the (?:job|order|business))`,
+  accepts: `${WON}|${LOST}|quote|freight|buyer|owner|shipper|answer\\w*|repl\\w+|respon\\w+|decided?|take|taken|chosen|picked`,
+  ignoresNames: true,
+  ignoresPeriod: true,
+  priority: 2,
+};
+
+const ORDER_INTENT = {
+  lookup: 'orders',
+  mayNameGoods: true,
+  states: {
+    at_risk:
+      'risk|miss(?:es|ed)?|(?:not )?(?:make it|(?:in|on) time)|before (?:we|she|it|VESSEL|the vessel|our|the) ?(?:sails?|leaves?|departs?|etd|departure)|before (?:sailing|departure|etd)',
+    unconfirmed: `unconfirmed|waiting (?:on|for)(?: the)? supplier|(?:${NOT_YET}|${STILL_TO}|${WAITING_FOR}) confirm\\w*`,
+    to_sign: `unsigned|(?:${NOT_YET}|${STILL_TO}|${WAITING_FOR}) sign\\w*`,
+    to_invoice: `uninvoiced|unbilled|(?:${NOT_YET}|${STILL_TO}|${WAITING_FOR}|without(?: an)?|no) (?:invoic|bill)\\w*`,
+    late: 'late|overdue|delayed|delays?|problems?|trouble|issues|behind(?: schedule)?',
+    disputed: 'disputed?|frozen',
+    cancelled: 'cancelled',
+    short: 'short(?:fall|age)?s?|part(?:ly|ial|ially)?(?= deliver)|incomplete',
+    under_way: `undelivered|delivery(?=.* PERIOD(?! PAST))|(?<=PERIOD )delivery|(?:received|got|delivered) everything|everything(?: been)? (?:delivered|arrived|on ?board)|(?<=VESSEL |we |still )waiting (?:for|on)$|(?:${NOT_YET}|${STILL_TO}) (?:deliver|arrive|receive|come)\\w*|under ?way|on (?:the|its|their) way|on order|outstanding|pending|in progress|upcoming|incoming|coming|due|expect\\w*|arriv(?:e|es|ing)|next`,
+    open: 'open|active',
+    in_delivery: 'in delivery|in transit|out for delivery',
+    closed: 'closed|completed',
+    delivered: '(?:last|latest) delivery|delivery(?=.* PAST)|(?<=PAST )delivery',
+    all: 'all|history|in total|place|placed|did (?:we|i) (?:last )?(?:order|buy|pay)|ordered|bought',
+  },
+  generalStates: {
+    delivered: 'delivered|arrived|received|came|did (?:we|i) (?:deliver|receive)',
+    confirmed: 'confirmed',
+  },
+  details:
+    'line|item|contain\\w*|contents?|missing|berth|agent|eta|etd|sails?|invoiced|what is coming|quantity|what is in|what is on|what did (?:we|i) order|pay|paid|unit',
+  accepts:
+    'order\\w*|deliver\\w*|arriv\\w+|confirm\\w*|dispatch\\w*|shipped|received?|comes?|came|supplier|supplying|supplies|supplied|bringing|buyer|office|vessel|port|call|eta|etd|track|total|value|worth|amount|cost|price|stores|goods|on ?board|aboard|won|sign|signed|invoiced|fully|reference|left|sails?|sailing|danger|buy',
+};
+
+const INVOICE_INTENT = {
+  lookup: 'invoices',
+  subject:
+    'invoice|invoiced|(?:anyone|buyer|COMPANY|they) pay|money (?:come|came) in|billed|INV|bills|(?:much|what|money|amount|total)(?: is| still| do we have)* (?:outstanding|due)(?= to us| from|$)(?<!what is due)|outstanding (?:amount|balance|money)|owe[sd]?|owing|unpaid|paid|receivables?|payables|payment|debts?|to pay',
+  states: {
+    overdue: 'overdue|late|past (?:the |their )?due|chase',
+    unpaid: `unpaid|(?:all|everything|everyone)(?: \\w+){0,3} paid|${NOT_YET} paid|owe[sd]?|owing|outstanding|due|open|pending|receivables?|payables|debts?|(?:${STILL_TO}|${WAITING_FOR}) pa(?:y|id|yment)`,
+  },
+  generalStates: {
+    paid: 'pa(?:y|id)(?: us)? PERIOD|did we pay$|have we paid$|(?<=are |were |already )paid|paid(?= invoice)',
+  },
+  accepts:
+    'paid|pay\\w*|money|total|amount|sum|value|balance|supplier|buyer|owner|issued?|sent|received|order|vessel|settled|next|coming|come',
+};
+
+const VESSEL_SUBJECT = 'vessel|VESSEL|fleet|tankers?|bulk carriers?';
+
+export const SUPPLY_INTENTS = [
+  {
+    lookup: 'today',
+    subject:
+      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us)|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|do anything|(?:changed|happened|new) since|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry)|briefing|rundown|act on',
+    accepts: 'morning|first|important|action|day|most|outstanding',
+    ignoresNames: true,
+  },
+  {
+    lookup: 'overdue',
+    subject: 'overdue|late|behind',
+    accepts: 'running|payment|delivery|schedule',
+    ignoresNames: true,
+  },
+  INVOICE_INTENT,
+  {
+    ...ORDER_INTENT,
+    subject:
+      'order|PO|ordered|bought|delivery|deliver(?:ed|ing)?|stores|supplies|goods|at risk|miss|to sign|unsigned|to invoice|to confirm|not(?: yet| been| i| we)* (?:invoiced|billed|signed|confirmed)|(?:open|outstanding|pending)(?= for VESSEL)|(?:last )?(?:pay|paid) for|last price|(?:last|did we|did i) buy',
+  },
+  {
+    lookup: 'requests',
+    omitsPeriod: 'expir\\w+|due|clos(?:e|es|ing)|required|deadline',
+    mayNameGoods: true,
+    audiences: ['owner', 'crew'],
+    subject:
+      'request|RFQ|draft|(?:my|our) list|from (?:the|our) (?:vessel|crew)$|approval$|to approve|(?:supplier|who|anyone)(?: \\w+){0,3} (?:replied|responded|declined|opened)',
+    states: {
+      from_ship: `from (?:the |our |my )?(?:vessel|crew)|(?:${WAITING_FOR}|${STILL_TO}) approv\\w+|handed over|with the office|crew(?: have| has)? sen[dt]|crew`,
+      draft: `draft|unsent|${NOT_YET} sent|unfinished`,
+      unquoted: `(?<!(?:supplier|who)\\b.*)(?:${NO_QUOTE})`,
+      quoted: '(?:with|have|has|got) quote',
+      cancelled: 'cancelled',
+      open: `open|active|live|pending|outstanding|${NO_QUOTE}|not(?: yet)? (?:opened|seen)`,
+      all: 'all|in total',
+    },
+    details: 'line|item|opened|seen|viewed|declined?|invited?|who|supplier|what is in|what is on|responded|replied',
+    accepts:
+      'sent|send|office|approved?|order\\w*|required|due|deadline|port|vessel|quote|quoted|stores|made|raised|list|saw|read|submitted|received?|processed|go',
+  },
+  {
+    lookup: 'quotes',
+    omitsPeriod: 'PERIOD',
+    mayNameGoods: true,
+    audiences: ['owner', 'crew'],
+    subject:
+      'quote|quoted|cheap\\w*|basket|splitting|lowest|best (?:price|offer|deal)|price (?:back|yet|in yet|come in|so far|(?:did|have) (?:i|we))|(?:sent|gave|given|got|received|any|compare|compare the)(?: us| me)? price|lead time|(?:fastest|quickest)',
+    accepts: `${COMPARISON_WORDS}|request|supplier|single|split\\w*|save|saving|combination|lead time|deliver\\w*|cover\\w*|line|open|pending|stores|overall|accept\\w*|pick|choose|order|difference|currency`,
+    priority: 1,
+  },
+  { ...OUTCOME_INTENT, lookup: 'quoteOutcomes', audiences: ['supplier'] },
+  {
+    lookup: 'inbox',
+    unless: '(?:did|have) (?:i|we) (?:sen[dt]|quoted?) PERIOD',
+    mayNameGoods: true,
+    audiences: ['supplier'],
+    subject: 'request|RFQ|inbox|quote|quoted|won|win|lost|invited|invitations?',
+    states: {
+      new: TO_QUOTE,
+      invited: 'invited?|invitations?',
+      my_ports: '(?:my|our) (?:supply )?port',
+      declined: 'declined?',
+    },
+    generalStates: {
+      won: WON,
+      lost: LOST,
+      quoted: '(?:my|our)(?: \\w+)? quote|quoted|expir\\w+|undecided|quote(?!.* (?:by|deadline|due))',
+    },
+    details: 'line|item|what is in|what is on|asking for|asked for',
+    accepts: `${WON}|${LOST}|expir\\w+|open|pending|due|deadlines?|clos(?:e|es|ing)|buyer|owner|vessel|port|sent|send|came|come|received?|valid|until|total|price|required|answer|decision|reply|response|outstanding|live|supply|stores|soonest|offer`,
+  },
+  {
+    lookup: 'spend',
+    audiences: ['owner', 'crew'],
+    subject: 'spen[dt]\\w*|expenses?|expenditure|costs? us|costs? (?:the )?most|(?:has|did) VESSEL cost',
+    accepts:
+      'total|money|vessel|fleet|stores|supplies|most|least|per|section|categor\\w+|breakdown|whole|across|overall|order|highest|biggest',
+    ignoresPeriod: true,
+    priority: 2,
+  },
+  {
+    lookup: 'orderTotals',
+    audiences: ['owner', 'crew', 'supplier'],
+    subject:
+      'spen[dt]\\w*|expenses?|expenditure|costs? us|costs? (?:the )?most|(?:has|did) VESSEL cost|sales|revenue|turnover|sold|(?:did|do) (?:we|i) sell|(?:top|biggest|main|largest) (?:supplier|buyer)|best buyer|(?:use|buy from|order from)(?: the)? most|total (?:order )?value|(?:most|much) of (?:our|my) (?:money|business)|(?:buys|order)(?: the)? most|most (?:business|order)|(?:our|my) money go',
+    accepts:
+      'total|money|vessel|fleet|stores|supplies|supplier|buyer|most|per|breakdown|whole|across|overall|order|won',
+    priority: 1,
+  },
+  {
+    lookup: 'portCalls',
+    audiences: ['owner', 'crew'],
+    subject:
+      'port call|next (?:port|call|stop)|where(?: do| does| is| are)? (?:we|VESSEL|the vessel) go\\w*|(?:which|what) port (?:is|are|after|next)|port after|eta|etd|agent|berth\\w*|schedule|itinerary|sails?|sailing|depart\\w*|calling|call(?= at| in| NAME)|heading|headed|bound|(?:VESSEL|vessel|we)(?: \\w+){0,2} (?:arriv\\w+|leav\\w+|due|reach\\w*|get to|in port|in NAME|at NAME|next|going)|where (?:is|are)(?: the| my| our)? (?:VESSEL|vessel)(?: now| right now)?$',
+    accepts:
+      'vessel|fleet|port|call|next|upcoming|coming|planned|time|long|stay\\w*|phone|contact|arriv\\w+|leav\\w+|position|alongside|anchorage|name',
+  },
+  {
+    lookup: 'vessels',
+    audiences: ['owner', 'crew'],
+    subject: `${VESSEL_SUBJECT}|most (?:open )?order|(?:my|our) (?:imo|dwt|flag|deadweight)`,
+    generalStates: {
+      listed: 'listed|listing',
+      idle: 'idle|free|unemployed|available',
+      chartered: 'chartered|on charter|on hire',
+      active: 'active|trading',
+    },
+    accepts:
+      'imo|dwt|deadweight|tonnage|size|big|biggest|largest|smallest|flag\\w*|type|names?|registered|own|manage|charter\\w*|market|idle|active|listed|fly|under',
+  },
+  {
+    lookup: 'suppliers',
+    audiences: ['owner'],
+    subject:
+      '(?:which|what|any|list|many|best|good|recommend a|find a|who are the|are there)(?: rated)? supplier|supplier(?= in| at)|who (?:can )?(?:suppl\\w+|serves?|delivers?)(?= in| at| NAME)',
+    accepts:
+      'serves?|serving|cover\\w*|deliver\\w*|suppl\\w+|available|port|rated|rating|best|highest|operate\\w*|work\\w*|use|recommend',
+  },
+  // "Where is the paint?" names only the goods.
+  {
+    ...ORDER_INTENT,
+    audiences: ['owner', 'crew', 'supplier'],
+    subject:
+      'where (?:is|are) (?:my|our|the)|coming|arriv\\w+|come|status|short$|received|(?:got|get) everything|waiting (?:for|on)$|expect\\w*|on (?:the|its) way|confirm(?:ed)?|make it|in time|on time|dispatched|shipped|berth|agent|eta|etd|sails?|PERIOD due|due',
+    priority: -1,
+  },
+];

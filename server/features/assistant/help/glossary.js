@@ -1,0 +1,54 @@
+import { extractTerms, normaliseText } from '../language/words.js';
+import { GLOSSARY } from './articles.js';
+
+const MAX_ENTRIES = 4;
+const FRAME_TERMS = extractTerms(
+  'define definition explain stand term difference differ between vs versus compared same word abbreviation simple ' +
+    'plain english shipping maritime chartering under short meant use used context briefly size big many calculate count start work include cover responsible apply',
+);
+
+// Longest first, so that "time charter equivalent" is not read as "time charter".
+const NAMES = GLOSSARY.flatMap((entry) => entry.phrasings.map((name) => ({ entry, name: normaliseText(name) })))
+  .sort((first, second) => second.name.length - first.name.length)
+  .map(({ entry, name }) => ({ entry, pattern: new RegExp(`\\b${name.replace(/(?<=\w{4})s$/, '')}s?\\b`) }));
+
+// These also occur as context in questions about another term: "who pays the freight under CIF?"
+const CONTEXT_TITLES = new Set([
+  'Freight',
+  'Hawser',
+  'Incoterms',
+  'Stores',
+  'Charterer',
+  'Chandler',
+  'Shipper',
+  'Forwarder',
+  'Fixture',
+  'RFQ',
+  'Charter party',
+]);
+
+/** The glossary `entries` that normalised `text` names, and the `uncoveredTerms` that their definitions lack. */
+export function findDefinitions(text) {
+  const named = new Set();
+  let remainder = text;
+  for (const { entry, pattern } of NAMES) {
+    if (!pattern.test(remainder)) continue;
+    named.add(entry);
+    remainder = remainder.replace(pattern, ' ');
+  }
+  const specific = [...named].filter(({ title }) => !CONTEXT_TITLES.has(title));
+  const comparesTerms = /\b(difference|vs|versus)\b/.test(text) && specific.length < 2;
+  const entries = (specific.length === 0 || comparesTerms ? [...named] : specific).slice(0, MAX_ENTRIES);
+  const coveredTerms = new Set([...FRAME_TERMS, ...entries.flatMap(({ body }) => extractTerms(body))]);
+  return {
+    entries,
+    hasSpecificEntry: specific.length > 0,
+    otherTerms: extractTerms(remainder).filter((term) => !FRAME_TERMS.includes(term) && !/^\d$/.test(term)),
+    uncoveredTerms: extractTerms(remainder).filter((term) => !coveredTerms.has(term)),
+  };
+}
+
+export const presentDefinitions = (entries) => ({
+  source: 'guides',
+  text: entries.map(({ title, body }) => `**${title}.** ${body}`).join('\n\n'),
+});

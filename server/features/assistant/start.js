@@ -1,0 +1,5 @@
+import { flushReplies } from './replies.js';
+
+export default function startAssistant() {
+  return flushReplies;
+}
