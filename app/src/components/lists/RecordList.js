@@ -15,6 +15,8 @@ import { numberText } from '../text/format';
 import { Text } from '../text/Text';
 import { TableHead, TableRow } from './Table';
 
+const CARDS_PER_SCREEN = 8;
+
 const idOf = (item) => item.id;
 
 function Pager({ list, style }) {
@@ -64,6 +66,7 @@ export function RecordList({ label, list, columns, card, renderRow, onOpen, empt
       return (
         <FlatList
           {...scrolling}
+          initialNumToRender={CARDS_PER_SCREEN}
           renderItem={({ item }) => <RecordCard onPress={onOpen && (() => onOpen(item))} {...card(item)} />}
           ListFooterComponent={<Pager list={list} />}
           tabIndex={onOpen ? undefined : 0}

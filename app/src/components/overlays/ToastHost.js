@@ -28,14 +28,15 @@ const config = {
   error: (props) => <Message icon="warning" ground={colors.red} {...props} />,
 };
 
-export function ToastHost() {
+export function ToastHost({ position = 'bottom' }) {
   const windowInsets = useWindowInsets();
   return (
     <View role="status" style={[StyleSheet.absoluteFill, styles.layer]}>
       <Toast
         config={config}
-        position="bottom"
+        position={position}
         swipeable={false}
+        topOffset={windowInsets.top + sizes.gutter}
         bottomOffset={ABOVE_THE_ACTION_BAR + windowInsets.bottom}
       />
     </View>
@@ -45,7 +46,8 @@ export function ToastHost() {
 /** A modal covers the app's ToastHost, so it needs its own. A toast that outlasts the modal moves to the host below. */
 export function ModalToastHost() {
   useEffect(() => showLastToast, []);
-  return <ToastHost />;
+  // A sheet's fields and buttons are at the bottom.
+  return <ToastHost position="top" />;
 }
 
 const styles = StyleSheet.create({
