@@ -16,6 +16,8 @@ for await (const [state] of on(process, 'message', { close: ['disconnect'] })) {
   applyState(state);
   // Imported after the first state, because some modules read LIMITS as they load.
   const { startServer } = await import('../../server/startServer.js');
+  // Declares the kind of thread that the tests' factory creates.
+  await import('./threads.js');
   server ??= await startServer();
   process.send({ url: server.url });
 }

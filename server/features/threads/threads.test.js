@@ -5,7 +5,7 @@ import { createColleague, createOwner, createStaff, createSupplier } from '#test
 import { photoFile } from '#test/files.js';
 import { openSocket } from '#test/socket.js';
 import { createThread } from '#test/threads.js';
-import { useServer } from '#test/useServer.js';
+import { pinCallsToTestProcess, useServer } from '#test/useServer.js';
 import { createVessel } from '#test/vessels.js';
 import { addMessage } from './commands/addMessage.js';
 import { deleteThreads } from './commands/deleteThreads.js';
@@ -88,6 +88,7 @@ it('sends a file with or without words, and deletes it with its thread', async (
 });
 
 it('runs a feature’s reaction in the message’s own transaction', async () => {
+  await pinCallsToTestProcess();
   const echoes = threadKind('echo', {
     async onMessage({ thread, message }) {
       if (message.body === 'Fail') throw conflict('No.');
@@ -106,6 +107,7 @@ it('runs a feature’s reaction in the message’s own transaction', async () =>
 });
 
 it('lets a feature close a thread or refuse files', async () => {
+  await pinCallsToTestProcess();
   const closed = await createThread(both, threadKind('closed', { closedReason: () => 'This is resolved.' }));
   await expect(say(owner, closed, 'One more thing')).rejects.toMatchObject({ status: 409 });
   expect((await owner.get(messagesPath(closed))).thread.closedReason).toBe('This is resolved.');

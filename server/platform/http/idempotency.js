@@ -47,6 +47,14 @@ function replay(stored, { fingerprint, standing }) {
   return stored.answer === null ? undefined : JSON.parse(stored.answer);
 }
 
+// Plain SQL, because Model.update would build and validate an instance on every write.
+const storeAnswer = ({ userId, key }, answer) =>
+  selectRows('UPDATE idempotent_answers SET answer = $answer WHERE "userId" = $userId AND key = $key', {
+    userId,
+    key,
+    answer: JSON.stringify(answer),
+  });
+
 /** Runs a write once for the user's key, and gives its first answer every time. */
 export async function writeOnce(route, call, key) {
   if (key.length > 255) throw invalid('An Idempotency-Key has at most 255 characters.');
@@ -70,7 +78,7 @@ export async function writeOnce(route, call, key) {
     if (claimed.length === 0) return replay(await findStored(), claim);
 
     const answer = await route.handle({ ...call, prepared });
-    if (answer !== undefined) await IdempotentAnswer.update({ answer: JSON.stringify(answer) }, { where });
+    if (answer !== undefined) await storeAnswer(where, answer);
     await indexMentions(where.userId, answer);
     return answer;
   });
