@@ -16,8 +16,8 @@ for await (const [state] of on(process, 'message', { close: ['disconnect'] })) {
   applyState(state);
   // Imported after the first state, because some modules read LIMITS as they load.
   const { startServer } = await import('../../server/startServer.js');
-  // Declares the kind of thread that the tests' factory creates.
-  await import('./threads.js');
+  // These register the kind of thread and the document parent that exist only in tests.
+  await Promise.all([import('./threads.js'), import('./noticeboard.js')]);
   server ??= await startServer();
   process.send({ url: server.url });
 }

@@ -3,6 +3,7 @@ import net from 'node:net';
 import path from 'node:path';
 import { Model, QueryTypes, Sequelize } from 'sequelize';
 import { settings } from '../settings.js';
+import { withTableInfoCache } from './tableInfoCache.js';
 
 const OPTIONS = { logging: false, define: { freezeTableName: true } };
 
@@ -58,7 +59,8 @@ async function openSqlite() {
     import('./sqliteModule.js'),
   ]);
   sqliteFile = openSqliteFile(settings.databaseUrl ? ':memory:' : getSqlitePath());
-  return new Sequelize({ ...OPTIONS, dialect: 'sqlite', storage: 'hawser', dialectModule: sqliteModule(sqliteFile) });
+  const dialectModule = withTableInfoCache(sqliteModule(sqliteFile));
+  return new Sequelize({ ...OPTIONS, dialect: 'sqlite', storage: 'hawser', dialectModule });
 }
 
 export async function openDatabase() {
