@@ -49,8 +49,10 @@ export async function storeUpload(upload, { imagesOnly, crop, beforeStoring }) {
   try {
     const wasCleaned = isImage(mime) && (await clean(upload.path, cleanPath, crop).catch(refuseImage));
     const path = wasCleaned ? cleanPath : upload.path;
+    // The decoder maps its source into memory, and a re-encoded photo can be much larger than the upload.
+    const thumbnailSource = crop ? path : upload.path;
     // A photo that was cut short gives no thumbnail, but viewers still show what there is of it.
-    const hasThumbnail = isImage(mime) && (await writeThumbnail(path, thumbnailPath).catch(() => false));
+    const hasThumbnail = isImage(mime) && (await writeThumbnail(thumbnailSource, thumbnailPath).catch(() => false));
 
     const store = await fileStore();
     const storageKey = randomUUID();
