@@ -214,3 +214,11 @@ it('serves a charter', async () => {
   await charterer.post(`${path}/fix`, { offerId: offer.id });
   expect(await charterer.get(path)).toMatchObject({ ...fields, status: 'fixed' });
 });
+
+it('serves the assistant', async () => {
+  const { threadId, messages } = await owner.get('/assistant');
+  expect(messages).toBeInstanceOf(Array);
+  const socket = await openSocket(owner);
+  socket.send({ type: 'message', threadId, body: 'What is a laycan?' });
+  expect((await socket.next('message', ({ author }) => author === 'assistant')).body).toMatch(/laycan/i);
+});
