@@ -33,7 +33,7 @@ export const ACCOUNT_INTENTS = [
   },
   {
     lookup: 'consultations',
-    subject: 'consultation|appointment|meeting|my call with|expert',
+    subject: 'consultation|appointment|meeting|call (?:with|booked)|expert',
     accepts: 'booked|booking|confirmed|next|upcoming|scheduled|time|link|coming|team',
   },
   {

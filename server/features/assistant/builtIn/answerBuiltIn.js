@@ -19,7 +19,9 @@ import { findRefusal } from './refusals.js';
 
 const MAX_QUESTION_LENGTH = 500;
 const MIN_RELATED_COVERAGE = 0.4;
-const CLOSE_MATCH_RATIO = 0.8;
+const CLOSE_MATCH_RATIO = 0.7;
+const TIE_RATIO = 0.93;
+const MIN_ALTERNATIVE_COVERAGE = 0.6;
 
 const GREETING =
   /^(?:(?:hi|hello|hey|ahoy|good (?:morning|afternoon|evening|day))(?: there)? ?)?(?:help|help me|who are you|what are you|(?:what|how) can (?:you (?:do|help)|i ask)(?: \w+){0,3})?$/;
@@ -58,8 +60,20 @@ function answersQuestion(best, runnerUp, question) {
 function findArticle(context) {
   const [best, ...others] = rankArticles(context);
   if (!best || !answersQuestion(best, others[0], context.question)) return null;
-  const closeMatches = others.filter(({ isForUser, score }) => isForUser && score >= best.score * CLOSE_MATCH_RATIO);
-  return { ...presentArticle(best), suggestions: closeMatches.slice(0, 2).map(({ article }) => article.title) };
+  const answer = presentArticle(best);
+  // A close match that covers a word which the best one lacks may be what was meant, so both are given.
+  const alternative = others.find(
+    ({ isForUser, score, coverage, subjectTerms }) =>
+      isForUser &&
+      score >= best.score * CLOSE_MATCH_RATIO &&
+      coverage >= MIN_ALTERNATIVE_COVERAGE &&
+      (score >= best.score * TIE_RATIO || subjectTerms.some((term) => !best.subjectTerms.includes(term))),
+  );
+  if (!alternative) return answer;
+  return {
+    ...answer,
+    text: `${answer.text}\n\nYou may also mean: **${alternative.article.title}.** ${alternative.article.body}`,
+  };
 }
 
 function declineAction(context) {

@@ -59,7 +59,7 @@ export async function findCompanyMentions(text, unknownWords) {
 export function findProperNouns(rawText, text, unknownWords) {
   const capitalised = (rawText.match(/(?<=[\p{L}\p{N},] )\p{Lu}\p{Ll}+/gu) ?? []).map(normaliseText);
   const isPort = (word) =>
-    new RegExp(`\\b(at|in|to|from|for) ${word}\\b`).test(text) &&
+    new RegExp(`\\b(at|in|to|from|for|near|around) ${word}\\b`).test(text) &&
     searchPorts(word).some(({ name }) => normaliseText(name) === word);
   return unknownWords.filter((word) => containsPhrase(text, word) && (capitalised.includes(word) || isPort(word)));
 }

@@ -32,7 +32,7 @@ const ORDER_INTENT = {
     disputed: 'disputed?|frozen',
     cancelled: 'cancelled',
     short: 'short(?:fall|age)?s?|part(?:ly|ial|ially)?(?= deliver)|incomplete',
-    under_way: `undelivered|delivery(?=.* PERIOD(?! PAST))|(?<=PERIOD )delivery|(?:received|got|delivered) everything|everything(?: been)? (?:delivered|arrived|on ?board)|(?<=VESSEL |we |still )waiting (?:for|on)$|(?:${NOT_YET}|${STILL_TO}) (?:deliver|arrive|receive|come)\\w*|under ?way|on (?:the|its|their) way|on order|outstanding|pending|in progress|upcoming|incoming|coming|due|expect\\w*|arriv(?:e|es|ing)|next`,
+    under_way: `undelivered|deliver(?:y|ing)(?=.* PERIOD(?! PAST))|needs? delivering|(?<=PERIOD )delivery|(?:received|got|delivered) everything|everything(?: been)? (?:delivered|arrived|on ?board)|(?<=VESSEL |we |still )waiting (?:for|on)$|(?:${NOT_YET}|${STILL_TO}) (?:deliver|arrive|receive|come)\\w*|under ?way|on (?:the|its|their) way|on order|outstanding|pending|in progress|upcoming|incoming|coming|due|expect\\w*|arriv(?:e|es|ing)|next`,
     open: 'open|active',
     in_delivery: 'in delivery|in transit|out for delivery',
     closed: 'closed|completed',
@@ -61,7 +61,7 @@ const INVOICE_INTENT = {
     paid: 'pa(?:y|id)(?: us)? PERIOD|did we pay$|have we paid$|(?<=are |were |already )paid|paid(?= invoice)',
   },
   accepts:
-    'paid|pay\\w*|money|total|amount|sum|value|balance|supplier|buyer|owner|issued?|sent|received|order|vessel|settled|next|coming|come',
+    'paid|pay\\w*|money|total|amount|sum|value|balance|supplier|buyer|owner|issued?|send|sent|received|order|vessel|settled|next|coming|come',
 };
 
 const VESSEL_SUBJECT = 'vessel|VESSEL|fleet|tankers?|bulk carriers?';
@@ -70,14 +70,14 @@ export const SUPPLY_INTENTS = [
   {
     lookup: 'today',
     subject:
-      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us)|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|do anything|(?:changed|happened|new) since|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry)|briefing|rundown|act on',
+      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us)|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|i chase|do anything|(?:changed|happened|new) since|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry)|briefing|rundown|act on',
     accepts: 'morning|first|important|action|day|most|outstanding',
     ignoresNames: true,
   },
   {
     lookup: 'overdue',
     subject: 'overdue|late|behind',
-    accepts: 'running|payment|delivery|schedule',
+    accepts: 'running|pay\\w*|delivery|schedule|supplier|buyer',
     ignoresNames: true,
   },
   INVOICE_INTENT,
@@ -112,8 +112,8 @@ export const SUPPLY_INTENTS = [
     mayNameGoods: true,
     audiences: ['owner', 'crew'],
     subject:
-      'quote|quoted|cheap\\w*|basket|splitting|lowest|best (?:price|offer|deal)|price (?:back|yet|in yet|come in|so far|(?:did|have) (?:i|we))|(?:sent|gave|given|got|received|any|compare|compare the)(?: us| me)? price|lead time|(?:fastest|quickest)',
-    accepts: `${COMPARISON_WORDS}|request|supplier|single|split\\w*|save|saving|combination|lead time|deliver\\w*|cover\\w*|line|open|pending|stores|overall|accept\\w*|pick|choose|order|difference|currency`,
+      'quote|quoted|cheap\\w*|basket|splitting|expiring|lowest|best (?:price|offer|deal)|price (?:back|yet|in yet|come in|so far|(?:did|have) (?:i|we))|(?:sent|gave|given|got|received|any|compare|compare the)(?: us| me)? price|lead time|(?:fastest|quickest)',
+    accepts: `${COMPARISON_WORDS}|request|supplier|single|split\\w*|save|saving|combination|lead time|deliver\\w*|cover\\w*|line|open|pending|stores|overall|accept\\w*|pick|choose|order|difference|gap|spread|currency`,
     priority: 1,
   },
   { ...OUTCOME_INTENT, lookup: 'quoteOutcomes', audiences: ['supplier'] },
@@ -122,7 +122,7 @@ export const SUPPLY_INTENTS = [
     unless: '(?:did|have) (?:i|we) (?:sen[dt]|quoted?) PERIOD',
     mayNameGoods: true,
     audiences: ['supplier'],
-    subject: 'request|RFQ|inbox|quote|quoted|won|win|lost|invited|invitations?',
+    subject: 'request|RFQ|unquoted|expir\\w+|inbox|quote|quoted|won|win|lost|invited|invitations?',
     states: {
       new: TO_QUOTE,
       invited: 'invited?|invitations?',
@@ -150,7 +150,7 @@ export const SUPPLY_INTENTS = [
     lookup: 'orderTotals',
     audiences: ['owner', 'crew', 'supplier'],
     subject:
-      'spen[dt]\\w*|expenses?|expenditure|costs? us|costs? (?:the )?most|(?:has|did) VESSEL cost|sales|revenue|turnover|sold|(?:did|do) (?:we|i) sell|(?:top|biggest|main|largest) (?:supplier|buyer)|best buyer|(?:use|buy from|order from)(?: the)? most|total (?:order )?value|(?:most|much) of (?:our|my) (?:money|business)|(?:buys|order)(?: the)? most|most (?:business|order)|(?:our|my) money go',
+      'spen[dt]\\w*|expenses?|expenditure|costs? us|costs? (?:the )?most|(?:has|did) VESSEL cost|sales|revenue|turnover|sold|(?:did|do) (?:we|i) sell|(?:top(?: \\w+)?|biggest|main|largest) (?:supplier|buyer)|much business|best buyer|(?:use|buy from|order from)(?: the)? most|total (?:order )?value|(?:most|much) of (?:our|my) (?:money|business)|(?:buys|order)(?: the)? most|most (?:business|order)|(?:our|my) money go',
     accepts:
       'total|money|vessel|fleet|stores|supplies|supplier|buyer|most|per|breakdown|whole|across|overall|order|won',
     priority: 1,

@@ -99,13 +99,14 @@ function scoreEntry({ article, phrasings, headTerms, bodyTerms }, { queryTerms, 
       (coveredWeight + phrasing.score) *
       (isForUser ? 1 : OTHER_AUDIENCE_FACTOR) *
       (missesAction ? MISSING_ACTION_FACTOR : 1),
+    subjectTerms: inHead.filter((term) => !GENERAL_TERMS.has(term)),
     hasWholePhrasing: phrasing.recall === 1,
     isConfident: isConfidentMatch(phrasing, coverage) && (isForUser || (phrasing.recall === 1 && coverage >= 0.75)),
   };
 }
 
 /**
- * Articles that share terms with `query`, best first, as `{article, isForUser, coverage, score, hasWholePhrasing, isConfident}`.
+ * Articles that share terms with `query`, best first, as `scoreEntry` describes them.
  * Terms outside `mainClause` are context, which an article need not cover.
  */
 export function searchArticles(query, audiences, mainClause = query) {

@@ -28,7 +28,7 @@ export const SYNONYMS = {
   crewchange: 'crew changes?(?! (?:to |the )?vessel)',
   company: 'companies|firm|organi[sz]ation',
   colleague:
-    'colleagues|co ?workers?|team ?mates?|employees?|users?|team members?|staff members?|purchaser|superintendent',
+    'colleagues|co ?workers?|team ?mates?|employees?|users?|team members?|staff members?|purchaser|superintendent|sales ?(?:person|man|guy|rep)s?|assistant manager',
   crew: 'crew members?|captains?|masters?|(?:chief|2nd|second) (?:officer|engineer|eng|mate|cook)s?|chief|bosun|the cook|cook(?= also| have| to| can)|seafarers?',
   catalogue: 'catalogs?',
   banner: 'banners|ads?|adverts?|advertisements?|advertising',
@@ -46,7 +46,7 @@ export const SYNONYMS = {
   signup: 'sign(?:ed|ing|s)? ?up|registration',
   change: 'edit(?:ed|ing)?|modif(?:y|ied)|amend(?:ed)?|updat(?:e|ing)(?! on)|alter|adjust',
   'delete from': 'take (?:\\w+ ){0,2}off(?= (?:the|our|my) (?:schedule|fleet|list|account|request|draft))',
-  delete: 'remov(?:e|ed|ing)|erase|get rid of|take (?:her|it) (?:off|out)(?! the market)',
+  delete: 'remov(?:e|ed|ing)|erase|get rid of|throw away|discard|scrap|take (?:her|it) (?:off|out)(?! the market)',
   minimum: 'min',
   maximum: 'max|limits?|at most',
   several: 'multiple|more than one',
@@ -63,6 +63,7 @@ export const SYNONYMS = {
   dispute: 'complaints?',
   'dangerous goods': '(?:hazardous|dangerous)(?: goods| cargo)?|hazmat|dg',
   onboarding: 'get(?:ting)? started|where (?:do i|to) (?:start|begin)',
+  withdraw: '(?:take|pull)(?: it)? back|back out|pull out',
   partial: 'half|partly|partially',
   ocean: 'sea(?= freight| shipment)',
   tonne: 'tons?|tonnes',
@@ -76,7 +77,7 @@ export const STOP_WORDS = new Set(
   ever every everything exactly far find for from get gets getting give go goes going gone got guys had happen happened happening
   happens has have having hawser he hello her here hey hi him his how i if in info information instead into is it its just kind know
   let like look looking looks may me mean meaning means might mine moment much must my myself need needed needs now of ok okay on
-  once one ones only onto or our ours out over platform please possible quick quickly re really regarding right s said say says
+  once one ones only onto or our ours out over platform please possible quick quickest quickly re really regarding right s said say says
   see she should show showing shows sir so some somebody someone something sorry step steps still stuff such sure system tell than thank
   thanks that the their them then there these they thing things think this those through to too try trying up urgent urgently us
   via want wanted wants was way we well were what whatever when where whether which while who whom whose why will with would
@@ -127,6 +128,7 @@ export const HELP_SYNONYM_GROUPS = [
   'urgent rush',
   'cost fee',
   'rank position',
+  'reward bonus',
   'seen saw',
   'refused denied',
   'download print',

@@ -57,7 +57,7 @@ function describeComparison(comparison) {
     bestBasket?.picks.length > 1 && `Best basket: ${describeBasket(bestBasket)}`,
   );
   return (
-    joinPhrases(verdict, `${countOf(quotes.length, 'quote')}:`) +
+    [verdict, `${countOf(quotes.length, 'quote')}:`].filter(Boolean).join('\n\n') +
     formatLines(
       quotes.map((quote) => describeQuote(quote, comparison)),
       5,
