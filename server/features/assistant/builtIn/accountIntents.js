@@ -18,7 +18,7 @@ export const ACCOUNT_INTENTS = [
   {
     lookup: 'referral',
     subject: 'referral|invitees?|referred|invite (?:code|link)|my code|(?:i|we) invited|my (?:invites?|link)',
-    accepts: 'code|link|share|joined|join|signup|qualified|qualify|used|people|company|invited',
+    accepts: 'code|link|points|bonus|share|joined|join|signup|qualified|qualify|used|people|company|invited',
   },
   {
     lookup: 'tickets',

@@ -4,6 +4,7 @@ import { listSuggestions } from '../suggestions.js';
 import { answerFromCatalogue, findItemCode, mentionsCatalogue } from './catalogueQuestions.js';
 import { parseQuestion } from './parseQuestion.js';
 import {
+  asksAboutPastEvent,
   asksForAction,
   asksForAdvice,
   asksForDefinition,
@@ -50,6 +51,7 @@ function answersQuestion(best, runnerUp, question) {
     return best.isConfident || isClearWinner;
   }
   // A guide is the wrong answer to a question about records that no look-up understood.
+  if (asksAboutPastEvent(question)) return false;
   return (
     best.isConfident &&
     (!asksForFacts(question) ||

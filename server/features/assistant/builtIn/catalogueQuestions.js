@@ -6,7 +6,7 @@ import { asksForDefinition } from './questionForms.js';
 
 const ITEM_CODE = /(?<![\w-])(?:\d{2}[ .-]?\d{2}[ .-]?\d{2}|\d{2}[a-z]\d{3})(?![\w-])/i;
 const EXPLICIT_SEARCH = compileWords(
-  'catalogue|(?:impa|code|impa number|unit)(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
+  'catalogue|(?:impa|code|impa number|unit|uom|item (?:no|number))(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
 );
 const IMPLICIT_SEARCH = compileWords(
   '(?:sold|ordered|listed|supplied|comes?|order \\w+) (?:by|in|per)|(?:you|hawser) (?:have|got|list|supply)|can (?:i|we) (?:get|order|request)|per \\w+(?: or|$)|listed|sold|packed|stock|find|search\\w*|look(?:ing)? (?:for|up)|need|want|show|got any|is there|are there|any|sizes?|available|buy|price|costs?|how much|impa|code',
@@ -15,7 +15,7 @@ const OTHER_SUBJECT = compileWords(
   'PERIOD|COMPANY|SIZE|offer|tankers?|bulk carriers?|invoice|shipment|charter|password|account|refund|how (?:do|can|to|i) (?!(?:i |we )?(?:find|order|get|request|buy))\\w+|(?:in|at|to|from) NAME|weather|forecast|market|(?:bunker|fuel|oil|steel|share|gold) price',
 );
 const FRAME_WORD =
-  /^(cat[ae]l\w+|impa|codes?|numbers?|no|items?|products?|search|searching|sell|sold|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|ship|vessel|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contain)$/;
+  /^(cat[ae]l\w+|impa|codes?|numbers?|no|items?|products?|search|searching|sell|sold|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|uom|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|ship|vessel|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contain)$/;
 const MAX_BARE_QUERY_WORDS = 6;
 
 /** Keeps the user's own spelling of sizes, which the catalogue's search parses. */

@@ -53,6 +53,7 @@ export const MARKET_INTENTS = [
   { ...OUTCOME_INTENT, lookup: 'freightQuoteOutcomes', audiences: ['forwarder'] },
   {
     lookup: 'freightInbox',
+    unless: '(?:my|our)(?: own)? freight request|who (?:has )?quoted',
     omitsPeriod: 'expir\\w+|valid|ready',
     audiences: ['forwarder'],
     subject: 'request|FRQ|inbox|quote|quoted|won|win|lost|jobs?',

@@ -13,7 +13,7 @@ const PROCEDURE = compileWords(
   'how (?:is|are) .*(?:calculated|worked|ranked|chosen|decided|numbered|rounded|handled|converted|compared|resolved|earned|priced)',
   'where (?:do|can|should|to|(?:i|we)(?= (?:see|find|can|put|sign|add|change|write|enter)))(?! (?:i|we) (?:stand|rank|deliver|go|call|sail))',
   `(?<!\\b(?:which|what) (?:\\w+ ){0,2})(?:can|could|may|must) ${PARTY}(?! (?:see|get|have) (?:a list|my open|my latest))`,
-  '(?:is it|it is) (?:possible|ok|okay|allowed|safe|mandatory|necessary)|is there a (?:way|maximum)|allowed to|able to|possible|normal$',
+  '(?:is it|it is) (?:possible|ok|okay|allowed|safe|mandatory|necessary)|is there a (?:way|maximum)|allowed to|able to|possible|normal$|any way to|how (?:he|she|they)',
   '(?<!\\b(?:which|what|who|when)\\b.*)(?:do|does) (?:i|we) (?:need|have to|lose|get|earn)(?! to (?:sign|confirm|quote|do|pay|deliver|invoice|approve) (?:for )?any)|what do (?:i|we) (?:get|earn) for|what should i (?:change|put|enter|write)',
   'what (?:happens|if|now)|what (?:do|should|can|shall) (?:i|we) do(?! PERIOD| first| with (?:my|our) points)|what to do',
   'can not|(?:will|does|do) not (?:let|work|accept|allow|send)',
@@ -39,6 +39,8 @@ const ADVICE = compileWords(
   '(?:what (?:price|rate)|how much) should|(?:fair|good|reasonable|going|market|average|typical) (?:price|rate)',
   'go (?:up|down)|forecast|predict|sue|court|lawyer|legal\\w*|liable|sanction\\w*|hs code (?:for|of)|(?:tax|duty) rate|how much (?:tax|duty)',
 );
+
+export const asksAboutPastEvent = ({ text }) => /^(?:did|has|have|was|were)\b/.test(text);
 
 export const asksForFacts = ({ text }) => FACTUAL.test(text);
 

@@ -54,7 +54,7 @@ const INVOICE_INTENT = {
   subject:
     'invoice|invoiced|(?:anyone|buyer|COMPANY|they) pay|money (?:come|came) in|billed|INV|bills|(?:much|what|money|amount|total)(?: is| still| do we have)* (?:outstanding|due)(?= to us| from|$)(?<!what is due)|outstanding (?:amount|balance|money)|owe[sd]?|owing|unpaid|paid|receivables?|payables|payment|debts?|to pay',
   states: {
-    overdue: 'overdue|late|past (?:the |their )?due|chase',
+    overdue: 'overdue|late|missed|past (?:the |their )?due|chase',
     unpaid: `unpaid|(?:all|everything|everyone)(?: \\w+){0,3} paid|${NOT_YET} paid|owe[sd]?|owing|outstanding|due|open|pending|receivables?|payables|debts?|(?:${STILL_TO}|${WAITING_FOR}) pa(?:y|id|yment)`,
   },
   generalStates: {
@@ -70,7 +70,7 @@ export const SUPPLY_INTENTS = [
   {
     lookup: 'today',
     subject:
-      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us)|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|i chase|do anything|(?:changed|happened|new) since|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry)|briefing|rundown|act on',
+      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us)|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|i chase|i (?:must|should|need to|have to) do|do anything|(?:changed|happened|new) (?:since|PERIOD$)|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry)|briefing|rundown|act on',
     accepts: 'morning|first|important|action|day|most|outstanding',
     ignoresNames: true,
   },

@@ -8,6 +8,7 @@ const formatDay = (date) => date.format('YYYY-MM-DD');
 const getCalendarRange = (date, unit) => ({ from: formatDay(date.startOf(unit)), to: formatDay(date.endOf(unit)) });
 
 const PERIOD_FORMS = [
+  { pattern: /\bsince yesterday\b/, getRange: (today) => ({ from: addDays(today, -1), to: today }) },
   {
     pattern: /\b(yesterday|today|tonight|tomorrow)\b/,
     getRange: (today, name) => getCalendarRange(dayjs(today).add(OFFSETS[name], 'day'), 'day'),
