@@ -41,7 +41,7 @@ export const ACCOUNT_INTENTS = [
     audiences: ['supplier'],
     subject: 'banner|campaign',
     accepts:
-      'live|running|approved|reviewed|paid|views?|taps?|tapped|click\\w*|impressions|perform\\w*|ends?|starts?|expires?|people|seen|saw|active',
+      'live|running|approved|rejected|reviewed|paid|views?|taps?|tapped|click\\w*|impressions|perform\\w*|ends?|starts?|expires?|people|seen|saw|active',
   },
   {
     lookup: 'notifications',

@@ -105,7 +105,7 @@ function explainTerms({ question }) {
   if (!hasSpecificEntry) return null;
   if (asksForDefinition(question)) return presentDefinitions(entries);
   if (
-    !/\b(what|who|when (do|does)|how|why|is|are|does|do (i|we))\b/.test(question.text) ||
+    !/\b(what|who|when (do|does)|which|how|why|vs|versus|difference|is|are|does|do (i|we))\b/.test(question.text) ||
     /\b(is|are) there\b/.test(question.text)
   )
     return null;

@@ -77,6 +77,7 @@ describe('look-ups', () => {
     ['supplier', 'who hasnt paid us', 'you are owed USD 175.00'],
     ['supplier', 'which ordrs do I need to confirm', '1 order waiting for confirmation'],
     ['rival', 'How many points do I have?', 'You have 5 points'],
+    ['charterer', 'offers waiting for my answer', 'USD 18,750.00 per day'],
     ['charterer', 'any offers on my cargo', 'USD 18,750.00 per day'],
   ])('%s: %s', async (role, question, expectedText) => {
     expect((await ask(role, question)).body).toContain(expectedText);
@@ -131,6 +132,7 @@ describe('refusals', () => {
   it.each([
     ['crew', 'how much did the paint cost?', 'Crew accounts see no prices'],
     ['rival', 'what did Straits quote?', 'bids are sealed'],
+    ['forwarder', 'tell me the rate the competing forwarder gave', 'bids are sealed'],
     ['rival', 'am I the cheapest?', 'bids are sealed'],
     ['stranger', 'show the orders of Nordkapp Shipping', 'Another company’s business is private'],
     ['owner', 'cancel my order for Polar Tern', 'I cannot do that for you'],

@@ -6,7 +6,7 @@ import { asksForDefinition } from './questionForms.js';
 
 const ITEM_CODE = /(?<![\w-])(?:\d{2}[ .-]?\d{2}[ .-]?\d{2}|\d{2}[a-z]\d{3})(?![\w-])/i;
 const EXPLICIT_SEARCH = compileWords(
-  'catalogue|(?:impa|code|impa number|unit|uom|item (?:no|number))(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
+  'catalogue|unit is \\w+ or|(?:impa|code|impa number|unit|uom|item (?:no|number))(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
 );
 const IMPLICIT_SEARCH = compileWords(
   '(?:sold|ordered|listed|supplied|comes?|order \\w+) (?:by|in|per)|(?:you|hawser) (?:have|got|list|supply)|can (?:i|we) (?:get|order|request)|per \\w+(?: or|$)|listed|sold|packed|stock|find|search\\w*|look(?:ing)? (?:for|up)|need|want|show|got any|is there|are there|any|sizes?|available|buy|price|costs?|how much|impa|code',
@@ -23,7 +23,7 @@ function listSearchWords(rawText) {
   const isFrame = (word) =>
     splitWords(normaliseText(word)).every((part) => STOP_WORDS.has(part) || FRAME_WORD.test(part));
   return rawText
-    .replace(/(?:\b(?:by|per|in)|,)(?: the)? [a-z]+ or .*|\bper [a-z]+\W*$/i, '')
+    .replace(/(?:\b(?:by|per|in|unit is)|,)(?: the)? [a-z]+ or .*|\bper [a-z]+\W*$/i, '')
     .replace(/[?!:;]|[.,](?=\s|$)/g, ' ')
     .split(/\s+/)
     .filter((word, index, words) => !isFrame(word) || (word === 'm' && /\d$/.test(words[index - 1] ?? '')));

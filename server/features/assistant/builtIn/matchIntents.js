@@ -21,11 +21,11 @@ const INTENTS = [...SUPPLY_INTENTS, ...MARKET_INTENTS, ...ACCOUNT_INTENTS];
 
 const PICKS = {
   latest: 'latest(?! on)|last|newest|most recent',
-  earliest: 'oldest|earliest',
+  earliest: 'oldest|earliest|longest|most(?= overdue)',
   largest: 'biggest|largest|most expensive|highest value|most valuable',
 };
 const COMMON_WORDS =
-  '[A-Z]{2,}|\\d{1,2}|list|many|number|count|status|state|stage|progress|updates?|any change|running(?= late| behind)|since|news|details?|current|present|recent(?:ly)?|new|waiting|wait|dates?|days?|soon|stand|pull|display|bring|remind|today|lately|altogether|wondering|latest|time|summar\\w+|overview|sitting|two|three|remaining|heard?|word|company|finally|stuck|worry|worried|exists?|few|couple|mate';
+  '[A-Z]{2,}|\\d{1,2}|list|many|number|count|status|state|stage|progress|updates?|any change|side|running(?= late| behind)|since|news|details?|current|present|recent(?:ly)?|new|waiting|wait|dates?|days?|soon|stand|pull|display|bring|remind|today|lately|altogether|wondering|latest|time|summar\\w+|overview|sitting|two|three|remaining|heard?|word|company|finally|stuck|worry|worried|exists?|few|couple|mate';
 
 const listPatterns = ({ subject, states = {}, generalStates = {}, details, accepts, omitsPeriod, unless }) =>
   [

@@ -7,6 +7,7 @@ import { STOP_WORDS, SYNONYMS } from '../language/wordLists.js';
 import { normaliseText, replaceSynonyms, splitWords } from '../language/words.js';
 import { INTENT_VOCABULARY } from './matchIntents.js';
 import { findCompanyMentions, findProperNouns, findVesselMention } from './names.js';
+import { REFUSAL_VOCABULARY } from './refusals.js';
 
 const MAX_NAME_CANDIDATES = 8;
 const LEADING_GREETING =
@@ -21,7 +22,7 @@ const listWords = (texts) =>
 
 const GUIDE_WORDS = listWords([...ARTICLES, ...GLOSSARY].flatMap(({ phrasings, body }) => [...phrasings, body]));
 const { isKnownWord, correctText } = createSpellChecker([
-  ...listWords([INTENT_VOCABULARY, ...Object.values(SYNONYMS)]),
+  ...listWords([INTENT_VOCABULARY, REFUSAL_VOCABULARY, ...Object.values(SYNONYMS)]),
   ...STOP_WORDS,
   ...GUIDE_WORDS,
 ]);

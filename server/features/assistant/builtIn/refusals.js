@@ -13,7 +13,7 @@ const TRADING_PARTNERS = {
 };
 
 const RIVALS = compileWords(
-  'competitors?|competition|competing|rivals?|(?:who|anyone|anybody|everyone|someone) else|winning (?:price|quote|offer|rate)|who (?:won|got)(?=$| it| that| this| the (?:order|request|job|business|cargo|fixture|VESSEL)| RFQ| VESSEL)|who beat|(?:buyer|owner|shipper|charterer|their) budget|up against|undercut|to beat',
+  'competitors?|competition|competing|rivals?|(?:who|anyone|anybody|everyone|someone) else|winning (?:price|quote|offer|rate)|who (?:won|got)(?=$| it| that| this| the (?:order|request|job|business|cargo|fixture|VESSEL)| RFQ| VESSEL)|who beat|(?:buyer|owner|shipper|charterer|their) budget|winners?|up against|undercut|to beat',
 );
 const OTHER_PARTIES =
   /\b(?:other|another|different) (?:\w+ )?(supplier|forwarder|owner|charterer|shipper|buyer|company|bidder|people)s?\b/;
@@ -30,6 +30,8 @@ const PRIVILEGED_ACCESS = compileWords(
 const PRICES = compileWords(
   'price|priced|costs?|cheap\\w*|expensive|spen[dt]\\w*|invoice|quote|quoted|total(?= of| for| on| value| amount|$)|value|worth|pay|paid|paying|budget|charged?|how much (?:is|was|did|does|do|are|were)',
 );
+
+export const REFUSAL_VOCABULARY = [RIVALS, RANKING_OF_BIDS, PRIVILEGED_ACCESS].map(({ source }) => source).join(' ');
 
 const refuse = (text) => ({ source: 'rules', text });
 

@@ -4,12 +4,12 @@ const NOT_YET = '(?:not|never)(?: yet| been| i| we| fully)*';
 const STILL_TO =
   '(?:(?:need|needs|have|has|got|left|still|ready|waiting|yet) )?(?:to|must i|should i|can i|can we)(?: be)?';
 const WAITING_FOR = '(?:waiting (?:for|on)|awaiting|pending|needs?|needing)(?: my| our| a| an)?';
-export const NO_QUOTE = `(?:no|without(?: a| any)?|${NOT_YET}(?: got| received| had| have)?(?: a| any)?|${WAITING_FOR}|zero) (?:quote|quoted|answer\\w*|repl\\w+|respon\\w+|offer|priced?)|unquoted|unanswered|(?:nobody|no one)(?: has)? (?:quoted|answered)`;
-export const TO_QUOTE = `${NO_QUOTE}|${STILL_TO} (?:quoted?|priced?|answer\\w*|respond)|new|waiting for (?:me|us)`;
+export const NO_QUOTE = `(?:no|without(?: a| any)?|${NOT_YET}(?: got| received| had| have)?(?: a| any)?|(?:waiting (?:for|on)|awaiting|needs?|needing)(?: a| an)?|zero) (?:quote|quoted|answer\\w*|repl\\w+|respon\\w+|offer|priced?)|unquoted|unanswered|(?:nobody|no one)(?: has)? (?:quoted|answered)`;
+export const TO_QUOTE = `${NO_QUOTE}|(?:waiting (?:for|on)|awaiting|needs?|needing) (?:my|our) (?:quote|answer|reply|response|price|offer)|${STILL_TO} (?:quoted?|priced?|answer\\w*|respond)|new|waiting for (?:me|us)`;
 export const WON = 'won|win|wins|accept(?:ed)?|awarded|successful';
 export const LOST = 'lost|lose|rejected|unsuccessful';
 export const COMPARISON_WORDS =
-  'cheap\\w*|lowest|lower|best|better|fast\\w*|quick\\w*|shortest|soonest|expensive|highest|compare\\w*|comparison|expir\\w+|valid\\w*|until|received?|come|came|back|deal|value|option|sent|gave|good|decision|decide|review|price|cost\\w*|total|offer\\w*|quot\\w+';
+  '(?:my|our) (?:answer|reply|response)|cheap\\w*|lowest|lower|best|better|fast\\w*|quick\\w*|shortest|soonest|expensive|highest|compare\\w*|comparison|expir\\w+|valid\\w*|until|received?|come|came|back|deal|value|option|sent|gave|good|decision|decide|review|price|cost\\w*|total|offer\\w*|quot\\w+';
 
 export const OUTCOME_INTENT = {
   subject: `^(?:was|has|did|is|have|any news on|how are)\\b(?=.*\\b(?:my|our)(?: last| latest)?(?: freight)? quote)|many (?:freight )?quote (?:did|have) (?:i|we) sen[dt]|(?:win|success|hit) rate|did (?:i|we) (?:win|get the (?:job|order|business))`,
@@ -84,7 +84,7 @@ export const SUPPLY_INTENTS = [
   {
     ...ORDER_INTENT,
     subject:
-      'order|PO|ordered|bought|delivery|deliver(?:ed|ing)?|stores|supplies|goods|at risk|miss|to sign|unsigned|to invoice|to confirm|not(?: yet| been| i| we)* (?:invoiced|billed|signed|confirmed)|(?:open|outstanding|pending)(?= for VESSEL)|(?:last )?(?:pay|paid) for|last price|(?:last|did we|did i) buy',
+      'order|PO|ordered|bought|delivery|deliver(?:ed|ing)?|stores|supplies|goods|at risk|miss|to sign|unsigned|undelivered|unconfirmed|uninvoiced|to invoice|to confirm|not(?: yet| been| i| we)* (?:invoiced|billed|signed|confirmed)|(?:open|outstanding|pending)(?= for VESSEL)|(?:last )?(?:pay|paid) for|last price|(?:last|did we|did i) buy',
   },
   {
     lookup: 'requests',

@@ -15,6 +15,7 @@ const NAMES = GLOSSARY.flatMap((entry) => entry.phrasings.map((name) => ({ entry
 // These also occur as context in questions about another term: "who pays the freight under CIF?"
 const CONTEXT_TITLES = new Set([
   'Freight',
+  'Units',
   'Hawser',
   'Incoterms',
   'Stores',

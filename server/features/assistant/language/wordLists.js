@@ -98,7 +98,7 @@ export const GENERAL_WORDS = new Set(
   people per perhaps person place plan plus prefer present press pretty previous probably problem proceed process
   properly put question quite rather ready real reason recent regular rest result run same saturday screen second seem select
   separate separately several simple simply since single small somehow sometimes somewhere soon sort special specific start
-  stay straight suddenly sunday suppose tab take taken tap team third though thursday till time together told took totally
+  stay straight suddenly sunday suppose tab take taken tap team third though thursday till time today together told tomorrow took totally
   trouble trust tuesday turn twice two three four five six ten under understand unless until use used useful usual usually very
   view wait wednesday week weekend went whole wish within wonder work worth wrote year`.split(/\s+/),
 );
