@@ -4,7 +4,7 @@ import { listSuggestions } from '../suggestions.js';
 import { answerFromCatalogue, findItemCode, mentionsCatalogue } from './catalogueQuestions.js';
 import { parseQuestion } from './parseQuestion.js';
 import {
-  asksAboutPastEvent,
+  asksAboutRecordState,
   asksForAction,
   asksForAdvice,
   asksForDefinition,
@@ -51,7 +51,7 @@ function answersQuestion(best, runnerUp, question) {
     return best.isConfident || isClearWinner;
   }
   // A guide is the wrong answer to a question about records that no look-up understood.
-  if (asksAboutPastEvent(question)) return false;
+  if (asksAboutRecordState(question)) return false;
   return (
     best.isConfident &&
     (!asksForFacts(question) ||

@@ -95,7 +95,7 @@ export const MARKET_INTENTS = [
     audiences: ['charterer'],
     subject:
       'request|CHR|respon\\w+|repl\\w+|interest\\w*|takers|offer|offered|quote|(?:my|our)(?: \\w+)? cargo|cargoe?s|laycans?|cheapest|lowest',
-    states: { without_offers: NO_QUOTE },
+    states: { without_offers: NO_QUOTE, open: 'not(?: yet| been)* fixed' },
     details: COMPARISON_WORDS,
     accepts: `${CHARTER_WORDS}|open|live|pending|posted|range|unfixed|fixed|covered|interest\\w*|repl\\w+|respon\\w+`,
   },

@@ -40,7 +40,8 @@ const ADVICE = compileWords(
   'go (?:up|down)|forecast|predict|sue|court|lawyer|legal\\w*|liable|sanction\\w*|hs code (?:for|of)|(?:tax|duty) rate|how much (?:tax|duty)',
 );
 
-export const asksAboutPastEvent = ({ text }) => /^(?:did|has|have|was|were)\b/.test(text);
+export const asksAboutRecordState = ({ text }) =>
+  /^(?:did|has|have (?:i|we|the|my|our)|was|were|anything|which of (?:my|our))\b/.test(text);
 
 export const asksForFacts = ({ text }) => FACTUAL.test(text);
 

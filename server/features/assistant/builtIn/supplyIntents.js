@@ -76,8 +76,8 @@ export const SUPPLY_INTENTS = [
   },
   {
     lookup: 'overdue',
-    subject: 'overdue|late|behind',
-    accepts: 'running|pay\\w*|delivery|schedule|supplier|buyer',
+    subject: 'overdue|late|behind|anything delayed',
+    accepts: 'running|pay\\w*|delivery|schedule|supplier|buyer|(?<=for our |for my |for the )vessel',
     ignoresNames: true,
   },
   INVOICE_INTENT,

@@ -41,7 +41,7 @@ export const SYNONYMS = {
   password: 'pwd|passcode',
   offline:
     '(?:no|without|without an?|lose|lost|lose the|bad|poor|not have) (?:internet|connection|signal|wifi|network|connectivity|coverage)(?: connection)?|(?:internet|link|connection|vsat|satellite|wifi) (?:is |goes |went )?(?:down|drops)|off line',
-  signin: '(?:sign|log)(?:ging|ing)? ?(?:in|on)|logins',
+  signin: 'sign(?:ing)? ?in(?! the box| for)|log(?:ging)? ?(?:in|on)|logins',
   signout: '(?:sign|log)(?:ging|ing)? ?out|log off',
   signup: 'sign(?:ed|ing|s)? ?up|registration',
   change: 'edit(?:ed|ing)?|modif(?:y|ied)|amend(?:ed)?|updat(?:e|ing)(?! on)|alter|adjust',
