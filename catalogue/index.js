@@ -43,10 +43,12 @@ function expandFamilies({ category, families, ledger }) {
     .filter(({ items }) => items.length > 0);
 }
 
-/** The starter catalogue's families, each with its `items`. An item is left out until the ledger has a code for it. */
-export async function loadStarterFamilies() {
-  const families = [];
-  // One section at a time, so that the event loop runs between them.
-  for (const directory of listSectionDirectories()) families.push(...expandFamilies(await readSection(directory)));
-  return families;
+export const listStarterCategories = () => listSectionDirectories().map((directory) => directory.slice(0, 2));
+
+/** The families of one `category`, each with its `items`. An item is left out until the ledger has a code for it. */
+export async function loadStarterSection(category) {
+  const directory = listSectionDirectories().find((name) => name.startsWith(`${category}-`));
+  return directory ? expandFamilies(await readSection(directory)) : [];
 }
+
+export const loadStarterFamilies = async () => (await readSections()).flatMap(expandFamilies);

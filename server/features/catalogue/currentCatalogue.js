@@ -1,16 +1,14 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { loadStarterFamilies } from '#catalogue/index.js';
 import { isStarterCode } from '#domain/itemCodes.js';
 import { selectRows } from '#platform/database/connection.js';
 import { nextNumber } from '#platform/database/counters.js';
-import { settings } from '#platform/settings.js';
 import { buildIndex } from './search/buildIndex.js';
 import { groupItems } from './search/groupItems.js';
+import { getStarterFamilies } from './starterItems.js';
 
 const IMPORTS = 'catalogue imports';
 const ROWS_PER_READ = 2000;
 
-let starterFamilies;
 let current;
 let loadedRevision;
 
@@ -52,14 +50,17 @@ function withoutReplaced(families, importedItems) {
 async function load() {
   const revision = await readRevision();
   const imported = await readImportedItems();
-  starterFamilies ??= settings.starterCatalogue ? await loadStarterFamilies() : [];
+  const starterFamilies = await getStarterFamilies();
   // The operator's items come first, so that they win a tie.
   const index = await buildIndex([...groupItems(imported), ...withoutReplaced(starterFamilies, imported)]);
   loadedRevision = revision;
   return index;
 }
 
-/** The search index of the starter items and the operator's. */
+/**
+ * The search index of the starter items and the operator's. Never await it in a transaction: the first load takes
+ * seconds and needs a database connection of its own. `findItems` looks up codes without it.
+ */
 export function currentCatalogue() {
   current ??= load().catch((error) => {
     current = undefined;

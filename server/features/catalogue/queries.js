@@ -1,5 +1,5 @@
 import { sectionTitle } from '#domain/catalogueSections.js';
-import { isImpaCode, normaliseItemCode, splitImpaCode } from '#domain/itemCodes.js';
+import { isImpaCode, isStarterCode, normaliseItemCode, splitImpaCode } from '#domain/itemCodes.js';
 import { CatalogueItem } from '#models/catalogue.js';
 import { selectRows } from '#platform/database/connection.js';
 import { notFound } from '#platform/errors.js';
@@ -10,6 +10,7 @@ import { browse, familyOf } from './search/browse.js';
 import { findByCode } from './search/codes.js';
 import { search } from './search/search.js';
 import { suggest } from './search/suggest.js';
+import { findStarterItems } from './starterItems.js';
 
 const MOST_OTHER_SIZES = 100;
 const RECENT_ORDERS = 500;
@@ -54,31 +55,33 @@ export async function listSections(companyId) {
   return listPage({ page: 1, pageSize: 100 }, items, items.length);
 }
 
-/** A company's own items, then those of an import that another process may already list and this one has yet to index. */
-async function readUnindexedItems(codes, companyId) {
-  if (codes.length === 0) return [];
-  const ownItems = companyId ? await readOwnItems(companyId, codes) : [];
-  const importedRows = await CatalogueItem.findAll({ where: { code: codes }, raw: true });
-  return [...ownItems, ...importedRows.map((row) => ({ ...row, category: row.code.slice(0, 2) }))];
+async function findImportedItems(codes) {
+  const rows = await CatalogueItem.findAll({ where: { code: codes }, raw: true });
+  return rows.map((row) => ({ ...row, category: row.code.slice(0, 2) }));
 }
 
-/** The items that have these codes, by code. With a `companyId`, also that company's own IMPA codes. */
+/**
+ * The items that have these codes, by code. With a `companyId`, also that company's own IMPA codes.
+ * Safe in a transaction, because it does not wait for the search index.
+ */
 export async function findItems(codes, companyId) {
   if (codes.length === 0) return new Map();
-  const catalogue = await currentCatalogue();
-  const unindexedCodes = codes.filter((code) => code && !findByCode(catalogue, code));
-  const unindexedItems = await readUnindexedItems(unindexedCodes, companyId);
-  const items = [...codes.flatMap((code) => findByCode(catalogue, code) ?? []), ...unindexedItems];
+  const impaCodes = codes.filter(isImpaCode);
+  const starterItems = await findStarterItems(codes.filter(isStarterCode));
+  const ownItems = companyId && impaCodes.length > 0 ? await readOwnItems(companyId, impaCodes) : [];
+  // An imported item overrides any other with its code.
+  const items = [...starterItems, ...ownItems, ...(await findImportedItems(codes))];
   return new Map(items.map((item) => [item.code, item]));
 }
 
 /** An item with the other sizes and kinds of its product: of a large family, those nearest to it. */
 export async function readItem(companyId, typedCode) {
   const code = normaliseItemCode(typedCode);
-  const item = (await findItems([code], companyId)).get(code);
-  if (!item) throw notFound('item');
   const catalogue = await currentCatalogue();
-  const family = findByCode(catalogue, code) === item ? familyOf(catalogue, item) : [item];
+  const indexedItem = findByCode(catalogue, code);
+  const item = indexedItem ?? (await findItems([code], companyId)).get(code);
+  if (!item) throw notFound('item');
+  const family = indexedItem ? familyOf(catalogue, item) : [item];
   const start = Math.max(
     0,
     Math.min(family.indexOf(item) - MOST_OTHER_SIZES / 2, family.length - 1 - MOST_OTHER_SIZES),
