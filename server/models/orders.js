@@ -17,6 +17,8 @@ export const Order = defineModel('orders', {
   port: text(),
   expectedOn: day(),
   deliveryTerms: nullable(text()),
+  // The immutable texts that a search reads, copied here so that it needs no join to `rfqs`.
+  searchText: text(),
   currency: text(),
   taxPercent: nullable(scaled()),
   charges: json(),

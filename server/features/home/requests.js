@@ -1,13 +1,14 @@
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { addDays, todayIn } from '#domain/days.js';
 import { hasExpired } from '#domain/expiry.js';
 import { portName } from '#domain/ports.js';
 import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
-import { listInbox } from '#features/quotes/inbox.js';
+import { countInbox, listInbox } from '#features/quotes/inbox.js';
 import { ownRfqs } from '#features/rfqs/policy.js';
 import { Quote } from '#models/quotes.js';
 import { Rfq } from '#models/rfqs.js';
-import { MOST_NAMED } from './needs.js';
+import { countEach } from '#platform/database/counted.js';
+import { asOne, MOST_NAMED } from './needs.js';
 
 const WARNING_DAYS = 2;
 
@@ -23,9 +24,26 @@ const needAbout = (type, { id, reference, title, vessel, port, lineCount, quoteB
   ...facts,
 });
 
-async function findOpenRequests(actor) {
+const whereOpen = (actor) => ({
+  ...ownRfqs(actor),
+  status: ['draft', ...ACTIVE_RFQ_STATUSES],
+  openLineCount: { [Op.gt]: 0 },
+});
+
+/**
+ * A superset of the open requests that can need the buyer `today`. Requests with leftover lines stay open indefinitely,
+ * so the rest are only counted. The 2-day margin on `validUntil` covers a request sent in another time zone.
+ */
+const whereMayNeedBuyer = (today) =>
+  literal(`(
+    (rfqs.status = 'draft' AND rfqs."handedOverAt" IS NOT NULL)
+    OR (rfqs."requiredBy" >= '${today}' AND COALESCE(rfqs."quoteBy", rfqs."requiredBy") <= '${addDays(today, WARNING_DAYS)}')
+    OR EXISTS (
+      SELECT 1 FROM quotes q WHERE q."rfqId" = rfqs.id AND q.status = 'sent' AND q."validUntil" >= '${addDays(today, -2)}'))`);
+
+async function findOpenRequests(actor, condition = {}) {
   const requests = await Rfq.findAll({
-    where: { ...ownRfqs(actor), status: ['draft', ...ACTIVE_RFQ_STATUSES], openLineCount: { [Op.gt]: 0 } },
+    where: [whereOpen(actor), condition],
     attributes: [
       ...['id', 'reference', 'title', 'status', 'port', 'lineCount', 'quoteBy', 'requiredBy', 'timeZone'],
       ...['draftedByCrew', 'handedOverAt'],
@@ -58,18 +76,22 @@ async function withLiveQuotes(requests) {
 }
 
 export async function summariseBuying(actor) {
-  const { drafts, sent } = await findOpenRequests(actor);
+  const today = todayIn(actor.timeZone);
+  const { sentCount, unorderedCount } = await countEach(Rfq, whereOpen(actor), {
+    sentCount: "status <> 'draft'",
+    unorderedCount: "status IN ('sent', 'quoted')",
+  });
+  const { drafts, sent } = await findOpenRequests(actor, whereMayNeedBuyer(today));
   const tallies = await withLiveQuotes(sent);
   const quoted = tallies.filter(({ count }) => count > 0);
   const unquoted = tallies.filter(({ rfq, count }) => count === 0 && rfq.status !== 'ordered');
-  const today = todayIn(actor.timeZone);
   const isRunningOut = ({ rfq: { quoteBy, requiredBy } }) =>
     requiredBy >= today && (quoteBy ?? requiredBy) <= addDays(today, WARNING_DAYS);
   const totalOf = (field) => quoted.reduce((total, tally) => total + tally[field], 0);
   return {
     counts: {
-      requests: sent.length,
-      requestsUnquoted: unquoted.length,
+      requests: sentCount,
+      requestsUnquoted: unorderedCount - quoted.filter(({ rfq }) => rfq.status !== 'ordered').length,
       quotes: totalOf('count'),
       quotesExpiring: totalOf('expiringToday'),
     },
@@ -94,17 +116,28 @@ export async function summariseRequisitions(actor) {
   };
 }
 
-/** Read through the Inbox's own list, so that each figure is the one that a tap on it shows. */
+/** Uses the Inbox's own conditions, so that each figure is the one that a tap on it shows. */
 export async function summariseInbox(actor) {
-  const inbox = (filters, pageSize) => listInbox(actor, { ...filters, page: 1, pageSize });
-  async function needsIn(scope, type) {
-    const { items, total } = await inbox({ state: 'new', scope }, MOST_NAMED);
+  const groups = await countInbox(actor);
+  const sumCounts = (matches) => groups.filter(matches).reduce((total, { count }) => total + count, 0);
+
+  async function readNeeds(type, scope, flag) {
+    const total = sumCounts((group) => group.state === 'new' && group[flag]);
+    if (total === 0 || total > MOST_NAMED) return asOne(type, total);
+    const { items } = await listInbox(actor, { state: 'new', scope, page: 1, pageSize: MOST_NAMED });
     // A request that is both an invitation and at one of its ports is named once.
-    const named = items.filter(({ invited }) => scope === 'invited' || !invited || total > MOST_NAMED);
-    return named.map((rfq) => needAbout(type, rfq, { total, companyName: rfq.buyer.name }));
+    const named = items.filter(({ invited }) => scope === 'invited' || !invited);
+    return named.map((rfq) => needAbout(type, rfq, { companyName: rfq.buyer.name }));
   }
+
   return {
-    counts: { requests: (await inbox({ state: 'new' }, 1)).total, quotes: (await inbox({ state: 'quoted' }, 1)).total },
-    needs: [...(await needsIn('invited', 'request_invited')), ...(await needsIn('my_ports', 'request_at_port'))],
+    counts: {
+      requests: sumCounts(({ state }) => state === 'new'),
+      quotes: sumCounts(({ state }) => state === 'quoted'),
+    },
+    needs: [
+      ...(await readNeeds('request_invited', 'invited', 'isInvited')),
+      ...(await readNeeds('request_at_port', 'my_ports', 'isAtOwnPort')),
+    ],
   };
 }

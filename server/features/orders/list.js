@@ -9,12 +9,8 @@ import { ordersAtRisk } from './atRisk.js';
 import { listedFor, orderSide, visibleOrders } from './policy.js';
 import { ORDER_PARTS, presentOrderSummary } from './presenters/order.js';
 
-const SEARCHED = ['orders.reference', 'vessel.name', 'buyer.name', 'supplier.name', 'rfq.title', 'rfq.buyerReference'];
-const SEARCH_JOINS = ['vessel', 'buyer', 'supplier', 'rfq'].map((association) => ({
-  association,
-  attributes: [],
-  required: true,
-}));
+/** The associations whose `name` a search reads. The caller's own company, when its `side` is known, is not joined. */
+const getSearchedAssociations = (side) => ['vessel', 'buyer', 'supplier'].filter((name) => name !== side);
 
 const listedOrders = (actor, side) => (actor.isCrew ? visibleOrders(actor) : listedFor(actor, side));
 
@@ -24,6 +20,7 @@ function byRisk(atRisk) {
 }
 
 export function listOrders(actor, { q, side, status, atRisk, port, vesselId, portCallId, rfqId, ...page }) {
+  const searched = q ? getSearchedAssociations(side) : [];
   const where = [
     listedOrders(actor, side),
     givenFilters({
@@ -32,10 +29,11 @@ export function listOrders(actor, { q, side, status, atRisk, port, vesselId, por
       port: port && normalisePort(port),
     }),
     ...byRisk(atRisk),
-    containsWords(SEARCHED, q),
+    containsWords(['orders.searchText', ...searched.map((association) => `${association}.name`)], q),
   ];
+  const include = searched.map((association) => ({ association, attributes: [], required: true }));
   // The page is found first, so that only its own rows are joined to all their parts.
-  const options = { where, attributes: ['id'], include: q ? SEARCH_JOINS : [], order: NEWEST_FIRST, raw: true };
+  const options = { where, attributes: ['id'], include, order: NEWEST_FIRST, raw: true };
   return findPage(Order, page, options, async (found) => {
     const ids = found.map(({ id }) => id);
     const orders = await Order.findAll({ where: { id: ids }, include: ORDER_PARTS, order: NEWEST_FIRST });

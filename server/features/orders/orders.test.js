@@ -216,7 +216,9 @@ it('filters and searches the list', async () => {
     `vesselId=${vessel.id}`,
     'port=nlrtm',
     'q=fulmar straits',
+    'side=buyer&q=galley straits',
     'q=%25',
+    `q=${second.rfqReference}`,
     `q=${second.reference}`,
   ]) {
     expect(await found(query), query).toEqual([second.id]);

@@ -101,6 +101,23 @@ export function listInbox({ companyId, timeZone }, { q, scope, state, ...page })
   });
 }
 
+/** Counts the requests that a supplier may quote, as `{state, isInvited, isAtOwnPort, count}` groups, in one query. */
+export async function countInbox({ companyId }) {
+  const { state, isOpen, scopes } = standingOf(companyId);
+  const groups = await Rfq.findAll({
+    where: { [Op.and]: [rfqsSentTo(companyId), isOpen] },
+    attributes: [
+      [state, 'state'],
+      [scopes.invited, 'isInvited'],
+      [scopes.my_ports, 'isAtOwnPort'],
+      [literal('COUNT(*)'), 'count'],
+    ],
+    group: ['state', 'isInvited', 'isAtOwnPort'],
+    raw: true,
+  });
+  return groups.map((group) => ({ ...group, count: Number(group.count) }));
+}
+
 /** A request with all that is the supplier's own on it, and the terms of its last quote to start a new one from. */
 export async function readInboxRequest(actor, id) {
   const { companyId } = actor;

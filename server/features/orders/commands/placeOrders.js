@@ -24,9 +24,11 @@ import { settleOrderPoints } from './settleOrderPoints.js';
 async function createOrder({ id, rfq, quote, lines }) {
   const isCharged = (await findSuppliersCharging(rfq.id)).has(quote.supplierCompanyId);
   const terms = { currency: quote.currency, taxPercent: quote.taxPercent, charges: isCharged ? [] : quote.charges };
+  const reference = await nextReference('PO', rfq.buyerCompanyId);
   const order = await Order.create({
     id,
-    reference: await nextReference('PO', rfq.buyerCompanyId),
+    reference,
+    searchText: [reference, rfq.reference, rfq.title, rfq.buyerReference].join(' '),
     rfqId: rfq.id,
     quoteId: quote.id,
     buyerId: rfq.buyerCompanyId,
