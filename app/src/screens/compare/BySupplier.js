@@ -39,7 +39,7 @@ function BasketCard({ comparison, orders, isChosen, onChoose }) {
       <Text variant="small">{t('choice.included')}</Text>
       {orders.map(({ quote, lineCount, cost }) => (
         <Row key={quote.id} align="start">
-          <Text grow>{joinFacts(quote.supplier.name, t('quotes:lines', { count: lineCount }))}</Text>
+          <Text grow>{t('choice.supplierLines', { name: quote.supplier.name, count: lineCount })}</Text>
           <Money bare amount={cost} currency={currency} />
         </Row>
       ))}

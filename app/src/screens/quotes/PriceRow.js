@@ -15,20 +15,24 @@ import {
   Stack,
   Text,
   unitText,
+  useIsDesk,
 } from '../../components';
+import { nameText } from '../requests/itemText';
 import { CardSlice } from '../requests/LongPage';
 import { OfferNotes, orderedMark, RequestedItem } from './lineParts';
 
-// From this width a line fits in one row, between the sidebar and the terms.
-const ONE_ROW_WIDTH = 1240;
+// The window width from which a line fits in one row. On the desk, the sidebar and the terms take part of it.
+const ONE_ROW_WIDTH = { tablet: 720, desk: 1240 };
+// Below this width the item name gets its own row above the price input.
+const NAME_BESIDE_INPUT_WIDTH = 375;
 
-function Details({ line, answer, price, lastPrice, currency, error }) {
+function Details({ line, answer, price, lastPrice, currency, error, hideName }) {
   const { t } = useTranslation('quotes');
   const offer = answer.isUnavailable ? { note: answer.note } : answer;
   const marks = [offer.packSize && { tone: 'blue', label: t('line.packsOf', { qty: numberText(offer.packSize) }) }];
   const isWorkedOut = Boolean(price.unitPrice) && Number(price.unitPrice) !== Number(answer.price);
   return (
-    <RequestedItem line={line}>
+    <RequestedItem line={line} hideName={hideName}>
       {lastPrice && (
         <Text variant="small">
           {t('line.lastQuoted', { price: amountText(lastPrice.unitPrice, currency), day: shortDayText(lastPrice.day) })}
@@ -51,7 +55,9 @@ function Details({ line, answer, price, lastPrice, currency, error }) {
 
 export const PriceRow = memo(function PriceRow({ position, lineCount, column, onChange, onEnter, onMore, ...shown }) {
   const { t } = useTranslation('quotes');
-  const isOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isOneRow = width >= (useIsDesk() ? ONE_ROW_WIDTH.desk : ONE_ROW_WIDTH.tablet);
+  const isNameAbove = width < NAME_BESIDE_INPUT_WIDTH;
   const [isTyping, setTyping] = useState(false);
   const { line, answer, price, currency } = shown;
   const named = (label) => t('line.named', { label, number: position + 1, name: line.name });
@@ -79,9 +85,7 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
       <NumberInput
         label={named(t('line.price'))}
         width="100%"
-        suffix={
-          !answer.price && (answer.packSize ? t('line.perPack') : t('line.perUnit', { unit: unitText(line.unit) }))
-        }
+        placeholder={t('line.perUnit', { unit: unitText(answer.packSize ? 'pack' : line.unit) })}
         decimals={currencyDecimals(currency)}
         column={column}
         row={position}
@@ -99,13 +103,18 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
 
   return (
     <CardSlice index={position} count={lineCount}>
+      {isNameAbove && (
+        <Text strong style={styles.name}>
+          {nameText(line.name)}
+        </Text>
+      )}
       <Row gap={12} style={styles.row}>
         {isOneRow && (
           <Text variant="small" mono style={styles.number}>
             {position + 1}
           </Text>
         )}
-        <Details {...shown} error={error} />
+        <Details {...shown} error={error} hideName={isNameAbove} />
         {isOneRow && links}
         <Stack align="end" style={styles.entry}>
           {entry}
@@ -115,7 +124,7 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
       {!isOneRow && links && (
         <Row justify="between" wrap style={[styles.row, styles.foot]}>
           {links}
-          {amount}
+          <Stack style={styles.footAmount}>{amount}</Stack>
         </Row>
       )}
     </CardSlice>
@@ -125,6 +134,8 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: 10 },
   foot: { paddingTop: 2, paddingBottom: 13 },
+  name: { paddingHorizontal: 14, paddingTop: 10, marginBottom: -6 },
+  footAmount: { marginLeft: 'auto' },
   number: { minWidth: 22 },
   entry: { width: 124 },
   amount: { minWidth: 84 },

@@ -14,11 +14,11 @@ import {
 } from '../../components';
 import { lineNote, nameText } from '../requests/itemText';
 
-export function RequestedItem({ line, children }) {
+export function RequestedItem({ line, hideName, children }) {
   const note = lineNote(line);
   return (
     <Stack gap={2} grow>
-      <Text strong>{nameText(line.name)}</Text>
+      {!hideName && <Text strong>{nameText(line.name)}</Text>}
       <Text variant="small">
         <Text tone="ink">{quantityText(line.qty, line.unit)}</Text>
         {Boolean(note) && ' · '}

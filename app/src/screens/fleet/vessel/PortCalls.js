@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorState, joinFacts, ListCard, ListRow, Section, Skeleton, timeText } from '../../../components';
+import {
+  Button,
+  ErrorState,
+  joinFacts,
+  ListCard,
+  ListRow,
+  Section,
+  Skeleton,
+  Text,
+  timeText,
+} from '../../../components';
 import { usePortCalls } from '../../../hooks/portCalls';
 import { WaitingBadge } from '../../../offline/WaitingBadge';
 import { Countdown } from '../badges';
@@ -9,16 +19,19 @@ import { Countdown } from '../badges';
 function CallRow({ call, isAtRisk, isPast, onPress }) {
   const { t } = useTranslation('fleet');
   const stay = t('call.stay', { eta: timeText(call.eta), etd: timeText(call.etd) });
+  const details = joinFacts(call.berth, call.agent, call.agentPhone);
   const afterwards = isPast ? { tone: 'grey', label: t('call.sailed') } : { tone: 'green', label: t('call.inPort') };
   return (
     <ListRow
       icon={isAtRisk ? 'warning' : 'location'}
       tone={isAtRisk ? 'red' : undefined}
       title={call.portName}
-      subtitle={`${stay}\n${joinFacts(call.berth, call.agent, call.agentPhone)}`.trim()}
+      subtitle={stay}
       trailing={<WaitingBadge recordId={call.id} fallback={<Countdown to={call.eta} afterwards={afterwards} />} />}
       onPress={onPress}
-    />
+    >
+      {Boolean(details) && <Text variant="small">{details}</Text>}
+    </ListRow>
   );
 }
 

@@ -1,10 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { joinFacts, Notice, shortDayText, timeText } from '../../../components';
+import { joinFacts, Notice, shortDayText, timeText, useIsDesk } from '../../../components';
 import { useTieToCall } from '../../../hooks/orders';
 import { DisputeNotice } from '../../tickets/Dispute';
 import { Differences } from '../Differences';
 import { shortfallText } from './shortfall';
+
+// On a phone, a longer action label leaves too little width for the notice's text.
+const MAX_PHONE_LABEL_LENGTH = 16;
+
+function useCarryOverLink(action) {
+  const { t } = useTranslation('orders');
+  const isDesk = useIsDesk();
+  if (!action) return null;
+  const fits = isDesk || action.label.length <= MAX_PHONE_LABEL_LENGTH;
+  return { label: fits ? action.label : t('carryOver.short'), onPress: action.onPress };
+}
 
 function RiskNotice({ order, action }) {
   const { t } = useTranslation('orders');
@@ -55,7 +66,7 @@ export function OrderNotices({ order, actions }) {
   const stepOf = (name) => order.timeline.find(({ action }) => action === name);
   const dispatch = order.status === 'in_delivery' && order.noteCount === 0 && stepOf('dispatched');
   const missing = order.noteCount > 0 && shortfallText(order);
-  const carry = actions.carryOver && { ...actions.carryOver, icon: undefined };
+  const carry = useCarryOverLink(actions.carryOver);
   const changeDay = actions.reschedule && { label: t('notice.changeDay'), onPress: actions.reschedule.onPress };
 
   return (

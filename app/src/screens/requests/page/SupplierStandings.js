@@ -27,11 +27,7 @@ function Standing({ supplier: { name, standing, since, joinedByLink, declineReas
   return (
     <ListRow
       title={name}
-      subtitle={joinFacts(
-        since ? timeText(since) : t('page.notOpened'),
-        joinedByLink && t('page.byLink'),
-        declineReason,
-      )}
+      subtitle={joinFacts(since ? timeText(since) : t('page.notOpened'), joinedByLink && t('page.byLink'))}
       trailing={<Badge tone={TONES[standing]} label={t(`standing.${standing}`)} />}
       action={
         <IconButton
@@ -41,7 +37,9 @@ function Standing({ supplier: { name, standing, since, joinedByLink, declineReas
           onPress={() => openRecord('thread', threadId)}
         />
       }
-    />
+    >
+      {Boolean(declineReason) && <Text variant="small">{declineReason}</Text>}
+    </ListRow>
   );
 }
 
