@@ -26,7 +26,6 @@ export default {
       port: text(),
       expectedOn: day(),
       deliveryTerms: nullable(text()),
-      searchText: text(),
       currency: text(),
       taxPercent: nullable(scaled()),
       charges: json(),
@@ -56,9 +55,6 @@ export default {
     await schema.addIndex('orders', ['vesselId', 'status']);
     await schema.addIndex('orders', ['rfqId']);
     await schema.addIndex('orders', ['portCallId']);
-    // Covering indexes: the count of a search reads every order of a company, and with these no table row.
-    await schema.addIndex('orders', ['buyerId', 'vesselId', 'supplierId', 'searchText', 'id']);
-    await schema.addIndex('orders', ['supplierId', 'vesselId', 'buyerId', 'searchText', 'id']);
 
     await schema.createTable('order_lines', {
       orderId: { ...reference('orders'), primaryKey: true },
