@@ -11,4 +11,5 @@ const project = (platform) => ({
   clearMocks: true,
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+// Two workers let the iOS and Android runs of everyScreen overlap. On two cores, Jest would default to one.
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
