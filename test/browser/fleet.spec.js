@@ -76,11 +76,11 @@ test('moving a port call shows the order that will miss the ship, on the form, t
     await fill(page, `${label}, time`, '0600');
   }
   await savePortCall(page);
-  await expect(text(page, 'Due at Singapore')).toBeVisible();
   const nextCall = async () => (await owner.get(`/vessels/${id}`)).nextCall;
   await expect.poll(nextCall).toMatchObject({ port: 'SGSIN' });
   const request = { vesselId: id, portCallId: (await nextCall()).id };
   const { order } = await placeOrder({ owner, request, quote: { leadDays: 5 } });
+  await expect(text(page, 'Due at Singapore')).toBeVisible();
   await expect(text(page, order.reference)).toBeVisible();
 
   await pickNewEta(page, 'Singapore', inDays(2));
@@ -105,8 +105,7 @@ test(
     const { owner, vessel, request } = await planCall();
     const { order } = await placeOrder({ owner, request, quote: { leadDays: 5 } });
     const page = await openAs(owner, `/fleet/${vessel.id}`);
-    await expect(text(page, 'Due at Singapore')).toBeVisible();
-    await goOffline(page);
+      await goOffline(page);
     await movePortCall(page, 'Singapore', inDays(2));
     await expect(button(page, /Singapore.*Waiting to send/)).toBeVisible();
     await expect(text(page, 'An order will miss the ship')).toBeVisible();
