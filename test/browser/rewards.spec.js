@@ -47,7 +47,7 @@ test('acceptance check 11: an invitee’s first order earns the inviter 100 poin
   await expect(text(inviter, 'Aurora Bulk Carriers')).toBeVisible();
   await expectFinished(inviter, 'referral');
   await goTo(inviter, 'Rewards');
-  await expect(button(inviter, /^Your points/)).toContainText('0');
+  await expect(button(inviter, /^Balance/)).toContainText('0');
   await expectFinished(inviter, 'rewards-new');
   await press(inviter, /^Our rank/);
   const ownRank = inviter.getByRole('group', { name: 'Company rank' });
@@ -62,7 +62,7 @@ test('acceptance check 11: an invitee’s first order earns the inviter 100 poin
   await expect(inviter.getByRole('main').getByText(name).filter({ visible: true })).toHaveCount(2);
   await expectFinished(inviter, 'leaderboard');
   await press(inviter, 'Back');
-  await press(inviter, /^Your points.*100/);
+  await press(inviter, /^Balance.*100/);
   const entry = { name: /^Referral qualified.*Aurora Bulk Carriers.*\+100/ };
   await expect(inviter.getByRole(isDesk(inviter) ? 'row' : 'button', entry)).toBeVisible();
   await expectFinished(inviter, 'points-history');
@@ -91,7 +91,7 @@ test('staff offer a reward, a user redeems it, and staff fulfil it', async ({ op
   await press(user, /^Points.*65.*\d(st|nd|rd|th) this month/);
   await press(user, `Redeem ${name}`);
   await confirmWith(user, 'Redeem');
-  await expect(button(user, /^Your points/)).toContainText('15');
+  await expect(button(user, /^Balance/)).toContainText('15');
   await expect(button(user, `Cancel ${name}`)).toBeVisible();
   await expect(button(user, `Redeem ${name}`)).toHaveCount(0);
   await expectFinished(user, 'rewards');

@@ -41,7 +41,7 @@ export function RouteCard({ icon, title, subtitle, status, from, to, isCollapsed
   const isDesk = useIsDesk();
   const isPhone = useIsPhone();
   const route = (
-    <Row gap={isDesk ? 28 : 12} align="start">
+    <Row gap={isDesk ? 28 : 12} align="start" wrap>
       <Row gap={isDesk ? 28 : 8} justify="between" style={isDesk ? styles.shrink : styles.phoneOrigin}>
         <Place {...from} />
         <Icon name="arrow-forward" size={18} tone="navy" />
