@@ -47,8 +47,12 @@ async function addFreight(schema) {
     dangerousGoods: boolean(),
     dangerousGoodsDetails: nullable(text()),
   });
-  await schema.addIndex('freight_requests', ['shipperId', 'createdAt', 'id']);
-  await schema.addIndex('freight_requests', ['status', 'createdAt', 'id', 'shipperId', 'mode', 'readyDate'], {
+  // These cover the lists' filters and search, so that a count reads no table row.
+  const filterFields = ['mode', 'destinationName', 'originName', 'cargo', 'reference'];
+  await schema.addIndex('freight_requests', ['shipperId', 'createdAt', 'id', 'status', ...filterFields], {
+    name: 'freight_requests_by_shipper',
+  });
+  await schema.addIndex('freight_requests', ['status', 'createdAt', 'id', 'shipperId', 'readyDate', ...filterFields], {
     name: 'freight_requests_inbox',
   });
   await schema.addIndex('freight_requests', ['createdAt', 'id'], {

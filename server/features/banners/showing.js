@@ -9,6 +9,7 @@ import { stillLive } from './queries.js';
 
 const MOST_AT_ONCE = 3;
 const RECENT_REQUESTS = 10;
+const CANDIDATE_BATCH_SIZE = 12;
 
 const PORTS_AHEAD = `
   SELECT c.port AS target FROM vessels v JOIN port_calls c ON c."vesselId" = v.id
@@ -42,12 +43,23 @@ function inTurn({ userId }, banners) {
   return banners.toSorted((one, other) => (lots.get(one.id) < lots.get(other.id) ? -1 : 1));
 }
 
+/** Loads the banners of `orderedIds` in batches, and returns the first ones that `actor` may see. */
+async function findFirstVisibleBanners(actor, orderedIds) {
+  const visible = [];
+  for (let start = 0; start < orderedIds.length && visible.length < MOST_AT_ONCE; start += CANDIDATE_BATCH_SIZE) {
+    const where = { id: orderedIds.slice(start, start + CANDIDATE_BATCH_SIZE) };
+    const batch = await Banner.findAll({ where, include: WITH_SUPPLIER });
+    visible.push(...inTurn(actor, batch).filter((banner) => showsTo(actor, banner)));
+  }
+  return visible.slice(0, MOST_AT_ONCE);
+}
+
 /** The banners of the `category` that the buyer is looking at or, without one, those aimed at the buyer. */
 export async function listShowing(actor, { category }) {
   const where = { ...stillLive(), ...(category && { targetType: 'category', target: category }) };
   const live = await Banner.findAll({ where, attributes: ['id', 'targetType', 'target'], raw: true });
-  const ids = (category ? live : await aimedAt(actor, live)).map(({ id }) => id);
-  const banners = ids.length > 0 ? await Banner.findAll({ where: { id: ids }, include: WITH_SUPPLIER }) : [];
-  const showing = banners.filter((banner) => showsTo(actor, banner));
-  return { items: inTurn(actor, showing).slice(0, MOST_AT_ONCE).map(presentAdvert) };
+  const candidates = category ? live : await aimedAt(actor, live);
+  const orderedIds = inTurn(actor, candidates).map(({ id }) => id);
+  const banners = await findFirstVisibleBanners(actor, orderedIds);
+  return { items: banners.map(presentAdvert) };
 }
