@@ -18,8 +18,8 @@ function createReader(vocabulary) {
   return (text) => {
     let piece = known.get(text);
     if (!piece) {
-      const { terms, tokens } = readTerms(text, vocabulary);
-      piece = { terms, hasSize: tokens.some((token) => token.size) };
+      const { terms, tokens, tokenTerms } = readTerms(text, vocabulary);
+      piece = { terms, sizeTerms: tokenTerms.filter((_, index) => tokens[index].size).flat() };
       known.set(text, piece);
     }
     return piece;
@@ -41,13 +41,13 @@ function addFamily({ families, items, vocabulary }, read, { name, aka = [], desc
     category: members[0].category,
     start: items.length,
     end: items.length + members.length,
-    hasSizes: false,
+    sizeTerms: new Set(),
   };
   for (const item of members) {
     for (const text of item.name.slice(name.length).split(', ')) {
-      const { terms, hasSize } = read(text);
+      const { terms, sizeTerms } = read(text);
       post(terms, 'inVariants', items.length);
-      family.hasSizes ||= hasSize;
+      for (const term of sizeTerms) family.sizeTerms.add(term);
     }
     if (!description && item.description) post(read(item.description).terms, 'inItemDescriptions', items.length);
     items.push(item);

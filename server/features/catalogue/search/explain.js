@@ -7,9 +7,12 @@ const isInFamily = (term, { labels, start, end }) =>
   labels.some(({ termIds }) => termIds.includes(term.id)) || between(term.inVariants ?? [], start, end).length > 0;
 
 /** A mistyped or shortened word as the best match has it, and any other as it was typed. */
-function spellOut({ token, readings }, family) {
+function spellOut({ token, readings }, nextClause, family) {
   const { term, isGuess } = readings.find((reading) => isInFamily(reading.term, family)) ?? readings[0];
-  return isGuess || term.spelling?.startsWith(token.text) ? term.spelling : token.text;
+  if (isGuess) return term.spelling;
+  // The "anti" of "anti fouling" is half of "antifouling", not short for it.
+  const isFirstHalf = nextClause?.readings.some((reading) => reading.term === term);
+  return !isFirstHalf && term.spelling?.startsWith(token.text) ? term.spelling : token.text;
 }
 
 /**
@@ -19,10 +22,10 @@ function spellOut({ token, readings }, family) {
 export function explain(clauses, best) {
   const runs = [];
   let corrected = false;
-  for (const clause of clauses) {
+  for (const [index, clause] of clauses.entries()) {
     const { text, gap } = clause.token;
     const isMatched = Boolean(best?.bits & clause.bit);
-    const shown = isMatched ? spellOut(clause, best.family) : text;
+    const shown = isMatched ? spellOut(clause, clauses[index + 1], best.family) : text;
     corrected ||= !shown.startsWith(text);
     if (runs.at(-1)?.isMatched === isMatched) runs.at(-1).text += (JOINER.test(gap) ? gap : ' ') + shown;
     else runs.push({ isMatched, text: shown });

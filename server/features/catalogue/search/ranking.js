@@ -1,8 +1,16 @@
+import { getFamilySimilarity, getItemSimilarities } from './nearestSize.js';
+import { listComparableMeasures } from './sizes.js';
+
 // A family that matches less of the query than the best one is still shown if it scores this share of it.
 const CLOSE_ENOUGH = 0.8;
 // No name lifts a family whose words are worth less than this share of the best family's.
 const WORTH_NAMING = 0.5;
 const OTHER_NAME = 0.92;
+// Below OTHER_NAME, so that another name in the typed order beats a name in a different order.
+const OTHER_WORD_ORDER = 0.9;
+// Small enough to reorder only families that match the words equally well.
+const NEAR_SIZE_BONUS = 0.03;
+const MAX_NEAR_SIZE_FAMILIES = 20;
 
 export const bitsOf = (clauses) => clauses.reduce((bits, { bit }) => bits | bit, 0);
 
@@ -12,6 +20,7 @@ function weightOfBits(clauses, bits) {
   return total;
 }
 
+const getHighestBitIndex = (bits) => 31 - Math.clz32(bits);
 const isShared = (bits) => (bits & (bits - 1)) !== 0;
 
 /** How well the query names the thing that a label names: all of its words, and above all its noun. */
@@ -20,10 +29,12 @@ function judgeLabel({ termIds, head, isOtherName }, clauses, { termBits, termQua
   let found = 0;
   let covered = 0;
   let headQuality = 0;
+  let isReordered = false;
   for (let position = 0; position < termIds.length; position++) {
     const id = termIds[position];
     // One typed word answers for one word of the label, unless several of them mean the same term.
     if ((termBits[id] & ~bits) === 0 && !isShared(termBits[id])) continue;
+    isReordered ||= getHighestBitIndex(termBits[id]) < getHighestBitIndex(bits);
     bits |= termBits[id];
     found++;
     covered += termQuality[id];
@@ -39,7 +50,10 @@ function judgeLabel({ termIds, head, isOtherName }, clauses, { termBits, termQua
   const fit = 0.35 * share + 0.4 * headQuality + (isWhole ? 0.25 * share : 0);
   const explained =
     (weightOfBits(clauses, bits) * covered) / found + 0.5 * weightOfBits(clauses, match.itemBits & ~bits);
-  match.naming = Math.max(match.naming, fit * explained * (isOtherName ? OTHER_NAME : 1));
+  // The word typed last is the noun: "ball bearing" is a "BEARING BALL", but not a "Bearing ball".
+  const isHeadTypedLast = headQuality > 0 && getHighestBitIndex(termBits[termIds[head]]) === getHighestBitIndex(bits);
+  const orderFactor = isReordered && !isHeadTypedLast ? OTHER_WORD_ORDER : 1;
+  match.naming = Math.max(match.naming, fit * explained * orderFactor * (isOtherName ? OTHER_NAME : 1));
   match.isNamed ||= isWhole || (headQuality > 0 && share >= 0.5);
 }
 
@@ -71,6 +85,8 @@ function scoreFamilies({ families, tally }, clauses) {
   return matches;
 }
 
+const compareMatches = (a, b) => b.score - a.score || a.family.start - b.family.start;
+
 /** Where the best match leaves out part of the query, the best product that has that part comes right after it. */
 function liftOtherReading(ranked) {
   const [best] = ranked;
@@ -79,6 +95,24 @@ function liftOtherReading(ranked) {
   );
   if (position > 0) ranked.splice(1, 0, { ...ranked.splice(position, 1)[0], score: best.score });
   return ranked;
+}
+
+/** If the best match lacks a typed size, sets `missingSize` on each match that lacks it, and breaks ties by it. */
+function preferNearestSize(ranked, clauses) {
+  const { bits: bestBits, score: bestScore } = ranked[0];
+  const clause = clauses.find(
+    ({ bit, token }) => (bestBits & bit) === 0 && token.size && listComparableMeasures(token.size).length > 0,
+  );
+  if (!clause) return ranked;
+
+  ranked.forEach((match, rank) => {
+    if (match.bits & clause.bit) return;
+    match.missingSize = clause.token.size;
+    if (rank < MAX_NEAR_SIZE_FAMILIES && match.score > bestScore - NEAR_SIZE_BONUS) {
+      match.score += NEAR_SIZE_BONUS * getFamilySimilarity(match.family, match.missingSize);
+    }
+  });
+  return ranked.sort(compareMatches);
 }
 
 /**
@@ -98,12 +132,10 @@ export function rankFamilies(index, clauses) {
   const best = matches.reduce((a, b) => (b.score > a.score ? b : a));
   const isWorthShowing = ({ family, bits, score }) => {
     const lacks = best.bits & ~bits;
-    const isAnotherSize = family.hasSizes && (lacks & ~wordBits) !== 0;
+    const isAnotherSize = family.sizeTerms.size > 0 && (lacks & ~wordBits) !== 0;
     return lacks === 0 || (score >= best.score * CLOSE_ENOUGH && !isAnotherSize);
   };
-  return liftOtherReading(
-    matches.filter(isWorthShowing).sort((a, b) => b.score - a.score || a.family.start - b.family.start),
-  );
+  return liftOtherReading(preferNearestSize(matches.filter(isWorthShowing).sort(compareMatches), clauses));
 }
 
 export function countItems({ tally }, { family, itemBits }) {
@@ -113,12 +145,16 @@ export function countItems({ tally }, { family, itemBits }) {
   return count;
 }
 
-/** The items of a matched family that match all that its best item does, best first. */
-export function itemsOf({ items, tally }, { family, itemBits }) {
-  if (itemBits === 0) return items.slice(family.start, family.end);
+/** The items of a matched family that match all that its best item does: best first, then nearest to `missingSize`. */
+export function itemsOf({ items, tally }, { family, itemBits, missingSize }) {
+  if (itemBits === 0 && !missingSize) return items.slice(family.start, family.end);
   const positions = [];
   for (let item = family.start; item < family.end; item++) {
     if ((tally.itemBits[item] & itemBits) === itemBits) positions.push(item);
+  }
+  if (missingSize) {
+    const similarities = getItemSimilarities(family, missingSize);
+    positions.sort((a, b) => similarities[b - family.start] - similarities[a - family.start]);
   }
   return positions.sort((a, b) => tally.itemScore[b] - tally.itemScore[a]).map((position) => items[position]);
 }

@@ -29,8 +29,17 @@ function weightOf(clause, previous) {
 
 const isSame = (a, b) => a.word === b.word && a.size?.number === b.size?.number;
 
+/** "Maker" introduces a brand in "seal, maker Acme", but is part of the name in "coffee maker". */
+function dropMakerLabels(tokens, vocabulary) {
+  const formsName = (token) => token?.word && vocabulary.seamOf(`${token.text}maker`);
+  return tokens.filter(({ word }, index) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    return word !== 'maker' || !next?.word || next.isAside || formsName(previous) || formsName(next);
+  });
+}
+
 function queryTokens(text, vocabulary) {
-  const tokens = tokenise(text.replace(PLEASANTRIES, ' ')).slice(0, MOST_CLAUSES);
+  const tokens = dropMakerLabels(tokenise(text.replace(PLEASANTRIES, ' ')).slice(0, MOST_CLAUSES), vocabulary);
   // By itself, "on" is no filler word but the start of "onions".
   const word = text.trim().toLowerCase();
   if (tokens.length === 0 && /^[a-z]+$/.test(word)) return [{ text: word, gap: '', isAside: false, word }];

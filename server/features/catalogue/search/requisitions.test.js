@@ -34,6 +34,14 @@ it.each([
   ['triangle scraper', /^Triangular scraper/],
   ['winter parka hi vis', /^Winter parka, high-visibility/],
   ['wd40', /^Penetrating oil/],
+  ['ball bearings', /^Deep groove ball bearing/],
+  ['bearing balls', /^Bearing ball/],
+  ['coffee', /^(Instant|Ground) coffee/],
+  ['bread', /^\w+ bread/],
+  ['coffee maker', /^Coffee maker,/],
+  ['MAKER COFFEE 220V', /^Coffee maker,.*220 V/],
+  ['shackle 5T', /^Bow shackle.*WLL 4.75 t/],
+  ['hex bolt M12x51', /^Hexagon head bolt.*M12 × 50$/],
 ])('"%s" finds %s first', (line, name) => {
   expect(search([index], line).items[0].name).toMatch(name);
 });

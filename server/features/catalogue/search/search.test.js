@@ -81,6 +81,24 @@ describe.each(Object.keys(indexes))('in %s', (kind) => {
     expect(names('6207')).toEqual([]);
   });
 
+  it.each([
+    ['bow shackle 150 mm', 'Bow shackle, galvanised, 160 mm'],
+    ['shackle 21 mm', 'Dee shackle, galvanised, 20 mm'],
+    ['stainless shackle 19 mm', 'Bow shackle, stainless 316, 18 mm'],
+    ['bolt M16x45', 'Hexagon bolt, M16 × 50'],
+    ['spanner 11"', 'Adjustable spanner, 300 mm'],
+  ])('"%s", which is not made, lists the nearest size first', (text, name) => {
+    expect(names(text)[0]).toBe(name);
+  });
+
+  it('reports a split word as it was typed', () => {
+    expect(find('pad lock')).toMatchObject({ understood: 'pad lock', corrected: false });
+  });
+
+  it('does not search for the "maker" that introduces a brand', () => {
+    expect(find('thermometer, maker Acme').ignored).toEqual(['acme']);
+  });
+
   it('puts the thing above its accessories, and mentions last', () => {
     const products = [...new Set(names('shackle').map((name) => name.split(',')[0]))];
     expect(products).toEqual(['Bow shackle', 'Dee shackle', 'Shackle key', 'Padlock', 'Seizing wire']);

@@ -68,6 +68,19 @@ export function sizeTerms(size) {
   return terms;
 }
 
+/** The `{amount, unit}` of a term from `sizeTerms`. */
+export const parseSizeTerm = (key) => ({ amount: Number.parseFloat(key), unit: key.slice(key.indexOf(' ') + 1) });
+
+/** The `{amount, unit}` forms in which a typed `size` compares with other sizes, the most specific first. */
+export function listComparableMeasures({ number, amount, unit, follows }) {
+  return [
+    follows && parseSizeTerm(inSequence({ follows, number })),
+    unit && unit !== 'pcs' && { amount, unit },
+    unit === 'in' && { amount: amount * 25.4, unit: 'mm' },
+    unit === 'mm' && { amount: amount / 25.4, unit: 'in' },
+  ].filter(Boolean);
+}
+
 function otherNamesOfSize({ amount, unit }) {
   const bore = unit === 'in' ? BORE_BY_INCHES.get(amount) : amount;
   const asBore = BORE_IN_INCHES.has(bore) ? [measured(bore, 'dn'), measured(bore, 'a')] : [];
@@ -98,7 +111,7 @@ function otherNamesOfSize({ amount, unit }) {
   }
 }
 
-/** The `[term, quality]` pairs that a typed size finds. They all name the same size: a near one is never offered. */
+/** The `[term, quality]` pairs that a typed size finds. They all name the same size: a near one never matches. */
 export function sizeReadings(size) {
   const readings = size.unit
     ? [

@@ -53,5 +53,5 @@ export const FILLER_WORDS = keysOf(`
   the an and or of in on at to by as from per is are be it its this that any we our
   please pls kindly need needed required require urgent urgently asap send approx approximately about
   etc eg ie qty quantity each type size sizes dia diam diameter equivalent equiv similar same
-  good best quality brand make maker model genuine new attached ref impa issa use used only
+  good best quality brand make model genuine new attached ref impa issa use used only
 `);
