@@ -6,7 +6,8 @@ import { Text } from '../text/Text';
 import { ProgressBar } from './ProgressBar';
 
 const PLOT_HEIGHT = 96;
-const MOST_LABELS = 7;
+// Five labels of 44 px fit inside a card on a 320 px screen.
+const MAX_LABEL_COUNT = 5;
 
 const figureOf = (bar) => bar.text ?? numberText(bar.value);
 
@@ -36,7 +37,7 @@ export function BarChart({ label, bars, horizontal }) {
   }
 
   const heightOf = (bar) => (Number(bar.value) / Number(highest.value)) * PLOT_HEIGHT || 0;
-  const labelEvery = Math.ceil(bars.length / MOST_LABELS);
+  const labelEvery = Math.ceil(bars.length / MAX_LABEL_COUNT);
   const reading = bars.map((bar) => `${bar.label} ${figureOf(bar)}`).join('; ');
   return (
     <Stack gap={4} accessible role="img" aria-label={`${label}: ${reading}`}>
