@@ -4,11 +4,12 @@ import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '#domain/limits.js';
 import { importItems } from '#features/catalogue/commands/importItems.js';
-import { selectRows } from '#platform/database/connection.js';
+import { selectRows, sequelize } from '#platform/database/connection.js';
 import { createOwner, createUser, newEmail, PASSWORD, signedOut } from '#test/accounts.js';
 import { runHawser } from '#test/command.js';
 import { pdfFile } from '#test/files.js';
 import { queuedJobs } from '#test/jobs.js';
+import { runAdminStatement } from '#test/scratchStore.js';
 import { visitProvider } from '#test/signInProvider.js';
 import { openSocket } from '#test/socket.js';
 import { draftRequest } from '#test/supply.js';
@@ -134,13 +135,16 @@ describe.runIf(process.env.HAWSER_TEST_DATABASE_URL)('with two processes', () =>
   });
 
   describe('after the LISTEN connections are lost', () => {
-    /** Returns the close codes of one socket on each process, which close when their process listens again. */
-    async function terminateListeners() {
-      const sockets = await Promise.all(getAlternatingClients(await createUser(), 2).map(openSocket));
-      await selectRows(
+    const terminateListenConnections = () =>
+      selectRows(
         `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
          WHERE datname = current_database() AND application_name = 'hawser_events'`,
       );
+
+    /** Returns the close codes of one socket on each process, which close when their process listens again. */
+    async function terminateListeners() {
+      const sockets = await Promise.all(getAlternatingClients(await createUser(), 2).map(openSocket));
+      await terminateListenConnections();
       return Promise.all(sockets.map(({ closed }) => closed));
     }
 
@@ -154,6 +158,23 @@ describe.runIf(process.env.HAWSER_TEST_DATABASE_URL)('with two processes', () =>
       const socket = await openSocket(getSecondClient(account));
       await account.post('/auth/logout');
       expect(await socket.closed).toBe(4401);
+    });
+
+    it('GET /health answers 503 until the process listens again', async () => {
+      const pollHealth = () => expect.poll(() => signedOut().call('GET', '/health'), { timeout: 20_000 });
+      const allowConnections = (isAllowed) =>
+        runAdminStatement(`ALTER DATABASE ${sequelize.getDatabaseName()} ALLOW_CONNECTIONS ${isAllowed}`);
+
+      // The pools keep their open connections, so only LISTEN stays down.
+      await allowConnections(false);
+      try {
+        await terminateListenConnections();
+        const error = { message: expect.stringContaining('not ready') };
+        await pollHealth().toMatchObject({ status: 503, body: { error } });
+      } finally {
+        await allowConnections(true);
+      }
+      await pollHealth().toMatchObject({ status: 200 });
     });
   });
 });

@@ -5,7 +5,8 @@ import path from 'node:path';
 
 const POSTGRES_URL = process.env.HAWSER_TEST_DATABASE_URL;
 
-async function administer(sql) {
+/** Runs `sql` on the test PostgreSQL server, outside any scratch database. */
+export async function runAdminStatement(sql) {
   const { default: pg } = await import('pg');
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
@@ -21,7 +22,7 @@ export async function createScratchStore({ forceSqlite = false } = {}) {
   const usesPostgres = Boolean(POSTGRES_URL) && !forceSqlite;
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hawser-test-'));
   const database = `hawser_${randomBytes(8).toString('hex')}`;
-  if (usesPostgres) await administer(`CREATE DATABASE ${database}`);
+  if (usesPostgres) await runAdminStatement(`CREATE DATABASE ${database}`);
 
   return {
     environment: {
@@ -32,7 +33,7 @@ export async function createScratchStore({ forceSqlite = false } = {}) {
       DATABASE_URL: usesPostgres ? new URL(database, POSTGRES_URL).href : '',
     },
     async remove() {
-      if (usesPostgres) await administer(`DROP DATABASE ${database} WITH (FORCE)`);
+      if (usesPostgres) await runAdminStatement(`DROP DATABASE ${database} WITH (FORCE)`);
       await fs.rm(folder, { recursive: true, force: true });
     },
   };
