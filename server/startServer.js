@@ -10,6 +10,7 @@ import { startUploadCleanup } from '#platform/jobs/staleUploads.js';
 import { startWorker } from '#platform/jobs/worker.js';
 import { log } from '#platform/log.js';
 import { startSocketServer } from '#platform/realtime/socketServer.js';
+import { isWebSocketUpgrade } from '#platform/realtime/upgrade.js';
 import { settings } from '#platform/settings.js';
 import { loadFeatures } from './loadFeatures.js';
 
@@ -52,7 +53,7 @@ export async function startServer() {
     for (const start of starters) stops.push(await start());
 
     const gate = { sessions: { authenticate, renew: renewSession }, limit: requestLimit() };
-    const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+    const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS, shouldUpgradeCallback: isWebSocketUpgrade });
     const sockets = await startSocketServer({ frames, ...gate });
     stops.push(() => finishRequests(server), sockets.stop);
     server.on('request', createApp({ routes, pages, metricsRouter: await loadMetricsRouter(sockets), ...gate }));

@@ -7,6 +7,7 @@ import { validate } from '../http/readCall.js';
 import { createListeners } from './listeners.js';
 import { channelsOf } from './publish.js';
 import { listenToRelay } from './relay.js';
+import { isWebSocketUpgrade, rejectUpgrade } from './upgrade.js';
 
 const CLOSE = { goingAway: 1001, tryAgain: 1013, signedOut: 4401 };
 const SIGN_IN_WAIT_MS = 10_000;
@@ -136,7 +137,10 @@ export async function startSocketServer({ frames, sessions, limit }) {
   }
 
   return {
-    handleUpgrade: (request, connection, head) => server.handleUpgrade(request, connection, head, acceptSocket),
+    handleUpgrade: (request, connection, head) =>
+      isWebSocketUpgrade(request)
+        ? server.handleUpgrade(request, connection, head, acceptSocket)
+        : rejectUpgrade(connection),
     countSockets: () => server.clients.size,
     stop,
   };
