@@ -18,11 +18,11 @@ const appDirectory = path.resolve(import.meta.dirname, '../app');
 const outputDirectory = path.join(appDirectory, '.expo', 'phone-check');
 const { resolve: resolveFromApp } = createRequire(path.join(appDirectory, 'package.json'));
 
-const runExpoTool = (tool, args, cwd) =>
+const runExpoTool = (tool, args, cwd, environment) =>
   execFileSync(process.execPath, [resolveFromApp(`expo/bin/${tool}`), ...args], {
     cwd,
     encoding: 'utf8',
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
   });
 
 const findMatches = (text, pattern) => [...text.matchAll(pattern)].map(([, match]) => match).sort();
@@ -127,7 +127,9 @@ describe('the release bundle', () => {
 
   before(() => {
     const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    runExpoTool('cli', ['export', ...platformArgs, '--source-maps', '--output-dir', exportDirectory], appDirectory);
+    runExpoTool('cli', ['export', ...platformArgs, '--source-maps', '--output-dir', exportDirectory], appDirectory, {
+      EXPO_PUBLIC_SERVER_URL: 'https://hawser.example.com',
+    });
   });
 
   for (const platform of PLATFORMS) {
