@@ -1,12 +1,22 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SIGNATURE_BOX } from '#domain/deliveries.js';
 import { Field, formField } from '../../../components';
 import { colors, radius } from '../../../theme';
 
 const { width, height, strokeWidth, longestPath } = SIGNATURE_BOX;
+
+// The height that the pad's sheet needs for its header, summary, label, hint and footer.
+const SHEET_RESERVED_HEIGHT = 290;
+const MIN_PAD_HEIGHT = 90;
+
+/** Limits the pad's width, and so its height, to what fits a phone in landscape orientation. */
+function useMaxPadWidth() {
+  const availableHeight = useWindowDimensions().height - SHEET_RESERVED_HEIGHT;
+  return Math.max(availableHeight, MIN_PAD_HEIGHT) * (width / height);
+}
 
 const Strokes = ({ path }) => (
   <Svg viewBox={`0 0 ${width} ${height}`} width="100%" height="100%">
@@ -32,6 +42,7 @@ export const Signature = ({ path, label }) => (
 /** Its value is the strokes as an SVG path. Put it where nothing scrolls, or a stroke would move the page. */
 export const SignaturePad = formField(function SignatureControl({ label, value, onChange, error }) {
   const { t } = useTranslation('orders');
+  const maxWidth = useMaxPadWidth();
   const scale = useRef(1);
   const drawn = useRef('');
   const [underWay, setUnderWay] = useState(null);
@@ -65,7 +76,7 @@ export const SignaturePad = formField(function SignatureControl({ label, value, 
         accessible
         role="img"
         aria-label={t('sign.pad')}
-        style={[styles.pad, error && styles.invalid]}
+        style={[styles.pad, { maxWidth }, error && styles.invalid]}
         onLayout={({ nativeEvent: { layout } }) => (scale.current = width / layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
