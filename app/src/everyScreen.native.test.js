@@ -1,6 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import timers from 'node:timers';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { t } from 'i18next';
@@ -33,12 +31,6 @@ const TABLET_WINDOW = { width: 1180, height: 820 };
 const ERROR_TITLE_KEYS = ['state.failed', 'state.offline', 'state.unavailable', 'outbox:crash.title'];
 const ERROR_TITLE = new RegExp(`^(${ERROR_TITLE_KEYS.map((key) => t(key)).join('|')})$`);
 const REDIRECTING_SCREENS = ['JoinRequest', 'Notification', 'ProviderReturn'];
-
-// The query cache's garbage collection timers run for a day, and must not keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  ...timers,
-  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
-});
 
 let server;
 
