@@ -15,20 +15,32 @@ jest.mock('../../device/pushService', () => ({
   pushService: { register: jest.fn(), onReceive: jest.fn(), onOpen: jest.fn() },
 }));
 jest.mock('../../offline/queue', () => ({ ...jest.requireActual('../../offline/queue'), submitWrite: jest.fn() }));
+jest.mock('../../hooks/notifications', () => ({
+  ...jest.requireActual('../../hooks/notifications'),
+  useMarkRecordRead: jest.fn(),
+}));
 jest.mock('../../components/overlays/toast', () => ({ toast: { info: jest.fn() } }));
 
 const Stack = createNativeStackNavigator();
 const MEMBER = { user: { id: 'me', pushToken: null, mutedKinds: ['charter'] }, company: {} };
 const settle = () => act(async () => {});
 
+const HomeScreen = () => (
+  <>
+    <NotificationWatcher />
+    <PushPrompt />
+  </>
+);
+
 async function openApp(registration) {
   useSession.setState(MEMBER);
   pushService.register.mockResolvedValue(registration);
   render(
-    <>
-      <NotificationWatcher />
-      <PushPrompt />
-    </>,
+    <NavigationContainer>
+      <Stack.Navigator>
+        <Stack.Screen name="Home" component={HomeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>,
   );
   await settle();
 }
