@@ -54,6 +54,7 @@ export {
   dayText,
   deviceToday,
   joinFacts,
+  joinLines,
   moneyText,
   numberText,
   quantityText,

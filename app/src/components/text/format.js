@@ -68,3 +68,6 @@ export function ageText(instant) {
 
 /** `Tanker · Malta`, leaving out what is missing. */
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+/** Puts one subject on each line, so that no figure wraps away from its unit. */
+export const joinLines = (...lines) => lines.filter(Boolean).join('\n');

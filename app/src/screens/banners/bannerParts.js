@@ -8,6 +8,7 @@ import {
   Facts,
   IconText,
   joinFacts,
+  joinLines,
   moneyText,
   Row,
   Stack,
@@ -17,7 +18,6 @@ import {
   timeText,
 } from '../../components';
 import { WaitingBadge } from '../../offline/WaitingBadge';
-import { joinLines } from '../bids/joinLines';
 import { BannerImage } from './BannerCard';
 
 const SETBACKS = ['payment_failed', 'rejected', 'ended'];

@@ -1,4 +1,4 @@
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 
 function statusOf({ status, hasLapsed, ownOfferStatus }) {
   if (hasLapsed) return 'expired';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { IconText, Money, RecordList, Text } from '../../components';
-import { joinLines } from '../bids/joinLines';
-import { RecordStatus } from '../bids/RecordStatus';
+import { IconText, joinLines, Money, RecordList, Text } from '../../components';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { cargoText, laycanText, rateText, routeText } from './charterText';
 
 /** Offers or fixtures: each is a vessel, at a rate, for the voyage that `voyageOf` gives. */

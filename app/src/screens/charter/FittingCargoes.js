@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { joinFacts, ListCard, ListRow, Loaded, Section, Text } from '../../components';
+import { joinFacts, joinLines, ListCard, ListRow, Loaded, Section, Text } from '../../components';
 import { useMarket } from '../../hooks/charter';
-import { joinLines } from '../bids/joinLines';
 import { CharterRequestStatus } from './CharterRequestStatus';
 import { cargoText, laycanText, routeText } from './charterText';
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { joinFacts, ListCard, ListRow, Loaded, Section, StatusBadge, Text } from '../../components';
+import { joinFacts, joinLines, ListCard, ListRow, Loaded, Section, StatusBadge, Text } from '../../components';
 import { useFittingListings } from '../../hooks/charter';
 import { WaitingBadge } from '../../offline/WaitingBadge';
-import { joinLines } from '../bids/joinLines';
 import { dwtText, positionText } from './charterText';
 import { InviteButton } from './InviteButton';
 

@@ -12,8 +12,8 @@ import {
 } from '../../components';
 import { useCancelFixture, useCompleteFixture, useFixture } from '../../hooks/charter';
 import { useOpenDocument } from '../../hooks/documents';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { PartyCard } from '../bids/PartyCard';
-import { RecordStatus } from '../bids/RecordStatus';
 import { RecordReviews } from '../companies/RecordReviews';
 import { useTicketAction } from '../tickets/Dispute';
 import { laycanText, otherSideOf, rateText, routeText } from './charterText';

@@ -5,6 +5,7 @@ import {
   Card,
   Columns,
   dayText,
+  joinLines,
   ListCard,
   ListRow,
   Loaded,
@@ -17,10 +18,9 @@ import {
   Text,
 } from '../../components';
 import { useCharterRequests, useListing, useWithdrawListing } from '../../hooks/charter';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { useSession } from '../../session/session';
-import { joinLines } from '../bids/joinLines';
 import { PartyCard } from '../bids/PartyCard';
-import { RecordStatus } from '../bids/RecordStatus';
 import { Remark } from '../bids/Remark';
 import { cargoText, laycanText, routeText } from './charterText';
 import { FittingCargoes } from './FittingCargoes';

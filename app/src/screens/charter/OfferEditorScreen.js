@@ -10,6 +10,7 @@ import {
   deviceToday,
   Grid,
   joinFacts,
+  joinLines,
   LoadedScreen,
   moneyText,
   Notice,
@@ -20,7 +21,6 @@ import {
   TextField,
 } from '../../components';
 import { useCharterOffers, useCharterRequest, useFleetFit, useOfferForm } from '../../hooks/charter';
-import { joinLines } from '../bids/joinLines';
 import { cargoText, laycanText, misfitText, routeText, sizeText, vesselText } from './charterText';
 
 function OfferForm({ request, offers, fleet, askedVesselId, onDone }) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconText, RecordList, Text } from '../../components';
-import { joinLines } from '../bids/joinLines';
+import { IconText, joinLines, RecordList, Text } from '../../components';
 import { CharterRequestStatus } from './CharterRequestStatus';
 import { cargoText, laycanText, routeText, sizeText, typeText } from './charterText';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { joinFacts, ListCard, ListRow, Loaded, Section } from '../../components';
 import { useVesselCharters } from '../../hooks/charter';
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { laycanText, positionText, rateText, routeText } from './charterText';
 
 /** For a vessel's page, and not for crew: its listing or the way to list it, and its fixtures. */

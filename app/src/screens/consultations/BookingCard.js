@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { Card, dayText, Divider, Row, Stack, Stepper, Text } from '../../components';
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { Remark } from '../bids/Remark';
 import { formatTimeRange, zoneText } from './consultationText';
 

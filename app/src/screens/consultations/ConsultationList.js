@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CONSULTATION_TOPICS } from '#domain/consultations.js';
 import { joinFacts, RecordList } from '../../components';
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { slotText } from './consultationText';
 
 /** Bookings as their user or staff see them. Only those for staff have a `companyName`. */

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Button, dayRangeText, IconText, joinFacts, shortDayText, Stack, Text, timeText } from '../../components';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { RiskBadge } from './badges';
-import { particularsColumns, particularsText, VesselStatus } from './particulars';
+import { particularsColumns, particularsText } from './particulars';
 
 function placeText({ nextCall, listing }) {
   if (nextCall) return nextCall.portName;
@@ -39,7 +40,7 @@ export const fleetCard = (vessel) => ({
   icon: 'boat',
   title: vessel.name,
   subtitle: particularsText(vessel),
-  trailing: <VesselStatus vessel={vessel} />,
+  trailing: <RecordStatus record={vessel} />,
   footer: (
     <>
       <IconText icon="location">
@@ -67,5 +68,5 @@ export const fleetColumns = () => [
       </Stack>
     ),
   },
-  { title: t('fleet:vessel.status'), width: 116, align: 'right', render: (vessel) => <VesselStatus vessel={vessel} /> },
+  { title: t('fleet:vessel.status'), width: 116, align: 'right', render: (vessel) => <RecordStatus record={vessel} /> },
 ];

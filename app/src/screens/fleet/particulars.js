@@ -1,17 +1,7 @@
 import { t } from 'i18next';
 import { countryName } from '#domain/countries.js';
 import { VESSEL_TYPES } from '#domain/vessels.js';
-import {
-  CountryField,
-  Grid,
-  joinFacts,
-  NumberField,
-  numberText,
-  SelectField,
-  StatusBadge,
-  TextField,
-} from '../../components';
-import { WaitingBadge } from '../../offline/WaitingBadge';
+import { CountryField, Grid, joinFacts, NumberField, numberText, SelectField, TextField } from '../../components';
 
 // A row of an imported list may lack any of these.
 export const typeText = ({ type }) => type && t(`fleet:type.${type}`);
@@ -35,10 +25,6 @@ export const particularsColumns = () => [
     render: ({ dwt }) => dwt && numberText(dwt),
   },
 ];
-
-export const VesselStatus = ({ vessel }) => (
-  <WaitingBadge recordId={vessel.id} fallback={<StatusBadge status={vessel.status} />} />
-);
 
 export const TypeField = (field) => (
   <SelectField options={VESSEL_TYPES.map((type) => ({ value: type, label: typeText({ type }) }))} {...field} />

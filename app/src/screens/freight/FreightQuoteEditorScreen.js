@@ -12,6 +12,7 @@ import {
   deviceToday,
   Grid,
   joinFacts,
+  joinLines,
   LoadedScreen,
   moneyText,
   MoreOptions,
@@ -22,7 +23,6 @@ import {
   TextField,
 } from '../../components';
 import { useFreightQuoteForm, useFreightQuotes, useFreightRequest } from '../../hooks/freight';
-import { joinLines } from '../bids/joinLines';
 import { Remark } from '../bids/Remark';
 import { loadText, MODE_ICONS, routeText } from './freightText';
 

@@ -1,4 +1,4 @@
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 
 const STANDINGS = { sent: 'quoted', accepted: 'won', expired: 'expired', withdrawn: 'withdrawn' };
 

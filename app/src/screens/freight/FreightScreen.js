@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FREIGHT_REQUEST_STATUSES, INBOX_VIEWS } from '#domain/freight.js';
-import { Badge, Chips, IconText, joinFacts, shortDayText, Text, useSearch } from '../../components';
+import { Badge, Chips, IconText, joinFacts, joinLines, shortDayText, Text, useSearch } from '../../components';
 import { useFreightRequests, useQuotesFreight } from '../../hooks/freight';
-import { joinLines } from '../bids/joinLines';
 import { StatusChips } from '../bids/StatusChips';
 import { FreightListScreen } from './FreightListScreen';
 import { FreightRequestStatus } from './FreightRequestStatus';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { IconText, joinFacts, Money, Text, useSearch } from '../../components';
+import { IconText, joinFacts, joinLines, Money, Text, useSearch } from '../../components';
 import { useShipments } from '../../hooks/freight';
-import { joinLines } from '../bids/joinLines';
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { StatusChips } from '../bids/StatusChips';
 import { FreightListScreen } from './FreightListScreen';
 import { arrivalFact, MODE_ICONS, otherSideOf, routeText } from './freightText';

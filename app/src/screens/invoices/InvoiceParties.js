@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Stack, Text, toast } from '../../components';
+import { Button, Card, joinLines, Stack, Text, toast } from '../../components';
 import { copyText } from '../../device/clipboard';
 
 function Addressee({ title, party: { name, address, countryName, taxNumber } }) {
@@ -9,7 +9,7 @@ function Addressee({ title, party: { name, address, countryName, taxNumber } }) 
       <Stack gap={2}>
         <Text strong>{name}</Text>
         <Text variant="small" selectable>
-          {[address, countryName, taxNumber && t('taxNumber', { taxNumber })].filter(Boolean).join('\n')}
+          {joinLines(address, countryName, taxNumber && t('taxNumber', { taxNumber }))}
         </Text>
       </Stack>
     </Card>

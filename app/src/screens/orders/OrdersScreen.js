@@ -15,12 +15,13 @@ import {
 } from '../../components';
 import { useOrders, useTradeSide } from '../../hooks/orders';
 import { useRole } from '../../navigation/useRole';
-import { AtRiskBadge, OrderBadge } from './OrderBadge';
+import { RecordStatus } from '../../offline/RecordStatus';
+import { AtRiskBadge } from './AtRiskBadge';
 import { NO_FILTERS, OrderFilters } from './OrderFilters';
 
 const badgesOf = (order) => (
   <Stack gap={4} align="end">
-    <OrderBadge order={order} />
+    <RecordStatus record={order} />
     {order.atRisk && <AtRiskBadge />}
   </Stack>
 );

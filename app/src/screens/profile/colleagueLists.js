@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, dayText, joinFacts, RecordList, StatusBadge } from '../../components';
+import { Badge, dayText, joinFacts, RecordList } from '../../components';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { WaitingBadge } from '../../offline/WaitingBadge';
 import { useSession } from '../../session/session';
 import { placeText } from './placeText';
@@ -40,7 +41,7 @@ export function InvitationList({ invite, ...list }) {
   const { t } = useTranslation('profile');
   const whomOf = ({ email }) => email ?? t('invite.anyone');
   const expiryOf = ({ expiresAt }) => expiresAt && dayText(expiresAt);
-  const stateOf = ({ id }) => <WaitingBadge recordId={id} fallback={<StatusBadge status="invited" />} />;
+  const stateOf = (invitation) => <RecordStatus record={invitation} status="invited" />;
   return (
     <RecordList
       {...list}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, dayText, EmptyState, ListCard, ListRow, Loaded, Section } from '../../components';
-import { joinLines } from '../bids/joinLines';
-import { RecordStatus } from '../bids/RecordStatus';
+import { Button, dayText, EmptyState, joinLines, ListCard, ListRow, Loaded, Section } from '../../components';
+import { RecordStatus } from '../../offline/RecordStatus';
 
 function InviteeRow({ invitee }) {
   const { companyName, inviteeEmail, at } = invitee;

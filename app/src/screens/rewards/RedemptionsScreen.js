@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, dayText, joinFacts, ListRow, RecordList, Row, Screen, Text } from '../../components';
 import { useCancelRedemption, useRedemptions } from '../../hooks/rewards';
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { pointsText } from './pointsText';
 
 function CancelButton({ redemption }) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { joinFacts, ListRow, RecordList, Screen, timeText } from '../../components';
+import { joinFacts, joinLines, ListRow, RecordList, Screen, timeText } from '../../components';
 import { useStaffLog } from '../../hooks/staff';
-import { joinLines } from '../bids/joinLines';
 
 const textKeyOf = ({ action }) => action.replace('.', ':log.');
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ageText, Badge, joinFacts, RecordList, Row, Text } from '../../components';
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 
 function LastActivity({ ticket: { unreadMessages, updatedAt } }) {
   const { t } = useTranslation('tickets');

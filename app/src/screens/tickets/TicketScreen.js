@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, joinFacts, LoadedScreen, RecordCard, Row, Screen, Text } from '../../components';
 import { useResolveTicket, useTicket } from '../../hooks/tickets';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
-import { RecordStatus } from '../bids/RecordStatus';
+import { RecordStatus } from '../../offline/RecordStatus';
 import { TicketChat } from './TicketChat';
 
 const RECORD_ICONS = { order: 'cube', shipment: 'navigate', fixture: 'boat' };

@@ -14,9 +14,10 @@ import {
 import { useRemoveVessel, useVessel } from '../../../hooks/fleet';
 import { usePortCalls } from '../../../hooks/portCalls';
 import { useRole } from '../../../navigation/useRole';
+import { RecordStatus } from '../../../offline/RecordStatus';
 import { VesselCharters } from '../../charter/VesselCharters';
 import { isStillToCome, judgedBy } from '../OrderRow';
-import { dwtText, flagText, typeText, VesselStatus } from '../particulars';
+import { dwtText, flagText, typeText } from '../particulars';
 import { DueAtCall, OpenOrders, OpenRequests } from './openWork';
 import { PortCalls } from './PortCalls';
 import { Spend } from './Spend';
@@ -28,7 +29,7 @@ function Particulars({ vessel }) {
       <Card>
         <Facts
           items={[
-            { label: t('vessel.status'), value: <VesselStatus vessel={vessel} /> },
+            { label: t('vessel.status'), value: <RecordStatus record={vessel} /> },
             { label: t('vessel.imo'), value: vessel.imo, mono: true },
             { label: t('vessel.type'), value: typeText(vessel) },
             { label: t('vessel.flag'), value: flagText(vessel) },

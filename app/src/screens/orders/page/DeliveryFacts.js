@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, dayText, Facts, joinFacts, RecordCard, timeText } from '../../../components';
+import { Button, Card, dayText, Facts, joinFacts, joinLines, RecordCard, timeText } from '../../../components';
 import { openLink } from '../../../device/openLink';
-import { OrderBadge } from '../OrderBadge';
+import { RecordStatus } from '../../../offline/RecordStatus';
 
 /** The order's port call, unless the ship now calls elsewhere. */
 const callOf = ({ port, portCall }) => (portCall?.port === port ? portCall : null);
@@ -10,14 +10,14 @@ export function ShipCard({ order }) {
   const { t } = useTranslation('orders');
   const call = callOf(order);
   const whereAndWhen = call
-    ? [call.berth, t('ship.sails', { time: timeText(call.etd) })].filter(Boolean).join('\n')
+    ? joinLines(call.berth, t('ship.sails', { time: timeText(call.etd) }))
     : t('ship.requiredBy', { day: dayText(order.requiredBy) });
   return (
     <RecordCard
       icon="boat"
       title={joinFacts(order.vessel.name, order.portName)}
       subtitle={order.deliveredOn ? t('ship.delivered', { day: dayText(order.deliveredOn) }) : whereAndWhen}
-      trailing={<OrderBadge order={order} />}
+      trailing={<RecordStatus record={order} />}
     />
   );
 }

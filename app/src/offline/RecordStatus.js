@@ -1,5 +1,5 @@
-import { StatusBadge } from '../../components';
-import { WaitingBadge } from '../../offline/WaitingBadge';
+import { StatusBadge } from '../components';
+import { WaitingBadge } from './WaitingBadge';
 
 export const RecordStatus = ({ record, status = record.status }) => (
   <WaitingBadge recordId={record.id} fallback={<StatusBadge status={status} />} />
