@@ -10,7 +10,7 @@ export const CHARTER_REQUEST_STATUSES = ['open', 'fixed', 'cancelled'];
 export const FIXTURE_STATUSES = ['fixed', 'completed', 'cancelled'];
 
 /** A laycan includes both of its end days. */
-export const laycansOverlap = (one, other) => one.laycanFrom <= other.laycanTo && other.laycanFrom <= one.laycanTo;
+const laycansOverlap = (one, other) => one.laycanFrom <= other.laycanTo && other.laycanFrom <= one.laycanTo;
 
 export const laycanHasPassed = ({ laycanTo, timeZone }) => hasExpired(laycanTo, timeZone);
 

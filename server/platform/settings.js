@@ -43,7 +43,7 @@ const environmentSchema = z.object({
 });
 
 /** Parses environment variables by `schema`, and names each one that is wrong. An empty one counts as unset. */
-export function parseEnvironment(schema, environment) {
+function parseEnvironment(schema, environment) {
   const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
   if (result.success) return result.data;
   const problems = Object.entries(messagesByField(result.error)).map(([name, message]) => `  ${name}: ${message}`);

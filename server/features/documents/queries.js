@@ -37,7 +37,7 @@ export async function documentsOf(parentType, parentIds) {
 }
 
 /** A small stored file, whole, such as a signature for a PDF. */
-export const storedBytes = async (storageKey) => buffer(await openStored(storageKey));
+const storedBytes = async (storageKey) => buffer(await openStored(storageKey));
 
 export async function downloadDocument(actor, id) {
   const { name, mime, size, storageKey } = (await findDocument(actor, id)).document;

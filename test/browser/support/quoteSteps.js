@@ -11,7 +11,7 @@ export const offerBox = (page, lineNumber, supplierName = '') =>
   page.getByRole('checkbox', { name: `Line ${lineNumber} from ${supplierName}` });
 
 /** From anywhere, as a supplier. `request` is a pattern for its card in the Inbox, such as its reference. */
-export async function openQuoteEditor(page, request) {
+async function openQuoteEditor(page, request) {
   await goTo(page, 'Inbox');
   await press(page, request);
   await press(page, /^(Write|Continue|Revise) quote$/);

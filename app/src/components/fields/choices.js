@@ -12,26 +12,26 @@ import { Field, FieldNote, formField } from './Field';
 import { OptionRow } from './OptionRow';
 import { toggled } from './SelectField';
 
-function Toggle({ label, hint, error, value, onChange, ...row }) {
-  return (
-    <Stack gap={0}>
-      <OptionRow title={label} note={hint} aria-checked={Boolean(value)} onPress={() => onChange(!value)} {...row} />
-      <FieldNote error={error} />
-    </Stack>
-  );
-}
-
-export const CheckboxField = formField(function CheckboxControl(field) {
-  return <Toggle role="checkbox" leading={<Tick square checked={Boolean(field.value)} />} {...field} />;
-});
-
-export const SwitchField = formField(function SwitchControl(field) {
+export const SwitchField = formField(function SwitchControl({ label, hint, error, value, onChange, ...row }) {
   const track = (
-    <View style={[styles.track, field.value && styles.trackOn]}>
+    <View style={[styles.track, value && styles.trackOn]}>
       <View style={styles.knob} />
     </View>
   );
-  return <Toggle role="switch" trailing={track} {...field} />;
+  return (
+    <Stack gap={0}>
+      <OptionRow
+        role="switch"
+        title={label}
+        note={hint}
+        trailing={track}
+        aria-checked={Boolean(value)}
+        onPress={() => onChange(!value)}
+        {...row}
+      />
+      <FieldNote error={error} />
+    </Stack>
+  );
 });
 
 /** A few choices that are all in view: radio buttons or, with `multiple`, checkboxes. */
