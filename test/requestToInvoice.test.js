@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createOwner, createSupplier } from '#test/accounts.js';
+import { getPoints } from '#test/rewards.js';
 import { deliver, invoiceNote, linesOf, sendQuote, sendRequest } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 
@@ -44,5 +45,5 @@ it('takes a request through three quotes and the best basket to a paid invoice',
   const { status, timeline } = await owner.get(`/orders/${orders[0].id}`);
   expect(status).toBe('closed');
   expect(timeline.map(({ action }) => action)).toEqual(['placed', 'confirmed', 'delivery_note', 'invoiced', 'paid']);
-  expect([(await owner.get('/me')).points, (await b.get('/me')).points]).toEqual([40, 25]);
+  expect([await getPoints(owner), await getPoints(b)]).toEqual([40, 25]);
 });

@@ -1,8 +1,8 @@
 import { createOwner, PASSWORD } from '#test/accounts.js';
 import { createVessel, nextImo } from '#test/vessels.js';
+import { submitVesselForm } from './support/fleetSteps.js';
 import {
   button,
-  choose,
   confirmWith,
   expect,
   expectFinished,
@@ -25,12 +25,7 @@ const restartAt = (page, path) => expect(() => page.goto(path)).toPass();
 
 async function saveVessel(page, name, imo = nextImo()) {
   await restartAt(page, '/fleet/new');
-  await fill(page, 'Vessel name', name);
-  await fill(page, 'IMO number', imo);
-  await choose(page, 'Type', 'Tanker');
-  await choose(page, 'Flag', 'Norway');
-  await fill(page, 'Deadweight', '49990');
-  await press(page, 'Save vessel');
+  await submitVesselForm(page, { name, imo, type: 'Tanker', deadweight: '49990' });
 }
 
 async function addVessel(page, name, imo) {

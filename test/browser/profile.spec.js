@@ -1,5 +1,6 @@
-import { createCompany, createOwner, newEmail, PASSWORD } from '#test/accounts.js';
+import { createCompany, createOwner, newEmail } from '#test/accounts.js';
 import { createVessel } from '#test/vessels.js';
+import { fillSignUpForm } from './support/accountSteps.js';
 import {
   button,
   choose,
@@ -80,9 +81,7 @@ test(
     await expect(text(newcomer, 'Crew of Polar Tern')).toBeVisible();
     await expectFinished(newcomer, 'join');
     await press(newcomer, 'Create an account');
-    await fill(newcomer, 'Your name', 'Chief Officer');
-    await fill(newcomer, 'Work e-mail', newEmail());
-    await fill(newcomer, 'Password', PASSWORD);
+    await fillSignUpForm(newcomer, 'Chief Officer', newEmail());
     await press(newcomer, 'Create account');
     await press(newcomer, 'Accept invitation');
     await expect(newcomer.getByRole('link', { name: 'Home' })).toBeVisible();

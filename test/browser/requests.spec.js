@@ -1,8 +1,10 @@
 import fs from 'node:fs/promises';
-import { createOwner, createSupplier, PASSWORD } from '#test/accounts.js';
+import { createOwner, createSupplier } from '#test/accounts.js';
 import { inDays, sendQuote } from '#test/supply.js';
 import { createVessel } from '#test/vessels.js';
 import { pushesFile } from '../../dev/localPushSender.js';
+import { fillSignUpForm } from './support/accountSteps.js';
+import { submitVesselForm } from './support/fleetSteps.js';
 import {
   button,
   choose,
@@ -92,12 +94,7 @@ test(
     await goOffline(page);
 
     await press(page, 'Add your first vessel');
-    await fill(page, 'Vessel name', 'Polar Tern');
-    await fill(page, 'IMO number', '9074729');
-    await choose(page, 'Type', 'Bulk carrier');
-    await choose(page, 'Flag', 'Norway');
-    await fill(page, 'Deadweight', '63500');
-    await press(page, 'Save vessel');
+    await submitVesselForm(page, { name: 'Polar Tern', imo: '9074729', type: 'Bulk carrier', deadweight: '63500' });
     await expect(button(page, 'Save vessel')).toBeHidden();
     await startRequest(page, { port: 'Rotterdam', requiredBy: inDays(9) });
     await typeLine(page, 'Seal kit for hatch cylinder', '2');
@@ -137,9 +134,7 @@ test(
     await expect(text(newcomer, 'Nordkapp Shipping asks for your quote')).toBeVisible();
     await expectFinished(newcomer, 'request-invitation');
     await press(newcomer, 'Create an account');
-    await fill(newcomer, 'Your name', 'Sales Desk');
-    await fill(newcomer, 'Work e-mail', 'sales@example.com');
-    await fill(newcomer, 'Password', PASSWORD);
+    await fillSignUpForm(newcomer, 'Sales Desk', 'sales@example.com');
     await press(newcomer, 'Create account');
     await fill(newcomer, 'Company name', 'Natal Ship Supply');
     await newcomer.getByRole('checkbox', { name: /^Supplier/ }).click();

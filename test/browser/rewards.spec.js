@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { settings } from '#platform/settings.js';
-import { createOwner, createStaff, createSupplier, newEmail, PASSWORD, signInAgain } from '#test/accounts.js';
+import { createOwner, createStaff, createSupplier, newEmail, signInAgain } from '#test/accounts.js';
 import { startMailbox } from '#test/mailbox.js';
 import { createReward, givePoints } from '#test/rewards.js';
 import { sendQuote, sendRequest } from '#test/supply.js';
+import { fillSignUpForm } from './support/accountSteps.js';
 import { goToConsolePage } from './support/consoleSteps.js';
 import {
   button,
@@ -35,9 +36,7 @@ test('acceptance check 11: an invitee’s first order earns the inviter 100 poin
   await expect(text(inviter, 'Link copied.')).toBeVisible();
 
   await invitee.goto(await inviter.evaluate(() => navigator.clipboard.readText()));
-  await fill(invitee, 'Your name', 'Purchaser');
-  await fill(invitee, 'Work e-mail', email);
-  await fill(invitee, 'Password', PASSWORD);
+  await fillSignUpForm(invitee, 'Purchaser', email);
   await press(invitee, 'Create account');
   await fill(invitee, 'Company name', 'Aurora Bulk Carriers');
   await invitee.getByRole('checkbox', { name: 'Owner' }).click();

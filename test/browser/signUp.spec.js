@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountWith, createOwner, createUser, PASSWORD, signedOut } from '#test/accounts.js';
+import { fillSignUpForm } from './support/accountSteps.js';
 import { button, expect, expectFinished, fill, goTo, isDesk, press, sheet, test, text } from './support/index.js';
 
 test.use({ timezoneId: 'Europe/Oslo' });
@@ -11,9 +12,7 @@ test('acceptance check 1: typing "nor" and tapping Norway saves NO and shows Nor
   await expectFinished(page, 'sign-in');
 
   await press(page, 'Create an account');
-  await fill(page, 'Your name', 'Purchaser');
-  await fill(page, 'Work e-mail', email);
-  await fill(page, 'Password', PASSWORD);
+  await fillSignUpForm(page, 'Purchaser', email);
   await expectFinished(page, 'sign-up');
   await press(page, 'Create account');
 

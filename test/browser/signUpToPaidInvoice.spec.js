@@ -1,5 +1,7 @@
-import { newEmail, PASSWORD } from '#test/accounts.js';
+import { newEmail } from '#test/accounts.js';
 import { inDays } from '#test/supply.js';
+import { fillSignUpForm } from './support/accountSteps.js';
+import { submitVesselForm } from './support/fleetSteps.js';
 import { button, choose, expect, fill, goTo, press, test, text } from './support/index.js';
 import { confirmOrder, deliverOrder, invoiceOrder, markPaid } from './support/orderSteps.js';
 import { acceptInCompare, quoteRequest } from './support/quoteSteps.js';
@@ -10,9 +12,7 @@ test.use({ serverSettings: {} });
 
 async function signUp(page, { company, role, country }) {
   await press(page, 'Create an account');
-  await fill(page, 'Your name', `${role} desk`);
-  await fill(page, 'Work e-mail', newEmail());
-  await fill(page, 'Password', PASSWORD);
+  await fillSignUpForm(page, `${role} desk`, newEmail());
   await press(page, 'Create account');
 
   await fill(page, 'Company name', company);
@@ -32,12 +32,7 @@ test('an owner and a chandler go from sign-up to a paid invoice with nothing but
 
   await signUp(owner, { company: 'Nordkapp Shipping', role: 'Owner', country: 'Norway' });
   await press(owner, 'Add your first vessel');
-  await fill(owner, 'Vessel name', 'Polar Tern');
-  await fill(owner, 'IMO number', '9074729');
-  await choose(owner, 'Type', 'Bulk carrier');
-  await choose(owner, 'Flag', 'Norway');
-  await fill(owner, 'Deadweight', '63500');
-  await press(owner, 'Save vessel');
+  await submitVesselForm(owner, { name: 'Polar Tern', imo: '9074729', type: 'Bulk carrier', deadweight: '63500' });
   await expect(button(owner, 'Save vessel')).toBeHidden();
 
   await startRequest(owner, { port: 'Cape Town', requiredBy: inDays(14) });

@@ -1,8 +1,8 @@
 import { createOwner } from '#test/accounts.js';
 import { createVessel } from '#test/vessels.js';
+import { submitVesselForm } from './support/fleetSteps.js';
 import {
   button,
-  choose,
   confirmWith,
   expect,
   expectFinished,
@@ -22,12 +22,7 @@ test('acceptance check 2: IMO 9074729 is saved and 9074728 is rejected', async (
   await expectFinished(page, 'fleet-empty');
 
   await press(page, 'Add your first vessel');
-  await fill(page, 'Vessel name', 'Polar Tern');
-  await fill(page, 'IMO number', '9074728');
-  await choose(page, 'Type', 'Bulk carrier');
-  await choose(page, 'Flag', 'Norway');
-  await fill(page, 'Deadweight', '63,500');
-  await press(page, 'Save vessel');
+  await submitVesselForm(page, { name: 'Polar Tern', imo: '9074728', type: 'Bulk carrier', deadweight: '63,500' });
   await expect(text(page, 'not a valid IMO number')).toBeVisible();
   expect((await owner.get('/vessels')).items).toEqual([]);
   await expectFinished(page, 'vessel-form');

@@ -8,6 +8,8 @@ export const givePoints = ({ user, company }, ...actions) =>
     for (const action of actions) await earnPoints({ userId: user.id, companyId: company.id }, action, randomUUID());
   });
 
+export const getPoints = async (account) => (await account.get('/me')).points;
+
 export const createReward = (staff, fields) =>
   staff.post('/staff/rewards', { name: 'Crew welfare parcel', cost: 100, ...fields });
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { statusesOf } from '#test/deliveries.js';
+import { getPoints } from '#test/rewards.js';
 import { deliver, deliveryFields, invoiceNote, placeOrder } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 
@@ -53,7 +54,7 @@ describe('correcting and voiding', () => {
     const { supplier, order } = await placeOrder({ quantities: [10] });
     const path = `/delivery-notes/${(await deliver(supplier, order)).id}`;
     const correct = (quantity) => supplier.patch(path, deliveryFields(order, [quantity]));
-    const standing = async (note) => [note.order.status, (await supplier.get('/me')).points];
+    const standing = async (note) => [note.order.status, await getPoints(supplier)];
 
     expect(await standing(await correct(8))).toEqual(['in_delivery', 5]);
     await expect(correct(11)).rejects.toMatchObject({ status: 422 });

@@ -7,6 +7,7 @@ import { inTransaction } from '#platform/database/transaction.js';
 import { createForwarder, createOwner } from '#test/accounts.js';
 import { setClock } from '#test/clock.js';
 import { createShipment, quoteFreight, requestFreight } from '#test/freight.js';
+import { getPoints } from '#test/rewards.js';
 import { inDays } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 import { endOpenFreight } from './commands/endOpenFreight.js';
@@ -171,7 +172,7 @@ it('never books a quote that was revised or withdrawn, and gives its points once
   expect((await accept(forwarder, revised)).status).toBe(403);
   await forwarder.post(`/freight-quotes/${revised.id}/withdraw`);
   for (const quote of [first, revised]) expect((await accept(shipper, quote)).status).toBe(409);
-  expect((await forwarder.get('/me')).points).toBe(5);
+  expect(await getPoints(forwarder)).toBe(5);
 });
 
 it.each([

@@ -4,6 +4,7 @@ import { inTransaction } from '#platform/database/transaction.js';
 import { createStaff } from '#test/accounts.js';
 import { actorOf, freeze, rule, SIGNATURE, signFor } from '#test/deliveries.js';
 import { photoFile } from '#test/files.js';
+import { getPoints } from '#test/rewards.js';
 import { deliver, deliveryFields, invoiceNote, placeOrder } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 import { readOrderForStaff } from './queries.js';
@@ -84,7 +85,7 @@ it('owes nothing, not even charges, when closed with nothing delivered', async (
     payable: '0.00',
     deliveredOn: null,
   });
-  expect((await supplier.get('/me')).points).toBe(5);
+  expect(await getPoints(supplier)).toBe(5);
 });
 
 it('cancels by a ruling, which opens the request’s lines again', async () => {
@@ -92,7 +93,7 @@ it('cancels by a ruling, which opens the request’s lines again', async () => {
   await freeze(owner, order);
   expect((await rule(staff, order, 'cancel')).status).toBe('cancelled');
   expect((await owner.get(`/rfqs/${rfq.id}`)).openLineCount).toBe(2);
-  expect((await owner.get('/me')).points).toBe(0);
+  expect(await getPoints(owner)).toBe(0);
 });
 
 it('credits an invoice by a ruling, and tells both parties', async () => {

@@ -4,6 +4,7 @@ import { createColleague, createOwner, createSupplier } from '#test/accounts.js'
 import { statusesOf } from '#test/deliveries.js';
 import { pdfText } from '#test/pdfText.js';
 import { createPortCall, stay } from '#test/portCalls.js';
+import { getPoints } from '#test/rewards.js';
 import { openSocket } from '#test/socket.js';
 import {
   deliver,
@@ -21,7 +22,6 @@ import { createVessel } from '#test/vessels.js';
 useServer();
 
 const reason = { reason: 'The ship sails tonight' };
-const pointsOf = async (account) => (await account.get('/me')).points;
 
 async function orderForCall(fields) {
   const owner = await createOwner();
@@ -95,12 +95,12 @@ describe('cancelling', () => {
     const rfq = await sendRequest(owner);
     const [won, lost] = [await sendQuote(winner, rfq), await sendQuote(loser, rfq)];
     const order = await owner.post(`/quotes/${won.id}/accept`);
-    expect(await pointsOf(owner)).toBe(20);
+    expect(await getPoints(owner)).toBe(20);
 
     await winner.post(`/orders/${order.id}/cancel`, reason);
-    expect(await pointsOf(owner)).toBe(0);
+    expect(await getPoints(owner)).toBe(0);
     expect(await owner.post(`/quotes/${lost.id}/accept`)).toMatchObject({ status: 'placed', lineCount: 2 });
-    expect(await pointsOf(owner)).toBe(20);
+    expect(await getPoints(owner)).toBe(20);
   });
 
   it('moves the charges to the supplier’s next order that has no invoice', async () => {
@@ -115,7 +115,7 @@ describe('cancelling', () => {
     await owner.post(`/orders/${orders[0].id}/cancel`, reason);
     expect((await owner.get(`/orders/${orders[1].id}`)).payable).toBe('200.00');
     expect((await owner.get(`/orders/${orders[2].id}`)).payable).toBe('350.00');
-    expect(await pointsOf(owner)).toBe(20);
+    expect(await getPoints(owner)).toBe(20);
   });
 });
 

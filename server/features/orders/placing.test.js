@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createColleague } from '#test/accounts.js';
 import { setClock } from '#test/clock.js';
 import { launchHire, quotedRequest } from '#test/quotes.js';
+import { getPoints } from '#test/rewards.js';
 import { inDays, quoteFields } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 
@@ -43,7 +44,7 @@ describe('accepting a part', () => {
     const { owner, quotes, lineIds } = await quotedRequest(['1', '1'], { A: offer });
     expect((await accept(owner, quotes.A, { lineIds: [lineIds[0]] })).payable).toBe('60.00');
     expect((await accept(owner, quotes.A)).payable).toBe('20.00');
-    expect((await owner.get('/me')).points).toBe(20);
+    expect(await getPoints(owner)).toBe(20);
   });
 
   it('orders less than was offered, and never more', async () => {
@@ -78,9 +79,9 @@ it('opens the lines and the rejected quotes again when their order is cancelled'
   const { owner, quotes, compare } = await quotedRequest(['1'], { A: { prices: ['10'] }, B: { prices: ['11'] } });
   await owner.post(`/orders/${(await accept(owner, quotes.A)).id}/cancel`, { reason: 'Out of stock' });
   expect(await statusesOf(compare)).toEqual({ A: 'sent', B: 'sent' });
-  expect((await owner.get('/me')).points).toBe(0);
+  expect(await getPoints(owner)).toBe(0);
   expect((await accept(owner, quotes.B)).total).toBe('11.00');
-  expect((await owner.get('/me')).points).toBe(20);
+  expect(await getPoints(owner)).toBe(20);
 });
 
 it('places all of a basket’s orders or none', async () => {
@@ -106,7 +107,7 @@ it('places all of a basket’s orders or none', async () => {
     { total: '10.00', reference: expect.stringMatching(/0001$/) },
     { total: '19.00' },
   ]);
-  expect((await owner.get('/me')).points).toBe(40);
+  expect(await getPoints(owner)).toBe(40);
 });
 
 describe('at the same instant', () => {

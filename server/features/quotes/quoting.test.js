@@ -4,6 +4,7 @@ import { inTransaction } from '#platform/database/transaction.js';
 import { createColleague, createCompany, createOwner, createSupplier } from '#test/accounts.js';
 import { pdfText } from '#test/pdfText.js';
 import { launchHire, quotedRequest } from '#test/quotes.js';
+import { getPoints } from '#test/rewards.js';
 import { openSocket } from '#test/socket.js';
 import { inDays, quoteFields, sendQuote, sendRequest } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
@@ -67,7 +68,7 @@ it('refuses a bad quote at its field, and saves nothing', async () => {
     expect([status, Object.keys(body.error.fields)], JSON.stringify(fields)).toEqual([422, [path]]);
   }
   expect((await compare()).total).toBe(0);
-  expect((await supplier.get('/me')).points).toBe(0);
+  expect(await getPoints(supplier)).toBe(0);
 });
 
 it('takes no quote on a company’s own request, nor on one that has ended', async () => {
@@ -90,7 +91,7 @@ describe('sending again', () => {
     expect((await compare()).items).toMatchObject([{ id: revised.id, revision: 2, status: 'sent' }]);
     expect((await owner.get(`/orders/${order.id}`)).total).toBe('10.00');
     expect((await owner.post(`/quotes/${revised.id}/accept`)).total).toBe('22.00');
-    expect((await suppliers.A.get('/me')).points).toBe(5);
+    expect(await getPoints(suppliers.A)).toBe(5);
   });
 
   it('leaves one live quote when several are sent at once', async () => {
@@ -98,7 +99,7 @@ describe('sending again', () => {
     const sent = await Promise.all(['11', '12', '13'].map((price) => sendQuote(suppliers.A, rfq, [price])));
     const read = await Promise.all([quotes.A, ...sent].map(({ id }) => suppliers.A.get(`/quotes/${id}`)));
     expect(read.map(({ status }) => status).sort()).toEqual(['sent', 'withdrawn', 'withdrawn', 'withdrawn']);
-    expect((await suppliers.A.get('/me')).points).toBe(5);
+    expect(await getPoints(suppliers.A)).toBe(5);
   });
 });
 

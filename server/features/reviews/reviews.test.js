@@ -13,6 +13,7 @@ import { setClock } from '#test/clock.js';
 import { freeze, rule, signFor, statusesOf } from '#test/deliveries.js';
 import { createShipment } from '#test/freight.js';
 import { deliveredOrder } from '#test/reviews.js';
+import { getPoints } from '#test/rewards.js';
 import { deliver, inDays, placeOrder } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 import { createVessel } from '#test/vessels.js';
@@ -21,7 +22,6 @@ useServer();
 
 const review = (account, order, stars = 5, text) => account.post(`/orders/${order.id}/reviews`, { stars, text });
 const pageOf = (account, reader = account) => reader.get(`/companies/${account.company.id}`);
-const pointsOf = async (account) => (await account.get('/me')).points;
 
 // Each gives a record's address, its two sides, and the step that ends it.
 const DEALS = {
@@ -71,12 +71,12 @@ describe('a review', () => {
     const [owner, supplier] = [await createOwner(), await createSupplier()];
     const colleague = await createColleague(owner, 'member');
     const { id } = await deliveredOrder({ owner, supplier });
-    const before = await pointsOf(owner);
+    const before = await getPoints(owner);
     const calls = [owner, colleague].map((account) =>
       account.call('POST', `/orders/${id}/reviews`, { body: { stars: 3 } }),
     );
     expect(await statusesOf(calls)).toEqual([201, 409]);
-    expect((await pointsOf(owner)) + (await pointsOf(colleague))).toBe(before + 5);
+    expect((await getPoints(owner)) + (await getPoints(colleague))).toBe(before + 5);
     expect(await pageOf(supplier)).toMatchObject({ ratingAvg: 3, ratingCount: 1 });
   });
 

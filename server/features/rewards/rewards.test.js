@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 import { createOwner, createStaff, PASSWORD } from '#test/accounts.js';
-import { createRedemption, createReward, givePoints, redeem } from '#test/rewards.js';
+import { createRedemption, createReward, getPoints, givePoints, redeem } from '#test/rewards.js';
 import { deliver, placeOrder } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
 
@@ -10,8 +10,6 @@ let staff;
 beforeAll(async () => {
   staff = await createStaff();
 });
-
-const balanceOf = async (account) => (await account.get('/me')).points;
 
 it('tells what each entry was for, and keeps one that was taken back in view', async () => {
   const { owner, supplier, rfq, quote, order } = await placeOrder();
@@ -47,7 +45,7 @@ it('links the points of a review to the reviewed order', async () => {
 it('takes a redemption through the work queue to its user, at no cost in rank', async () => {
   const owner = await createOwner();
   const { id } = await createRedemption(owner, staff);
-  expect(await balanceOf(owner)).toBe(0);
+  expect(await getPoints(owner)).toBe(0);
   expect((await owner.get('/leaderboard')).own.points).toBe(100);
   expect((await staff.get('/staff/queue?type=redemption')).items).toMatchObject([{ id, title: 'Crew welfare parcel' }]);
 
@@ -57,7 +55,7 @@ it('takes a redemption through the work queue to its user, at no cost in rank', 
   ]);
   expect((await owner.get('/notifications')).items).toMatchObject([{ linkedType: 'redemption', linkedId: id }]);
   await expect(owner.post(`/redemptions/${id}/cancel`)).rejects.toMatchObject({ status: 409 });
-  expect(await balanceOf(owner)).toBe(0);
+  expect(await getPoints(owner)).toBe(0);
 });
 
 it('cannot be overspent by redemptions at once', async () => {
@@ -67,7 +65,7 @@ it('cannot be overspent by redemptions at once', async () => {
   const outcomes = await Promise.allSettled(Array.from({ length: 6 }, () => redeem(owner, reward)));
 
   expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual(Array(4).fill('not_enough_points'));
-  expect(await balanceOf(owner)).toBe(20);
+  expect(await getPoints(owner)).toBe(20);
 });
 
 it('gives the points back once when a redemption is cancelled and declined at once', async () => {
@@ -78,7 +76,7 @@ it('gives the points back once when a redemption is cancelled and declined at on
     staff.post(`/staff/redemptions/${id}/decline`, { reason: 'Out of stock.' }),
   ]);
   expect(outcomes.flatMap(({ reason }) => reason?.status ?? [])).toEqual([409]);
-  expect(await balanceOf(owner)).toBe(100);
+  expect(await getPoints(owner)).toBe(100);
   expect((await owner.get('/leaderboard')).own.points).toBe(100);
 });
 

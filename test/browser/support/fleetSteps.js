@@ -1,5 +1,14 @@
 import { expect } from '@playwright/test';
-import { button, pickDay, press } from './actions.js';
+import { button, choose, fill, pickDay, press } from './actions.js';
+
+export async function submitVesselForm(page, { name, imo, type, deadweight }) {
+  await fill(page, 'Vessel name', name);
+  await fill(page, 'IMO number', imo);
+  await choose(page, 'Type', type);
+  await choose(page, 'Flag', 'Norway');
+  await fill(page, 'Deadweight', deadweight);
+  await press(page, 'Save vessel');
+}
 
 /** On a vessel's page, opens its call at `portName` and picks a new day for the ETA, which takes the ETD along. */
 export async function pickNewEta(page, portName, day) {
