@@ -32,7 +32,7 @@ it('prints the buyer’s address on its own copy of a request, and not on a supp
 describe('the note on a quoted line', () => {
   const NOTE = 'Grade B, list price 14.00';
 
-  async function orderLineWithNote() {
+  async function placeOrderWithLineNote() {
     const [owner, supplier] = [await createOwner(), await createSupplier()];
     const quote = await sendOffer(supplier, await sendRequest(owner), {
       prices: ['12', '3'],
@@ -42,14 +42,14 @@ describe('the note on a quoted line', () => {
   }
 
   it('stays on the order and its PDF', async () => {
-    const { owner, order } = await orderLineWithNote();
+    const { owner, order } = await placeOrderWithLineNote();
 
     expect(order.lines[0].supplierNote).toBe(NOTE);
     expect(await readPdf(owner, `/orders/${order.id}`)).toContain(NOTE);
   });
 
   it('is hidden from crew', async () => {
-    const { owner, order } = await orderLineWithNote();
+    const { owner, order } = await placeOrderWithLineNote();
     const crew = await createColleague(owner, 'crew', order.vesselId);
 
     expect(JSON.stringify(await crew.get(`/orders/${order.id}`))).not.toContain(NOTE);

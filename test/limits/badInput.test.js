@@ -63,14 +63,14 @@ it.each(accessRows)(
     let request = await arrangeRequest();
     let hasWritten = false;
 
-    async function send(mutations) {
+    async function sendMutations(mutations) {
       await takeWrittenTables();
       const response = await sendMutatedRequest(signature, request, mutations);
       // An accepted write may have consumed the arranged record.
       if (hasWritten && CONSUMED_STATUSES.includes(response.status)) {
         request = await arrangeRequest();
         hasWritten = false;
-        return send(mutations);
+        return sendMutations(mutations);
       }
       const writtenTables = await takeWrittenTables();
       hasWritten ||= writtenTables.length > 0;
@@ -79,7 +79,7 @@ it.each(accessRows)(
 
     const faults = [];
     for (const mutations of generateMutations(signature, request)) {
-      const { status, text, writtenTables } = await send(mutations);
+      const { status, text, writtenTables } = await sendMutations(mutations);
       const isCleanRefusal = status < 500 && writtenTables.length === 0 && text.startsWith('{"error":');
       if (status >= 400 && !isCleanRefusal)
         faults.push(`${describeMutations(mutations)}: ${status} [${writtenTables}]`);

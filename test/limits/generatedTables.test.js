@@ -35,13 +35,15 @@ const ENCODERS = {
 /** Tables with the given `{heading: validCell}` columns in any order, in which some cells and rows are arbitrary. */
 function createTableArbitrary(validCellByHeading) {
   const allHeadings = Object.keys(validCellByHeading);
-  const mostly = (cell, weight) => fc.oneof({ arbitrary: fc.constant(cell), weight }, anyCell);
+  const createBiasedCell = (cell, weight) => fc.oneof({ arbitrary: fc.constant(cell), weight }, anyCell);
   return fc.shuffledSubarray(allHeadings, { minLength: allHeadings.length - 1 }).chain((headings) =>
     fc.record({
       format: fc.constantFrom(...Object.keys(ENCODERS)),
       titles: fc.array(fc.array(anyCell, { maxLength: 8 }), { maxLength: 1 }),
-      header: fc.tuple(...headings.map((heading) => mostly(heading, 20))),
-      body: fc.array(fc.tuple(...headings.map((heading) => mostly(validCellByHeading[heading], 4))), { maxLength: 4 }),
+      header: fc.tuple(...headings.map((heading) => createBiasedCell(heading, 20))),
+      body: fc.array(fc.tuple(...headings.map((heading) => createBiasedCell(validCellByHeading[heading], 4))), {
+        maxLength: 4,
+      }),
     }),
   );
 }

@@ -84,11 +84,12 @@ export async function findViolations({ url, environment, writes, requiredCount =
 
   for (const [index, write] of writes.entries()) {
     const { table, id, column = 'id' } = write;
-    const report = (violation) => violations.push(`${violation}: ${table}.${column} of ${id}`);
+    const reportViolation = (violation) => violations.push(`${violation}: ${table}.${column} of ${id}`);
     const isApplied = Boolean(rowsByTable[table].get(id)?.[column]);
-    if (!isApplied && index < requiredCount) report('acknowledged write is missing');
-    if (isApplied !== storedKeys.has(write.key)) report('write and idempotency key were not stored together');
-    if (isApplied && write.checksum && !(await isDocumentIntact(url, write))) report('file is missing or altered');
+    if (!isApplied && index < requiredCount) reportViolation('acknowledged write is missing');
+    if (isApplied !== storedKeys.has(write.key)) reportViolation('write and idempotency key were not stored together');
+    if (isApplied && write.checksum && !(await isDocumentIntact(url, write)))
+      reportViolation('file is missing or altered');
   }
 
   // The server generates the ids, so an insert that ran twice leaves a row that no client was told of.

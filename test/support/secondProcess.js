@@ -27,14 +27,14 @@ function forkServer() {
   };
 }
 
-/** A second server process on the test's database. It starts at the first `synchronize`, also after a `stop`. */
+/** A second server process on the test's database. It starts at the first `synchronizeState`, also after a `stop`. */
 export function createSecondProcess() {
   const runSerially = pLimit(1);
   let server;
   let appliedState;
   let url;
 
-  async function synchronize() {
+  async function synchronizeState() {
     const state = readTestState();
     if (server && isDeepStrictEqual(state, appliedState)) return url;
     server ??= forkServer();
@@ -50,7 +50,7 @@ export function createSecondProcess() {
 
   return {
     /** Copies this process's settings, LIMITS and mocked clock to the second process, and returns its URL. */
-    synchronize: () => runSerially(synchronize),
+    synchronizeState: () => runSerially(synchronizeState),
     stop: () => runSerially(stop),
   };
 }

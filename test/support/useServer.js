@@ -16,7 +16,7 @@ function useAlternatingCalls(server) {
   async function fetchAlternating(resource, options) {
     const url = String(resource);
     if (!isAlternating() || !url.startsWith(`${server.url}/`)) return directFetch(resource, options);
-    const secondUrl = await secondProcess.synchronize();
+    const secondUrl = await secondProcess.synchronizeState();
     callCount += 1;
     return directFetch(callCount % 2 === 0 ? url : url.replace(server.url, secondUrl), options);
   }
@@ -26,7 +26,7 @@ function useAlternatingCalls(server) {
   });
   beforeEach(async () => {
     // Otherwise its job worker would keep the mocked clock of the previous test.
-    if (isAlternating()) await secondProcess.synchronize();
+    if (isAlternating()) await secondProcess.synchronizeState();
   });
   afterAll(async () => {
     globalThis.fetch = directFetch;

@@ -65,36 +65,41 @@ export async function createTradeParties({ url, environment, executable, buyerCo
  * resolves to the response body. `effect` names the `table` that gets a new row, or the `column` that the write sets.
  */
 export async function runTrade({ buyer, supplier, vessel, reward }, post) {
-  const insert = (account, path, table, body) => post({ account, path, body, effect: { table } });
-  const update = (account, path, table, column) => post({ account, path, body: {}, effect: { table, column } });
+  const postInsert = (account, path, table, body) => post({ account, path, body, effect: { table } });
+  const postUpdate = (account, path, table, column) => post({ account, path, body: {}, effect: { table, column } });
 
-  const rfq = await insert(buyer, '/rfqs', 'rfqs', {
+  const rfq = await postInsert(buyer, '/rfqs', 'rfqs', {
     vesselId: vessel.id,
     port: 'SGSIN',
     requiredBy: inDays(14),
     lines: linesOf(QUANTITIES),
     invitedSupplierIds: [supplier.company.id],
   });
-  await update(buyer, `/rfqs/${rfq.id}/send`, 'rfqs', 'sentAt');
-  const quote = await insert(supplier, `/rfqs/${rfq.id}/quotes`, 'quotes', quoteFields(rfq, UNIT_PRICES, QUOTE_TERMS));
-  const order = await insert(buyer, `/quotes/${quote.id}/accept`, 'orders', {});
+  await postUpdate(buyer, `/rfqs/${rfq.id}/send`, 'rfqs', 'sentAt');
+  const quote = await postInsert(
+    supplier,
+    `/rfqs/${rfq.id}/quotes`,
+    'quotes',
+    quoteFields(rfq, UNIT_PRICES, QUOTE_TERMS),
+  );
+  const order = await postInsert(buyer, `/quotes/${quote.id}/accept`, 'orders', {});
 
   const orderPath = `/orders/${order.id}`;
-  await update(supplier, `${orderPath}/confirm`, 'orders', 'confirmedAt');
+  await postUpdate(supplier, `${orderPath}/confirm`, 'orders', 'confirmedAt');
   const file = createPdfFile();
   const effect = { table: 'documents', checksum: hashBytes(file.bytes) };
   await post({ account: supplier, path: `${orderPath}/documents`, file, effect });
-  await update(supplier, `${orderPath}/dispatch`, 'orders', 'dispatchedAt');
+  await postUpdate(supplier, `${orderPath}/dispatch`, 'orders', 'dispatchedAt');
 
   for (const quantities of PARTIAL_DELIVERIES) {
     const delivery = deliveryFields(order, quantities);
-    const note = await insert(supplier, `${orderPath}/delivery-notes`, 'delivery_notes', delivery);
-    const invoice = await insert(supplier, `${orderPath}/invoices`, 'invoices', { deliveryNoteId: note.id });
-    await update(supplier, `/invoices/${invoice.id}/paid`, 'invoices', 'paidAt');
+    const note = await postInsert(supplier, `${orderPath}/delivery-notes`, 'delivery_notes', delivery);
+    const invoice = await postInsert(supplier, `${orderPath}/invoices`, 'invoices', { deliveryNoteId: note.id });
+    await postUpdate(supplier, `/invoices/${invoice.id}/paid`, 'invoices', 'paidAt');
   }
 
-  await insert(buyer, `${orderPath}/reviews`, 'reviews', { stars: 5 });
-  await insert(supplier, '/redemptions', 'redemptions', { rewardId: reward.id });
+  await postInsert(buyer, `${orderPath}/reviews`, 'reviews', { stars: 5 });
+  await postInsert(supplier, '/redemptions', 'redemptions', { rewardId: reward.id });
 }
 
 /**

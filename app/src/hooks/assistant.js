@@ -12,7 +12,7 @@ export const useAssistant = () => useRecord(assistantService.get());
 
 export const useClearConversation = () => useCall(assistantService.clear);
 
-/** `ask(body)` sends a question, as soon as the socket is signed in. `lastAsked` is `{id, body, error?}`. */
+/** `sendQuestion(body)` sends a question, as soon as the socket is signed in. `lastAsked` is `{id, body, error?}`. */
 export function useAskAssistant(threadId) {
   const [lastAsked, setLastAsked] = useState(null);
   const unsentFrames = useRef([]);
@@ -23,13 +23,13 @@ export function useAskAssistant(threadId) {
     if (isSocketReady) unsentFrames.current.splice(0).forEach((frame) => sendFrame(frame));
   }, [isSocketReady]);
 
-  function ask(body) {
+  function sendQuestion(body) {
     const question = { id: newId(), body };
     const frame = { type: 'message', threadId, ...question };
     if (!sendFrame(frame)) unsentFrames.current.push(frame);
     setLastAsked(question);
   }
-  return { ask, lastAsked };
+  return { sendQuestion, lastAsked };
 }
 
 /** The question that has no reply in `messages`, as `{id, body, error?, isStored, hasTimedOut}`, or null. */

@@ -16,7 +16,7 @@ export function usePortCalls(vesselId, when) {
 
 export const useRemovePortCall = () => useWrite(portCallsService.remove);
 
-const changesTo = (call, values) =>
+const pickChangedFields = (call, values) =>
   Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== call?.[name]));
 
 /**
@@ -31,7 +31,7 @@ export function usePortCallForm({ vessel, call, portName, isReopened, onDone }) 
     schema: portCallSchema,
     defaultValues: { port, eta, etd, berth: berth ?? '', agent: agent ?? '', agentPhone: agentPhone ?? '' },
     write: (values, newId) =>
-      save(vessel, { ...changesTo(opened, values), portName: portName(values.port) }, call?.id ?? newId),
+      save(vessel, { ...pickChangedFields(opened, values), portName: portName(values.port) }, call?.id ?? newId),
     onDone,
   });
   const etdFollows = useRef(Boolean(call));

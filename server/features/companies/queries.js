@@ -19,7 +19,7 @@ async function portsOf({ id, roles }) {
   return ports.map(({ port }) => ({ code: port, name: portName(port) }));
 }
 
-const sellsTo = (actor, { id, roles, closedAt, suspendedAt }) =>
+const canRequestQuote = (actor, { id, roles, closedAt, suspendedAt }) =>
   roles.includes('supplier') && !closedAt && !suspendedAt && actor.roles.includes('owner') && actor.companyId !== id;
 
 export async function readCompanyPage(actor, id) {
@@ -28,7 +28,7 @@ export async function readCompanyPage(actor, id) {
   return {
     ...presentParty(company),
     roles: company.roles,
-    actions: sellsTo(actor, company) ? ['requestQuote'] : [],
+    actions: canRequestQuote(actor, company) ? ['requestQuote'] : [],
     createdAt: company.createdAt,
     starCounts: Object.fromEntries(groups.map(({ stars, count }) => [stars, count])),
     ports: await portsOf(company),

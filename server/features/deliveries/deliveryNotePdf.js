@@ -2,7 +2,7 @@ import { displayDay } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
 import { SIGNATURE_BOX } from '#domain/deliveries.js';
 import { LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
-import { printedCall, printedVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
+import { presentPdfPortCall, presentPdfVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
 import { Receipt } from '#models/deliveries.js';
 import { pdfDownload } from '#platform/pdf/index.js';
 import { readDeliveryNote } from './queries.js';
@@ -51,13 +51,13 @@ export async function deliveryNotePdf(actor, id) {
     parties: [
       await readPrintedCompany('From', order.supplierId),
       await readPrintedCompany('Buyer', order.buyerId),
-      printedVessel('Deliver to', order.vessel, order.portName),
+      presentPdfVessel('Deliver to', order.vessel, order.portName),
     ],
     facts: [
       { label: 'Date', value: displayDay(note.date) },
       { label: 'Order', value: order.reference },
       { label: 'Buyer’s reference', value: order.buyerReference },
-      ...printedCall(order),
+      ...presentPdfPortCall(order),
     ],
     table: { columns: COLUMNS, rows: note.lines.map(rowOf) },
     notes: [

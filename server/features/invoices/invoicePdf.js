@@ -3,16 +3,16 @@ import { groupThousands } from '#domain/decimal.js';
 import { tradedBy } from '#features/orders/policy.js';
 import { formatPayable, printedTotals } from '#features/quotes/printedTotals.js';
 import { getPricedLineColumns, printedLine } from '#features/rfqs/printedLines.js';
-import { printedAddressee, printedVessel } from '#features/rfqs/printedParts.js';
+import { presentPdfAddressee, presentPdfVessel } from '#features/rfqs/printedParts.js';
 import { CreditNote } from '#models/invoices.js';
 import { notFound } from '#platform/errors.js';
 import { pdfDownload } from '#platform/pdf/index.js';
 import { readInvoice } from './queries.js';
 
 const partiesOf = ({ supplier, buyer, vessel, order }) => [
-  printedAddressee('From', supplier),
-  printedAddressee('To', buyer),
-  printedVessel('Delivered to', vessel, order.portName),
+  presentPdfAddressee('From', supplier),
+  presentPdfAddressee('To', buyer),
+  presentPdfVessel('Delivered to', vessel, order.portName),
 ];
 
 const printedDifference = ({ name, qtyDelivered, qtyReceived }) =>

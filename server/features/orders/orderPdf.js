@@ -2,7 +2,7 @@ import { displayDay, todayIn } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
 import { formatPayable, printedTotals } from '#features/quotes/printedTotals.js';
 import { getPricedLineColumns, LINE_COLUMNS, printedLine } from '#features/rfqs/printedLines.js';
-import { printedCall, printedVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
+import { presentPdfPortCall, presentPdfVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
 import { pdfDownload } from '#platform/pdf/index.js';
 import { readOrder } from './queries.js';
 
@@ -21,14 +21,14 @@ export async function orderPdf(actor, id) {
     parties: [
       await readPrintedCompany('From', order.buyerId),
       await readPrintedCompany('To', order.supplierId),
-      printedVessel('Deliver to', order.vessel, order.portName),
+      presentPdfVessel('Deliver to', order.vessel, order.portName),
     ],
     facts: [
       { label: 'Date', value: displayDay(todayIn(order.timeZone, order.createdAt)) },
       { label: 'Delivery day', value: displayDay(order.expectedOn) },
       { label: 'Request', value: order.rfqReference },
       { label: 'Buyer’s reference', value: order.buyerReference },
-      ...printedCall(order),
+      ...presentPdfPortCall(order),
       !actor.isCrew && formatPayable(order),
     ],
     table: {

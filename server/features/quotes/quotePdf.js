@@ -6,7 +6,7 @@ import { formatQuantity } from '#domain/money.js';
 import { portName } from '#domain/ports.js';
 import { findRfqLines } from '#features/rfqs/lines.js';
 import { getPricedLineColumns, printedLine } from '#features/rfqs/printedLines.js';
-import { printedVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
+import { presentPdfVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
 import { pdfDownload } from '#platform/pdf/index.js';
 import { findQuote } from './policy.js';
 import { formatPayable, printedTotals } from './printedTotals.js';
@@ -37,7 +37,7 @@ export async function drawQuotePdf(actor, id) {
     parties: [
       await readPrintedCompany('From', supplier.id, { withContact: supplier.id === actor.companyId }),
       { label: 'To', name: rfq.buyer.name, lines: [countryName(rfq.buyer.countryCode)] },
-      printedVessel('Deliver to', rfq.vessel, portName(rfq.port)),
+      presentPdfVessel('Deliver to', rfq.vessel, portName(rfq.port)),
     ],
     facts: [
       { label: 'Date', value: displayDay(todayIn(rfq.timeZone, quote.createdAt)) },

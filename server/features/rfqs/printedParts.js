@@ -3,7 +3,7 @@ import { countryName } from '#domain/countries.js';
 import { displayLocalTime } from '#domain/days.js';
 import { Company } from '#models/accounts.js';
 
-export const printedAddressee = (label, party) => ({
+export const presentPdfAddressee = (label, party) => ({
   label,
   name: party.name,
   lines: [
@@ -19,13 +19,13 @@ export const printedAddressee = (label, party) => ({
 export async function readPrintedCompany(label, id, { withContact = true } = {}) {
   const { name, address, countryCode, taxNumber, email, phone } = await Company.findByPk(id);
   const contact = withContact ? { email, phone } : {};
-  return printedAddressee(label, { name, address, countryName: countryName(countryCode), taxNumber, ...contact });
+  return presentPdfAddressee(label, { name, address, countryName: countryName(countryCode), taxNumber, ...contact });
 }
 
-export const printedVessel = (label, { name, imo }, portName) => ({ label, name, lines: [`IMO ${imo}`, portName] });
+export const presentPdfVessel = (label, { name, imo }, portName) => ({ label, name, lines: [`IMO ${imo}`, portName] });
 
 /** Facts of the tied port call, unless the ship now calls elsewhere. */
-export function printedCall({ port, portCall }) {
+export function presentPdfPortCall({ port, portCall }) {
   if (portCall?.port !== port) return [];
   return [
     { label: 'ETA', value: displayLocalTime(portCall.eta) },

@@ -18,7 +18,7 @@ async function closedShort(cast) {
   return trade;
 }
 
-async function orderWithUntiedCall(cast) {
+async function createOrderWithUntiedCall(cast) {
   const trade = await ordered(cast);
   const { vessel, port } = trade.order;
   return { ...trade, call: await createPortCall(cast.owner, vessel, { port }) };
@@ -47,7 +47,7 @@ export default {
   'POST /orders/:id/close-short': row([401, 404, 403, 403, 403], onTrade(partDelivered, 'owner', 'order', withReason)),
   'POST /orders/:id/port-call': row(
     [401, 404, 403, 403, 403],
-    onTrade(orderWithUntiedCall, 'owner', 'order', ({ call }) => ({ body: { portCallId: call.id } })),
+    onTrade(createOrderWithUntiedCall, 'owner', 'order', ({ call }) => ({ body: { portCallId: call.id } })),
   ),
   'POST /orders/:id/carry-over': row([401, 404, 403, 403, 403], onTrade(closedShort, 'owner', 'order')),
   'POST /orders/:id/confirm': row([401, 404, 404, 403, 403], onTrade(ordered, 'supplier', 'order')),

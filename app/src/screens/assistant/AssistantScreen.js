@@ -8,15 +8,15 @@ import { ChatFooter } from './ChatFooter';
 
 function Conversation({ assistant: { threadId, suggestions, modelTimeoutSeconds }, isOnline }) {
   const { t } = useTranslation('assistant');
-  const { ask, lastAsked } = useAskAssistant(threadId);
-  const onAsk = isOnline ? ask : undefined;
+  const { sendQuestion, lastAsked } = useAskAssistant(threadId);
+  const onAsk = isOnline ? sendQuestion : undefined;
   return (
     <Chat
       threadId={threadId}
       empty={{ icon: 'sparkles', title: t('empty.title'), message: t('empty.message') }}
       placeholder={t('placeholder')}
       disabledReason={!isOnline && t('offline.title')}
-      onSend={ask}
+      onSend={sendQuestion}
       renderBody={({ answer, questionId }, messages) =>
         answer && <Answer answer={answer} question={messages.find(({ id }) => id === questionId)?.body} onAsk={onAsk} />
       }

@@ -8,7 +8,7 @@ import { WaitingTime } from './WaitingTime';
 
 const pageFor = (type) => Object.keys(consolePages).find((name) => consolePages[name].work?.includes(type));
 
-const slotOf = ({ slot }) => slot && timeText(slot);
+const formatSlot = ({ slot }) => slot && timeText(slot);
 
 export function QueuePage({ route, navigation }) {
   const { t } = useTranslation('staff');
@@ -47,11 +47,11 @@ export function QueuePage({ route, navigation }) {
           tone: work.type === 'dispute' ? 'red' : undefined,
           overline: t(`work.${work.type}_one`),
           title: work.title,
-          subtitle: joinFacts(work.companyName, slotOf(work)),
+          subtitle: joinFacts(work.companyName, formatSlot(work)),
           trailing: <WaitingTime since={work.since} />,
         })}
         columns={[
-          { title: t('queue.subject'), flex: 3, render: (work) => work.title, note: slotOf },
+          { title: t('queue.subject'), flex: 3, render: (work) => work.title, note: formatSlot },
           {
             title: t('queue.kind'),
             width: 130,
