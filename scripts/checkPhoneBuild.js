@@ -22,6 +22,7 @@ const runExpoTool = (tool, args, cwd, environment) =>
   execFileSync(process.execPath, [resolveFromApp(`expo/bin/${tool}`), ...args], {
     cwd,
     encoding: 'utf8',
+    stdio: 'pipe',
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
   });
 
@@ -118,6 +119,14 @@ describe('the native projects with Firebase files', () => {
   test('use the dynamic linkage that Firebase requires on iOS', () => {
     assert.equal(JSON.parse(project.readFile('ios/Podfile.properties.json'))['ios.useFrameworks'], 'dynamic');
   });
+});
+
+test('a release build without EXPO_PUBLIC_SERVER_URL fails, and names the setting', () => {
+  const args = ['export', '--platform', 'android', '--output-dir', path.join(outputDirectory, 'no-server-url')];
+  assert.throws(
+    () => runExpoTool('cli', args, appDirectory, { EXPO_PUBLIC_SERVER_URL: '' }),
+    /A release build needs EXPO_PUBLIC_SERVER_URL/,
+  );
 });
 
 describe('the release bundle', () => {
