@@ -16,7 +16,7 @@ import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { useSession } from '../../session/session';
 import { Countdown, RiskBadge } from '../fleet/badges';
 
-const MOST_ON_PHONE = 4;
+const MAX_PHONE_ENTRY_COUNT = 4;
 
 const CALLS = { icon: 'boat', hasOrders: true, begun: ['green', 'fleet:call.inPort'] };
 const LATE = ['amber', 'upcoming.overdue'];
@@ -45,7 +45,7 @@ function Entries({
   if (!useIsDesk()) {
     return (
       <ListCard>
-        {entries.slice(0, MOST_ON_PHONE).map((entry) => (
+        {entries.slice(0, MAX_PHONE_ENTRY_COUNT).map((entry) => (
           <ListRow
             key={entry.id}
             {...(entry.atRiskCount > 0 ? { icon: 'warning', tone: 'red' } : { icon })}
