@@ -13,7 +13,7 @@ export const ACCOUNT_INTENTS = [
     ignoresPeriod: true,
     subject: 'points|reward|redeem(?:ed)?|redemptions?',
     accepts:
-      'balance|loyalty|total|earn|earned|worth|collected|left|enough|afford|available|offer|catalogue|fulfilled|last|latest|spend|buy',
+      'balance|loyalty|total|earn|earned|worth|collected|left|enough|afford|available|offer|catalogue|fulfilled|sent|till|next|last|latest|spend|buy',
   },
   {
     lookup: 'referral',

@@ -1,5 +1,5 @@
 import { findDefinitions, presentDefinitions } from '../help/glossary.js';
-import { presentArticle, searchArticles } from '../help/searchArticles.js';
+import { presentArticle, searchArticles, selectConfidentMatch } from '../help/searchArticles.js';
 import { listSuggestions } from '../suggestions.js';
 import { answerFromCatalogue, findItemCode, mentionsCatalogue } from './catalogueQuestions.js';
 import { parseQuestion } from './parseQuestion.js';
@@ -10,23 +10,25 @@ import {
   asksForDefinition,
   asksForFacts,
   asksForGuidance,
+  asksHowTo,
+  asksWhatTermIs,
   findMainClause,
   generaliseText,
   mentionsOwnBusiness,
   namesRecord,
 } from './questionForms.js';
-import { lookUpApproximately, lookUpExactly } from './recordQuestions.js';
+import { lookUpRecords } from './recordQuestions.js';
 import { findRefusal } from './refusals.js';
 
 const MAX_QUESTION_LENGTH = 500;
-const MIN_RELATED_COVERAGE = 0.4;
-const CLOSE_MATCH_RATIO = 0.7;
-const TIE_RATIO = 0.93;
-const MIN_ALTERNATIVE_COVERAGE = 0.6;
+const MIN_FACT_COVERAGE = 0.85;
+const MIN_RELATED_COVERAGE = 0.5;
+const MAX_RELATED_QUESTIONS = 3;
 
 const GREETING =
   /^(?:(?:hi|hello|hey|ahoy|good (?:morning|afternoon|evening|day))(?: there)? ?)?(?:help|help me|who are you|what are you|(?:what|how) can (?:you (?:do|help)|i ask)(?: \w+){0,3})?$/;
 const THANKS = /^(?:ok |okay |great |perfect )?(?:thanks|thank you|cheers|bye|goodbye)(?: \w+){0,3}$/;
+const DEFINITION_CUE = /\b(?:what (?:\w+ )?(?:is|are(?! the)|does)|differ\w*|vs|versus)\b/;
 
 function answerSmallTalk({ question: { plainText }, audiences }) {
   if (THANKS.test(plainText)) return { source: 'rules', text: 'You are welcome.' };
@@ -43,39 +45,17 @@ function rankArticles({ question, audiences }) {
   return searchArticles(query, audiences, findMainClause(query));
 }
 
-function answersQuestion(best, runnerUp, question) {
-  if (asksForGuidance(question)) {
-    const requiredLead = best.coverage >= 0.9 ? 1.1 : 1.3;
-    const isClearWinner =
-      best.isForUser && best.coverage >= 0.75 && best.score >= (runnerUp?.score ?? 0) * requiredLead;
-    return best.isConfident || isClearWinner;
-  }
-  // A guide is the wrong answer to a question about records that no look-up understood.
+/** A guide is the wrong answer to a question about a term that the glossary lacks, or about records. */
+function isGuideSuitable(question, { coverage }) {
+  if (asksWhatTermIs(question)) return false;
+  if (asksForGuidance(question)) return true;
   if (asksAboutRecordState(question)) return false;
-  return (
-    best.isConfident &&
-    (!asksForFacts(question) ||
-      (best.hasWholePhrasing && best.coverage >= 0.85 && !namesRecord(question) && !question.filters.from))
-  );
+  return !asksForFacts(question) || (coverage >= MIN_FACT_COVERAGE && !namesRecord(question) && !question.filters.from);
 }
 
 function findArticle(context) {
-  const [best, ...others] = rankArticles(context);
-  if (!best || !answersQuestion(best, others[0], context.question)) return null;
-  const answer = presentArticle(best);
-  // A close match that covers a word which the best one lacks may be what was meant, so both are given.
-  const alternative = others.find(
-    ({ isForUser, score, coverage, subjectTerms }) =>
-      isForUser &&
-      score >= best.score * CLOSE_MATCH_RATIO &&
-      coverage >= MIN_ALTERNATIVE_COVERAGE &&
-      (score >= best.score * TIE_RATIO || subjectTerms.some((term) => !best.subjectTerms.includes(term))),
-  );
-  if (!alternative) return answer;
-  return {
-    ...answer,
-    text: `${answer.text}\n\nYou may also mean: **${alternative.article.title}.** ${alternative.article.body}`,
-  };
+  const match = selectConfidentMatch(rankArticles(context));
+  return match && isGuideSuitable(context.question, match) ? presentArticle(match) : null;
 }
 
 function declineAction(context) {
@@ -90,19 +70,21 @@ function declineAction(context) {
 function defineTerms({ question }) {
   if (mentionsOwnBusiness(question) && !asksForDefinition(question)) return null;
   if (
-    /^(how (do|can|to)|where|any|which|show|list|find|is there|are there|do you|you have|(i |we )?(need|want|got)|when (is|are|will))\b/.test(
+    /^(how (do|can|to)|can (?!you)\w+|where|any|which|show|list|find|is there|are there|do you|you have|(i |we )?(need|want|got)|when (is|are|will))\b/.test(
       question.plainText,
     )
   )
     return null;
-  const { entries, otherTerms } = findDefinitions(question.plainText);
+  const { entries, hasSpecificEntry, otherTerms } = findDefinitions(question.plainText);
+  // "How many quotes?" and a bare "invoices" ask for records.
+  if (!hasSpecificEntry && !asksForDefinition(question) && !DEFINITION_CUE.test(question.text)) return null;
   return entries.length > 0 && otherTerms.length === 0 ? presentDefinitions(entries) : null;
 }
 
 /** A question about a trade term that its definition covers: "who pays the duty under DAP?" */
 function explainTerms({ question }) {
-  const { entries, hasSpecificEntry, otherTerms, uncoveredTerms } = findDefinitions(question.plainText);
-  if (!hasSpecificEntry) return null;
+  const { entries, hasSpecificEntry, uncoveredTerms } = findDefinitions(question.plainText);
+  if (!hasSpecificEntry || asksHowTo(question)) return null;
   if (asksForDefinition(question)) return presentDefinitions(entries);
   if (
     !/\b(what|who|when (do|does)|which|how|why|vs|versus|difference|is|are|does|do (i|we))\b/.test(question.text) ||
@@ -110,7 +92,7 @@ function explainTerms({ question }) {
   )
     return null;
   const isAboutRecord = namesRecord(question) || /\b(my|our|PERIOD|NAME|current|when (is|are))\b/.test(question.text);
-  return !isAboutRecord && uncoveredTerms.length * 2 <= otherTerms.length ? presentDefinitions(entries) : null;
+  return !isAboutRecord && uncoveredTerms.length === 0 ? presentDefinitions(entries) : null;
 }
 
 const searchCatalogue = ({ actor, question }) => answerFromCatalogue(actor, question);
@@ -121,7 +103,7 @@ const searchCatalogueIfNamed = (context) =>
 const listRelatedQuestions = (context) =>
   rankArticles(context)
     .filter(({ isForUser, coverage }) => isForUser && coverage >= MIN_RELATED_COVERAGE)
-    .slice(0, 3)
+    .slice(0, MAX_RELATED_QUESTIONS)
     .map(({ article }) => article.title);
 
 function findArticleByTitle({ question, audiences }) {
@@ -138,10 +120,9 @@ const GUIDANCE_STEPS = [...COMMON_STEPS, findArticle, explainTerms, searchCatalo
 const LOOKUP_STEPS = [
   ...COMMON_STEPS,
   searchCatalogueIfNamed,
-  lookUpExactly,
+  lookUpRecords,
   findArticle,
   explainTerms,
-  lookUpApproximately,
   searchCatalogue,
 ];
 
@@ -149,6 +130,9 @@ export const UNKNOWN_ANSWER = {
   source: 'none',
   text: 'I don’t know the answer to that. You can put it to our staff in a ticket.',
 };
+
+const UNSURE_TEXT =
+  'I don’t know the answer to that. One of the guides below may have it, or you can put it to our staff in a ticket.';
 
 /** Answers without a language model. The first step that is sure of its answer gives it. */
 export async function answerBuiltIn(actor, audiences, rawText) {
@@ -159,5 +143,6 @@ export async function answerBuiltIn(actor, audiences, rawText) {
     const answer = await runStep(context);
     if (answer) return answer;
   }
-  return { ...UNKNOWN_ANSWER, suggestions: listRelatedQuestions(context) };
+  const suggestions = listRelatedQuestions(context);
+  return suggestions.length > 0 ? { ...UNKNOWN_ANSWER, text: UNSURE_TEXT, suggestions } : UNKNOWN_ANSWER;
 }

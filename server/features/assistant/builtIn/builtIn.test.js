@@ -72,6 +72,9 @@ describe('look-ups', () => {
     ['owner', 'what is overdue?', 'no invoices overdue'],
     ['owner', 'how much have we spent on kittiwake', 'USD 175.00 for Kittiwake'],
     ['owner', 'any shipments under way?', 'Forwarder Delta Forwarding'],
+    ['owner', 'show unpaid invoices with amounts', 'you owe USD 175.00'],
+    ['crew', 'when are the provisions coming', 'No order mentions “provisions”. I found 1 order under way'],
+    ['rival', 'which of my quotes are waiting for an answer', '1 request with your quote undecided'],
     ['crew', 'whats our next port', 'Polar Tern: Singapore, ETA'],
     ['crew', 'need bow shackle 16mm', 'Bow shackle, screw pin, galvanised, 16 mm'],
     ['supplier', 'who hasnt paid us', 'you are owed USD 175.00'],
@@ -121,10 +124,36 @@ describe('guides', () => {
     expect((await ask(role, question)).answer.heading).toBe(expectedHeading);
   });
 
+  it('defines a term whose name is in the possessive', async () => {
+    expect((await ask('owner', 'what does a ships agent do')).body).toContain('acts for a ship in port');
+  });
+
   it('defines both terms of a comparison', async () => {
     expect((await ask('forwarder', 'fob vs cif')).body).toMatch(
       /(?=.*Free on Board)(?=.*Cost, Insurance and Freight)/s,
     );
+  });
+});
+
+describe('weak matches', () => {
+  it.each([
+    ['an action that the guide lacks', 'owner', 'how do I restore a deleted vessel'],
+    ['a subject that the guide lacks', 'supplier', 'can I put my logo on an invoice'],
+    ['a term that the glossary lacks', 'charterer', 'what is a charter rate'],
+    ['a procedure for a glossary term', 'charterer', 'how do I nominate an agent'],
+    ['goods that are not searched for', 'crew', 'how much water do we have on board'],
+    ['goods that no order has', 'crew', 'where is the fire extinguisher'],
+  ])('does not answer about %s', async (_kind, role, question) => {
+    expect((await ask(role, question)).answer.source).toBe('none');
+  });
+
+  it('suggests the nearest guide', async () => {
+    const { answer } = await ask('owner', 'how do I restore a deleted vessel');
+    expect(answer.suggestions[0]).toBe('Delete a vessel');
+  });
+
+  it('answers a suggested title with its guide', async () => {
+    expect((await ask('owner', 'Delete a vessel')).answer.heading).toBe('Delete a vessel');
   });
 });
 

@@ -1,21 +1,21 @@
 import { normaliseItemCode } from '#domain/itemCodes.js';
 import { STOP_WORDS } from '../language/wordLists.js';
-import { compileWords, normaliseText, splitWords, stemText, stemWords } from '../language/words.js';
+import { compileWords, normaliseText, splitWords, stemText } from '../language/words.js';
 import { runLookup } from '../lookups/index.js';
-import { asksForDefinition } from './questionForms.js';
+import { asksForDefinition, asksForGuidance, asksWhatTermIs } from './questionForms.js';
 
 const ITEM_CODE = /(?<![\w-])(?:\d{2}[ .-]?\d{2}[ .-]?\d{2}|\d{2}[a-z]\d{3})(?![\w-])/i;
 const EXPLICIT_SEARCH = compileWords(
-  'catalogue|unit is \\w+ or|(?:impa|code|impa number|unit|uom|item (?:no|number))(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
+  'catalogue|unit is \\w+ or|(?:impa|code|impa number|unit|uom|(?:item|part) (?:no|number))(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
 );
 const IMPLICIT_SEARCH = compileWords(
-  '(?:sold|ordered|listed|supplied|comes?|order \\w+) (?:by|in|per)|(?:you|hawser) (?:have|got|list|supply)|can (?:i|we) (?:get|order|request)|per \\w+(?: or|$)|listed|sold|packed|stock|find|search\\w*|look(?:ing)? (?:for|up)|need|want|show|got any|is there|are there|any|sizes?|available|buy|price|costs?|how much|impa|code',
+  '(?:sold|ordered|listed|supplied|comes?|order \\w+) (?:by|in|per)|(?:you|hawser) (?:have|got|list|supply)|can (?:i|we) (?:get|order|request)|per \\w+(?: or|$)|listed|sold|packed|stock|find|search\\w*|look(?:ing)? (?:for|up)|needs?|wants?|r[au]n(?:ning)? (?:out of|low on)|show|got any|an item|(?:on|in) (?:here|there|the system|the app)$|(?<!we |i )have$|is there|are there|any|sizes?|available|buy|price|costs?|how much (?:is|are|for)|impa|code',
 );
 const OTHER_SUBJECT = compileWords(
-  'PERIOD|COMPANY|SIZE|offer|tankers?|bulk carriers?|invoice|shipment|charter|password|account|refund|how (?:do|can|to|i) (?!(?:i |we )?(?:find|order|get|request|buy))\\w+|(?:in|at|to|from) NAME|weather|forecast|market|(?:bunker|fuel|oil|steel|share|gold) price',
+  'PERIOD|COMPANY|SIZE|offer|points|tankers?|bulk carriers?|invoice|shipment|charter|password|account|refund|how (?:do|can|to|i) (?!(?:i |we )?(?:find|order|get|request|buy))\\w+|(?:in|at|to|from) NAME|weather|forecast|market|(?:bunker|fuel|oil|steel|share|gold) price',
 );
 const FRAME_WORD =
-  /^(cat[ae]l\w+|impa|codes?|numbers?|no|items?|products?|search|searching|sell|sold|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|uom|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|ship|vessel|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contain)$/;
+  /^(cat[ae]l\w+|impa|codes?|numbers?|no|items?|products?|search|searching|sell|sold|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|uom|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|ship|vessel|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contain|part|ran|run|running|cook|bosun|chief|captain)$/;
 const MAX_BARE_QUERY_WORDS = 6;
 
 /** Keeps the user's own spelling of sizes, which the catalogue's search parses. */
@@ -29,17 +29,6 @@ function listSearchWords(rawText) {
     .filter((word, index, words) => !isFrame(word) || (word === 'm' && /\d$/.test(words[index - 1] ?? '')));
 }
 
-const GENERAL_GOODS =
-  /^(provisions?|spares?|parts?|food|gear|equipment|deck|engine|room|cabin|galley|bonded|container|tankers?|bulk|gas|carriers?|tugs?)$/;
-
-/** Whether `words` name goods, in general or as the name of a catalogue item does. */
-export async function areGoods(actor, words) {
-  const keywords = words.filter((word) => !GENERAL_GOODS.test(word));
-  if (keywords.length === 0) return true;
-  const { rows } = await runLookup(actor, 'catalogue', { keywords });
-  return rows.some(({ title }) => stemWords(keywords).every((stem) => stemText(title.split(',')[0]).includes(stem)));
-}
-
 export const findItemCode = ({ rawText }) => normaliseItemCode(ITEM_CODE.exec(rawText)?.[0] ?? '');
 
 export const mentionsCatalogue = ({ text }) => EXPLICIT_SEARCH.test(text);
@@ -49,16 +38,17 @@ export async function answerFromCatalogue(actor, question) {
   const code = findItemCode(question);
   const keywords = code ? [code] : listSearchWords(question.rawText);
   if (keywords.length === 0) return question.text.includes('catalogue') ? runLookup(actor, 'catalogue', {}) : null;
-  const isExplicit = Boolean(code) || mentionsCatalogue(question);
+  const isExplicit = Boolean(code) || (mentionsCatalogue(question) && !asksForGuidance(question));
   const isBareQuery =
     keywords.length <= MAX_BARE_QUERY_WORDS && keywords.length >= question.rawText.trim().split(/\s+/).length - 1;
-  const hasCue = IMPLICIT_SEARCH.test(question.text);
-  const isImplicit = (isBareQuery || hasCue) && !OTHER_SUBJECT.test(question.text) && !asksForDefinition(question);
+  const hasCue = IMPLICIT_SEARCH.test(question.text) || mentionsCatalogue(question);
+  const hasOtherSubject = OTHER_SUBJECT.test(question.text) || asksForDefinition(question) || asksWhatTermIs(question);
+  const isImplicit = (isBareQuery || hasCue) && !hasOtherSubject;
   if (!isExplicit && !isImplicit) return null;
 
   const answer = await runLookup(actor, 'catalogue', { keywords });
   if (isExplicit) return answer;
-  const isNamedItem = answer.rows?.some(({ title }) =>
+  const hasNamedItem = answer.rows?.some(({ title }) =>
     keywords.flatMap(stemText).some((stem) => stemText(title).includes(stem)),
   );
   // A size that is not made, or a capitalised maker's name, may go unmatched.
@@ -66,5 +56,5 @@ export async function answerFromCatalogue(actor, question) {
   const isFullMatch = answer.unmatchedWords.every(
     (word) => /\d/.test(word) || optionalWords.map(normaliseText).includes(normaliseText(word)),
   );
-  return isNamedItem && isFullMatch && optionalWords.length < keywords.length ? answer : null;
+  return hasNamedItem && isFullMatch && optionalWords.length < keywords.length ? answer : null;
 }

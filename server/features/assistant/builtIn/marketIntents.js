@@ -3,13 +3,12 @@ import { COMPARISON_WORDS, LOST, NO_QUOTE, OUTCOME_INTENT, TO_QUOTE, WON } from 
 
 const SHIPMENT_INTENT = {
   lookup: 'shipments',
-  mayNameGoods: true,
   states: {
-    late: 'late|overdue|delayed|behind(?: schedule)?',
+    late: 'late|overdue|delayed|behind(?: schedule)?|past (?:the |their )?eta',
     disputed: 'disputed?',
     cancelled: 'cancelled',
     booked: '(?:not(?: yet| been)*|waiting (?:for|to be)|awaiting|to) (?:pick(?:ed)? ?up|collect\\w*)',
-    to_close: '(?:to|not(?: yet| been)*|can i|needs?) clos\\w+',
+    to_close: '(?:to(?: be)?|not(?: yet| been)*|can i|needs?) clos\\w+',
     under_way:
       'under ?way|on (?:the|its|their) way|open|active|ongoing|running|moving|live|in progress|pending|not(?: yet| been)* (?:delivered|arrived)|arriving|arrives|due|next',
     all: 'all|in total',
@@ -37,7 +36,7 @@ const CHARTER_WORDS =
   'charter\\w*|laycans?|rate|hire|vessel|cargo|owner|load|loading|discharge|port|terms|dwt|size|per day|per tonne|daily|voyage';
 
 export const MARKET_INTENTS = [
-  { ...SHIPMENT_INTENT, subject: 'shipment|SHP|consignments?|in transit' },
+  { ...SHIPMENT_INTENT, subject: 'shipment|SHP|consignments?|in transit|(?:last|latest) milestone' },
   {
     ...SHIPMENT_INTENT,
     audiences: ['office'],
@@ -87,7 +86,7 @@ export const MARKET_INTENTS = [
     },
     generalStates: { completed: 'completed|finished', cancelled: 'cancelled' },
     details: 'terms',
-    accepts: `${CHARTER_WORDS}|agreed?|pay\\w*|starts?|total|value|worth`,
+    accepts: `${CHARTER_WORDS}|agreed?|confirmed|pay\\w*|starts?|total|value|worth`,
   },
   {
     lookup: 'charterRequests',
@@ -103,13 +102,13 @@ export const MARKET_INTENTS = [
     lookup: 'charterOffers',
     omitsPeriod: 'expir\\w+|valid',
     audiences: ['owner'],
-    subject: 'charter offer|(?:my|our) offer|(?:we|i) offer\\w*|offer(?= on| for| VESSEL| have| did)|VESSEL offer',
+    subject:
+      'charter offer|(?:my|our) offer|(?:we|i) offer\\w*|offer(?= on| for| accepted| VESSEL| have| did)|VESSEL offer',
     generalStates: { open: 'open|pending|live|outstanding' },
     accepts: `${CHARTER_WORDS}|${WON}|${LOST}|offer|take|taken|made|sent|declined|fixed|expir\\w+|valid|answer\\w*|open`,
   },
   {
     lookup: 'charterListings',
-    mayNameGoods: true,
     audiences: ['charterer'],
     subject:
       'listing|listed|vessel|SIZE|tonnage|available|open(?= in| at| near)|market|(?=tankers?|bulk carriers?|bulkers?)',

@@ -9,12 +9,12 @@
 // accepts        Other words that the look-up's answer covers. Content words that remain become `filters.keywords`.
 // priority       Decides between intents that leave equally many keywords.
 // needsKeyword, ignoresPeriod, ignoresNames  Skip the intent without a keyword, or with a filter that it cannot apply.
-// mayNameGoods   A keyword that names goods need not match a record.
 // omitsPeriod    With these words a period is not a filter, since the rows show the day asked about.
 // omitsVessel    A named vessel is not a filter.
-import { compileWords, listContentWords, splitWords } from '../language/words.js';
+import { compileWords, isGeneralWord, listContentWords, splitWords } from '../language/words.js';
 import { ACCOUNT_INTENTS } from './accountIntents.js';
 import { MARKET_INTENTS } from './marketIntents.js';
+import { asksAboutOwnRecords } from './questionForms.js';
 import { SUPPLY_INTENTS } from './supplyIntents.js';
 
 const INTENTS = [...SUPPLY_INTENTS, ...MARKET_INTENTS, ...ACCOUNT_INTENTS];
@@ -59,7 +59,8 @@ function listKeywords(text, intent) {
       [...text.matchAll(PATTERNS.get(source))].flatMap(([, phrase]) => splitWords(phrase)),
     ),
   );
-  return listContentWords(text).filter((word) => !explainedWords.has(word));
+  const keywords = listContentWords(text).filter((word) => !explainedWords.has(word));
+  return asksAboutOwnRecords({ text }) ? keywords.filter((word) => !isGeneralWord(word)) : keywords;
 }
 
 function buildFilters({ text, filters }, intent) {

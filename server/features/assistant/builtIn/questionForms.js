@@ -15,7 +15,7 @@ const PROCEDURE = compileWords(
   `(?<!\\b(?:which|what) (?:\\w+ ){0,2})(?:can|could|may|must) ${PARTY}(?! (?:see|get|have) (?:a list|my open|my latest))`,
   '(?:is it|it is) (?:possible|ok|okay|allowed|safe|mandatory|necessary)|is there a (?:way|maximum)|allowed to|able to|possible|normal$|any way to|how (?:he|she|they)',
   '(?<!\\b(?:which|what|who|when)\\b.*)(?:do|does) (?:i|we) (?:need|have to|lose|get|earn)(?! to (?:sign|confirm|quote|do|pay|deliver|invoice|approve) (?:for )?any)|what do (?:i|we) (?:get|earn) for|what should i (?:change|put|enter|write)',
-  'what (?:happens|if|now)|what (?:do|should|can|shall) (?:i|we) do(?! PERIOD| first| with (?:my|our) points)|what to do',
+  'what (?:happens|if|now)|what (?:do|should|can|shall) (?:i|we) do(?! PERIOD| first| with (?:my|our) points)|what to do|(?:my|our) options',
   'can not|(?:will|does|do) not (?:let|work|accept|allow|send)',
   '^(?:i |we )?(?:want|need|would like|like|have) to(?! know| see)|what i do',
   'who (?:can|may|has to|must|should|needs to|is supposed to) (?!supply|deliver|serve|pay us)\\w+|who (?:signs|sees|decides|closes|approves|marks)|steps|difference between|means?',
@@ -41,7 +41,9 @@ const ADVICE = compileWords(
 );
 
 export const asksAboutRecordState = ({ text }) =>
-  /^(?:did|has|have (?:i|we|the|my|our)|was|were|anything|which of (?:my|our))\b/.test(text);
+  /^(?:did|has|who (?:has|did)|have (?:i|we|the|my|our)|was|were|(?:is |are )?any(?:thing)?|show|list (?:my|our|all)|which of (?:my|our))\b/.test(
+    text,
+  );
 
 export const asksForFacts = ({ text }) => FACTUAL.test(text);
 
@@ -57,6 +59,12 @@ export const asksAboutOwnRecords = (question) =>
   /^(?:where|when|which|any|anything|did|has|have|show|list|status|is the|are the)\b/.test(question.text);
 
 export const asksForDefinition = ({ text }) => DEFINITION.test(text);
+
+/** "How do I nominate an agent?" A definition does not say how, except how to calculate something. */
+export const asksHowTo = ({ text }) => /\bhow (?:to|(?:do |can |should )?(?:i|we))\b(?! calculate)/.test(text);
+
+/** "What is a debit note?", or "What does a surveyor do?" */
+export const asksWhatTermIs = ({ text }) => /^what (?:is an?(?: \w+){1,3}|does an?(?: \w+){1,3} do)$/.test(text);
 
 /** "How do I cancel an order?", or "When does a quote expire?" */
 export const asksForGuidance = (question) =>
@@ -84,7 +92,8 @@ export const generaliseText = ({ text, otherCompanies }) =>
     placeholder === 'COMPANY' ? otherCompanies[0].roles[0] : (PLACEHOLDER_NOUNS[placeholder] ?? ''),
   );
 
-/** The part that asks, without the story before it or the purpose after it: "truck is here, [where do i sign] for the paint". */
-export const findMainClause = (text) =>
-  /\b(?:how|where|what|can|could|is there|do (?:i|we))\b.*?(?= (?:for|because|so|but|since)\b|$)/.exec(text)?.[0] ??
-  text;
+const MAIN_CLAUSE = /\b(?:how|where|what|can|could|is there|do (?:i|we))\b.*?(?= (?:for|because|so|but|since)\b|$)/;
+const CIRCUMSTANCE = new RegExp(`\\b(?:in|at|on|after|before|during) (?:the|my|our) (?!${RECORD})\\w+`, 'g');
+
+/** The part that asks, without story, place, time or purpose: "truck is here, [where do i sign] on the quay for the paint". */
+export const findMainClause = (text) => (MAIN_CLAUSE.exec(text)?.[0] ?? text).replace(CIRCUMSTANCE, '');

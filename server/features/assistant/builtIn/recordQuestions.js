@@ -1,20 +1,18 @@
-import { GENERAL_WORDS } from '../language/wordLists.js';
-import { stemWords } from '../language/words.js';
 import { runLookup } from '../lookups/index.js';
-import { areGoods } from './catalogueQuestions.js';
 import { matchIntents } from './matchIntents.js';
 import { asksAboutOwnRecords } from './questionForms.js';
 
 const MAX_LOOKUPS_TRIED = 3;
 const MAX_KEYWORDS = 4;
-const NEGATIONS = ['not', 'no', 'never', 'without', 'except'];
-const GENERAL_STEMS = new Set(stemWords([...GENERAL_WORDS]));
+// These change what is asked, so a look-up that leaves one over does not apply.
+const UNSUPPORTED_KEYWORDS = ['not', 'no', 'never', 'without', 'except', 'change', 'delete', 'wrong'];
+const STORE_CATEGORY = /^(provisions?|food|spares?|deck|engine|room|cabin|galley|bonded)$/;
 
 const listCandidates = ({ question, audiences }) =>
   matchIntents(question, audiences)
     .filter(
       ({ filters: { keywords } }) =>
-        keywords.length <= MAX_KEYWORDS && !keywords.some((word) => NEGATIONS.includes(word)),
+        keywords.length <= MAX_KEYWORDS && !keywords.some((word) => UNSUPPORTED_KEYWORDS.includes(word)),
     )
     .slice(0, MAX_LOOKUPS_TRIED);
 
@@ -25,8 +23,16 @@ async function runIntent({ actor, question: { previousPeriod } }, { lookup }, fi
   return { ...answer, text: `${previous.text}\n\n${answer.text}` };
 }
 
+/** Orders rarely name their category of stores, so an unmatched one is reported and the orders are still listed. */
+async function lookUpOrdersWithoutCategory(context, [{ intent, filters } = {}]) {
+  const keywords = intent?.lookup === 'orders' && asksAboutOwnRecords(context.question) ? filters.keywords : [];
+  if (keywords.length === 0 || !keywords.every((word) => STORE_CATEGORY.test(word))) return null;
+  const answer = await runIntent(context, intent, { ...filters, keywords: [] });
+  return answer.rows ? { ...answer, text: `No order mentions “${keywords.join(' ')}”. ${answer.text}` } : answer;
+}
+
 /** The first look-up that uses every word of the question, preferring one that finds something. */
-export async function lookUpExactly(context) {
+export async function lookUpRecords(context) {
   const candidates = listCandidates(context);
   let emptyAnswer = null;
   for (const { intent, filters } of candidates) {
@@ -37,23 +43,5 @@ export async function lookUpExactly(context) {
     if (answer.rows?.length !== 0 && answer.source !== 'rules') return answer;
     emptyAnswer ??= answer;
   }
-  return emptyAnswer;
-}
-
-/** The best look-up without its unmatched words, if those are only general words and names of goods. */
-export async function lookUpApproximately(context) {
-  const { actor, question } = context;
-  const [{ intent, filters } = {}] = listCandidates(context);
-  if (!intent || !asksAboutOwnRecords(question)) return null;
-  const keywords = filters.keywords.filter((word) => !GENERAL_STEMS.has(stemWords([word])[0]));
-  const answer = await runIntent(context, intent, { ...filters, keywords });
-  const goods = answer.unmatchedWords;
-  if (goods.length === 0) return answer;
-  if (!intent.mayNameGoods || !(await areGoods(actor, goods))) return null;
-
-  const wider = await runIntent(context, intent, {
-    ...filters,
-    keywords: keywords.filter((word) => !goods.includes(word)),
-  });
-  return wider.rows ? { ...wider, text: `Nothing here mentions “${goods.join(' ')}”. ${wider.text}` } : wider;
+  return emptyAnswer ?? lookUpOrdersWithoutCategory(context, candidates);
 }

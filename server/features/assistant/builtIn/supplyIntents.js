@@ -3,9 +3,9 @@
 const NOT_YET = '(?:not|never)(?: yet| been| i| we| fully)*';
 const STILL_TO =
   '(?:(?:need|needs|have|has|got|left|still|ready|waiting|yet) )?(?:to|must i|should i|can i|can we)(?: be)?';
-const WAITING_FOR = '(?:waiting (?:for|on)|awaiting|pending|needs?|needing)(?: my| our| a| an)?';
+const WAITING_FOR = '(?:waiting(?: for| on)?|awaiting|pending|needs?|needing)(?: my| our| a| an)?';
 export const NO_QUOTE = `(?:no|without(?: a| any)?|${NOT_YET}(?: got| received| had| have)?(?: a| any)?|(?:waiting (?:for|on)|awaiting|needs?|needing)(?: a| an)?|zero) (?:quote|quoted|answer\\w*|repl\\w+|respon\\w+|offer|priced?)|unquoted|unanswered|(?:nobody|no one)(?: has)? (?:quoted|answered)`;
-export const TO_QUOTE = `${NO_QUOTE}|(?:waiting (?:for|on)|awaiting|needs?|needing) (?:my|our) (?:quote|answer|reply|response|price|offer)|${STILL_TO} (?:quoted?|priced?|answer\\w*|respond)|new|waiting for (?:me|us)`;
+export const TO_QUOTE = `(?<!quote .*)(?:${NO_QUOTE})|(?:waiting (?:for|on)|awaiting|needs?|needing) (?:my|our) (?:quote|answer|reply|response|price|offer)|${STILL_TO} (?:quoted?|priced?|answer\\w*|respond)|new|waiting for (?:me|us)`;
 export const WON = 'won|win|wins|accept(?:ed)?|awarded|successful';
 export const LOST = 'lost|lose|rejected|unsuccessful';
 export const COMPARISON_WORDS =
@@ -21,7 +21,6 @@ export const OUTCOME_INTENT = {
 
 const ORDER_INTENT = {
   lookup: 'orders',
-  mayNameGoods: true,
   states: {
     at_risk:
       'risk|miss(?:es|ed)?|(?:not )?(?:make it|(?:in|on) time)|before (?:we|she|it|VESSEL|the vessel|our|the) ?(?:sails?|leaves?|departs?|etd|departure)|before (?:sailing|departure|etd)',
@@ -46,7 +45,7 @@ const ORDER_INTENT = {
   details:
     'line|item|contain\\w*|contents?|missing|berth|agent|eta|etd|sails?|invoiced|what is coming|quantity|what is in|what is on|what did (?:we|i) order|pay|paid|unit',
   accepts:
-    'order\\w*|deliver\\w*|arriv\\w+|confirm\\w*|dispatch\\w*|shipped|received?|comes?|came|supplier|supplying|supplies|supplied|bringing|buyer|office|vessel|port|call|eta|etd|track|total|value|worth|amount|cost|price|stores|goods|on ?board|aboard|won|sign|signed|invoiced|fully|reference|left|sails?|sailing|danger|buy',
+    'order\\w*|deliver\\w*|arriv\\w+|confirm\\w*|dispatch\\w*|shipped|received?|comes?|came|supplier|supplying|supplies|supplied|bringing|buyer|office|vessel|port|call|eta|etd|track|total|value|worth|amount|cost|price|stores|goods|on ?board|aboard|won|win|sign|signed|invoiced|fully|reference|left|sails?|sailing|danger|buy',
 };
 
 const INVOICE_INTENT = {
@@ -70,29 +69,28 @@ export const SUPPLY_INTENTS = [
   {
     lookup: 'today',
     subject:
-      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us)|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|i chase|i (?:must|should|need to|have to) do|do anything|(?:changed|happened|new) (?:since|PERIOD$)|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry)|briefing|rundown|act on',
+      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us|(?:my|our) (?:decision|action|answer|reply))|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|i chase|i (?:must|should|need to|have to) do|do anything|(?:changed|happened|new) (?:since|PERIOD$)|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry|be worried)|everything (?:on track|ok)|briefing|rundown|act on',
     accepts: 'morning|first|important|action|day|most|outstanding',
     ignoresNames: true,
   },
   {
     lookup: 'overdue',
     subject: 'overdue|late|behind|anything delayed',
-    accepts: 'running|pay\\w*|delivery|schedule|supplier|buyer|(?<=for our |for my |for the )vessel',
+    accepts: 'running|pay\\w*|total|amount|schedule|supplier|buyer|(?<=for our |for my |for the )vessel',
     ignoresNames: true,
   },
   INVOICE_INTENT,
   {
     ...ORDER_INTENT,
     subject:
-      'order|PO|ordered|bought|delivery|deliver(?:ed|ing)?|stores|supplies|goods|at risk|miss|to sign|unsigned|undelivered|unconfirmed|uninvoiced|to invoice|to confirm|not(?: yet| been| i| we)* (?:invoiced|billed|signed|confirmed)|(?:open|outstanding|pending)(?= for VESSEL)|(?:last )?(?:pay|paid) for|last price|(?:last|did we|did i) buy',
+      'order|PO|ordered|bought|delivery|deliver(?:ed|ing)?|stores|supplies|goods|at risk|miss|to sign|unsigned|undelivered|unconfirmed|uninvoiced|to invoice|needs? invoicing|to confirm|confirmation$|(?<=did the vessel )sign|did (?:we|i) receive(?= last| PERIOD)|not(?: yet| been| i| we)* (?:invoiced|billed|signed|confirmed)|(?:open|outstanding|pending)(?= for VESSEL)|(?:last )?(?:pay|paid) for|last price|(?:last|did we|did i) buy',
   },
   {
     lookup: 'requests',
     omitsPeriod: 'expir\\w+|due|clos(?:e|es|ing)|required|deadline',
-    mayNameGoods: true,
     audiences: ['owner', 'crew'],
     subject:
-      'request|RFQ|draft|(?:my|our) list|from (?:the|our) (?:vessel|crew)$|approval$|to approve|(?:supplier|who|anyone)(?: \\w+){0,3} (?:replied|responded|declined|opened)',
+      'request|requested|RFQ|draft|(?:my|our) list|from (?:the|our) (?:vessel|crew)$|approval$|to approve|(?:supplier|who|anyone)(?: \\w+){0,3} (?:replied|responded|answered|declined|opened)|(?:repl\\w+|answers?|responses?) from (?:the )?(?:supplier|office)|unsent lists?',
     states: {
       from_ship: `from (?:the |our |my )?(?:vessel|crew)|(?:${WAITING_FOR}|${STILL_TO}) approv\\w+|handed over|with the office|crew(?: have| has)? sen[dt]|crew`,
       draft: `draft|unsent|${NOT_YET} sent|unfinished`,
@@ -104,12 +102,11 @@ export const SUPPLY_INTENTS = [
     },
     details: 'line|item|opened|seen|viewed|declined?|invited?|who|supplier|what is in|what is on|responded|replied',
     accepts:
-      'sent|send|office|approved?|order\\w*|required|due|deadline|port|vessel|quote|quoted|stores|made|raised|list|saw|read|submitted|received?|processed|go',
+      'sent|send|office|approved?|order\\w*|required|due|deadline|clos(?:es|ing)|soonest|port|vessel|quote|quoted|stores|made|raised|list|saw|read|submitted|received?|processed|go',
   },
   {
     lookup: 'quotes',
     omitsPeriod: 'PERIOD',
-    mayNameGoods: true,
     audiences: ['owner', 'crew'],
     subject:
       'quote|quoted|cheap\\w*|basket|splitting|expiring|lowest|best (?:price|offer|deal)|price (?:back|yet|in yet|come in|so far|(?:did|have) (?:i|we))|(?:sent|gave|given|got|received|any|compare|compare the)(?: us| me)? price|lead time|(?:fastest|quickest)',
@@ -120,9 +117,8 @@ export const SUPPLY_INTENTS = [
   {
     lookup: 'inbox',
     unless: '(?:did|have) (?:i|we) (?:sen[dt]|quoted?) PERIOD',
-    mayNameGoods: true,
     audiences: ['supplier'],
-    subject: 'request|RFQ|unquoted|expir\\w+|inbox|quote|quoted|won|win|lost|invited|invitations?',
+    subject: 'request|RFQ|unquoted|expir\\w+|inbox|quote|quoted|won|win|lost|lose|invited|invitations?',
     states: {
       new: TO_QUOTE,
       invited: 'invited?|invitations?',
@@ -132,7 +128,8 @@ export const SUPPLY_INTENTS = [
     generalStates: {
       won: WON,
       lost: LOST,
-      quoted: '(?:my|our)(?: \\w+)? quote|quoted|expir\\w+|undecided|quote(?!.* (?:by|deadline|due))',
+      quoted:
+        '(?:my|our)(?: \\w+)? quote|quote .*(?:unanswered|no (?:answer|reply))|quoted|expir\\w+|undecided|quote(?!.* (?:by|deadline|due))',
     },
     details: 'line|item|what is in|what is on|asking for|asked for',
     accepts: `${WON}|${LOST}|expir\\w+|open|pending|due|deadlines?|clos(?:e|es|ing)|buyer|owner|vessel|port|sent|send|came|come|received?|valid|until|total|price|required|answer|decision|reply|response|outstanding|live|supply|stores|soonest|offer`,
@@ -140,7 +137,7 @@ export const SUPPLY_INTENTS = [
   {
     lookup: 'spend',
     audiences: ['owner', 'crew'],
-    subject: 'spen[dt]\\w*|expenses?|expenditure|costs? us|costs? (?:the )?most|(?:has|did) VESSEL cost',
+    subject: 'spen[dt]\\w*|expenses?|expenditure|costs? us|cost(?:s|ing)? (?:the )?most|(?:has|did) VESSEL cost',
     accepts:
       'total|money|vessel|fleet|stores|supplies|most|least|per|section|categor\\w+|breakdown|whole|across|overall|order|highest|biggest',
     ignoresPeriod: true,
@@ -150,7 +147,7 @@ export const SUPPLY_INTENTS = [
     lookup: 'orderTotals',
     audiences: ['owner', 'crew', 'supplier'],
     subject:
-      'spen[dt]\\w*|expenses?|expenditure|costs? us|costs? (?:the )?most|(?:has|did) VESSEL cost|sales|revenue|turnover|sold|(?:did|do) (?:we|i) sell|(?:top(?: \\w+)?|biggest|main|largest) (?:supplier|buyer)|much business|best buyer|(?:use|buy from|order from)(?: the)? most|total (?:order )?value|(?:most|much) of (?:our|my) (?:money|business)|(?:buys|order)(?: the)? most|most (?:business|order)|(?:our|my) money go',
+      'spen[dt]\\w*|expenses?|expenditure|purchases|costs? us|cost(?:s|ing)? (?:the )?most|(?:has|did) VESSEL cost|sales|revenue|turnover|sold|(?:did|do) (?:we|i) sell|(?:top(?: \\w+)?|biggest|main|largest) (?:supplier|buyer)|much business|best buyer|(?:use|buy from|order from)(?: the)? most|total (?:order )?value|(?:most|much) of (?:our|my) (?:money|business)|(?:buys|order)(?: the)? most|most (?:business|order)|(?:our|my) money go',
     accepts:
       'total|money|vessel|fleet|stores|supplies|supplier|buyer|most|per|breakdown|whole|across|overall|order|won',
     priority: 1,

@@ -1,25 +1,39 @@
-import { GENERAL_WORDS, HELP_SYNONYM_GROUPS } from '../language/wordLists.js';
-import { extractTerms, stemWords } from '../language/words.js';
+import { HELP_SYNONYM_GROUPS } from '../language/wordLists.js';
+import { extractTerms, GENERAL_TERMS, normaliseText, replaceHelpPhrases } from '../language/words.js';
 import { ARTICLES } from './articles.js';
 
 const BODY_MATCH_FACTOR = 0.7;
-const TITLE_FACTOR = 1.05;
-const OTHER_AUDIENCE_FACTOR = 0.55;
 const CONTEXT_FACTOR = 0.3;
 const UNKNOWN_TERM_WEIGHT = 3.5;
 const UNCOVERED_GENERAL_TERM_WEIGHT = 0.9;
 const MAX_GENERAL_TERM_WEIGHT = 1.6;
 const MIN_RECORD_TERM_WEIGHT = 2.1;
-const MISSING_ACTION_FACTOR = 0.6;
-const ACTION_TERMS = extractTerms('change delete cancel withdraw');
+const ACTION_TERMS = extractTerms('change delete cancel withdraw decline copy undo export');
 const RECORD_TERMS = new Set(extractTerms('request quote order invoice shipment vessel offer delivery'));
-const GENERAL_TERMS = new Set(stemWords([...GENERAL_WORDS]));
+
+// Fitted by multinomial logistic regression on about 580 model-labelled questions, so scores differ by log-odds.
+const FEATURE_WEIGHTS = {
+  coverage: 6.5,
+  coveredWeight: 0.15,
+  phrasingScore: 0.8,
+  repetition: 0.2,
+  breadth: -0.45,
+  isForOthers: -5,
+  missesAction: -3.5,
+  // Set by hand, so that "How do I …?" with an article's title gets that article.
+  equalsTitle: 3,
+};
+const MIN_CONFIDENT_SCORE = 7.6;
+const MIN_CONFIDENT_MARGIN = 1.1;
+const MIN_CONFIDENT_COVERAGE = 0.61;
 
 const CANONICAL_TERMS = new Map(
   HELP_SYNONYM_GROUPS.map(extractTerms).flatMap((terms) => terms.map((term) => [term, terms[0]])),
 );
 
-const extractHelpTerms = (text) => [...new Set(extractTerms(text).map((term) => CANONICAL_TERMS.get(term) ?? term))];
+const extractHelpTerms = (text) => [
+  ...new Set(extractTerms(replaceHelpPhrases(normaliseText(text))).map((term) => CANONICAL_TERMS.get(term) ?? term)),
+];
 
 const ENTRIES = ARTICLES.map((article) => {
   const phrasings = article.phrasings.map(extractHelpTerms).filter((terms) => terms.length > 0);
@@ -46,76 +60,66 @@ function getWeight(term) {
   return GENERAL_TERMS.has(term) ? Math.min(weight, MAX_GENERAL_TERM_WEIGHT) : weight;
 }
 
-const sumWeights = (terms) => terms.reduce((total, term) => total + getWeight(term), 0);
+const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-function findBestPhrasing(phrasings, queryTerms) {
-  const matches = phrasings.map((terms, index) => {
-    const matchedTerms = terms.filter((term) => queryTerms.includes(term));
-    const recall = sumWeights(matchedTerms) / sumWeights(terms);
-    const keyWeight = Math.max(...terms.map(getWeight));
-    return {
-      recall,
-      isRecordTermOnly: terms.every((term) => RECORD_TERMS.has(term)),
-      hasKeyTerm: matchedTerms.some((term) => getWeight(term) === keyWeight),
-      termCount: matchedTerms.length,
-      score: sumWeights(matchedTerms) * recall ** 2 * (index === 0 ? TITLE_FACTOR : 1),
-    };
-  });
-  return matches.reduce((best, match) => (match.score > best.score ? match : best));
+const sumWeights = (terms) => sumNumbers(terms.map(getWeight));
+
+/** The weight of the phrasing's terms that the query has, lowered steeply for those that it lacks. */
+function scorePhrasing(terms, queryTerms) {
+  const matchedWeight = sumWeights(terms.filter((term) => queryTerms.includes(term)));
+  return matchedWeight * (matchedWeight / sumWeights(terms)) ** 2;
 }
 
-/** The more of a phrasing the query contains, the less of the query the article needs to cover. */
-function isConfidentMatch({ recall, termCount, hasKeyTerm, isRecordTermOnly }, coverage) {
-  if (recall === 1 && termCount === 1) return coverage >= (isRecordTermOnly ? 0.9 : 0.7);
-  if (recall === 1) return coverage >= 0.5;
-  return termCount > 1 && recall >= (hasKeyTerm ? 0.55 : 0.62) && coverage >= 0.72;
-}
+const getUncoveredWeight = (term, contextTerms) =>
+  (GENERAL_TERMS.has(term) ? UNCOVERED_GENERAL_TERM_WEIGHT : getWeight(term)) *
+  (contextTerms.includes(term) ? CONTEXT_FACTOR : 1);
 
-function scoreEntry({ article, phrasings, headTerms, bodyTerms }, { queryTerms, contextTerms }, audiences) {
+function extractFeatures({ article, phrasings, headTerms, bodyTerms }, { queryTerms, contextTerms }, audiences) {
   const inHead = queryTerms.filter((term) => headTerms.has(term));
-  const inBodyOnly = queryTerms.filter(
-    (term) => !headTerms.has(term) && bodyTerms.has(term) && !GENERAL_TERMS.has(term),
-  );
+  const notInHead = queryTerms.filter((term) => !headTerms.has(term));
+  const inBodyOnly = notInHead.filter((term) => bodyTerms.has(term) && !GENERAL_TERMS.has(term));
+  const uncovered = notInHead.filter((term) => !bodyTerms.has(term));
   const coveredWeight = sumWeights(inHead) + BODY_MATCH_FACTOR * sumWeights(inBodyOnly);
-  const uncoveredWeight = queryTerms
-    .filter((term) => !headTerms.has(term) && !bodyTerms.has(term))
-    .map(
-      (term) =>
-        (GENERAL_TERMS.has(term) ? UNCOVERED_GENERAL_TERM_WEIGHT : getWeight(term)) *
-        (contextTerms.includes(term) ? CONTEXT_FACTOR : 1),
-    )
-    .reduce((total, weight) => total + weight, 0);
-  const coverage = coveredWeight / (coveredWeight + uncoveredWeight);
-  const phrasing = findBestPhrasing(phrasings, queryTerms);
-  const missesAction = ACTION_TERMS.some(
-    (term) => queryTerms.includes(term) && !contextTerms.includes(term) && !headTerms.has(term),
-  );
-  const isForUser = article.audiences.some((audience) => audiences.includes(audience));
+  const uncoveredWeight = sumNumbers(uncovered.map((term) => getUncoveredWeight(term, contextTerms)));
+  const [titleTerms] = phrasings;
+  const countPhrasings = (term) => phrasings.filter((terms) => terms.includes(term)).length;
   return {
-    article,
-    isForUser,
-    coverage,
-    score:
-      (coveredWeight + phrasing.score) *
-      (isForUser ? 1 : OTHER_AUDIENCE_FACTOR) *
-      (missesAction ? MISSING_ACTION_FACTOR : 1),
-    subjectTerms: inHead.filter((term) => !GENERAL_TERMS.has(term)),
-    hasWholePhrasing: phrasing.recall === 1,
-    isConfident: isConfidentMatch(phrasing, coverage) && (isForUser || (phrasing.recall === 1 && coverage >= 0.75)),
+    coverage: coveredWeight / (coveredWeight + uncoveredWeight),
+    coveredWeight,
+    phrasingScore: Math.max(...phrasings.map((terms) => scorePhrasing(terms, queryTerms))),
+    // A term in many of an article's phrasings is its subject.
+    repetition: sumNumbers(inHead.map((term) => getWeight(term) * Math.log(countPhrasings(term)))),
+    // An article with many terms covers a query by chance more often.
+    breadth: Math.log(headTerms.size),
+    equalsTitle: titleTerms.length === queryTerms.length && titleTerms.every((term) => queryTerms.includes(term)),
+    isForOthers: !article.audiences.some((audience) => audiences.includes(audience)),
+    missesAction: notInHead.some((term) => ACTION_TERMS.includes(term) && !contextTerms.includes(term)),
   };
 }
 
+const scoreFeatures = (features) =>
+  sumNumbers(Object.entries(FEATURE_WEIGHTS).map(([name, weight]) => weight * Number(features[name])));
+
 /**
- * Articles that share terms with `query`, best first, as `scoreEntry` describes them.
+ * Articles that share terms with `query`, best first, as `{article, isForUser, coverage, score}`.
  * Terms outside `mainClause` are context, which an article need not cover.
  */
 export function searchArticles(query, audiences, mainClause = query) {
   const queryTerms = extractHelpTerms(query).filter((term) => !/^\d/.test(term));
   const mainTerms = extractHelpTerms(mainClause);
   const contextTerms = mainTerms.length > 0 ? queryTerms.filter((term) => !mainTerms.includes(term)) : [];
-  return ENTRIES.map((entry) => scoreEntry(entry, { queryTerms, contextTerms }, audiences))
-    .filter(({ score }) => score > 0)
-    .sort((first, second) => second.score - first.score);
+  const matches = ENTRIES.map((entry) => {
+    const features = extractFeatures(entry, { queryTerms, contextTerms }, audiences);
+    const { coverage, isForOthers } = features;
+    return { article: entry.article, isForUser: !isForOthers, coverage, score: scoreFeatures(features) };
+  });
+  return matches.filter(({ coverage }) => coverage > 0).sort((first, second) => second.score - first.score);
+}
+
+/** The first of `searchArticles`' matches, if it is strong and well ahead of the second. Otherwise null. */
+export function selectConfidentMatch([best, runnerUp]) {
+  if (!best || best.score < MIN_CONFIDENT_SCORE || best.coverage < MIN_CONFIDENT_COVERAGE) return null;
+  return !runnerUp || best.score - runnerUp.score >= MIN_CONFIDENT_MARGIN ? best : null;
 }
 
 const AUDIENCE_NAMES = {

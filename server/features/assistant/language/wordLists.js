@@ -28,7 +28,7 @@ export const SYNONYMS = {
   crewchange: 'crew changes?(?! (?:to |the )?vessel)',
   company: 'companies|firm|organi[sz]ation',
   colleague:
-    'colleagues|co ?workers?|team ?mates?|employees?|users?|team members?|staff members?|purchaser|superintendent|sales ?(?:person|man|guy|rep)s?|assistant manager',
+    'colleagues|co ?workers?|team ?mates?|employees?|users?|team members?|staff members?|purchaser|superintendent|(?:sales|purchasing|procurement|ops|operations|accounts|office|assistant) ?(?:person|man|guy|rep|officer|manager|clerk|assistant|staff|lady)s?',
   crew: 'crew members?|captains?|masters?|(?:chief|2nd|second) (?:officer|engineer|eng|mate|cook)s?|chief|bosun|the cook|cook(?= also| have| to| can)|seafarers?',
   catalogue: 'catalogs?',
   banner: 'banners|ads?|adverts?|advertisements?|advertising',
@@ -40,18 +40,21 @@ export const SYNONYMS = {
   tax: 'vat|gst|taxes',
   password: 'pwd|passcode',
   offline:
-    '(?:no|without|without an?|lose|lost|lose the|bad|poor|not have) (?:internet|connection|signal|wifi|network|connectivity|coverage)(?: connection)?|(?:internet|link|connection|vsat|satellite|wifi) (?:is |goes |went )?(?:down|drops)|off line',
+    '(?:no|without|without an?|lose|lost|lose the|bad|poor|not have) (?:internet|connection|signal|wifi|network|connectivity|coverage)(?: connection)?|(?:internet|link|connection|vsat|satellite|wifi) (?:is |goes |went )?(?:down|drops|off)|off line',
   signin: 'sign(?:ing)? ?in(?! the box| for)|log(?:ging)? ?(?:in|on)|logins',
   signout: '(?:sign|log)(?:ging|ing)? ?out|log off',
   signup: 'sign(?:ed|ing|s)? ?up|registration',
-  change: 'edit(?:ed|ing)?|modif(?:y|ied)|amend(?:ed)?|updat(?:e|ing)(?! on)|alter|adjust',
+  change: 'edit(?:ed|ing)?|modif(?:y|ied)|amend(?:ed)?|updat(?:e|ed|ing)(?! on)|alter|adjust',
   'delete from': 'take (?:\\w+ ){0,2}off(?= (?:the|our|my) (?:schedule|fleet|list|account|request|draft))',
   delete: 'remov(?:e|ed|ing)|erase|get rid of|throw away|discard|scrap|take (?:her|it) (?:off|out)(?! the market)',
   minimum: 'min',
   maximum: 'max|limits?|at most',
   several: 'multiple|more than one',
   wrong: 'incorrect|mistakes?|typo',
-  cancelled: 'canceled',
+  cancelled: 'canceled|called off',
+  cancel: 'call(?: it)? off(?! the)|call off(?= the (?!schedule))',
+  'not sent': 'forgot to send|did not send|not yet sent',
+  valid: '(?<=(?:is|are|stays?|price|quote|offer) )good(?= for$| until| till)',
   'turn off': 'switch off|disable|mute',
   paid: 'payed',
   currency:
@@ -64,6 +67,7 @@ export const SYNONYMS = {
   'dangerous goods': '(?:hazardous|dangerous)(?: goods| cargo)?|hazmat|dg',
   onboarding: 'get(?:ting)? started|where (?:do i|to) (?:start|begin)',
   withdraw: '(?:take|pull)(?: it)? back|back out|pull out',
+  'withdraw $1': '(?:take|pull) ((?:the|my|our|an?) \\w+) back',
   partial: 'half|partly|partially',
   ocean: 'sea(?= freight| shipment)',
   tonne: 'tons?|tonnes',
@@ -86,22 +90,43 @@ export const STOP_WORDS = new Set(
 
 /** Everyday words that narrow a question a little but never set its subject. An answer need not account for them. */
 export const GENERAL_WORDS = new Set(
-  `able above across actual afternoon against ahead almost alone along always amount anymore apart appear apply arrange ask
+  `able above accidentally across actual afternoon against ahead allowed almost alone along always amount anymore apart appear apply arrange ask
   attempt automatically available away back bad basically become begin behind below best better between big bit boss box bring
   busy button case certain chance clear click come complete completely continue correct correctly couple course day dear decide
   different direct directly down during earlier early easier easily easy either end enough entire especially even evening
   exact example except exist existing expect explain extra fast faster feature few field figure fill final finish fine first
-  form forward friday friend full fully further general good great guess guy handle hard hear help hit hope hour idea
-  immediately inside interested job keep kept large later least leave left little long longer lot made main make manage
-  manually many matter maybe meant menu mess might minute monday month more morning most mostly near nearly never next nice
+  form forward fresh friday friend full fully further general good great guess guy handle hard hear help hit hope hour idea
+  immediately inside interested job keep kept large later least leave left little local long longer lot made main make manage
+  manually many matter maybe meant menu mess might minute monday month more morning most mostly near nearly next nice
   night nobody none normal normally nothing number off often old online option original other otherwise own page part particular past
   people per perhaps person place plan plus prefer present press pretty previous probably problem proceed process
   properly put question quite rather ready real reason recent regular rest result run same saturday screen second seem select
   separate separately several simple simply since single small somehow sometimes somewhere soon sort special specific start
   stay straight suddenly sunday suppose tab take taken tap team third though thursday till time today together told tomorrow took totally
   trouble trust tuesday turn twice two three four five six ten under understand unless until use used useful usual usually very
-  view wait wednesday week weekend went whole wish within wonder work worth wrote year`.split(/\s+/),
+  view wait wednesday week weekend went whole wish within wonder work worth wrote year yesterday`.split(/\s+/),
 );
+
+/** Replacements in the guides' index, for meanings that stemming or dropping stop words would lose. */
+export const HELP_PHRASES = {
+  reputation: 'ratings?',
+  competitor: '(?:who|anyone|anybody) else',
+  deadline: 'closing (?:date|day)|cut ?off date',
+  'payment failed': '(?:card|payment)(?: got| was| is)? (?:declined|refused|rejected|bounced)',
+  accept: 'go (?:ahead with|with|firm on)|proceed with',
+  'delete $1': 'kick ((?:\\w+ ){0,2})out',
+  substitute: 'something (?:else|similar)',
+  colleague: '(?<=(?:my|our) )(?:assistant|storekeeper|secretary|manager|boss(?= an? | needs))',
+  phone: 'mobile(?= n)',
+  undo: 'undone',
+  enable: '(?:turn|switch) on',
+  less: 'fewer',
+  'dry dock': 'drydock\\w*',
+  eta: 'arrival (?:date|time|day)',
+  change: '(?:raise|increase|lower|reduce|drop)(?= (?:my|our) (?:price|rate|offer|quote))',
+  unregistered: 'not (?:on|in|using) (?:here|hawser|the (?:app|platform|system))',
+  lading: 'bills? of lading|bl|bol',
+};
 
 /** In the guides' index, each word of a group stands for its first. */
 export const HELP_SYNONYM_GROUPS = [
@@ -132,4 +157,18 @@ export const HELP_SYNONYM_GROUPS = [
   'seen saw',
   'refused denied',
   'download print',
+  'email mail',
+  'overcharged overbilled',
+  'dispute escalate',
+  'specification spec',
+  'dispatch despatch',
+  'left resigned retired',
+  'advertise promote',
+  'flag reflag',
+  'item paint rope glove valve vegetable',
+  'supplier chandlery',
+  'exchange convert',
+  'invoice bill',
+  'change revise',
+  'undo reverse revert restore',
 ];

@@ -1,6 +1,6 @@
 import { stemmer } from 'stemmer';
 import { foldText } from '#domain/foldText.js';
-import { CONTRACTIONS, STOP_WORDS, SYNONYMS } from './wordLists.js';
+import { CONTRACTIONS, GENERAL_WORDS, HELP_PHRASES, STOP_WORDS, SYNONYMS } from './wordLists.js';
 
 /** A RegExp that matches any of `alternatives` (RegExp sources) as whole words. */
 export const compileWords = (...alternatives) => new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
@@ -32,9 +32,15 @@ export function normaliseText(text) {
 /** Replaces each synonym in normalised text with its canonical word. */
 export const replaceSynonyms = compileReplacer(SYNONYMS);
 
+export const replaceHelpPhrases = compileReplacer(HELP_PHRASES);
+
 export const listContentWords = (text) => splitWords(text).filter((word) => !STOP_WORDS.has(word));
 
 export const stemWords = (words) => words.map((word) => stemmer(word));
+
+export const GENERAL_TERMS = new Set(stemWords([...GENERAL_WORDS]));
+
+export const isGeneralWord = (word) => GENERAL_TERMS.has(stemmer(word));
 
 export const stemText = (text) => stemWords(splitWords(normaliseText(text)));
 
