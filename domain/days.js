@@ -3,7 +3,9 @@
 import dayjs from 'dayjs';
 
 const DAY_MS = 86_400_000;
+const MINUTE_MS = 60_000;
 const dayFormats = new Map();
+const latestDays = new Map();
 
 function dayFormat(timeZone) {
   const key = timeZone.toLowerCase();
@@ -24,10 +26,15 @@ export function isTimeZone(name) {
   }
 }
 
-/** The day that it is in `timeZone` at `instant`. */
+/** The day that it is in `timeZone` at `instant`. Formatting is slow, so each zone's latest minute is cached. */
 export function todayIn(timeZone, instant = new Date()) {
-  const [month, day, year] = dayFormat(timeZone).format(instant).match(/\d+/g);
-  return `${year}-${month}-${day}`;
+  const format = dayFormat(timeZone);
+  const minute = Math.floor(instant / MINUTE_MS);
+  if (latestDays.get(format)?.minute !== minute) {
+    const [month, day, year] = format.format(instant).match(/\d+/g);
+    latestDays.set(format, { minute, day: `${year}-${month}-${day}` });
+  }
+  return latestDays.get(format).day;
 }
 
 export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
@@ -37,7 +44,7 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 /** The instant `count` days from now; a negative count looks back. */
 export const daysFromNow = (count) => new Date(Date.now() + count * DAY_MS);
 
-export const minutesFromNow = (count) => new Date(Date.now() + count * 60_000);
+export const minutesFromNow = (count) => new Date(Date.now() + count * MINUTE_MS);
 
 export const isDay = (text) =>
   /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;

@@ -1,8 +1,9 @@
 import { cast, col, literal, Op, where } from 'sequelize';
 import { findOperator } from '#features/operator/queries.js';
 import { pointsBalance } from '#features/points/points.js';
-import { Company, User } from '#models/accounts.js';
+import { Company, SupplyPort, User } from '#models/accounts.js';
 import { OperatorError } from '#platform/OperatorError.js';
+import { findRow, findRows } from '#platform/database/plainRows.js';
 import { settings } from '#platform/settings.js';
 import { presentCompany, presentUser } from './presenter.js';
 
@@ -16,12 +17,17 @@ export const tradingAs = (role) => ({
 /** A condition on a column of company ids. */
 export const NOT_SUSPENDED = { [Op.notIn]: literal('(SELECT id FROM companies WHERE "suspendedAt" IS NOT NULL)') };
 
-export const readCompany = async (id) =>
-  presentCompany(
-    await Company.findByPk(id, { include: { association: 'supplyPorts', separate: true, order: ['position'] } }),
-  );
+export async function readCompany(id) {
+  const company = await findRow(Company, { where: { id } });
+  company.supplyPorts = await findRows(SupplyPort, {
+    where: { companyId: id },
+    attributes: ['port'],
+    order: ['position'],
+  });
+  return presentCompany(company);
+}
 
-export const readUser = async (id) => presentUser(await User.findByPk(id));
+export const readUser = async (id) => presentUser(await findRow(User, { where: { id } }));
 
 export const readMe = async ({ userId, companyId }) => ({
   user: await readUser(userId),

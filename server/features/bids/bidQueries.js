@@ -4,7 +4,8 @@ import { formatRate } from '#domain/money.js';
 import { rateFor } from '#domain/rates.js';
 import { party, presentParty } from '#features/accounts/presenter.js';
 import { Company } from '#models/accounts.js';
-import { sequelize } from '#platform/database/connection.js';
+import { findRows } from '#platform/database/plainRows.js';
+import { sql } from '#platform/database/sql.js';
 import { notFound } from '#platform/errors.js';
 import { NEWEST_FIRST, slicePage } from '#platform/http/paging.js';
 
@@ -85,28 +86,26 @@ export function bidQueries({ Request, Bid, life, askerKey, describe, linkedType 
 
   /** A condition: the company has bid on the request whose id is in `column` or, with `hasBid` false, has not. */
   const bidOnBy = (companyId, column, hasBid) =>
-    literal(`${hasBid ? '' : 'NOT'} EXISTS (
-      SELECT 1 FROM ${Bid.tableName} bid WHERE bid."bidderId" = ${sequelize.escape(companyId)} AND bid."requestId" = ${column}
-    )`);
+    sql`${literal(hasBid ? 'EXISTS' : 'NOT EXISTS')} (
+      SELECT 1 FROM ${literal(Bid.tableName)} bid WHERE bid."bidderId" = ${companyId} AND bid."requestId" = ${literal(column)}
+    )`;
 
   const liveBids = async (where) =>
-    (await Bid.findAll({ where: { ...where, status: life.live }, attributes: STANDING, raw: true })).filter(
-      life.isLive,
-    );
+    (await findRows(Bid, { where: { ...where, status: life.live }, attributes: STANDING })).filter(life.isLive);
 
   /** Counts a company's live bids on the requests that match `requestConditions`. */
   async function countSentBids(bidderId, requestConditions) {
     const bids = await liveBids({ bidderId });
     if (!requestConditions || bids.length === 0) return bids.length;
     const where = { ...requestConditions, id: bids.map(({ requestId }) => requestId) };
-    const requests = await Request.findAll({ where, attributes: ['id'], raw: true });
+    const requests = await findRows(Request, { where, attributes: ['id'] });
     const requestIds = new Set(requests.map(({ id }) => id));
     return bids.filter(({ requestId }) => requestIds.has(requestId)).length;
   }
 
   /** For Home: a company's open requests (that also meet `where`), the live bids on them, and its own live bids. */
   async function summarise({ companyId }, where) {
-    const requests = await Request.findAll({
+    const requests = await findRows(Request, {
       where: { ...where, [askerKey]: companyId, status: 'open' },
       order: NEWEST_FIRST,
     });

@@ -1,10 +1,11 @@
 import { Op } from 'sequelize';
 import { CharterInvitation, CharterListing, Fixture } from '#models/charter.js';
+import { countRows, findRows } from '#platform/database/plainRows.js';
 import { stillOpen } from './availability.js';
 import { describeRequest, fixtureParties, offerQueries } from './market.js';
 
 async function unansweredInvitations(actor) {
-  const invitations = await CharterInvitation.findAll({
+  const invitations = await findRows(CharterInvitation, {
     where: {
       ownerId: actor.companyId,
       [Op.and]: offerQueries.bidOnBy(actor.companyId, 'charter_invitations."requestId"', false),
@@ -30,8 +31,8 @@ export async function summariseCharter(actor) {
       requests: open,
       offersReceived: received,
       offersSent: sent,
-      listings: await CharterListing.count({ where: { ownerId: companyId, status: 'open' } }),
-      fixtures: await Fixture.count({ where: { ...fixtureParties.involving(companyId), status: 'fixed' } }),
+      listings: await countRows(CharterListing, { where: { ownerId: companyId, status: 'open' } }),
+      fixtures: await countRows(Fixture, { where: { ...fixtureParties.involving(companyId), status: 'fixed' } }),
     },
     needs: [
       ...toCompare.map((need) => ({ type: 'charter_offers_to_compare', ...need })),

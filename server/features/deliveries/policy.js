@@ -4,12 +4,14 @@ import { evidenceAccess, findOrder, orderSide, visibleOrders } from '#features/o
 import { DeliveryNote, Receipt } from '#models/deliveries.js';
 import { Invoice } from '#models/invoices.js';
 import { Order } from '#models/orders.js';
+import { countRows, findRow } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, notFound } from '#platform/errors.js';
 
 const orderIdOf = (model, noun) => async (actor, id) => {
-  const paper = await model.findByPk(id, { attributes: ['orderId'], raw: true });
-  if (!paper || !(await Order.count({ where: { id: paper.orderId, ...visibleOrders(actor) } }))) throw notFound(noun);
+  const paper = await findRow(model, { where: { id }, attributes: ['orderId'] });
+  if (!paper || !(await countRows(Order, { where: { id: paper.orderId, ...visibleOrders(actor) } })))
+    throw notFound(noun);
   return paper.orderId;
 };
 

@@ -1,5 +1,5 @@
-import { Op } from 'sequelize';
 import { PortCall, Vessel } from '#models/fleet.js';
+import { findInstance } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { notFound } from '#platform/errors.js';
 
@@ -11,7 +11,7 @@ export const visibleVessels = ({ companyId, isCrew, vesselId }) => ({
 });
 
 export async function findVessel(actor, id, options) {
-  const vessel = await Vessel.findOne({ where: { [Op.and]: [{ id }, visibleVessels(actor)] }, ...options });
+  const vessel = await findInstance(Vessel, { where: [{ id }, visibleVessels(actor)], ...options });
   if (!vessel) throw notFound('vessel');
   return vessel;
 }

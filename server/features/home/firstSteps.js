@@ -4,8 +4,9 @@ import { CharterRequest } from '#models/charter.js';
 import { Vessel } from '#models/fleet.js';
 import { FreightQuote, FreightRequest } from '#models/freight.js';
 import { Rfq } from '#models/rfqs.js';
+import { findRow } from '#platform/database/plainRows.js';
 
-const hasNo = async (model, where) => !(await model.findOne({ where, raw: true }));
+const hasNo = async (model, where) => !(await findRow(model, { where, attributes: Object.keys(where) }));
 
 /** For each role, what a newcomer should do next, or null once it has begun to trade. */
 export const FIRST_STEPS = {

@@ -1,6 +1,6 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { daysFromNow } from '#domain/days.js';
-import { sequelize } from '#platform/database/connection.js';
+import { recordQueries } from '#test/queries.js';
 import {
   createCharterer,
   createColleague,
@@ -195,12 +195,9 @@ describe('Home', () => {
       await placeOrder({ owner, request: { vesselId, portCallId } });
     }
     await pinCallsToTestProcess();
-    const query = vi.spyOn(sequelize, 'query');
-    onTestFinished(() => query.mockRestore());
     async function countQueries() {
-      query.mockClear();
-      await Promise.all([owner.get('/home'), owner.get('/vessels')]);
-      return query.mock.calls.filter(([sql]) => /vessels|orders|rfqs|port_calls|quotes/.test(sql)).length;
+      const queries = await recordQueries(() => Promise.all([owner.get('/home'), owner.get('/vessels')]));
+      return queries.filter(({ sql }) => /vessels|orders|rfqs|port_calls|quotes/.test(sql)).length;
     }
 
     await addShipAtRisk();

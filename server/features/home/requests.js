@@ -8,6 +8,7 @@ import { ownRfqs } from '#features/rfqs/policy.js';
 import { Quote } from '#models/quotes.js';
 import { Rfq } from '#models/rfqs.js';
 import { countEach } from '#platform/database/counted.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { asOne, MOST_NAMED } from './needs.js';
 
 const WARNING_DAYS = 2;
@@ -42,7 +43,7 @@ const whereMayNeedBuyer = (today) =>
       SELECT 1 FROM quotes q WHERE q."rfqId" = rfqs.id AND q.status = 'sent' AND q."validUntil" >= '${addDays(today, -2)}'))`);
 
 async function findOpenRequests(actor, condition = {}) {
-  const requests = await Rfq.findAll({
+  const requests = await findRows(Rfq, {
     where: [whereOpen(actor), condition],
     attributes: [
       ...['id', 'reference', 'title', 'status', 'port', 'lineCount', 'quoteBy', 'requiredBy', 'timeZone'],
@@ -50,8 +51,6 @@ async function findOpenRequests(actor, condition = {}) {
     ],
     include: [{ association: 'vessel', attributes: ['name'] }],
     order: ['requiredBy', 'reference'],
-    raw: true,
-    nest: true,
   });
   return {
     drafts: requests.filter(({ status }) => status === 'draft'),
@@ -62,10 +61,9 @@ async function findOpenRequests(actor, condition = {}) {
 /** Gives each request with the `count` of its quotes that wait for a decision, and how many are `expiringToday`. */
 async function withLiveQuotes(requests) {
   const tallies = new Map(requests.map((rfq) => [rfq.id, { rfq, count: 0, expiringToday: 0 }]));
-  const quotes = await Quote.findAll({
+  const quotes = await findRows(Quote, {
     where: { rfqId: [...tallies.keys()], status: 'sent' },
     attributes: ['rfqId', 'validUntil'],
-    raw: true,
   });
   for (const { rfqId, validUntil } of quotes) {
     const tally = tallies.get(rfqId);

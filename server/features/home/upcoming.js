@@ -12,6 +12,7 @@ import { PortCall } from '#models/fleet.js';
 import { Shipment } from '#models/freight.js';
 import { Order } from '#models/orders.js';
 import { counted } from '#platform/database/counted.js';
+import { findRows } from '#platform/database/plainRows.js';
 
 const limit = 6;
 
@@ -19,18 +20,17 @@ const nameOf = (association) => ({ association, attributes: ['name'] });
 const link = (linkedType, id) => ({ id, linkedType, linkedId: id });
 
 export async function nextPortCalls(actor) {
-  const calls = await PortCall.findAll({
+  const calls = await findRows(PortCall, {
     where: { etd: { [Op.gte]: todayIn(actor.timeZone) } },
     attributes: ['id', 'vesselId', 'port', 'eta', 'etd'],
     include: [{ ...nameOf('vessel'), where: visibleVessels(actor) }],
     order: ['eta', 'id'],
     limit,
   });
-  const tallies = await Order.findAll({
+  const tallies = await findRows(Order, {
     where: { portCallId: calls.map(({ id }) => id) },
     attributes: ['portCallId', ...counted({ orderCount: STILL_TO_COME_SQL, atRiskCount: AT_RISK_SQL })],
     group: 'portCallId',
-    raw: true,
   });
   return calls.map(({ id, vesselId, vessel, port, eta, etd }) => {
     const { orderCount = 0, atRiskCount = 0 } = tallies.find(({ portCallId }) => portCallId === id) ?? {};
@@ -48,7 +48,7 @@ export async function nextPortCalls(actor) {
 }
 
 export async function nextDeliveries({ companyId }) {
-  const orders = await Order.findAll({
+  const orders = await findRows(Order, {
     where: { supplierId: companyId, status: UNDER_WAY },
     attributes: ['id', 'reference', 'port', 'expectedOn'],
     include: [nameOf('vessel')],
@@ -62,7 +62,7 @@ export async function nextDeliveries({ companyId }) {
 }
 
 export async function nextArrivals({ companyId }) {
-  const shipments = await Shipment.findAll({
+  const shipments = await findRows(Shipment, {
     where: { ...shipmentParties.involving(companyId), status: SHIPMENTS_UNDER_WAY },
     attributes: ['id', 'reference', 'eta', 'expectedOn'],
     include: [{ association: 'request', attributes: ['cargo', 'destinationName'] }],
@@ -76,7 +76,7 @@ export async function nextArrivals({ companyId }) {
 }
 
 export async function nextLaycans({ companyId, timeZone }) {
-  const fixtures = await Fixture.findAll({
+  const fixtures = await findRows(Fixture, {
     where: { chartererId: companyId, status: 'fixed', laycanTo: { [Op.gte]: todayIn(timeZone) } },
     include: [{ association: 'request', attributes: ['loadPort'] }],
     order: ['laycanFrom', 'id'],

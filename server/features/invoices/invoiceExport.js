@@ -1,6 +1,7 @@
 import { todayIn } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
 import { CreditNote, Invoice } from '#models/invoices.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { tooLarge } from '#platform/errors.js';
 import { Download } from '#platform/http/Download.js';
 import { writeWorkbook, XLSX_TYPE } from '#platform/spreadsheets/index.js';
@@ -70,7 +71,7 @@ async function creditRows(actor, { from, to, ...filters }) {
     order: ['issuedOn', 'number'],
   });
   return creditNotes.map((creditNote) => {
-    const invoice = invoiceRow(actor, creditNote.invoice);
+    const invoice = invoiceRow(actor, creditNote.invoice.get());
     return { ...invoice, invoiceReference: invoice.reference, ...presentCreditNote(creditNote, invoice.currency) };
   });
 }
@@ -80,7 +81,7 @@ export async function exportInvoices(actor, filters) {
   if ((await Invoice.count({ where: selection.where })) > MOST_INVOICES) {
     throw tooLarge(`An export holds at most ${groupThousands(MOST_INVOICES)} invoices. Choose a shorter period.`);
   }
-  const invoices = await Invoice.findAll({ ...selection, order: ['issuedOn', 'number', 'id'] });
+  const invoices = await findRows(Invoice, { ...selection, order: ['issuedOn', 'number', 'id'] });
   const body = await writeWorkbook([
     { name: 'Invoices', columns: INVOICE_COLUMNS, rows: invoices.map((invoice) => invoiceRow(actor, invoice)) },
     { name: 'Credit notes', columns: CREDIT_COLUMNS, rows: await creditRows(actor, filters) },

@@ -7,7 +7,7 @@ import { presentInvoiceSummary } from '#features/orders/presenters/invoice.js';
 import { Invoice } from '#models/invoices.js';
 import { findRows } from '#platform/database/plainRows.js';
 import { containsWords } from '#platform/database/textSearch.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 
 const inState = (state, today) =>
   ({
@@ -35,7 +35,7 @@ export function invoiceSelection(actor, { q, side, state, ...period }) {
 }
 
 export const presentListedInvoice = (actor, invoice) =>
-  presentInvoiceSummary(invoice.get(), {
+  presentInvoiceSummary(invoice, {
     order: invoice.order,
     side: orderSide(actor, invoice),
     today: todayIn(actor.timeZone),
@@ -73,7 +73,7 @@ export async function findBalances(actor, side) {
 }
 
 export async function listInvoices(actor, query) {
-  const page = await findPage(Invoice, query, invoiceSelection(actor, query), (invoices) =>
+  const page = await findRowPage(Invoice, query, invoiceSelection(actor, query), (invoices) =>
     invoices.map((invoice) => presentListedInvoice(actor, invoice)),
   );
   return { ...page, balances: await findBalances(actor, query.side) };

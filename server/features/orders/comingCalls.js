@@ -3,10 +3,11 @@ import { todayIn } from '#domain/days.js';
 import { isAtRisk } from '#domain/orders.js';
 import { findClosestCall } from '#domain/portCalls.js';
 import { PortCall } from '#models/fleet.js';
+import { findRows } from '#platform/database/plainRows.js';
 
 /** The vessel's port calls whose ETD is today or later, ordered by ETA. */
 export const findComingCalls = ({ timeZone }, vesselId) =>
-  PortCall.findAll({ where: { vesselId, etd: { [Op.gte]: todayIn(timeZone) } }, order: ['eta', 'id'], raw: true });
+  findRows(PortCall, { where: { vesselId, etd: { [Op.gte]: todayIn(timeZone) } }, order: ['eta', 'id'] });
 
 /**
  * The call at the order's port to offer for `tieToCall`: any for an order without a call, and for an order at risk

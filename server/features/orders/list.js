@@ -3,8 +3,9 @@ import { ORDER_STATUS_GROUPS, UNDER_WAY } from '#domain/orders.js';
 import { normalisePort, portName } from '#domain/ports.js';
 import { Vessel } from '#models/fleet.js';
 import { Order } from '#models/orders.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { containsWords } from '#platform/database/textSearch.js';
-import { findPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
 import { ordersAtRisk } from './atRisk.js';
 import { listedFor, orderSide, visibleOrders } from './policy.js';
 import { ORDER_PARTS, presentOrderSummary } from './presenters/order.js';
@@ -33,27 +34,26 @@ export function listOrders(actor, { q, side, status, atRisk, port, vesselId, por
   ];
   const include = searched.map((association) => ({ association, attributes: [], required: true }));
   // The page is found first, so that only its own rows are joined to all their parts.
-  const options = { where, attributes: ['id'], include, order: NEWEST_FIRST, raw: true };
-  return findPage(Order, page, options, async (found) => {
+  const options = { where, attributes: ['id'], include, order: NEWEST_FIRST };
+  return findRowPage(Order, page, options, async (found) => {
     const ids = found.map(({ id }) => id);
-    const orders = await Order.findAll({ where: { id: ids }, include: ORDER_PARTS, order: NEWEST_FIRST });
+    const orders = await findRows(Order, { where: { id: ids }, include: ORDER_PARTS, order: NEWEST_FIRST });
     return orders.map((order) => presentOrderSummary(order, orderSide(actor, order)));
   });
 }
 
 export async function listOrderFilters(actor, { side }) {
   const columns = ['port', 'vesselId'];
-  const pairs = await Order.findAll({
+  const pairs = await findRows(Order, {
     where: listedOrders(actor, side),
     attributes: columns,
     group: columns,
-    raw: true,
   });
   const distinct = (column) => [...new Set(pairs.map((pair) => pair[column]))];
   const where = { id: distinct('vesselId') };
   const ports = distinct('port').map((code) => ({ code, name: portName(code) }));
   return {
-    vessels: await Vessel.findAll({ where, attributes: ['id', 'name'], order: ['name'], raw: true }),
+    vessels: await findRows(Vessel, { where, attributes: ['id', 'name'], order: ['name'] }),
     ports: ports.sort((one, other) => one.name.localeCompare(other.name)),
   };
 }

@@ -1,5 +1,5 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { sequelize } from '#platform/database/connection.js';
+import { describe, expect, it } from 'vitest';
+import { recordQueries } from '#test/queries.js';
 import { createColleague, createOwner, createSupplier } from '#test/accounts.js';
 import { statusesOf } from '#test/deliveries.js';
 import { pdfText } from '#test/pdfText.js';
@@ -233,12 +233,9 @@ it('filters and searches the list', async () => {
 it('lists any number of orders in the same number of queries', async () => {
   const { owner, supplier } = await placeOrder();
   await pinCallsToTestProcess();
-  const query = vi.spyOn(sequelize, 'query');
-  onTestFinished(() => query.mockRestore());
   async function countQueries() {
-    query.mockClear();
-    await owner.get('/orders');
-    return query.mock.calls.filter(([sql]) => /orders|vessels|rfqs|port_calls/.test(sql)).length;
+    const queries = await recordQueries(() => owner.get('/orders'));
+    return queries.filter(({ sql }) => /orders|vessels|rfqs|port_calls/.test(sql)).length;
   }
   expect(await countQueries()).toBe(2);
   for (let count = 0; count < 3; count += 1) await placeOrder({ owner, supplier });

@@ -27,8 +27,12 @@ export const findReceipts = async (where) =>
   );
 
 /** Read apart from the receipt, so that a name and a signature never end up in the stored answer to a write. */
-export const findSigner = (receiptId) =>
-  Receipt.findByPk(receiptId, { attributes: ['signerName', 'signature'], raw: true });
+export async function findSigners(receiptIds) {
+  const rows = await findRows(Receipt, { where: { id: receiptIds }, attributes: ['id', 'signerName', 'signature'] });
+  return new Map(rows.map(({ id, ...signer }) => [id, signer]));
+}
+
+export const findSigner = async (receiptId) => (await findSigners([receiptId])).get(receiptId);
 
 /** Plain rows with their `lines`, oldest first. */
 export const findInvoices = async (where) =>

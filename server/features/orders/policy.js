@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { orderLife } from '#domain/orders.js';
 import { Order } from '#models/orders.js';
+import { findInstance, findRow } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, forbidden, notFound } from '#platform/errors.js';
 
@@ -23,8 +24,9 @@ export function orderSide(actor, order) {
   return actor.isCrew ? 'crew' : 'buyer';
 }
 
+/** Returns a model instance, or with `options.include` a plain row for presenting. */
 async function findOrderWhere(where, options) {
-  const order = await Order.findOne({ where, ...options });
+  const order = await (options?.include ? findRow : findInstance)(Order, { where, ...options });
   if (!order) throw notFound('order');
   return order;
 }

@@ -6,9 +6,10 @@ import { presentPortCall } from '#features/fleet/presenter.js';
 import { readRfqThread } from '#features/rfqs/threads.js';
 import { readTimeline } from '#features/timeline/timeline.js';
 import { Company } from '#models/accounts.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { findCallToTie, findComingCalls } from './comingCalls.js';
 import { findOrderLines } from './lines.js';
-import { findDeliveryNotes, findInvoices, findReceipts, findSigner } from './papers.js';
+import { findDeliveryNotes, findInvoices, findReceipts, findSigners } from './papers.js';
 import { findAnyOrder, findOrder, orderSide } from './policy.js';
 import { presentDeliveryNote, presentReceipt } from './presenters/deliveryNote.js';
 import { presentInvoice } from './presenters/invoice.js';
@@ -74,9 +75,9 @@ export async function readOrder(actor, id) {
   const hasCallOptions = order.actions.includes('tieToCall') || order.actions.includes('carryOver');
   return {
     ...order,
-    contact: await Company.findByPk(order.side === 'supplier' ? order.buyerId : order.supplierId, {
+    contact: await findRow(Company, {
+      where: { id: order.side === 'supplier' ? order.buyerId : order.supplierId },
       attributes: ['email', 'phone'],
-      raw: true,
     }),
     ...(hasCallOptions && (await readCallOptions(actor, file.order, order.actions))),
     ...(!actor.isCrew && (await readRfqThread(actor, order.rfqId, order.supplierId))),
@@ -86,12 +87,11 @@ export async function readOrder(actor, id) {
 /** An order with all its evidence, for a ruling. The caller has checked that the reader is staff. */
 export async function readOrderForStaff(id) {
   const order = await presentFile(await fileOf(await findAnyOrder(id, { include: ORDER_PARTS }), 'staff', 'UTC'));
-  const photos = await documentsOf(
-    'receipt',
-    order.receipts.map((receipt) => receipt.id),
-  );
+  const receiptIds = order.receipts.map((receipt) => receipt.id);
+  const photos = await documentsOf('receipt', receiptIds);
+  const signers = await findSigners(receiptIds);
   for (const receipt of order.receipts) {
-    Object.assign(receipt, await findSigner(receipt.id), { documents: photos.get(receipt.id) });
+    Object.assign(receipt, signers.get(receipt.id), { documents: photos.get(receipt.id) });
   }
   return { ...order, documents: (await documentsOf('order', [id])).get(id) };
 }

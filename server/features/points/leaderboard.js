@@ -1,6 +1,7 @@
 // Ranks are read from running totals, so their cost does not grow with the number of entries.
 import { PointsTotal } from '#models/points.js';
 import { selectRows } from '#platform/database/connection.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { listPage, pageWindow } from '#platform/http/paging.js';
 
 // By UTC, so that every company competes in the same month.
@@ -29,7 +30,7 @@ async function countAbove(period, points) {
 /** A company's `{rank, points}` for `month` or `all`. With no points it has no rank. */
 export async function standingOf(companyId, periodName) {
   const period = storedPeriod(periodName);
-  const points = (await PointsTotal.findOne({ where: { period, companyId }, raw: true }))?.points ?? 0;
+  const points = (await findRow(PointsTotal, { where: { period, companyId } }))?.points ?? 0;
   return { rank: points > 0 ? (await countAbove(period, points)) + 1 : null, points };
 }
 

@@ -1,4 +1,4 @@
-import { literal, Op, where } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { todayIn } from '#domain/days.js';
 import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
 import { rfqsSentTo } from '#features/rfqs/policy.js';
@@ -7,9 +7,11 @@ import { readRfq } from '#features/rfqs/queries.js';
 import { Quote } from '#models/quotes.js';
 import { Rfq } from '#models/rfqs.js';
 import { sequelize } from '#platform/database/connection.js';
+import { findRow, findRows } from '#platform/database/plainRows.js';
+import { sql } from '#platform/database/sql.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { notFound } from '#platform/errors.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 import { listLiveOrders, withOrderIds } from './liveOrders.js';
 import { presentQuoteSummary } from './presenter.js';
 import { findLatestQuote, presentWithLines } from './queries.js';
@@ -24,27 +26,29 @@ const SEARCHED_COLUMNS = ['rfqs.reference', 'rfqs.title', 'rfqs.buyerReference',
 const BUYER_SUSPENDED_SQL = `EXISTS (
   SELECT 1 FROM companies c WHERE c.id = rfqs."buyerCompanyId" AND c."suspendedAt" IS NOT NULL)`;
 
+const IS_OPEN = literal(
+  `(rfqs.status IN ('${ACTIVE_RFQ_STATUSES.join("', '")}') AND rfqs."openLineCount" > 0 AND NOT ${BUYER_SUSPENDED_SQL})`,
+);
+
 /** Where a supplier stands with a request, as SQL, so that a filter and what it shows cannot disagree. */
 function standingOf(supplierId) {
-  const supplier = sequelize.escape(supplierId);
-  const has = (table, condition) => `EXISTS (SELECT 1 FROM ${table} t WHERE t."rfqId" = rfqs.id AND ${condition})`;
-  const hasQuote = (condition) => has('quotes', `t."supplierCompanyId" = ${supplier} AND ${condition}`);
-  const hasMark = (condition) => has('rfq_suppliers', `t."supplierId" = ${supplier} AND ${condition}`);
-  const activeStatuses = ACTIVE_RFQ_STATUSES.map((status) => sequelize.escape(status)).join(', ');
-  const isOpen = `(rfqs.status IN (${activeStatuses}) AND rfqs."openLineCount" > 0 AND NOT ${BUYER_SUSPENDED_SQL})`;
+  const hasQuote = (condition) => sql`EXISTS (
+    SELECT 1 FROM quotes t WHERE t."rfqId" = rfqs.id AND t."supplierCompanyId" = ${supplierId} AND ${literal(condition)})`;
+  const hasMark = (condition) => sql`EXISTS (
+    SELECT 1 FROM rfq_suppliers t WHERE t."rfqId" = rfqs.id AND t."supplierId" = ${supplierId} AND ${literal(condition)})`;
   return {
-    isOpen: literal(isOpen),
-    hasQuoted: literal(`rfqs.id IN (SELECT "rfqId" FROM quotes WHERE "supplierCompanyId" = ${supplier})`),
+    isOpen: IS_OPEN,
+    hasQuoted: sql`rfqs.id IN (SELECT "rfqId" FROM quotes WHERE "supplierCompanyId" = ${supplierId})`,
     scopes: {
-      invited: literal(hasMark('t.invited')),
-      my_ports: literal(`rfqs.port IN (SELECT port FROM supply_ports WHERE "companyId" = ${supplier})`),
+      invited: hasMark('t.invited'),
+      my_ports: sql`rfqs.port IN (SELECT port FROM supply_ports WHERE "companyId" = ${supplierId})`,
     },
-    state: literal(`CASE
+    state: sql`CASE
       WHEN ${hasQuote("t.status = 'accepted'")} THEN 'won'
       WHEN ${hasQuote("t.status = 'rejected'")} THEN 'lost'
       WHEN ${hasMark('t."declinedAt" IS NOT NULL')} THEN 'declined'
       WHEN ${hasQuote("t.status = 'sent'")} THEN 'quoted'
-      WHEN ${isOpen} THEN 'new' ELSE 'closed' END`),
+      WHEN ${IS_OPEN} THEN 'new' ELSE 'closed' END`,
   };
 }
 
@@ -57,9 +61,9 @@ const withStanding = ({ state, isOpen, scopes }) => ({
 });
 
 const presentStanding = (rfq) => ({
-  state: rfq.get('state'),
-  actions: [rfq.get('isOpen') && 'quote', rfq.get('state') === 'new' && 'decline'].filter(Boolean),
-  invited: Boolean(rfq.get('invited')),
+  state: rfq.state,
+  actions: [rfq.isOpen && 'quote', rfq.state === 'new' && 'decline'].filter(Boolean),
+  invited: Boolean(rfq.invited),
   dueOn: rfq.quoteBy ?? rfq.requiredBy,
 });
 
@@ -76,7 +80,7 @@ export function listInbox({ companyId, timeZone }, { q, scope, state, ...page })
   const conditions = [
     rfqsSentTo(companyId),
     isHistory ? standing.hasQuoted : standing.isOpen,
-    state && where(standing.state, Op.eq, state),
+    state && sql`${standing.state} = ${state}`,
     standing.scopes[scope],
     containsWords(SEARCHED_COLUMNS, q),
   ];
@@ -86,8 +90,8 @@ export function listInbox({ companyId, timeZone }, { q, scope, state, ...page })
     include: q ? SEARCHED_PARTS : RFQ_PARTS,
     order: [...(isHistory ? [] : dueSoonestFirst(todayIn(timeZone))), ['sentAt', 'DESC'], 'id'],
   };
-  return findPage(Rfq, page, options, async (rfqs) => {
-    const quotes = await Quote.findAll({
+  return findRowPage(Rfq, page, options, async (rfqs) => {
+    const quotes = await findRows(Quote, {
       where: { rfqId: rfqs.map(({ id }) => id), supplierCompanyId: companyId, isLatest: true },
     });
     return rfqs.map((rfq) => {
@@ -104,7 +108,7 @@ export function listInbox({ companyId, timeZone }, { q, scope, state, ...page })
 /** Counts the requests that a supplier may quote, as `{state, isInvited, isAtOwnPort, count}` groups, in one query. */
 export async function countInbox({ companyId }) {
   const { state, isOpen, scopes } = standingOf(companyId);
-  const groups = await Rfq.findAll({
+  const groups = await findRows(Rfq, {
     where: { [Op.and]: [rfqsSentTo(companyId), isOpen] },
     attributes: [
       [state, 'state'],
@@ -113,7 +117,6 @@ export async function countInbox({ companyId }) {
       [literal('COUNT(*)'), 'count'],
     ],
     group: ['state', 'isInvited', 'isAtOwnPort'],
-    raw: true,
   });
   return groups.map((group) => ({ ...group, count: Number(group.count) }));
 }
@@ -121,7 +124,7 @@ export async function countInbox({ companyId }) {
 /** A request with all that is the supplier's own on it, and the terms of its last quote to start a new one from. */
 export async function readInboxRequest(actor, id) {
   const { companyId } = actor;
-  const rfq = await Rfq.findOne({
+  const rfq = await findRow(Rfq, {
     where: { id, ...rfqsSentTo(companyId) },
     attributes: withStanding(standingOf(companyId)),
   });
@@ -135,11 +138,10 @@ export async function readInboxRequest(actor, id) {
     lines: await withOrderIds(request.lines, orders),
     quote: quote && (await presentWithLines(quote, rfq, 'supplier')),
     orders,
-    lastTerms: await Quote.findOne({
+    lastTerms: await findRow(Quote, {
       where: { supplierCompanyId: companyId },
       attributes: ['leadDays', 'deliveryTerms'],
       order: [['createdAt', 'DESC']],
-      raw: true,
     }),
   };
 }

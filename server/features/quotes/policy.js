@@ -1,13 +1,15 @@
 import { Op } from 'sequelize';
 import { findRfq, rfqSide } from '#features/rfqs/policy.js';
 import { Quote } from '#models/quotes.js';
+import { Rfq } from '#models/rfqs.js';
+import { findInstance, findRow } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { forbidden, notFound } from '#platform/errors.js';
 
-/** A quote with its `rfq`. Bids are sealed: only its own supplier and the buyer find it. */
+/** A quote's plain row with its `rfq`. Bids are sealed: only its own supplier and the buyer find it. */
 export async function findQuote({ companyId }, id) {
-  const quote = await Quote.findOne({
-    where: { id, [Op.or]: [{ supplierCompanyId: companyId }, { '$rfq.buyerCompanyId$': companyId }] },
+  const quote = await findRow(Quote, {
+    where: { id, [Op.or]: [{ supplierCompanyId: companyId }, { 'rfq.buyerCompanyId': companyId }] },
     include: 'rfq',
   });
   if (!quote) throw notFound('quote');
@@ -21,4 +23,5 @@ export async function lockRfqAsSupplier(actor, id) {
 }
 
 /** Quotes change only under their request's lock, so this takes that lock and gives the request. */
-export const lockRfqOfQuote = async (actor, quoteId) => (await findQuote(actor, quoteId)).getRfq({ lock: ROW_LOCK });
+export const lockRfqOfQuote = async (actor, quoteId) =>
+  findInstance(Rfq, { where: { id: (await findQuote(actor, quoteId)).rfqId }, lock: ROW_LOCK });

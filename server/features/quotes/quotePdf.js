@@ -7,6 +7,9 @@ import { portName } from '#domain/ports.js';
 import { findRfqLines } from '#features/rfqs/lines.js';
 import { getPricedLineColumns, printedLine } from '#features/rfqs/printedLines.js';
 import { presentPdfVessel, readPrintedCompany } from '#features/rfqs/printedParts.js';
+import { Company } from '#models/accounts.js';
+import { Rfq } from '#models/rfqs.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { pdfDownload } from '#platform/pdf/index.js';
 import { findQuote } from './policy.js';
 import { formatPayable, printedTotals } from './printedTotals.js';
@@ -24,8 +27,8 @@ function printedOffer(requested, offered) {
 
 export async function drawQuotePdf(actor, id) {
   const stored = await findQuote(actor, id);
-  const rfq = await stored.getRfq({ include: ['buyer', 'vessel'] });
-  const supplier = await stored.getSupplier();
+  const rfq = await findRow(Rfq, { where: { id: stored.rfqId }, include: ['buyer', 'vessel'] });
+  const supplier = await findRow(Company, { where: { id: stored.supplierCompanyId } });
   const quote = await readQuote(actor, id);
   const lines = await findRfqLines(rfq.id);
 

@@ -1,6 +1,7 @@
-import { literal, Op } from 'sequelize';
+import { Op } from 'sequelize';
 import { Rfq } from '#models/rfqs.js';
-import { sequelize } from '#platform/database/connection.js';
+import { findInstance, findRow } from '#platform/database/plainRows.js';
+import { sql } from '#platform/database/sql.js';
 import { notFound } from '#platform/errors.js';
 
 /** A condition on requests: the company's own, or for crew those of their vessel. */
@@ -15,9 +16,7 @@ export const rfqsSentTo = (supplierId) => ({
   sentAt: { [Op.ne]: null },
   [Op.or]: [
     { openToAll: true },
-    literal(
-      `EXISTS (SELECT 1 FROM rfq_suppliers s WHERE s."rfqId" = rfqs.id AND s."supplierId" = ${sequelize.escape(supplierId)} AND s.invited)`,
-    ),
+    sql`EXISTS (SELECT 1 FROM rfq_suppliers s WHERE s."rfqId" = rfqs.id AND s."supplierId" = ${supplierId} AND s.invited)`,
   ],
 });
 
@@ -26,9 +25,10 @@ export function rfqSide(actor, rfq) {
   return actor.isCrew ? 'crew' : 'buyer';
 }
 
+/** Returns a model instance, or with `options.include` a plain row for presenting. */
 export async function findRfq(actor, id, options) {
   const sells = actor.roles.includes('supplier') && !actor.isCrew;
-  const rfq = await Rfq.findOne({
+  const rfq = await (options?.include ? findRow : findInstance)(Rfq, {
     where: { id, [Op.or]: [ownRfqs(actor), ...(sells ? [rfqsSentTo(actor.companyId)] : [])] },
     ...options,
   });

@@ -2,9 +2,11 @@ import { party } from '#features/accounts/presenter.js';
 import { readTimeline } from '#features/timeline/timeline.js';
 import { Order } from '#models/orders.js';
 import { Rfq, RfqSupplier } from '#models/rfqs.js';
+import { countByColumn } from '#platform/database/counted.js';
+import { findRow, findRows } from '#platform/database/plainRows.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { invalidField } from '#platform/errors.js';
-import { findPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
 import { invitationLinkOf, takesNewcomers } from './invitationLink.js';
 import { findLinesWithOrders } from './lines.js';
 import { findRfq, ownRfqs, rfqSide } from './policy.js';
@@ -23,16 +25,15 @@ export async function listRfqs(actor, { q, status, vesselId, ...page }) {
     order: NEWEST_FIRST,
   };
   const present = (rfqs) => rfqs.map((rfq) => presentRfqSummary(rfq, rfqSide(actor, rfq)));
-  const groups = await Rfq.count({ where: all, group: ['status'] });
   return {
-    ...(await findPage(Rfq, page, options, present)),
-    counts: Object.fromEntries(groups.map((group) => [group.status, group.count])),
+    ...(await findRowPage(Rfq, page, options, present)),
+    counts: await countByColumn(Rfq, all, 'status'),
   };
 }
 
 async function readOrders({ id, openLineCount, lineCount }) {
   if (openLineCount === lineCount) return [];
-  const orders = await Order.findAll({
+  const orders = await findRows(Order, {
     attributes: ['id', 'reference', 'status', 'lineCount'],
     where: { rfqId: id },
     include: party('supplier'),
@@ -67,7 +68,7 @@ const PARTS_BY_SIDE = {
   },
 
   async supplier(actor, rfq) {
-    const own = await RfqSupplier.findOne({ where: { rfqId: rfq.id, supplierId: actor.companyId } });
+    const own = await findRow(RfqSupplier, { where: { rfqId: rfq.id, supplierId: actor.companyId } });
     const { invited = false, openedAt = null, declinedAt = null, declineReason = null, threadId } = own ?? {};
     return { invited, openedAt, declinedAt, declineReason, ...(await presentThread(actor, threadId)) };
   },

@@ -6,6 +6,7 @@ import { Company } from '#models/accounts.js';
 import { Quote } from '#models/quotes.js';
 import { RfqSupplier } from '#models/rfqs.js';
 import { sequelize } from '#platform/database/connection.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { findPage } from '#platform/http/paging.js';
 
@@ -36,7 +37,7 @@ export async function listSuppliers({ companyId }, { q, port, ...page }) {
 }
 
 export const findSupplierIds = async (where) =>
-  (await RfqSupplier.findAll({ attributes: ['supplierId'], where, raw: true })).map(({ supplierId }) => supplierId);
+  (await findRows(RfqSupplier, { attributes: ['supplierId'], where })).map(({ supplierId }) => supplierId);
 
 /** An audience: the buying side, and each supplier that was invited or has opened the sent request. */
 export const everyoneOn = async (rfq) => ({
@@ -53,13 +54,13 @@ function standingOf({ declinedAt, openedAt }, quote) {
 
 /** For the buyer alone: where each supplier stands with a request. */
 export async function readStandings(actor, rfq) {
-  const rows = await RfqSupplier.findAll({
+  const rows = await findRows(RfqSupplier, {
     where: { rfqId: rfq.id },
     include: party('supplier'),
-    order: [['supplier', 'name'], 'supplierId'],
+    order: ['supplier.name', 'supplierId'],
   });
   const attributes = ['supplierCompanyId', 'createdAt', 'withdrawnAt'];
-  const quotes = rfq.sentAt ? await Quote.findAll({ attributes, where: { rfqId: rfq.id, isLatest: true } }) : [];
+  const quotes = rfq.sentAt ? await findRows(Quote, { attributes, where: { rfqId: rfq.id, isLatest: true } }) : [];
   const quoteOf = new Map(quotes.map((quote) => [quote.supplierCompanyId, quote]));
   const unread = await unreadCounts(actor, rows.map(({ threadId }) => threadId).filter(Boolean));
   return rows.map((row) => ({

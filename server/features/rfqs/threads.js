@@ -2,6 +2,7 @@ import { notify } from '#features/notifications/notify.js';
 import { threadKind } from '#features/threads/kinds.js';
 import { unreadCounts } from '#features/threads/queries.js';
 import { RfqSupplier } from '#models/rfqs.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { office } from '#platform/http/policies.js';
 
 const rfqThreads = threadKind('rfq', {
@@ -35,4 +36,4 @@ export const presentThread = async (actor, threadId = null) => ({
 
 /** `{threadId, unreadMessages}` between a request's buyer and one supplier. The caller checks that `actor` is either. */
 export const readRfqThread = async (actor, rfqId, supplierId) =>
-  presentThread(actor, (await RfqSupplier.findOne({ where: { rfqId, supplierId }, raw: true }))?.threadId);
+  presentThread(actor, (await findRow(RfqSupplier, { where: { rfqId, supplierId } }))?.threadId);

@@ -1,12 +1,16 @@
+import { v7 as createOrderedId } from 'uuid';
 import { TimelineEntry } from '#models/timeline.js';
+import { findRows, insertRows } from '#platform/database/plainRows.js';
 
 /** Notes a step on a record's timeline. All who see the record see `details`, crew too, so they hold no price. */
-export const addToTimeline = (recordId, actor, action, details) =>
-  TimelineEntry.create({ recordId, userId: actor?.userId, action, details });
+export const addToTimeline = (recordId, actor, action, details = {}) =>
+  insertRows(TimelineEntry, [
+    { id: createOrderedId(), recordId, userId: actor?.userId ?? null, action, details, at: new Date() },
+  ]);
 
 /** Oldest first. The name is read now, so that a deleted user's steps show no name of theirs. */
 export async function readTimeline(recordId) {
-  const entries = await TimelineEntry.findAll({
+  const entries = await findRows(TimelineEntry, {
     where: { recordId },
     include: [{ association: 'user', attributes: ['name'] }],
     order: ['at', 'id'],

@@ -10,6 +10,7 @@ import { PortCall } from '#models/fleet.js';
 import { Order } from '#models/orders.js';
 import { Rfq } from '#models/rfqs.js';
 import { counted } from '#platform/database/counted.js';
+import { findRows } from '#platform/database/plainRows.js';
 
 /** A condition on requests: drafts, and those with lines still to order. */
 export const OPEN_REQUESTS = {
@@ -23,7 +24,7 @@ const presentListing = ({ id, openPort, openDate }) => ({ id, openPortName: port
 export async function presentWithActivity(actor, vessels) {
   const vesselId = vessels.map(({ id }) => id);
   async function firstOfEach(model, { where, ...options }) {
-    const rows = await model.findAll({ where: { vesselId, ...where }, ...options, raw: true });
+    const rows = await findRows(model, { where: { vesselId, ...where }, ...options });
     return new Map(rows.reverse().map((row) => [row.vesselId, row]));
   }
   const tally = (model, where, conditions) =>

@@ -1,4 +1,4 @@
-import { col, fn, literal } from 'sequelize';
+import { literal } from 'sequelize';
 import { normaliseImo } from '#domain/imo.js';
 import { LIMITS } from '#domain/limits.js';
 import { OPEN_ORDER_STATUSES } from '#domain/orders.js';
@@ -13,8 +13,10 @@ import { User } from '#models/accounts.js';
 import { Vessel } from '#models/fleet.js';
 import { Order } from '#models/orders.js';
 import { Rfq } from '#models/rfqs.js';
+import { countByColumn } from '#platform/database/counted.js';
+import { countRows, findRows } from '#platform/database/plainRows.js';
 import { containsWords } from '#platform/database/textSearch.js';
-import { findPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
 import { OPEN_REQUESTS, presentWithActivity } from './activity.js';
 
 function matching(text) {
@@ -23,33 +25,30 @@ function matching(text) {
 }
 
 async function countByStatus(actor) {
-  const groups = await Vessel.count({ where: visibleVessels(actor), group: ['status'] });
-  return Object.fromEntries(
-    VESSEL_STATUSES.map((status) => [status, groups.find((group) => group.status === status)?.count ?? 0]),
-  );
+  const counts = await countByColumn(Vessel, visibleVessels(actor), 'status');
+  return Object.fromEntries(VESSEL_STATUSES.map((status) => [status, counts[status] ?? 0]));
 }
 
 export async function listVessels(actor, { q, status, ...page }) {
   const options = {
     where: [visibleVessels(actor), matching(q), givenFilters({ status })],
-    order: [fn('lower', col('name')), 'id'],
-    raw: true,
+    order: [literal('lower(name)'), 'id'],
   };
   return {
-    ...(await findPage(Vessel, page, options, (vessels) => presentWithActivity(actor, vessels))),
+    ...(await findRowPage(Vessel, page, options, (vessels) => presentWithActivity(actor, vessels))),
     counts: await countByStatus(actor),
   };
 }
 
 export async function readVessel(actor, vesselId) {
   const [vessel] = await presentWithActivity(actor, [await findVessel(actor, vesselId)]);
-  const requests = await Rfq.findAll({
+  const requests = await findRows(Rfq, {
     where: { vesselId, ...OPEN_REQUESTS },
     include: RFQ_PARTS,
     order: NEWEST_FIRST,
     limit: LIMITS.pageSize,
   });
-  const orders = await Order.findAll({
+  const orders = await findRows(Order, {
     where: { vesselId, status: OPEN_ORDER_STATUSES },
     include: ORDER_PARTS,
     order: [[literal(STILL_TO_COME_SQL), 'DESC'], 'expectedOn', 'reference'],
@@ -57,7 +56,7 @@ export async function readVessel(actor, vesselId) {
   });
   return {
     ...vessel,
-    crewCount: await User.count({ where: { companyId: actor.companyId, vesselId } }),
+    crewCount: await countRows(User, { where: { companyId: actor.companyId, vesselId } }),
     requests: requests.map((rfq) => presentRfqSummary(rfq, rfqSide(actor, rfq))),
     orders: orders.map((order) => presentOrderSummary(order, orderSide(actor, order))),
   };

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { col, fn, literal, Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { addDays, todayIn } from '#domain/days.js';
 import { sum } from '#domain/decimal.js';
 import { convertMoney, formatMoney } from '#domain/money.js';
@@ -28,7 +28,7 @@ async function findShares(vesselId, months, timeZone) {
   });
   const sections = await findRows(OrderLine, {
     where: { orderId: orders.map(({ id }) => id) },
-    attributes: ['orderId', [literal(SECTION_SQL), 'category'], [fn('sum', col('amount')), 'amount']],
+    attributes: ['orderId', [literal(SECTION_SQL), 'category'], [literal('SUM(amount)'), 'amount']],
     group: ['orderId', literal(SECTION_SQL)],
   });
   const charges = orders.map(({ id, payable, total }) => ({
@@ -40,7 +40,10 @@ async function findShares(vesselId, months, timeZone) {
     orders.map(({ id, currency, createdAt }) => [id, { currency, month: todayIn(timeZone, createdAt).slice(0, 7) }]),
   );
   return [...sections, ...charges]
-    .map((share) => ({ ...share, ...terms.get(share.orderId) }))
+    .map(({ orderId, category, amount }) => {
+      const { currency, month } = terms.get(orderId);
+      return { category, amount, currency, month };
+    })
     .filter(({ amount, month }) => amount > 0n && months.includes(month));
 }
 
@@ -57,8 +60,13 @@ export async function readSpend(actor, vesselId) {
   const months = monthsUpTo(todayIn(company.timeZone));
   const converted = [];
   const unconverted = [];
-  for (const share of await findShares(vesselId, months, company.timeZone)) {
-    const conversion = { from: share.currency, to: company.currency, rate: rateFor(company, share.currency) };
+  const shares = await findShares(vesselId, months, company.timeZone);
+  const currencies = [...new Set(shares.map(({ currency }) => currency))];
+  const conversions = new Map(
+    currencies.map((from) => [from, { from, to: company.currency, rate: rateFor(company, from) }]),
+  );
+  for (const share of shares) {
+    const conversion = conversions.get(share.currency);
     if (conversion.rate) converted.push({ ...share, amount: convertMoney(share.amount, conversion) });
     else unconverted.push(share);
   }

@@ -1,8 +1,11 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { channel } from 'node:diagnostics_channel';
 import fs from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 import { Model, QueryTypes, Sequelize } from 'sequelize';
 import { settings } from '../settings.js';
+import { toNamedParameters } from './sqliteValues.js';
 import { withTableInfoCache } from './tableInfoCache.js';
 
 const OPTIONS = { logging: false, define: { freezeTableName: true } };
@@ -76,8 +79,32 @@ export async function closeDatabase() {
   await sqliteFile?.close();
 }
 
+/** Holds `{transaction, sqliteTransaction, effects}` inside `inTransaction`. */
+export const transactionContext = new AsyncLocalStorage();
+
+export const getLatestSqliteTransaction = () => sqliteFile?.getLatestTransaction();
+
+/** Publishes `{sql}` for each statement of `runOnSqlite`, which Sequelize's logging does not see. */
+export const sqliteStatementChannel = channel('hawser:sqlite:statement');
+
+/** Calls `execute(statement)` with the prepared statement of `sql`, in the caller's transaction if it has one. */
+export function runOnSqlite(sql, execute) {
+  const context = transactionContext.getStore();
+  return sqliteFile.runStatement(context?.transaction && context.sqliteTransaction, sql, (statement) => {
+    const result = execute(statement);
+    if (sqliteStatementChannel.hasSubscribers) sqliteStatementChannel.publish({ sql: statement.expandedSQL });
+    return result;
+  });
+}
+
 /**
  * Rows of a statement that both databases understand, with `$name` for each value. Quote camel-case columns.
  * On SQLite a time comes back as text, a boolean as 0 or 1, and JSON unparsed.
  */
-export const selectRows = (sql, values) => sequelize.query(sql, { bind: values, type: QueryTypes.SELECT });
+export function selectRows(sql, values) {
+  if (isPostgres()) return sequelize.query(sql, { bind: values, type: QueryTypes.SELECT });
+  // The driver's rows have no prototype, so they are copied.
+  return runOnSqlite(sql, (statement) =>
+    statement.all(values ? toNamedParameters(sql, values) : {}).map((row) => ({ ...row })),
+  );
+}

@@ -1,24 +1,61 @@
-// A model instance costs many times what its row does, which shows on a document of 2,000 lines.
-import { isPostgres, sequelize } from './connection.js';
+// A model's own finders clone their options, generate SQL and build instances, at many times the cost of the query.
+import { literal } from 'sequelize';
+import { isPostgres, runOnSqlite, selectRows, sequelize } from './connection.js';
+import { buildSelect } from './selectStatement.js';
+import { quoteName } from './sql.js';
+import { toSqliteValue } from './sqliteValues.js';
 
-const READERS = {
-  BIGINT: BigInt,
-  BOOLEAN: Boolean,
-  DATE: (value) => new Date(value),
-  JSON: (value) => (isPostgres() ? value : JSON.parse(value)),
-};
+export const COUNT_ATTRIBUTE = [literal('COUNT(*)'), 'count'];
 
-/** `findAll` without joins, giving plain objects whose values read as an instance's do. */
-export async function findRows(model, options) {
-  const rows = await model.findAll({ ...options, raw: true });
-  for (const [name, { type }] of Object.entries(model.getAttributes())) {
-    const read = READERS[type.key];
-    if (read) for (const row of rows) if (row[name] != null) row[name] = read(row[name]);
-  }
-  return rows;
+async function selectArrays(sql, values) {
+  if (isPostgres()) return (await selectRows(sql)).map(Object.values);
+  return runOnSqlite(sql, (statement) => {
+    statement.setReturnArrays(true);
+    return statement.all(...values.map(toSqliteValue));
+  });
+}
+
+/**
+ * `findAll` that returns plain objects, with the value types of an instance. Supports `where`, `attributes`, `include`
+ * of belongsTo associations, `group`, `order`, `limit`, `offset` and `lock`, and throws on anything else.
+ */
+export async function findRows(model, options = {}) {
+  const { sql, values, parseRow } = buildSelect(model, options);
+  return (await selectArrays(sql, values)).map(parseRow);
+}
+
+/** The first result of `findRows`, or null. */
+export const findRow = async (model, options) => (await findRows(model, { ...options, limit: 1 }))[0] ?? null;
+
+export async function countRows(model, { where, include = [] }) {
+  const joins = [].concat(include).map((join) => ({ ...join, attributes: [] }));
+  const [{ count }] = await findRows(model, { where, include: joins, attributes: [COUNT_ATTRIBUTE] });
+  return count;
+}
+
+/** `findRow` as a model instance, for a command that saves it. Takes no `include`. */
+export async function findInstance(model, options) {
+  if (options.include) throw new TypeError('findInstance does not support `include`.');
+  const row = await findRow(model, options);
+  return row && model.build(row, { raw: true, isNewRecord: false });
 }
 
 /** `bulkCreate` without defaults: each row gives every column. */
-export async function insertRows(model, rows) {
-  if (rows.length > 0) await sequelize.getQueryInterface().bulkInsert(model.tableName, rows, {}, model.getAttributes());
+export async function insertRows(model, rows, { ignoreDuplicates = false } = {}) {
+  if (rows.length === 0) return;
+  const attributes = model.getAttributes();
+  if (isPostgres()) {
+    await sequelize.getQueryInterface().bulkInsert(model.tableName, rows, { ignoreDuplicates }, attributes);
+    return;
+  }
+  const names = [...new Set(rows.flatMap(Object.keys))];
+  const sql = `INSERT INTO ${quoteName(model.tableName)} (${names.map(quoteName).join()})
+    VALUES (${names.map(() => '?').join()}) ${ignoreDuplicates ? 'ON CONFLICT DO NOTHING' : ''}`;
+  function serializeCell(name, value) {
+    if (value == null) return null;
+    return attributes[name]?.type.key === 'JSON' ? JSON.stringify(value) : toSqliteValue(value);
+  }
+  await runOnSqlite(sql, (statement) => {
+    for (const row of rows) statement.run(...names.map((name) => serializeCell(name, row[name])));
+  });
 }

@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DatabaseSync } from '@photostructure/sqlite';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
+import { DatabaseError, UniqueConstraintError } from 'sequelize';
 
 const SQLITE_BUSY = 5;
 const BUSY_PAUSE_MS = 20;
@@ -24,6 +26,14 @@ const getResultCode = (error) => error.errcode & 0xff;
 /** Sets `error.code` to the name of its SQLite result code, as Sequelize expects. */
 export const nameErrorCode = (error) => Object.assign(error, { code: ERROR_CODES[getResultCode(error)] ?? error.code });
 
+/** Wraps a driver error as Sequelize does, for a statement that did not run through it. */
+function toSequelizeError(error) {
+  const parent = nameErrorCode(error);
+  return parent.message.startsWith('UNIQUE constraint failed')
+    ? new UniqueConstraintError({ parent })
+    : new DatabaseError(parent);
+}
+
 function openConnection(file, pragmas) {
   try {
     const database = new DatabaseSync(file, { timeout: 5000 });
@@ -36,17 +46,8 @@ function openConnection(file, pragmas) {
 
 function connect(file, pragmas) {
   const database = openConnection(file, pragmas);
-  const statements = new Map();
-
-  function prepareOnce(sql) {
-    if (!statements.has(sql)) {
-      if (statements.size === KEPT_STATEMENTS) statements.clear();
-      statements.set(sql, database.prepare(sql));
-    }
-    return statements.get(sql);
-  }
-
-  return { database, prepareOnce };
+  const statements = new LRUCache({ max: KEPT_STATEMENTS, memoMethod: (sql) => database.prepare(sql) });
+  return { database, prepareOnce: (sql) => statements.memo(sql) };
 }
 
 // Another process, such as a catalogue import, may be writing. SQLite's own wait would stop this one's readers too.
@@ -59,6 +60,42 @@ async function beginWhenFree(database) {
       await sleep(BUSY_PAUSE_MS);
     }
   }
+}
+
+/** The transaction that has begun on `connection`. `release` frees the writer's lock. */
+function createTransaction(connection, release) {
+  const { database } = connection;
+  let hasEnded = false;
+  let rollbackCause = null;
+
+  // On a full disk SQLite rolls back by itself, after which each further statement would commit alone.
+  function run(work) {
+    if (hasEnded) throw new Error('The transaction has already ended.');
+    if (rollbackCause) throw rollbackCause;
+    try {
+      return work(connection);
+    } catch (error) {
+      if (!database.isTransaction) rollbackCause = error;
+      throw error;
+    }
+  }
+
+  function end() {
+    if (hasEnded) return;
+    hasEnded = true;
+    release();
+    if (database.isTransaction) database.exec('ROLLBACK');
+  }
+
+  function commit() {
+    try {
+      run(() => database.exec('COMMIT'));
+    } finally {
+      end();
+    }
+  }
+
+  return { run, commit, end };
 }
 
 /** One writer behind a first-come lock, and a reader that sees only what is committed. */
@@ -77,21 +114,36 @@ export function openSqliteFile(file) {
   const reader = inMemory ? writer : connect(file, ['query_only = ON']);
   const inTurn = pLimit(1);
 
+  let latestTransaction;
+
+  // In memory there is one connection, so a read waits until no write is half done.
+  const read = inMemory ? (work) => inTurn(work, reader) : (work) => work(reader);
+
   return {
-    // In memory there is one connection, so a read waits until no write is half done.
-    read: inMemory ? (work) => inTurn(work, reader) : async (work) => work(reader),
+    read,
 
     async begin() {
       const release = await new Promise((granted) => void inTurn(() => new Promise(granted)));
-      const end = () => {
-        release();
-        if (writer.database.isTransaction) writer.database.exec('ROLLBACK');
-      };
+      const transaction = createTransaction(writer, release);
       await beginWhenFree(writer.database).catch((error) => {
-        end();
+        transaction.end();
         throw error;
       });
-      return { connection: writer, end };
+      latestTransaction = transaction;
+      return transaction;
+    },
+
+    /** For the caller that holds the writer's lock, this is its own transaction. */
+    getLatestTransaction: () => latestTransaction,
+
+    /** Calls `execute(statement)` with the cached statement of `sql`, in `transaction` or else on the reader. */
+    async runStatement(transaction, sql, execute) {
+      const work = (connection) => execute(connection.prepareOnce(sql));
+      try {
+        return transaction ? transaction.run(work) : await read(work);
+      } catch (error) {
+        throw toSequelizeError(error);
+      }
     },
 
     close: () => inTurn(() => new Set([reader, writer]).forEach(({ database }) => database.close())),

@@ -1,17 +1,13 @@
 // The part of the deprecated `sqlite3` package that Sequelize calls, on the API of `node:sqlite`.
 import { nameErrorCode } from './sqliteFile.js';
-
-function storable(value) {
-  if (typeof value === 'boolean') return Number(value);
-  return value instanceof Date ? value.toISOString().replace('T', ' ').replace('Z', ' +00:00') : value;
-}
+import { toSqliteValue } from './sqliteValues.js';
 
 function execute(connection, sql, parameters, wantsRows) {
   const bound = Object.entries(parameters).filter(([name]) => sql.includes(name));
   // A statement with its values written in will not come again.
   const recurs = bound.length > 0 || sql.startsWith('PRAGMA');
   const statement = recurs ? connection.prepareOnce(sql) : connection.database.prepare(sql);
-  const values = Object.fromEntries(bound.map(([name, value]) => [name, storable(value)]));
+  const values = Object.fromEntries(bound.map(([name, value]) => [name, toSqliteValue(value)]));
   if (wantsRows || statement.columns().length > 0) return { rows: statement.all(values) };
   const { changes, lastInsertRowid } = statement.run(values);
   return { rows: [], changes, lastID: lastInsertRowid };
@@ -21,7 +17,6 @@ export function sqliteModule(file) {
   // Sequelize makes one of these for reading, and a new one for each transaction.
   class Database {
     #transaction = null;
-    #rollbackCause = null;
 
     constructor(_storage, _mode, opened) {
       queueMicrotask(opened);
@@ -53,33 +48,12 @@ export function sqliteModule(file) {
     }
 
     async #execute(sql, parameters, wantsRows) {
+      const work = (connection) => execute(connection, sql, parameters, wantsRows);
       if (sql.startsWith('BEGIN')) this.#transaction = await file.begin();
       else if (sql === 'ROLLBACK;') this.#transaction?.end();
-      else if (sql === 'COMMIT;') this.#commit();
-      else if (this.#transaction) return this.#executeInTransaction(sql, parameters, wantsRows);
-      else return file.read((connection) => execute(connection, sql, parameters, wantsRows));
+      else if (sql === 'COMMIT;') this.#transaction.commit();
+      else return this.#transaction ? this.#transaction.run(work) : file.read(work);
       return { rows: [] };
-    }
-
-    // On a full disk SQLite rolls back by itself, after which each further statement would commit alone.
-    #executeInTransaction(sql, parameters, wantsRows) {
-      if (this.#rollbackCause) throw this.#rollbackCause;
-      const { connection } = this.#transaction;
-      try {
-        return execute(connection, sql, parameters, wantsRows);
-      } catch (error) {
-        if (!connection.database.isTransaction) this.#rollbackCause = error;
-        throw error;
-      }
-    }
-
-    #commit() {
-      try {
-        if (this.#rollbackCause) throw this.#rollbackCause;
-        this.#transaction.connection.database.exec('COMMIT');
-      } finally {
-        this.#transaction.end();
-      }
     }
   }
 

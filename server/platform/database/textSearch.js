@@ -1,5 +1,6 @@
-import { col, fn, Op, where } from 'sequelize';
-import { isPostgres, sequelize } from './connection.js';
+import { literal, Op } from 'sequelize';
+import { isPostgres } from './connection.js';
+import { quoteName, sql } from './sql.js';
 
 // SQLite's lower() knows only ASCII, so the usual casings of other letters are asked for one by one.
 const casings = (word) =>
@@ -12,21 +13,19 @@ const casings = (word) =>
         word.toLowerCase().replace(/^./u, (first) => first.toUpperCase()),
       ]);
 
-const position = (text, part) => fn(isPostgres() ? 'strpos' : 'instr', text, part);
-
-const quoted = (text) => sequelize.literal(sequelize.escape(text));
+const hasSubstring = (text, part) => sql`${literal(isPostgres() ? 'strpos' : 'instr')}(${text}, ${part}) > 0`;
 
 /** A condition: `column` holds `text`, letter for letter. */
-export const containsText = (column, text) => where(position(col(column), quoted(text)), Op.gt, 0);
+export const containsText = (column, text) => hasSubstring(literal(quoteName(column)), text);
 
-const holds = (column, word) => where(position(fn('lower', col(column)), fn('lower', quoted(word))), Op.gt, 0);
+const containsWord = (column, word) => hasSubstring(literal(`lower(${quoteName(column)})`), sql`lower(${word})`);
 
 /** A condition: every word of `text` is in one of `columns`, in any letter case. `%` and `_` mean themselves. */
 export function containsWords(columns, text) {
   const words = (text ?? '').split(/\s+/).filter(Boolean).slice(0, 8);
   return {
     [Op.and]: words.map((word) => ({
-      [Op.or]: columns.flatMap((column) => [...casings(word)].map((casing) => holds(column, casing))),
+      [Op.or]: columns.flatMap((column) => [...casings(word)].map((casing) => containsWord(column, casing))),
     })),
   };
 }

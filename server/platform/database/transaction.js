@@ -1,17 +1,15 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Sequelize, Transaction } from 'sequelize';
 import { log } from '../log.js';
-import { sequelize } from './connection.js';
+import { getLatestSqliteTransaction, sequelize, transactionContext } from './connection.js';
 
 const DEADLOCK = '40P01';
 const TRIES = 3;
 
-const current = new AsyncLocalStorage();
-
 Sequelize.useCLS({
-  run: (work) => work(current.getStore()),
-  get: (key) => current.getStore()?.[key],
-  set: (key, value) => void (current.getStore()[key] = value),
+  run: (work) => work(transactionContext.getStore()),
+  get: (key) => transactionContext.getStore()?.[key],
+  set: (key, value) => void (transactionContext.getStore()[key] = value),
   bind: AsyncLocalStorage.bind,
 });
 
@@ -29,13 +27,18 @@ const runLogged = async (effect) => {
   }
 };
 
+function startWork(work) {
+  transactionContext.getStore().sqliteTransaction = getLatestSqliteTransaction();
+  return work();
+}
+
 /** Runs `work` in a transaction, joining the one that is open. Every write needs one. */
 export async function inTransaction(work) {
-  if (current.getStore()?.transaction) return work();
+  if (transactionContext.getStore()?.transaction) return work();
   for (let tries = 1; ; tries += 1) {
     const effects = [];
     try {
-      const result = await current.run({ effects }, () => sequelize.transaction(() => work()));
+      const result = await transactionContext.run({ effects }, () => sequelize.transaction(() => startWork(work)));
       effects.forEach(runLogged);
       return result;
     } catch (error) {
@@ -45,4 +48,4 @@ export async function inTransaction(work) {
 }
 
 /** Unlike Sequelize's hook of this name, runs `effect` only if the commit succeeds. */
-export const afterCommit = (effect) => void current.getStore().effects.push(effect);
+export const afterCommit = (effect) => void transactionContext.getStore().effects.push(effect);

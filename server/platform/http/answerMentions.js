@@ -4,6 +4,7 @@ import { hash } from 'node:crypto';
 import { Op } from 'sequelize';
 import { key, uuid } from '../database/columns.js';
 import { defineModel } from '../database/connection.js';
+import { insertRows } from '../database/plainRows.js';
 
 const AnswerMention = defineModel(
   'answer_mentions',
@@ -37,9 +38,10 @@ function collectPersonalValues(parent, values = new Set()) {
 export async function indexMentions(userId, answer) {
   // Sorted, so that concurrent writes of one user take their row locks in the same order.
   const valueHashes = [...collectPersonalValues(answer ?? {})].map(hashValue).sort();
-  await AnswerMention.bulkCreate(
+  await insertRows(
+    AnswerMention,
     valueHashes.map((valueHash) => ({ valueHash, userId })),
-    { ignoreDuplicates: true, returning: false },
+    { ignoreDuplicates: true },
   );
 }
 

@@ -8,6 +8,7 @@ import { readBearerToken } from './bearerToken.js';
 import { Download } from './Download.js';
 import { writeOnce } from './idempotency.js';
 import { readCall } from './readCall.js';
+import { sendJson } from './sendJson.js';
 import { discardUpload } from './uploads.js';
 
 const getFirstSegment = (path) => path.split('/', 2)[1].toLowerCase();
@@ -23,9 +24,9 @@ async function run(route, call, idempotencyKey) {
   return route.writes ? inTransaction(handle) : handle();
 }
 
-function send(response, status, answer) {
+function send(request, response, status, answer) {
   if (answer instanceof Download) return answer.sendTo(response);
-  return answer === undefined ? response.status(204).end() : response.status(status).json(answer);
+  return answer === undefined ? response.status(204).end() : sendJson(request, response.status(status), answer);
 }
 
 /** What one user may send in a minute, over HTTP and the socket together. */
@@ -54,7 +55,7 @@ export function apiRouter({ routes, sessions, limit }) {
       const actor = await admit(route, request, response);
       const call = { actor, ...(await readCall(route, request, response)) };
       const answer = await run(route, call, request.headers['idempotency-key']);
-      await send(response, route.status, route.finish ? await route.finish(answer, call) : answer);
+      await send(request, response, route.status, route.finish ? await route.finish(answer, call) : answer);
     } finally {
       await discardUpload(request);
     }

@@ -5,6 +5,7 @@ import { daysFromNow } from '#domain/days.js';
 import { LIMITS } from '#domain/limits.js';
 import { key as keyColumn, nullable, text, uuid } from '../database/columns.js';
 import { defineModel, selectRows } from '../database/connection.js';
+import { findRow } from '../database/plainRows.js';
 import { inTransaction } from '../database/transaction.js';
 import { ApiError, invalid, notFound } from '../errors.js';
 import { indexMentions } from './answerMentions.js';
@@ -60,7 +61,7 @@ export async function writeOnce(route, call, key) {
   if (key.length > 255) throw invalid('An Idempotency-Key has at most 255 characters.');
   const where = { userId: call.actor.userId, key };
   const claim = { ...where, fingerprint: await fingerprintOf(route, call), standing: standingOf(call.actor) };
-  const findStored = () => IdempotentAnswer.findOne({ where, raw: true });
+  const findStored = () => findRow(IdempotentAnswer, { where });
 
   if (route.prepare) {
     const stored = await findStored();

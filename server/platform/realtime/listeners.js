@@ -9,17 +9,18 @@ export function createListeners() {
     const session = sessions.get(socket);
     if (!session) return;
     sessions.delete(socket);
-    for (const channel of channelsOf(session.actor)) {
+    for (const channel of session.channels) {
       const sockets = byChannel.get(channel);
       sockets.delete(socket);
       if (sockets.size === 0) byChannel.delete(channel);
     }
   }
 
-  function add(socket, session) {
+  function add(socket, { actor, token }) {
     remove(socket);
-    sessions.set(socket, session);
-    for (const channel of channelsOf(session.actor)) {
+    const channels = channelsOf(actor);
+    sessions.set(socket, { channels, token });
+    for (const channel of channels) {
       byChannel.set(channel, (byChannel.get(channel) ?? new Set()).add(socket));
     }
   }

@@ -4,7 +4,7 @@ import { displayMoney } from '#domain/money.js';
 import { settleOrder } from '#features/orders/commands/settleOrder.js';
 import { findOrderLines } from '#features/orders/lines.js';
 import { findDeliveryNotes, findInvoices, sumByLine } from '#features/orders/papers.js';
-import { lockOrder } from '#features/orders/policy.js';
+import { findAnyOrder, lockOrder } from '#features/orders/policy.js';
 import { presentAddressee } from '#features/orders/presenters/order.js';
 import { storedTotals } from '#features/quotes/totals.js';
 import { Invoice, InvoiceLine } from '#models/invoices.js';
@@ -36,8 +36,11 @@ export async function issueInvoice(actor, orderId, { id, deliveryNoteId, supplie
     taxPercent: order.taxPercent,
     charges: earlier.length === 0 ? order.charges : [],
   };
-  const [buyer, supplier] = [await order.getBuyer(), await order.getSupplier()];
-  const { name, imo } = await order.getVessel();
+  const { buyer, supplier, vessel } = await findAnyOrder(orderId, {
+    attributes: ['id'],
+    include: ['buyer', 'supplier', 'vessel'],
+  });
+  const { name, imo } = vessel;
   const issuedOn = todayIn(supplier.timeZone);
   if (dueOn && dueOn < issuedOn) throw invalidField('dueOn', 'The due day has passed.');
   const number = await nextNumber(`${supplier.id}:invoice`);

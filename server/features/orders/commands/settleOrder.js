@@ -4,6 +4,7 @@ import { earnPoints, takeBackPoints } from '#features/points/points.js';
 import { storedTotals } from '#features/quotes/totals.js';
 import { Receipt } from '#models/deliveries.js';
 import { Invoice } from '#models/invoices.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { publish } from '#platform/realtime/publish.js';
 import { findOrderLines, saveOrderLines } from '../lines.js';
 import { findDeliveryNotes, sumByLine } from '../papers.js';
@@ -32,8 +33,8 @@ async function countDeliveries({ id: orderId, closedShortAt, currency }, notes) 
  */
 export async function settleOrder(order) {
   const notes = await findDeliveryNotes({ orderId: order.id, voidedAt: null });
-  const invoices = await Invoice.findAll({ where: { orderId: order.id }, attributes: ['status'], raw: true });
-  const receipts = await Receipt.findAll({ where: { orderId: order.id }, attributes: ['deliveryNoteId'], raw: true });
+  const invoices = await findRows(Invoice, { where: { orderId: order.id }, attributes: ['status'] });
+  const receipts = await findRows(Receipt, { where: { orderId: order.id }, attributes: ['deliveryNoteId'] });
   const signedNoteIds = new Set(receipts.map(({ deliveryNoteId }) => deliveryNoteId));
   const lines = await countDeliveries(order, notes);
   const wasDelivered = Boolean(order.deliveredOn);

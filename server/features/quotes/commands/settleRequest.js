@@ -5,6 +5,7 @@ import { recordProgress } from '#features/rfqs/commands/recordProgress.js';
 import { Order } from '#models/orders.js';
 import { Quote } from '#models/quotes.js';
 import { selectRows } from '#platform/database/connection.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { announceChange } from '#platform/realtime/publish.js';
 
 const QUOTES_QUERY = `
@@ -32,10 +33,9 @@ async function tellLosers(rfq, companyIds) {
 
 /** Works out the status of a locked request and of its quotes again, after any quote, order or ending. */
 export async function settleRequest(rfq) {
-  const orders = await Order.findAll({
+  const orders = await findRows(Order, {
     where: { rfqId: rfq.id, cancelledAt: null },
     attributes: ['quoteId', 'lineCount'],
-    raw: true,
   });
   const quotes = await selectRows(QUOTES_QUERY, { rfqId: rfq.id });
   await recordProgress(rfq, {

@@ -1,0 +1,85 @@
+import { Op, UniqueConstraintError } from 'sequelize';
+import { beforeAll, expect, it } from 'vitest';
+import { createScratchStore } from '#test/scratchStore.js';
+import { loadSettings } from '../settings.js';
+import { boolean, instant, json, key, nullable, scaled, text } from './columns.js';
+import { closeDatabase, defineModel, openDatabase } from './connection.js';
+import { countRows, findRow, findRows, insertRows } from './plainRows.js';
+import { sql } from './sql.js';
+import { inTransaction } from './transaction.js';
+
+const Parent = defineModel('sample_parents', { id: key(), isActive: boolean() }, { timestamps: false });
+const Sample = defineModel(
+  'samples',
+  { id: key(), name: text(), amount: scaled(), tags: json(), at: instant(), parentId: nullable(text()) },
+  { timestamps: false },
+);
+
+const SQL_LIKE_NAME = `it's $name, $$ and ?1`;
+const SAMPLES = Array.from({ length: 12 }, (_, index) => ({
+  id: `sample${10 + index}`,
+  name: index === 3 ? SQL_LIKE_NAME : `name ${index % 4}`,
+  amount: 2n ** 40n + BigInt(index),
+  tags: [index],
+  at: new Date(Date.UTC(2027, 0, 1 + index, 12, 30, 15, 7)),
+  parentId: [null, 'active', 'inactive'][index % 3],
+}));
+
+beforeAll(async () => {
+  const store = await createScratchStore();
+  loadSettings(store.environment);
+  await openDatabase();
+  Sample.belongsTo(Parent, { as: 'parent' });
+  await inTransaction(async () => {
+    await Parent.sync();
+    await Sample.sync();
+    await Parent.bulkCreate([{ id: 'active', isActive: true }, { id: 'inactive' }]);
+    await insertRows(Sample, SAMPLES);
+  });
+  return () => closeDatabase().then(store.remove);
+});
+
+it('reads back the values and types that insertRows wrote', async () => {
+  expect(await findRows(Sample, { order: ['id'] })).toEqual(SAMPLES);
+});
+
+it.each(
+  Object.entries({
+    null: { where: { parentId: null } },
+    'not null': { where: { parentId: { [Op.ne]: null } } },
+    'an empty list': { where: { id: [] } },
+    'a short list': { where: { id: ['sample11', 'sample12'] } },
+    'a long list': { where: { id: SAMPLES.slice(2).map(({ id }) => id) } },
+    'a range of instants': { where: { at: { [Op.gte]: SAMPLES[2].at, [Op.lt]: SAMPLES[5].at } } },
+    alternatives: { where: { parentId: 'active', [Op.or]: [{ name: 'name 0' }, { name: 'name 1' }] } },
+    'no alternatives': { where: { [Op.or]: [] } },
+    'a negation': { where: { [Op.not]: [{ name: 'name 0' }, { parentId: 'active' }] } },
+    'text that resembles SQL': { where: [{}, sql`name = ${SQL_LIKE_NAME}`] },
+    'an outer join': { include: ['parent'] },
+    'a filtered join': { include: [{ association: 'parent', where: { isActive: true } }] },
+    'excluded attributes': { attributes: { exclude: ['tags'] } },
+    'a page in descending order': { order: [['at', 'DESC']], limit: 3, offset: 2 },
+  }),
+)('returns the rows of findAll for %s', async (_, options) => {
+  const instances = await Sample.findAll({ order: ['id'], ...options });
+  const expected = instances.map((instance) => instance.get({ plain: true }));
+  expect(await findRows(Sample, { order: ['id'], ...options })).toEqual(expected);
+});
+
+it('counts through a filtered join', async () => {
+  expect(await countRows(Sample, { include: [{ association: 'parent', where: { isActive: true } }] })).toBe(4);
+});
+
+it.each([
+  ['an undefined value', { where: { id: undefined } }],
+  ['an unsupported operator', { where: { name: { [Op.like]: 'name%' } } }],
+  ['an unsupported option', { having: { name: 'name 0' } }],
+])('rejects %s instead of dropping the condition', async (_, options) => {
+  await expect(findRows(Sample, options)).rejects.toThrow(TypeError);
+});
+
+it('rejects a duplicate key with UniqueConstraintError and rolls back the earlier rows', async () => {
+  const insertion = inTransaction(() => insertRows(Sample, [{ ...SAMPLES[0], id: 'new' }, SAMPLES[0]]));
+  await expect(insertion).rejects.toThrow(UniqueConstraintError);
+  expect(await findRow(Sample, { where: { id: 'new' } })).toBeNull();
+});
