@@ -64,7 +64,7 @@ function invoiceRow(actor, stored) {
 
 /** A credit note belongs to the period in which it was issued, whenever its invoice was. */
 async function creditRows(actor, { from, to, ...filters }) {
-  const { where, include } = invoiceSelection(actor, filters);
+  const { where, include } = invoiceSelection(actor, filters, 'invoice');
   const creditNotes = await CreditNote.findAll({
     where: issuedBetween({ from, to }),
     include: { association: 'invoice', where, include },

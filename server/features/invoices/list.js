@@ -20,12 +20,12 @@ export const issuedBetween = ({ from, to }) =>
   [from && { issuedOn: { [Op.gte]: from } }, to && { issuedOn: { [Op.lte]: to } }].filter(Boolean);
 
 /** The options that find the invoices of a list or an export. What is unpaid comes by its due day. */
-export function invoiceSelection(actor, { q, side, state, ...period }) {
+export function invoiceSelection(actor, { q, side, state, ...period }, tableAlias = Invoice.tableName) {
   const where = [
     listedFor(actor, side),
     inState(state, todayIn(actor.timeZone)),
     ...issuedBetween(period),
-    containsWords(['searchText'], q),
+    containsWords([`${tableAlias}.searchText`], q),
   ];
   return {
     where: where.filter(Boolean),
