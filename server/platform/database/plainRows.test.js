@@ -54,7 +54,6 @@ it.each(
     alternatives: { where: { parentId: 'active', [Op.or]: [{ name: 'name 0' }, { name: 'name 1' }] } },
     'no alternatives': { where: { [Op.or]: [] } },
     'a negation': { where: { [Op.not]: [{ name: 'name 0' }, { parentId: 'active' }] } },
-    'text that resembles SQL': { where: [{}, sql`name = ${SQL_LIKE_NAME}`] },
     'an outer join': { include: ['parent'] },
     'a filtered join': { include: [{ association: 'parent', where: { isActive: true } }] },
     'excluded attributes': { attributes: { exclude: ['tags'] } },
@@ -64,6 +63,10 @@ it.each(
   const instances = await Sample.findAll({ order: ['id'], ...options });
   const expected = instances.map((instance) => instance.get({ plain: true }));
   expect(await findRows(Sample, { order: ['id'], ...options })).toEqual(expected);
+});
+
+it('treats a value in an sql template as text', async () => {
+  expect(await findRows(Sample, { where: sql`name = ${SQL_LIKE_NAME}` })).toEqual([SAMPLES[3]]);
 });
 
 it('counts through a filtered join', async () => {

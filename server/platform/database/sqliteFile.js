@@ -10,21 +10,26 @@ const BUSY_PAUSE_MS = 20;
 const BUSY_TRIES = 3000;
 const KEPT_STATEMENTS = 500;
 
-const ERROR_CODES = {
-  5: 'SQLITE_BUSY',
-  8: 'SQLITE_READONLY',
-  10: 'SQLITE_IOERR',
-  11: 'SQLITE_CORRUPT',
-  13: 'SQLITE_FULL',
-  14: 'SQLITE_CANTOPEN',
-  19: 'SQLITE_CONSTRAINT',
-  26: 'SQLITE_NOTADB',
-};
+const SQLITE_ERRORS = [
+  { resultCode: 5, code: 'SQLITE_BUSY', message: 'database is locked' },
+  { resultCode: 8, code: 'SQLITE_READONLY', message: 'attempt to write a readonly database' },
+  { resultCode: 10, code: 'SQLITE_IOERR', message: 'disk I/O error' },
+  { resultCode: 11, code: 'SQLITE_CORRUPT', message: 'database disk image is malformed' },
+  { resultCode: 13, code: 'SQLITE_FULL', message: 'database or disk is full' },
+  { resultCode: 14, code: 'SQLITE_CANTOPEN', message: 'unable to open database file' },
+  { resultCode: 19, code: 'SQLITE_CONSTRAINT', message: 'constraint failed' },
+  { resultCode: 26, code: 'SQLITE_NOTADB', message: 'file is not a database' },
+];
 
 const getResultCode = (error) => error.errcode & 0xff;
 
 /** Sets `error.code` to the name of its SQLite result code, as Sequelize expects. */
-export const nameErrorCode = (error) => Object.assign(error, { code: ERROR_CODES[getResultCode(error)] ?? error.code });
+export function nameErrorCode(error) {
+  // The driver's `statement.all` throws SQLite's message without its result code.
+  const isMatch = ({ resultCode, message }) =>
+    error.errcode ? resultCode === getResultCode(error) : error.message.includes(message);
+  return Object.assign(error, { code: SQLITE_ERRORS.find(isMatch)?.code ?? error.code });
+}
 
 /** Wraps a driver error as Sequelize does, for a statement that did not run through it. */
 function toSequelizeError(error) {
