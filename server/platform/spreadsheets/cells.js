@@ -1,4 +1,6 @@
 const INVISIBLE = /[\p{Cc}\u200b\u200e\u200f\u00ad\ufeff]/gu;
+// Excludes a single space, because replacing each one by itself is slow on a large file.
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 // As Chinese and Japanese keyboards type digits and Latin letters.
 const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ．]+/g;
 const PLACEHOLDER = /^([\p{Pd}._?*/]*|#?n\.?\/?a\.?|nil|none|null|tb[acd]|unknown)$/iu;
@@ -14,7 +16,7 @@ function tidyCell(value, maxLength) {
   if (value === null || value === '') return null;
   if (typeof value === 'number') return withoutNoise(value);
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? null;
-  const line = String(value).toWellFormed().replace(/\s+/g, ' ').replace(INVISIBLE, '').trim();
+  const line = String(value).toWellFormed().replace(IRREGULAR_WHITESPACE, ' ').replace(INVISIBLE, '').trim();
   // Truncated first, because normalising takes time quadratic in a run of combining marks.
   return (
     truncateText(line, maxLength)

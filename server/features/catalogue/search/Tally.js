@@ -18,13 +18,11 @@ const FIT = 2;
  * tally serves all searches of an index, so that a search allocates next to nothing. It holds until the next `count`.
  */
 export class Tally {
-  #families;
   #familyOfItem;
   #clauseWorth;
   #itemWorth;
 
   constructor({ families, items, vocabulary, familyOfItem }) {
-    this.#families = families;
     this.#familyOfItem = familyOfItem;
     this.#clauseWorth = new Float32Array(families.length);
     this.#itemWorth = new Float32Array(families.length);
@@ -77,12 +75,9 @@ export class Tally {
   }
 
   #clear() {
-    for (const family of this.touchedFamilies) {
-      if (this.bestItem[family] === 0) continue;
-      const { start, end } = this.#families[family];
-      this.itemBits.fill(0, start, end);
-      this.itemScore.fill(0, start, end);
-    }
+    // One fill of all items is faster than a fill for each of thousands of touched families.
+    this.itemBits.fill(0);
+    this.itemScore.fill(0);
     for (const counts of [this.termBits, this.termQuality, this.familyBits, this.familyScore, this.bestItem]) {
       counts.fill(0);
     }

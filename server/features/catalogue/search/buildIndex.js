@@ -1,6 +1,7 @@
 import { inSlices } from '#platform/inSlices.js';
 import { sortCodes } from './codes.js';
 import { readName, readTerms } from './labels.js';
+import { parseSizeTerm } from './sizes.js';
 import { Tally } from './Tally.js';
 import { Vocabulary } from './Vocabulary.js';
 
@@ -12,44 +13,49 @@ function post(terms, field, position) {
   }
 }
 
-/** Reads a piece of text into its terms. Each piece is read once, as "galvanised" and "16 mm" recur thousands of times. */
-function createReader(vocabulary) {
-  const known = new Map();
-  return (text) => {
-    let piece = known.get(text);
-    if (!piece) {
+function memoize(parseText) {
+  const resultsByText = new Map();
+  return (text) => resultsByText.get(text) ?? resultsByText.set(text, parseText(text)).get(text);
+}
+
+/** Each distinct text is parsed once, as "galvanised", "16 mm" and the names of an imported list recur many times. */
+function createParsers(vocabulary) {
+  const parseMeasure = memoize(parseSizeTerm);
+  return {
+    parseName: memoize((text) => readName(text, false, vocabulary)),
+    parseText: memoize((text) => {
       const { terms, tokens, tokenTerms } = readTerms(text, vocabulary);
-      piece = { terms, sizeTerms: tokenTerms.filter((_, index) => tokens[index].size).flat() };
-      known.set(text, piece);
-    }
-    return piece;
+      const sizeTerms = tokenTerms.filter((_, index) => tokens[index].size).flat();
+      return { terms, sizes: sizeTerms.map((term) => ({ term, measure: parseMeasure(term.key) })) };
+    }),
   };
 }
 
-function addFamily({ families, items, vocabulary }, read, { name, aka = [], description, items: members }) {
+function addFamily({ families, items, vocabulary }, parsers, { name, aka = [], description, items: members }) {
+  const { parseName, parseText } = parsers;
   const labels = [];
   for (const text of [name, ...aka]) {
     const isOtherName = labels.length > 0;
-    const named = readName(text, isOtherName, vocabulary);
+    const named = isOtherName ? readName(text, true, vocabulary) : parseName(text);
     post(named.terms, isOtherName ? 'inOtherNames' : 'inNames', families.length);
     labels.push(...named.labels);
   }
-  if (description) post(read(description).terms, 'inDescriptions', families.length);
+  if (description) post(parseText(description).terms, 'inDescriptions', families.length);
 
   const family = {
     labels,
     category: members[0].category,
     start: items.length,
     end: items.length + members.length,
-    sizeTerms: new Set(),
+    sizeLists: [],
   };
   for (const item of members) {
     for (const text of item.name.slice(name.length).split(', ')) {
-      const { terms, sizeTerms } = read(text);
+      const { terms, sizes } = parseText(text);
       post(terms, 'inVariants', items.length);
-      for (const term of sizeTerms) family.sizeTerms.add(term);
+      if (sizes.length > 0) family.sizeLists.push(sizes);
     }
-    if (!description && item.description) post(read(item.description).terms, 'inItemDescriptions', items.length);
+    if (!description && item.description) post(parseText(item.description).terms, 'inItemDescriptions', items.length);
     items.push(item);
   }
   families.push(family);
@@ -57,9 +63,9 @@ function addFamily({ families, items, vocabulary }, read, { name, aka = [], desc
 
 function* indexFamilies(families) {
   const index = { families: [], items: [], vocabulary: new Vocabulary() };
-  const read = createReader(index.vocabulary);
+  const parsers = createParsers(index.vocabulary);
   for (const family of families) {
-    addFamily(index, read, family);
+    addFamily(index, parsers, family);
     yield;
   }
 

@@ -132,7 +132,7 @@ export function rankFamilies(index, clauses) {
   const best = matches.reduce((a, b) => (b.score > a.score ? b : a));
   const isWorthShowing = ({ family, bits, score }) => {
     const lacks = best.bits & ~bits;
-    const isAnotherSize = family.sizeTerms.size > 0 && (lacks & ~wordBits) !== 0;
+    const isAnotherSize = family.sizeLists.length > 0 && (lacks & ~wordBits) !== 0;
     return lacks === 0 || (score >= best.score * CLOSE_ENOUGH && !isAnotherSize);
   };
   return liftOtherReading(preferNearestSize(matches.filter(isWorthShowing).sort(compareMatches), clauses));

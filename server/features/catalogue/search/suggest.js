@@ -20,7 +20,7 @@ export function suggest(index, description) {
     match.score >= Math.max(LEAST_SCORE, matches[0].score * NEAR_THE_BEST) &&
     words.filter(({ bit }) => match.bits & bit).length >= words.length * LEAST_SHARE_OF_WORDS &&
     (sizeBits
-      ? (match.bits & sizeBits) === sizeBits || match.family.sizeTerms.size === 0
+      ? (match.bits & sizeBits) === sizeBits || match.family.sizeLists.length === 0
       : countItems(index, match) <= MOST_UNTOLD_SIZES);
 
   return matches
