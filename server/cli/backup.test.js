@@ -136,6 +136,12 @@ describe('hawser backup', () => {
 });
 
 describe('hawser restore', () => {
+  it.runIf(USES_POSTGRES)('rebuilds every index', async () => {
+    const sql = 'SELECT indexdef FROM pg_indexes WHERE schemaname = current_schema() ORDER BY indexname';
+    const restored = await restoreToTestStore(backupFile);
+    expect(await queryStore(restored, sql)).toEqual(await queryStore(server.environment, sql));
+  });
+
   it('restores records, documents and sessions, from either database to SQLite', async () => {
     const restored = await spawnTestServer(await restoreToTestStore(backupFile, { forceSqlite: true }));
     expect(await readRecords(restored.url)).toEqual(await readRecords(server.url));

@@ -61,18 +61,21 @@ async function buildManifest(snapshot) {
   };
 }
 
+/** Yields batches of `{rows, jsonRows}`, so that each row is serialized once. */
 async function* batchRows(rows) {
-  let batch = [];
+  let batch = { rows: [], jsonRows: [] };
   let length = 0;
   for await (const row of rows) {
-    batch.push(row);
-    length += JSON.stringify(row).length;
+    const json = JSON.stringify(row);
+    batch.rows.push(row);
+    batch.jsonRows.push(json);
+    length += json.length;
     if (length < ROWS_ENTRY_LENGTH) continue;
     yield batch;
-    batch = [];
+    batch = { rows: [], jsonRows: [] };
     length = 0;
   }
-  if (batch.length > 0) yield batch;
+  if (batch.rows.length > 0) yield batch;
 }
 
 function pickFileKeys({ columns }, rows, keyColumnNames = []) {
@@ -88,11 +91,11 @@ async function* generateDatabaseEntries({ fileKeyColumns, keyList, summary }) {
 
     for (const table of manifest.tables) {
       let entryCount = 0;
-      for await (const rows of batchRows(snapshot.readRows(table))) {
+      for await (const { rows, jsonRows } of batchRows(snapshot.readRows(table))) {
         await keyList.append(pickFileKeys(table, rows, fileKeyColumns[table.name]));
         summary.rowCount += rows.length;
         entryCount += 1;
-        yield { name: formatRowsEntryName(table.name, entryCount), content: JSON.stringify(rows) };
+        yield { name: formatRowsEntryName(table.name, entryCount), content: `[${jsonRows.join()}]` };
       }
     }
   } finally {

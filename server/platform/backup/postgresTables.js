@@ -4,6 +4,7 @@ import { closeDatabase, openDatabase, selectRows, sequelize } from '../database/
 
 const FETCH_ROW_COUNT = 100;
 const MAX_BIND_PARAMETERS = 30_000;
+const ISO_8601_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 const COLUMN_TYPES = { timestamptz: 'timestamp', bool: 'boolean', json: 'json' };
 
 // The transaction waits for the disk and the file store between statements.
@@ -21,6 +22,10 @@ const FOREIGN_KEYS_QUERY = `
   JOIN pg_class parent ON parent.oid = k.confrelid
   JOIN pg_namespace n ON n.oid = k.connamespace
   WHERE k.contype = 'f' AND n.nspname = current_schema()`;
+const SECONDARY_INDEXES_QUERY = `
+  SELECT indexname AS name, indexdef AS definition FROM pg_indexes
+  WHERE schemaname = current_schema()
+    AND NOT EXISTS (SELECT 1 FROM pg_constraint WHERE conindid = to_regclass(quote_ident(indexname)) AND contype <> 'f')`;
 
 const quoteName = (name) => sequelize.getQueryInterface().quoteIdentifier(name);
 
@@ -37,8 +42,15 @@ async function describeTables(query) {
   });
 }
 
+// Formatting a timestamp here is much faster than parsing it into a Date and serializing that.
+function formatSelectedColumn({ name, type }) {
+  const column = quoteName(name);
+  if (type === 'timestamp') return `to_char(${column} AT TIME ZONE 'UTC', '${ISO_8601_FORMAT}') AS ${column}`;
+  return type === 'json' ? `${column}::text` : column;
+}
+
 async function* readRows(query, { name: tableName, columns }) {
-  const selected = columns.map(({ name, type }) => (type === 'json' ? `${quoteName(name)}::text` : quoteName(name)));
+  const selected = columns.map(formatSelectedColumn);
   await query(`DECLARE backup_rows CURSOR FOR SELECT ${selected.join()} FROM ${quoteName(tableName)}`);
   let rows;
   do {
@@ -65,6 +77,14 @@ export async function openSnapshot() {
 
 export const listTableNames = async () => (await selectRows(TABLE_NAMES_QUERY)).map(({ tableName }) => tableName);
 
+/** Building an index once is faster than updating it for each row that `load` inserts. */
+async function withDeferredIndexes(load) {
+  const indexes = await selectRows(SECONDARY_INDEXES_QUERY);
+  for (const { name } of indexes) await sequelize.query(`DROP INDEX ${quoteName(name)}`);
+  await load();
+  for (const { definition } of indexes) await sequelize.query(definition);
+}
+
 /** Inside a transaction, runs `load` and checks the foreign keys only afterwards. Needs no superuser. */
 export async function withDeferredForeignKeys(load) {
   await sequelize.query(DISABLE_IDLE_TIMEOUT);
@@ -72,7 +92,7 @@ export async function withDeferredForeignKeys(load) {
   for (const { tableName, name } of foreignKeys) {
     await sequelize.query(`ALTER TABLE ${quoteName(tableName)} DROP CONSTRAINT ${quoteName(name)}`);
   }
-  await load();
+  await withDeferredIndexes(load);
   // The planner has no statistics on the new rows, neither for these checks nor for the first requests.
   await sequelize.query(`ANALYZE ${(await listTableNames()).map(quoteName).join()}`);
   for (const { tableName, name, definition } of foreignKeys) {
