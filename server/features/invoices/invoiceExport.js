@@ -7,8 +7,10 @@ import { Download } from '#platform/http/Download.js';
 import { writeWorkbook, XLSX_TYPE } from '#platform/spreadsheets/index.js';
 import { invoiceSelection, issuedBetween, presentListedInvoice } from './list.js';
 import { presentCreditNote } from './presenter.js';
+import { readInBatches } from './readInBatches.js';
 
 const MOST_INVOICES = 10_000;
+const EXPORT_ORDER = ['issuedOn', 'number', 'id'];
 
 const texts = (headers) => Object.entries(headers).map(([key, header]) => ({ key, header }));
 const days = (headers) => texts(headers).map((column) => ({ ...column, type: 'day' }));
@@ -63,27 +65,30 @@ function invoiceRow(actor, stored) {
 }
 
 /** A credit note belongs to the period in which it was issued, whenever its invoice was. */
-async function creditRows(actor, { from, to, ...filters }) {
+function creditRows(actor, { from, to, ...filters }) {
   const { where, include } = invoiceSelection(actor, filters, 'invoice');
-  const creditNotes = await CreditNote.findAll({
+  const selection = {
     where: issuedBetween({ from, to }),
-    include: { association: 'invoice', where, include },
-    order: ['issuedOn', 'number'],
-  });
-  return creditNotes.map((creditNote) => {
+    include: [{ association: 'invoice', where, include }],
+    order: EXPORT_ORDER,
+  };
+  const toCreditRow = (creditNote) => {
     const invoice = invoiceRow(actor, creditNote.invoice.get());
     return { ...invoice, invoiceReference: invoice.reference, ...presentCreditNote(creditNote, invoice.currency) };
-  });
+  };
+  return readInBatches(CreditNote, selection, async (batch) => (await CreditNote.findAll(batch)).map(toCreditRow));
 }
 
 export async function exportInvoices(actor, filters) {
-  const selection = invoiceSelection(actor, filters);
+  const selection = { ...invoiceSelection(actor, filters), order: EXPORT_ORDER };
   if ((await Invoice.count({ where: selection.where })) > MOST_INVOICES) {
     throw tooLarge(`An export holds at most ${groupThousands(MOST_INVOICES)} invoices. Choose a shorter period.`);
   }
-  const invoices = await findRows(Invoice, { ...selection, order: ['issuedOn', 'number', 'id'] });
+  const invoiceRows = await readInBatches(Invoice, selection, async (batch) =>
+    (await findRows(Invoice, batch)).map((invoice) => invoiceRow(actor, invoice)),
+  );
   const body = await writeWorkbook([
-    { name: 'Invoices', columns: INVOICE_COLUMNS, rows: invoices.map((invoice) => invoiceRow(actor, invoice)) },
+    { name: 'Invoices', columns: INVOICE_COLUMNS, rows: invoiceRows },
     { name: 'Credit notes', columns: CREDIT_COLUMNS, rows: await creditRows(actor, filters) },
   ]);
   return new Download({ name: `Invoices ${todayIn(actor.timeZone)}.xlsx`, mime: XLSX_TYPE, body });

@@ -1,12 +1,14 @@
 import readWorkbook from 'read-excel-file/node';
 import { describe, expect, it } from 'vitest';
 import { daysFromNow } from '#domain/days.js';
+import { Invoice } from '#models/invoices.js';
 import { createOwner, createSupplier } from '#test/accounts.js';
 import { setClock } from '#test/clock.js';
 import { statusesOf } from '#test/deliveries.js';
 import { pdfPages, pdfText } from '#test/pdfText.js';
 import { deliver, inDays, invoiceNote, placeOrder } from '#test/supply.js';
 import { useServer } from '#test/useServer.js';
+import { readInBatches } from './readInBatches.js';
 
 useServer();
 
@@ -151,6 +153,14 @@ it('lists what is due and overdue for both sides, each currency by itself', asyn
       { currency: 'USD', due: '175.00', overdue: '0.00' },
     ]);
   }
+});
+
+it('reads each invoice of an export once and in order, across batches', async () => {
+  const { supplier, order } = await placeOrder({ quantities: [3] });
+  for (let count = 0; count < 3; count += 1) await deliverAndInvoice(supplier, order, [1]);
+  const selection = { where: { orderId: order.id }, include: [], order: [['number', 'DESC']], batchSize: 2 };
+  const invoices = await readInBatches(Invoice, selection, (batch) => Invoice.findAll(batch));
+  expect(invoices.map(({ number }) => number)).toEqual([3, 2, 1]);
 });
 
 it('exports a company’s own invoices and credit notes, with numbers as numbers and text as text', async () => {
