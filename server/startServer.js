@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { isIPv6 } from 'node:net';
 import { authenticate, loadTokenKey, renewSession } from '#features/accounts/sessions.js';
 import { closeDatabase, openDatabase } from '#platform/database/connection.js';
 import { migrate } from '#platform/database/migrate.js';
 import { requestLimit } from '#platform/http/apiRouter.js';
 import { createApp } from '#platform/http/createApp.js';
+import { createHttpServer } from '#platform/http/createHttpServer.js';
 import { startUploadCleanup } from '#platform/jobs/staleUploads.js';
 import { startWorker } from '#platform/jobs/worker.js';
 import { log } from '#platform/log.js';
@@ -53,10 +53,11 @@ export async function startServer() {
     for (const start of starters) stops.push(await start());
 
     const gate = { sessions: { authenticate, renew: renewSession }, limit: requestLimit() };
-    const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS, shouldUpgradeCallback: isWebSocketUpgrade });
+    let server = null;
     const sockets = await startSocketServer({ frames, ...gate });
-    stops.push(() => finishRequests(server), sockets.stop);
-    server.on('request', createApp({ routes, pages, metricsRouter: await loadMetricsRouter(sockets), ...gate }));
+    stops.push(() => server && finishRequests(server), sockets.stop);
+    const app = createApp({ routes, pages, metricsRouter: await loadMetricsRouter(sockets), ...gate });
+    server = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_MS, shouldUpgradeCallback: isWebSocketUpgrade });
     server.on('upgrade', sockets.handleUpgrade);
     await once(server.listen(settings.port, settings.host), 'listening');
 

@@ -37,22 +37,22 @@ const eachRate = (rates, field) =>
   Object.fromEntries(Object.entries(rates).map(([currency, rate]) => [currency, rate[field]]));
 
 /** A company as its own users see it. Needs its `supplyPorts`. */
-export const presentCompany = (company) => ({
-  ...presentParty(company),
-  countryCode: company.countryCode,
-  roles: company.roles,
-  currency: company.currency,
-  timeZone: company.timeZone,
-  supplyPorts: company.supplyPorts.map(({ port }) => port),
-  rates: eachRate(company.rates, 'rate'),
-  ratesSetOn: eachRate(company.rates, 'setOn'),
-  quotesFreight: company.quotesFreight,
-  email: company.email,
-  phone: company.phone,
-  address: company.address,
-  taxNumber: company.taxNumber,
-  bankDetails: company.bankDetails,
-  paymentDays: company.paymentDays,
-  suspended: company.suspendedAt !== null,
-  createdAt: company.createdAt,
-});
+export const presentCompany = (company) =>
+  Object.assign(presentParty(company), {
+    countryCode: company.countryCode,
+    roles: company.roles,
+    currency: company.currency,
+    timeZone: company.timeZone,
+    supplyPorts: company.supplyPorts.map(({ port }) => port),
+    rates: eachRate(company.rates, 'rate'),
+    ratesSetOn: eachRate(company.rates, 'setOn'),
+    quotesFreight: company.quotesFreight,
+    email: company.email,
+    phone: company.phone,
+    address: company.address,
+    taxNumber: company.taxNumber,
+    bankDetails: company.bankDetails,
+    paymentDays: company.paymentDays,
+    suspended: company.suspendedAt !== null,
+    createdAt: company.createdAt,
+  });

@@ -34,14 +34,13 @@ async function loadActor(sessionKey) {
   const [row] = await selectRows(ACTOR_QUERY, { keyHash: hashOf(sessionKey) });
   if (!row) throw unauthenticated('Your session has ended. Sign in again.');
   const { suspendedAt, ...known } = row;
-  return {
-    ...known,
+  return Object.assign(known, {
     sessionKey,
     staff: Boolean(row.staff),
     roles: JSON.parse(row.roles) ?? [],
     isCrew: row.companyRole === 'crew',
     suspended: suspendedAt !== null,
-  };
+  });
 }
 
 function readClaims(token) {
@@ -54,7 +53,7 @@ function readClaims(token) {
 
 export async function authenticate(token) {
   const { sid, iat } = readClaims(token);
-  return { ...(await loadActor(sid)), needsNewToken: iat * 1000 < daysFromNow(-1) };
+  return Object.assign(await loadActor(sid), { needsNewToken: iat * 1000 < daysFromNow(-1) });
 }
 
 /** A new token for a session, with the user's roles as they are now. */

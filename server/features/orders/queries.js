@@ -47,14 +47,13 @@ async function timelineFor({ order, side }) {
 
 async function presentFile(file) {
   const summary = presentOrderSummary(file.order, file.side);
-  return {
-    ...summary,
+  return Object.assign(summary, {
     lines: file.lines.map((line) => presentOrderLine(line, summary.currency)),
     deliveryNotes: file.notes.map((note) => presentDeliveryNote(note, file)),
     receipts: file.receipts.map(presentReceipt),
     invoices: file.invoices.map((invoice) => presentInvoice(invoice, file)),
     timeline: await timelineFor(file),
-  };
+  });
 }
 
 /** The targets of the buyer's `carryOver` and `tieToCall` actions. */
@@ -73,15 +72,14 @@ export async function readOrder(actor, id) {
   const file = await openOrderFile(actor, id);
   const order = await presentFile(file);
   const hasCallOptions = order.actions.includes('tieToCall') || order.actions.includes('carryOver');
-  return {
-    ...order,
+  return Object.assign(order, {
     contact: await findRow(Company, {
       where: { id: order.side === 'supplier' ? order.buyerId : order.supplierId },
       attributes: ['email', 'phone'],
     }),
     ...(hasCallOptions && (await readCallOptions(actor, file.order, order.actions))),
     ...(!actor.isCrew && (await readRfqThread(actor, order.rfqId, order.supplierId))),
-  };
+  });
 }
 
 /** An order with all its evidence, for a ruling. The caller has checked that the reader is staff. */

@@ -96,11 +96,10 @@ export function listInbox({ companyId, timeZone }, { q, scope, state, ...page })
     });
     return rfqs.map((rfq) => {
       const quote = quotes.find(({ rfqId }) => rfqId === rfq.id);
-      return {
-        ...presentRfqSummary(rfq, 'supplier'),
+      return Object.assign(presentRfqSummary(rfq, 'supplier'), {
         ...presentStanding(rfq),
         quote: quote ? presentQuoteSummary(quote, rfq, 'supplier') : null,
-      };
+      });
     });
   });
 }

@@ -58,13 +58,12 @@ const PARTS_BY_SIDE = {
 
   async buyer(actor, rfq) {
     const suppliers = await readStandings(actor, rfq);
-    return {
-      ...(await readProgress(rfq)),
+    return Object.assign(await readProgress(rfq), {
       suppliers,
       invitedSupplierIds: suppliers.filter(({ picked }) => picked).map(({ id }) => id),
       toldSupplierCount: rfq.toldSupplierCount,
       invitationLink: takesNewcomers(rfq) ? invitationLinkOf(rfq) : null,
-    };
+    });
   },
 
   async supplier(actor, rfq) {
@@ -77,12 +76,11 @@ const PARTS_BY_SIDE = {
 export async function readRfq(actor, id) {
   const rfq = await findRfq(actor, id, { include: [...RFQ_PARTS, 'portCall'] });
   const side = rfqSide(actor, rfq);
-  return {
-    ...presentRfqSummary(rfq, side),
+  return Object.assign(presentRfqSummary(rfq, side), {
     portCall: presentRfqPortCall(rfq, side),
     lines: (await findLinesWithOrders(id)).map(presentRfqLine),
     ...(await PARTS_BY_SIDE[side](actor, rfq)),
-  };
+  });
 }
 
 export async function readThreadOf(actor, id, { supplierId }) {

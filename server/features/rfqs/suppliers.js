@@ -63,13 +63,14 @@ export async function readStandings(actor, rfq) {
   const quotes = rfq.sentAt ? await findRows(Quote, { attributes, where: { rfqId: rfq.id, isLatest: true } }) : [];
   const quoteOf = new Map(quotes.map((quote) => [quote.supplierCompanyId, quote]));
   const unread = await unreadCounts(actor, rows.map(({ threadId }) => threadId).filter(Boolean));
-  return rows.map((row) => ({
-    ...presentParty(row.supplier),
-    ...standingOf(row, quoteOf.get(row.supplierId)),
-    picked: row.picked,
-    joinedByLink: row.joinedByLink,
-    declineReason: row.declineReason,
-    threadId: row.threadId,
-    unreadMessages: unread.get(row.threadId) ?? 0,
-  }));
+  return rows.map((row) =>
+    Object.assign(presentParty(row.supplier), {
+      ...standingOf(row, quoteOf.get(row.supplierId)),
+      picked: row.picked,
+      joinedByLink: row.joinedByLink,
+      declineReason: row.declineReason,
+      threadId: row.threadId,
+      unreadMessages: unread.get(row.threadId) ?? 0,
+    }),
+  );
 }

@@ -25,7 +25,7 @@ export async function findRows(model, options = {}) {
 }
 
 /** The first result of `findRows`, or null. */
-export const findRow = async (model, options) => (await findRows(model, { ...options, limit: 1 }))[0] ?? null;
+export const findRow = async (model, options) => (await findRows(model, { limit: 1, ...options }))[0] ?? null;
 
 export async function countRows(model, { where, include = [] }) {
   const joins = [].concat(include).map((join) => ({ ...join, attributes: [] }));

@@ -20,7 +20,7 @@ function rejectUnknownRoute() {
 async function run(route, call, idempotencyKey) {
   if (route.writes && call.actor && idempotencyKey) return writeOnce(route, call, idempotencyKey);
   const prepared = route.prepare && (await route.prepare(call));
-  const handle = () => route.handle({ ...call, prepared });
+  const handle = () => route.handle({ prepared, ...call });
   return route.writes ? inTransaction(handle) : handle();
 }
 

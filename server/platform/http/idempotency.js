@@ -60,7 +60,7 @@ const storeAnswer = ({ userId, key }, answer) =>
 export async function writeOnce(route, call, key) {
   if (key.length > 255) throw invalid('An Idempotency-Key has at most 255 characters.');
   const where = { userId: call.actor.userId, key };
-  const claim = { ...where, fingerprint: await fingerprintOf(route, call), standing: standingOf(call.actor) };
+  const claim = { fingerprint: await fingerprintOf(route, call), standing: standingOf(call.actor), ...where };
   const findStored = () => findRow(IdempotentAnswer, { where });
 
   if (route.prepare) {
@@ -74,11 +74,11 @@ export async function writeOnce(route, call, key) {
     const claimed = await selectRows(
       `INSERT INTO idempotent_answers ("userId", key, fingerprint, standing, "createdAt")
        VALUES ($userId, $key, $fingerprint, $standing, $now) ON CONFLICT DO NOTHING RETURNING key`,
-      { ...claim, now: new Date() },
+      { now: new Date(), ...claim },
     );
     if (claimed.length === 0) return replay(await findStored(), claim);
 
-    const answer = await route.handle({ ...call, prepared });
+    const answer = await route.handle({ prepared, ...call });
     if (answer !== undefined) await storeAnswer(where, answer);
     await indexMentions(where.userId, answer);
     return answer;

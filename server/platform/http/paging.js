@@ -13,7 +13,7 @@ export function slicePage(query, all) {
 
 async function readPage({ findAll, count }, query, options, present) {
   const window = pageWindow(query);
-  const rows = await findAll({ ...options, ...window });
+  const rows = await findAll(Object.assign({}, options, window));
   const isLastPage = rows.length < window.limit && (rows.length > 0 || query.page === 1);
   // A join that does not filter would only slow the count.
   const include = options.include?.filter((join) => join.required || join.where);

@@ -47,7 +47,13 @@ export async function chooseLines(quote, requestedLines, { lineIds, quantities, 
     const offered = offeredLines[position];
     const qty = orderedQuantity(requested, offered, quantities?.[id], path);
     return {
-      ...{ rfqLineId: id, position, itemCode, name, description, unit, remark },
+      rfqLineId: id,
+      position,
+      itemCode,
+      name,
+      description,
+      unit,
+      remark,
       substitute: offered.substitute,
       supplierNote: offered.note,
       unitPrice: offered.unitPrice,

@@ -26,12 +26,12 @@ export const presentInvoiceSummary = (invoice, { order, side, today }) => ({
   actions: invoiceLife.actions(side, { ...invoice, orderStatus: order.status }),
 });
 
-export const presentInvoice = (invoice, file) => ({
-  ...presentInvoiceSummary(invoice, file),
-  lines: invoice.lines.map(({ rfqLineId, qty, unitPrice, amount }) => ({
-    rfqLineId,
-    qty: formatQuantity(qty),
-    unitPrice: formatUnitPrice(unitPrice, invoice.currency),
-    amount: formatMoney(amount, invoice.currency),
-  })),
-});
+export const presentInvoice = (invoice, file) =>
+  Object.assign(presentInvoiceSummary(invoice, file), {
+    lines: invoice.lines.map(({ rfqLineId, qty, unitPrice, amount }) => ({
+      rfqLineId,
+      qty: formatQuantity(qty),
+      unitPrice: formatUnitPrice(unitPrice, invoice.currency),
+      amount: formatMoney(amount, invoice.currency),
+    })),
+  });
