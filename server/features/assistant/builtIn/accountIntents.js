@@ -46,12 +46,12 @@ export const ACCOUNT_INTENTS = [
   {
     lookup: 'notifications',
     subject: 'unread|(?:any|new|my|latest|many) (?:notification|messages)',
-    accepts: 'notification|messages',
+    accepts: 'notification|messages|supplier|buyer',
   },
   {
     lookup: 'ratings',
     subject:
-      'ratings?|rated|reviews|stars|reliable|reputation|track record|on time (?:rate|share|percentage|delivery)|(?:who is|about) COMPANY|port does COMPANY|COMPANY any good',
+      'ratings?|rated|reviews|(?:last|latest|new) review|stars|reliable|reputation|track record|on time (?:rate|share|percentage|delivery)|(?:who is|about) COMPANY|port does COMPANY|COMPANY any good',
     accepts: 'average|company|score|supplier|buyer|good|serve|cover|supply|star|overall|forwarder|owner|rate',
     priority: 2,
   },
@@ -65,7 +65,7 @@ export const ACCOUNT_INTENTS = [
   {
     lookup: 'colleagues',
     subject:
-      '(?:who are|list|show|many|which)(?: \\w+)? (?:colleague|admins?)|who (?:is (?:the |our |an )?admin|has access|is in (?:my|our) company)',
+      '(?:who are|list|show|many|which)(?: \\w+)? (?:colleague|admins?)|who (?:is (?:the |our |an )?admin|has access|(?:in (?:my|our) \\w+ )?has admin(?: rights)?|is in (?:my|our) company)',
     accepts: 'company|account|team',
   },
 ];

@@ -13,6 +13,7 @@ import {
   asksHowTo,
   asksWhatTermIs,
   findMainClause,
+  findStandaloneClause,
   generaliseText,
   mentionsOwnBusiness,
   namesRecord,
@@ -115,8 +116,21 @@ const declineAdvice = ({ question }) => (asksForAdvice(question) ? UNKNOWN_ANSWE
 
 const refuseQuestion = ({ question, audiences }) => findRefusal(question, audiences);
 
+/** Retries with only the clause that asks. A guide must also be among the best matches of the whole question. */
+async function answerStandaloneClause(context) {
+  const clause = findStandaloneClause(context.question.rawText);
+  if (!clause) return null;
+  const question = await parseQuestion(context.actor, clause);
+  const clauseContext = { ...context, question };
+  const dropsRecord = namesRecord(context.question) && !namesRecord(question);
+  const records = !asksForGuidance(question) && !dropsRecord && (await lookUpRecords(clauseContext));
+  if (records) return records;
+  const article = findArticle(clauseContext);
+  return article && listRelatedQuestions(context).includes(article.heading) ? article : null;
+}
+
 const COMMON_STEPS = [answerSmallTalk, findArticleByTitle, defineTerms, refuseQuestion, declineAdvice, declineAction];
-const GUIDANCE_STEPS = [...COMMON_STEPS, findArticle, explainTerms, searchCatalogue];
+const GUIDANCE_STEPS = [...COMMON_STEPS, findArticle, explainTerms, searchCatalogue, answerStandaloneClause];
 const LOOKUP_STEPS = [
   ...COMMON_STEPS,
   searchCatalogueIfNamed,
@@ -124,6 +138,7 @@ const LOOKUP_STEPS = [
   findArticle,
   explainTerms,
   searchCatalogue,
+  answerStandaloneClause,
 ];
 
 export const UNKNOWN_ANSWER = {

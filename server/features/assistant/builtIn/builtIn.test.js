@@ -75,6 +75,9 @@ describe('look-ups', () => {
     ['owner', 'show unpaid invoices with amounts', 'you owe USD 175.00'],
     ['crew', 'when are the provisions coming', 'No order mentions “provisions”. I found 1 order under way'],
     ['rival', 'which of my quotes are waiting for an answer', '1 request with your quote undecided'],
+    ['owner', 'which chandler do we buy most from', 'Straits Marine Supply: 2 orders'],
+    ['owner', 'back from holiday, which orders are at risk', '1 order at risk'],
+    ['forwarder', 'which pickups do we have this week', '1 shipment waiting for pick-up'],
     ['crew', 'whats our next port', 'Polar Tern: Singapore, ETA'],
     ['crew', 'need bow shackle 16mm', 'Bow shackle, screw pin, galvanised, 16 mm'],
     ['supplier', 'who hasnt paid us', 'you are owed USD 175.00'],
@@ -120,6 +123,14 @@ describe('guides', () => {
     ['supplier', 'how do I send a quote?', 'Send a quote'],
     ['forwarder', 'how do I send a quote?', 'Send a freight quote'],
     ['crew', 'no internet, can i still make a requisition', 'Work offline'],
+    ['crew', 'no signal, can i make a stores list', 'Work offline'],
+    ['crew', 'how do I add a port call', 'Get a port call added or changed as crew'],
+    ['supplier', 'how do I invoice', 'Invoice a delivery'],
+    ['supplier', 'how do I quote', 'Send a quote'],
+    ['supplier', 'how do I bid on a request', 'Send a quote'],
+    ['owner', 'how do I order', 'Send a request'],
+    ['owner', 'can I order bunkers here', 'Send a request'],
+    ['owner', 'how do I answer a charterer’s cargo with my ship', 'Offer a vessel'],
   ])('%s: %s', async (role, question, expectedHeading) => {
     expect((await ask(role, question)).answer.heading).toBe(expectedHeading);
   });

@@ -3,11 +3,13 @@ import { COMPARISON_WORDS, LOST, NO_QUOTE, OUTCOME_INTENT, TO_QUOTE, WON } from 
 
 const SHIPMENT_INTENT = {
   lookup: 'shipments',
+  omitsPeriod: 'pick ?ups?|collect|collections',
   states: {
     late: 'late|overdue|delayed|behind(?: schedule)?|past (?:the |their )?eta',
     disputed: 'disputed?',
     cancelled: 'cancelled',
-    booked: '(?:not(?: yet| been)*|waiting (?:for|to be)|awaiting|to) (?:pick(?:ed)? ?up|collect\\w*)',
+    booked:
+      '(?:not(?: yet| been)*|waiting (?:for|to be)|awaiting|to) (?:pick(?:ed)? ?up|collect\\w*)|pick ?ups|collections',
     to_close: '(?:to(?: be)?|not(?: yet| been)*|can i|needs?) clos\\w+',
     under_way:
       'under ?way|on (?:the|its|their) way|open|active|ongoing|running|moving|live|in progress|pending|not(?: yet| been)* (?:delivered|arrived)|arriving|arrives|due|next',
@@ -41,7 +43,7 @@ export const MARKET_INTENTS = [
     ...SHIPMENT_INTENT,
     audiences: ['office'],
     subject:
-      'where (?:is|are) (?:my|our|the)|eta|arriv\\w+|picked up|pick ?ups?|status|delivered|due|moving|on the (?:way|water|road)',
+      'where (?:is|are) (?:my|our|the)|eta|arriv\\w+|picked up|pick ?ups?|to collect|collections|status|delivered|due|moving|on the (?:way|water|road)',
     priority: -2,
   },
   {
@@ -55,7 +57,7 @@ export const MARKET_INTENTS = [
     unless: '(?:my|our)(?: own)? freight request|who (?:has )?quoted',
     omitsPeriod: 'expir\\w+|valid|ready',
     audiences: ['forwarder'],
-    subject: 'request|FRQ|inbox|quote|quoted|won|win|lost|jobs?',
+    subject: 'request|FRQ|inbox|quote|quoted|won|win|lost|jobs?|loads|to price',
     states: { new: TO_QUOTE },
     generalStates: { won: WON, lost: LOST, quoted: '(?:my|our)(?: \\w+){0,2} quote|quoted|undecided|expir\\w+|quote' },
     details: 'price|quote|quoted|valid|expir\\w+|transit',
@@ -80,7 +82,7 @@ export const MARKET_INTENTS = [
   {
     lookup: 'fixtures',
     subject:
-      'fixture|FIX|fixed|did (?:we|i) fix|recap|(?:my|our)(?: next| current| upcoming| active)? (?:laycans?|charter(?! request| offer))|next laycan|who (?:chartered|is chartering)|(?:have|did) (?:we|i) charter\\w*',
+      'fixture|FIX|fixed|did (?:we|i) fix|recap|(?:my|our)(?: next| current| upcoming| active)? (?:laycans?|charter(?! request| offer))|next laycan|laycans? (?:are |is )?coming|coming off charter|who (?:chartered|is chartering)|(?:have|did) (?:we|i) charter\\w*',
     states: {
       running: 'laycans? (?:start\\w* )?PERIOD|loading PERIOD|running|active|current|upcoming|coming|next|ongoing|live',
     },
@@ -94,7 +96,7 @@ export const MARKET_INTENTS = [
     audiences: ['charterer'],
     subject:
       'request|CHR|respon\\w+|repl\\w+|interest\\w*|takers|offer|offered|quote|(?:my|our)(?: \\w+)? cargo|cargoe?s|laycans?|cheapest|lowest',
-    states: { without_offers: NO_QUOTE, open: 'not(?: yet| been)* fixed' },
+    states: { without_offers: NO_QUOTE, open: 'not(?: yet| been)* (?:fixed|covered)|uncovered' },
     details: COMPARISON_WORDS,
     accepts: `${CHARTER_WORDS}|open|live|pending|posted|range|unfixed|fixed|covered|interest\\w*|repl\\w+|respon\\w+`,
   },

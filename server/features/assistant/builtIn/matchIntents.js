@@ -65,7 +65,8 @@ function listKeywords(text, intent) {
 
 function buildFilters({ text, filters }, intent) {
   const keywords = listKeywords(text, intent);
-  const namesRecord = Boolean(filters.vessel || filters.names.length > 0 || keywords.length > 0);
+  const isNamedByDay = /PERIOD(?: PAST)? order/.test(text);
+  const namesRecord = Boolean(filters.vessel || filters.names.length > 0 || keywords.length > 0 || isNamedByDay);
   const isYesNoQuestion = /^(is|was|has|have|did|does|are|were)\b(?!.* any)/.test(text);
   const pick = findMatchingKey(text, PICKS);
   const generalState =

@@ -1,8 +1,8 @@
 // Predicates on a parsed question's `text` that tell what kind of answer it asks for.
-import { compileWords } from '../language/words.js';
+import { compileWords, normaliseText, splitWords } from '../language/words.js';
 
 const PARTY =
-  '(?:i|we|one|someone|anyone|(?:a |an |the |my |our |other |two )?(?:crew|supplier|buyer|owner|charterer|forwarder|shipper|colleague|member|admin|office|company|competitors?))';
+  '(?:i|we|(?:two|both|several|all) of us|one|someone|anyone|(?:a |an |the |my |our |other |two )?(?:crew|supplier|buyer|owner|charterer|forwarder|shipper|colleague|member|admin|office|company|competitors?))';
 const RECORD =
   '(?:order|quote|request|invoice|shipment|banner|offer|fixture|dispute|ticket|vessel|review|delivery|consultation|referral|charter|draft|port call|supplier|buyer)';
 const ACTION_VERB =
@@ -15,7 +15,10 @@ const PROCEDURE = compileWords(
   `(?<!\\b(?:which|what) (?:\\w+ ){0,2})(?:can|could|may|must) ${PARTY}(?! (?:see|get|have) (?:a list|my open|my latest))`,
   '(?:is it|it is) (?:possible|ok|okay|allowed|safe|mandatory|necessary)|is there a (?:way|maximum)|allowed to|able to|possible|normal$|any way to|how (?:he|she|they)',
   '(?<!\\b(?:which|what|who|when)\\b.*)(?:do|does) (?:i|we) (?:need|have to|lose|get|earn)(?! to (?:sign|confirm|quote|do|pay|deliver|invoice|approve) (?:for )?any)|what do (?:i|we) (?:get|earn) for|what should i (?:change|put|enter|write)',
-  'what (?:happens|if|now)|what (?:do|should|can|shall) (?:i|we) do(?! PERIOD| first| with (?:my|our) points)|what to do|(?:my|our) options',
+  'what (?:happens|if|now|next)|next step|what (?:do|should|can|shall) (?:i|we) do(?! PERIOD| first| with (?:my|our) points)|what to do|(?:my|our) options',
+  '(?:says|shows|showing|stuck on) (?:waiting to send|not sent|saved copy|no rate|too late)',
+  `(?:will|does|do) (?!i |we )${PARTY} see|(?<!(?:which|what|any) )(?!i |we )${PARTY} (?:must|will see|can see)`,
+  'can (?:it|hawser|the (?:app|system)) (?!still|make it|arrive|come|be)\\w+',
   'can not|(?:will|does|do) not (?:let|work|accept|allow|send)',
   '^(?:i |we )?(?:want|need|would like|like|have) to(?! know| see)|what i do',
   'who (?:can|may|has to|must|should|needs to|is supposed to) (?!supply|deliver|serve|pay us)\\w+|who (?:signs|sees|decides|closes|approves|marks)|steps|difference between|means?',
@@ -24,13 +27,14 @@ const GENERAL_RULE = new RegExp(
   `^(?!.*\\b(?:have|there|got|without|no|waiting|needs?|with|has)(?: \\w+)? an? ).*\\ban? (?:\\w+ )?${RECORD}\\b|^(?:do|does|are|will) (?:${RECORD}|points)\\b|\\b(?:if|why)\\b`,
 );
 const ACTION_REQUEST = new RegExp(
-  `^(?:please |just |ok |now |go ahead and |(?:can|could|would|will) you |i (?:want|need) you to )*${ACTION_VERB}\\b(?! sure)`,
+  `^(?:please |just |ok |now |go ahead and |(?:can|could|would|will) you |i (?:want|need) you to )*${ACTION_VERB}\\b(?! sure| link| code)`,
 );
 const DELEGATION = compileWords('please|you|for me|for us|my|our|the|all|this|it|me|[A-Z]{2,}|\\d+');
 const OWNERSHIP = compileWords('my|our|we|i|us|mine|ours');
 const NAMED_RECORD = compileWords('VESSEL|COMPANY|RFQ|PO|INV|SHP|FRQ|CHR|FIX|TKT');
 const DEFINITION = compileWords(
-  'means?|meaning|stands? for|define|definition|explain|short for|what (?:is|are) (?:that|this|it|those)$',
+  'means?|meaning|stands? for|define|definition|explain|short for|what (?:is|are) (?:that|this|it|those)(?: about)?$',
+  'never heard of|what (?:is|are) (?:he|she|they) (?:saying|talking about)|included in (?:that|this|it)$|does (?:that|this|it) (?:cover|include|involve)$',
 );
 
 const FACTUAL =
@@ -41,7 +45,7 @@ const ADVICE = compileWords(
 );
 
 export const asksAboutRecordState = ({ text }) =>
-  /^(?:did|has|who (?:has|did)|have (?:i|we|the|my|our)|was|were|(?:is |are )?any(?:thing)?|show|list (?:my|our|all)|which of (?:my|our))\b/.test(
+  /^(?:did|has|who (?:has|did)|have (?:i|we|the|my|our|any)|was|were|(?:is |are )?any(?:thing)?|show|list (?:my|our|all)|which of (?:my|our))\b/.test(
     text,
   );
 
@@ -91,6 +95,20 @@ export const generaliseText = ({ text, otherCompanies }) =>
   text.replace(/\b[A-Z]{2,}\b/g, (placeholder) =>
     placeholder === 'COMPANY' ? otherCompanies[0].roles[0] : (PLACEHOLDER_NOUNS[placeholder] ?? ''),
   );
+
+const QUESTION_START = /^(?:how|where|what|which|when|who|can|any|anything|is there)\b/;
+const BACK_REFERENCE = compileWords(
+  'it|its|that|this(?! week| month| year)|these|those|they|them|their|he|him|his|she|her|one|same',
+);
+const MIN_CLAUSE_WORDS = 4;
+
+/** The first of several clauses that is a question by itself: "been away 3 days, [what is pending for me]". */
+export function findStandaloneClause(rawText) {
+  const clauses = rawText.trim().split(/[,.;?!]\s+/);
+  const isStandalone = (text) =>
+    QUESTION_START.test(text) && !BACK_REFERENCE.test(text) && splitWords(text).length >= MIN_CLAUSE_WORDS;
+  return clauses.length > 1 ? clauses.find((clause) => isStandalone(normaliseText(clause))) : undefined;
+}
 
 const MAIN_CLAUSE = /\b(?:how|where|what|can|could|is there|do (?:i|we))\b.*?(?= (?:for|because|so|but|since)\b|$)/;
 const CIRCUMSTANCE = new RegExp(`\\b(?:in|at|on|after|before|during) (?:the|my|our) (?!${RECORD})\\w+`, 'g');

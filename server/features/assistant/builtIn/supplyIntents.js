@@ -7,12 +7,12 @@ const WAITING_FOR = '(?:waiting(?: for| on)?|awaiting|pending|needs?|needing)(?:
 export const NO_QUOTE = `(?:no|without(?: a| any)?|${NOT_YET}(?: got| received| had| have)?(?: a| any)?|(?:waiting (?:for|on)|awaiting|needs?|needing)(?: a| an)?|zero) (?:quote|quoted|answer\\w*|repl\\w+|respon\\w+|offer|priced?)|unquoted|unanswered|(?:nobody|no one)(?: has)? (?:quoted|answered)`;
 export const TO_QUOTE = `(?<!quote .*)(?:${NO_QUOTE})|(?:waiting (?:for|on)|awaiting|needs?|needing) (?:my|our) (?:quote|answer|reply|response|price|offer)|${STILL_TO} (?:quoted?|priced?|answer\\w*|respond)|new|waiting for (?:me|us)`;
 export const WON = 'won|win|wins|accept(?:ed)?|awarded|successful';
-export const LOST = 'lost|lose|rejected|unsuccessful';
+export const LOST = 'lost|lose|rejected|unsuccessful|declined? (?:my|our)';
 export const COMPARISON_WORDS =
   '(?:my|our) (?:answer|reply|response)|cheap\\w*|lowest|lower|best|better|fast\\w*|quick\\w*|shortest|soonest|expensive|highest|compare\\w*|comparison|expir\\w+|valid\\w*|until|received?|come|came|back|deal|value|option|sent|gave|good|decision|decide|review|price|cost\\w*|total|offer\\w*|quot\\w+';
 
 export const OUTCOME_INTENT = {
-  subject: `^(?:was|has|did|is|have|any news on|how are)\\b(?=.*\\b(?:my|our)(?: last| latest)?(?: freight)? quote)|many (?:freight )?quote (?:did|have) (?:i|we) sen[dt]|(?:win|success|hit) rate|did (?:i|we) (?:win|get the (?:job|order|business))`,
+  subject: `^(?:was|has|did|is|have|any news on|how are)\\b(?=.*\\b(?:my|our)(?: last| latest)?(?: freight)? quote)|many (?:freight )?quote (?:did|have) (?:i|we) sen[dt]|(?:win|success|hit|strike) (?:rate|ratio)|(?:go|went) with (?:my|our) (?:rate|price|offer)|did (?:i|we) (?:win|get the (?:job|order|business))`,
   accepts: `${WON}|${LOST}|quote|freight|buyer|owner|shipper|answer\\w*|repl\\w+|respon\\w+|decided?|take|taken|chosen|picked`,
   ignoresNames: true,
   ignoresPeriod: true,
@@ -24,7 +24,7 @@ const ORDER_INTENT = {
   states: {
     at_risk:
       'risk|miss(?:es|ed)?|(?:not )?(?:make it|(?:in|on) time)|before (?:we|she|it|VESSEL|the vessel|our|the) ?(?:sails?|leaves?|departs?|etd|departure)|before (?:sailing|departure|etd)',
-    unconfirmed: `unconfirmed|waiting (?:on|for)(?: the)? supplier|(?:${NOT_YET}|${STILL_TO}|${WAITING_FOR}) confirm\\w*`,
+    unconfirmed: `unconfirmed|new order (?:came|come)|waiting (?:on|for)(?: the)? supplier|(?:${NOT_YET}|${STILL_TO}|${WAITING_FOR}) confirm\\w*`,
     to_sign: `unsigned|(?:${NOT_YET}|${STILL_TO}|${WAITING_FOR}) sign\\w*`,
     to_invoice: `uninvoiced|unbilled|(?:${NOT_YET}|${STILL_TO}|${WAITING_FOR}|without(?: an)?|no) (?:invoic|bill)\\w*`,
     late: 'late|overdue|delayed|delays?|problems?|trouble|issues|behind(?: schedule)?',
@@ -45,22 +45,22 @@ const ORDER_INTENT = {
   details:
     'line|item|contain\\w*|contents?|missing|berth|agent|eta|etd|sails?|invoiced|what is coming|quantity|what is in|what is on|what did (?:we|i) order|pay|paid|unit',
   accepts:
-    'order\\w*|deliver\\w*|arriv\\w+|confirm\\w*|dispatch\\w*|shipped|received?|comes?|came|supplier|supplying|supplies|supplied|bringing|buyer|office|vessel|port|call|eta|etd|track|total|value|worth|amount|cost|price|stores|goods|on ?board|aboard|won|win|sign|signed|invoiced|fully|reference|left|sails?|sailing|danger|buy',
+    'order\\w*|deliver\\w*|arriv\\w+|confirm\\w*|dispatch\\w*|shipped|received?|comes?|came|supplier|supplying|supplies|supplied|bringing|buyer|office|vessel|port|call|eta|etd|track|total|value|worth|amount|cost|price|stores|goods|on ?board|aboard|won|win|sign|signed|invoiced|fully|reference|left|sails?|sailing|danger|buy|charged?|complete|acknowledged?|truck|van|barge',
 };
 
 const INVOICE_INTENT = {
   lookup: 'invoices',
   subject:
-    'invoice|invoiced|(?:anyone|buyer|COMPANY|they) pay|money (?:come|came) in|billed|INV|bills|(?:much|what|money|amount|total)(?: is| still| do we have)* (?:outstanding|due)(?= to us| from|$)(?<!what is due)|outstanding (?:amount|balance|money)|owe[sd]?|owing|unpaid|paid|receivables?|payables|payment|debts?|to pay',
+    'invoice|invoiced|(?:anyone|buyer|COMPANY|they) pay|money (?:come|came) in|billed|INV|bills|(?:much|what|money|amount|total)(?: is| still| do we have)* (?:outstanding|due)(?= to us| from|$)(?<!what is due)|outstanding (?:amount|balance|money)|owe[sd]?|owing|unpaid|paid|receivables?|payables|payment|debts?|to pay|money (?:are we|am i) (?:waiting for|expecting)',
   states: {
     overdue: 'overdue|late|missed|past (?:the |their )?due|chase',
-    unpaid: `unpaid|(?:all|everything|everyone)(?: \\w+){0,3} paid|${NOT_YET} paid|owe[sd]?|owing|outstanding|due|open|pending|receivables?|payables|debts?|(?:${STILL_TO}|${WAITING_FOR}) pa(?:y|id|yment)`,
+    unpaid: `unpaid|(?:all|everything|everyone)(?: \\w+){0,3} paid|${NOT_YET} paid|owe[sd]?|owing|outstanding|due|open|pending|receivables?|payables|debts?|money (?:are we|am i)|(?:${STILL_TO}|${WAITING_FOR}) pa(?:y|id|yment)`,
   },
   generalStates: {
     paid: 'pa(?:y|id)(?: us)? PERIOD|did we pay$|have we paid$|(?<=are |were |already )paid|paid(?= invoice)',
   },
   accepts:
-    'paid|pay\\w*|money|total|amount|sum|value|balance|supplier|buyer|owner|issued?|send|sent|received|order|vessel|settled|next|coming|come',
+    'paid|pay\\w*|money|total|amount|sum|value|balance|supplier|buyer|owner|issued?|send|sent|received|order|vessel|settled|next|coming|come|fall(?:s|ing)?',
 };
 
 const VESSEL_SUBJECT = 'vessel|VESSEL|fleet|tankers?|bulk carriers?';
@@ -69,7 +69,7 @@ export const SUPPLY_INTENTS = [
   {
     lookup: 'today',
     subject:
-      'attention|needs? (?:me|us|doing|action)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us|(?:my|our) (?:decision|action|answer|reply))|on my plate|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|i chase|i (?:must|should|need to|have to) do|do anything|(?:changed|happened|new) (?:since|PERIOD$)|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry|be worried)|everything (?:on track|ok)|briefing|rundown|act on',
+      'attention|needs? (?:me|us|doing|(?:my |our )?action)|workload|on fire|(?:waiting|pending|open|outstanding) on (?:my|our) (?:side|end)|(?:pending|outstanding) for (?:me|us)|to ?do|urgent|priorit\\w+|waiting (?:for|on) (?:me|us|(?:my|our) (?:decision|action|answer|reply))|on (?:my|our) (?:plate|desk|table)|(?:should|must) i (?:do|look at|focus on|deal with|know|work on)|deal with|agenda|catch me up|what is (?:new|pending|on|happening|going on)|anything (?:new|pending)|summary|overview|tasks?|i chase|i (?:must|should|need to|have to) do|do anything|(?:changed|happened|new) (?:since|PERIOD$)|(?:did|have) i miss(?:ed)?|(?:need to|should) (?:know|worry|be worried)|everything (?:on track|ok)|briefing|rundown|act on',
     accepts: 'morning|first|important|action|day|most|outstanding',
     ignoresNames: true,
   },
@@ -83,16 +83,16 @@ export const SUPPLY_INTENTS = [
   {
     ...ORDER_INTENT,
     subject:
-      'order|PO|ordered|bought|delivery|deliver(?:ed|ing)?|stores|supplies|goods|at risk|miss|to sign|unsigned|undelivered|unconfirmed|uninvoiced|to invoice|needs? invoicing|to confirm|confirmation$|(?<=did the vessel )sign|did (?:we|i) receive(?= last| PERIOD)|not(?: yet| been| i| we)* (?:invoiced|billed|signed|confirmed)|(?:open|outstanding|pending)(?= for VESSEL)|(?:last )?(?:pay|paid) for|last price|(?:last|did we|did i) buy',
+      'order|PO|ordered|bought|delivery|deliver(?:ed|ing)?|stores|supplies|goods|supplier (?:is|are)(?: \\w+)? late|at risk|miss|to sign|unsigned|undelivered|unconfirmed|uninvoiced|to invoice|needs? invoicing|to confirm|confirmation$|(?<=did the vessel )sign|did (?:we|i) receive(?= last| PERIOD)|not(?: yet| been| i| we)* (?:invoiced|billed|signed|confirmed)|(?:open|outstanding|pending)(?= for VESSEL)|(?:last )?(?:pay|paid) for|last price|(?:last|did we|did i) buy',
   },
   {
     lookup: 'requests',
     omitsPeriod: 'expir\\w+|due|clos(?:e|es|ing)|required|deadline',
     audiences: ['owner', 'crew'],
     subject:
-      'request|requested|RFQ|draft|(?:my|our) list|from (?:the|our) (?:vessel|crew)$|approval$|to approve|(?:supplier|who|anyone)(?: \\w+){0,3} (?:replied|responded|answered|declined|opened)|(?:repl\\w+|answers?|responses?) from (?:the )?(?:supplier|office)|unsent lists?',
+      'request|requested|RFQ|draft|(?:my|our) list|from (?:the|our) (?:vessel|crew)$|approval$|to approve|(?:supplier|who|anyone)(?: \\w+){0,3} (?:replied|responded|answered|declined|opened)|(?:repl\\w+|answers?|responses?) from (?:the )?(?:supplier|office)|(?:unsent|unfinished) lists?|(?:vessel|crew|VESSEL) ask(?:ed|ing)? for|supplier(?: \\w+){0,2} not (?:come back|quoted|priced)(?: with a price)?',
     states: {
-      from_ship: `from (?:the |our |my )?(?:vessel|crew)|(?:${WAITING_FOR}|${STILL_TO}) approv\\w+|handed over|with the office|crew(?: have| has)? sen[dt]|crew`,
+      from_ship: `from (?:the |our |my )?(?:vessel|crew|fleet)|the vessel ask(?:ed|ing)? for|(?:${WAITING_FOR}|${STILL_TO}) approv\\w+|handed over|with the office|crew(?: have| has)? sen[dt]|crew`,
       draft: `draft|unsent|${NOT_YET} sent|unfinished`,
       unquoted: `(?<!(?:supplier|who)\\b.*)(?:${NO_QUOTE})`,
       quoted: '(?:with|have|has|got) quote',
@@ -102,15 +102,16 @@ export const SUPPLY_INTENTS = [
     },
     details: 'line|item|opened|seen|viewed|declined?|invited?|who|supplier|what is in|what is on|responded|replied',
     accepts:
-      'sent|send|office|approved?|order\\w*|required|due|deadline|clos(?:es|ing)|soonest|port|vessel|quote|quoted|stores|made|raised|list|saw|read|submitted|received?|processed|go',
+      'sent|send|office|approved?|order\\w*|required|due|deadline|clos(?:es|ing)|soonest|port|vessel|quote|quoted|stores|made|raised|list|saw|read|submitted|repl\\w+|answer\\w*|passed|received?|processed|go',
   },
   {
     lookup: 'quotes',
+    unless: 'forwarder|freight',
     omitsPeriod: 'PERIOD',
     audiences: ['owner', 'crew'],
     subject:
-      'quote|quoted|cheap\\w*|basket|splitting|expiring|lowest|best (?:price|offer|deal)|price (?:back|yet|in yet|come in|so far|(?:did|have) (?:i|we))|(?:sent|gave|given|got|received|any|compare|compare the)(?: us| me)? price|lead time|(?:fastest|quickest)',
-    accepts: `${COMPARISON_WORDS}|request|supplier|single|split\\w*|save|saving|combination|lead time|deliver\\w*|cover\\w*|line|open|pending|stores|overall|accept\\w*|pick|choose|order|difference|gap|spread|currency`,
+      'quote|quoted|cheap\\w*|basket|splitting|save(?=.* split)|expiring|lowest|best (?:price|offer|deal)|price (?:back|yet|in yet|come in|so far|(?:did|have) (?:i|we))|(?:sent|gave|given|got|received|any|compare|compare the)(?: us| me)? price|lead time|(?:fastest|quickest)',
+    accepts: `${COMPARISON_WORDS}|request|supplier|single|split\\w*|save|saving|combination|lead time|deliver\\w*|cover\\w*|line|open|pending|stores|overall|(?:${NOT_YET} )?accept\\w*|pick|choose|order|difference|gap|spread|currency`,
     priority: 1,
   },
   { ...OUTCOME_INTENT, lookup: 'quoteOutcomes', audiences: ['supplier'] },
@@ -123,7 +124,7 @@ export const SUPPLY_INTENTS = [
       new: TO_QUOTE,
       invited: 'invited?|invitations?',
       my_ports: '(?:my|our) (?:supply )?port',
-      declined: 'declined?',
+      declined: 'declined?(?! my| our)',
     },
     generalStates: {
       won: WON,
@@ -137,7 +138,8 @@ export const SUPPLY_INTENTS = [
   {
     lookup: 'spend',
     audiences: ['owner', 'crew'],
-    subject: 'spen[dt]\\w*|expenses?|expenditure|costs? us|cost(?:s|ing)? (?:the )?most|(?:has|did) VESSEL cost',
+    subject:
+      'spen[dt]\\w*|expenses?|expenditure|costs? us|cost(?:s|ing)? (?:the )?most|(?:has|did) VESSEL cost|expensive to run',
     accepts:
       'total|money|vessel|fleet|stores|supplies|most|least|per|section|categor\\w+|breakdown|whole|across|overall|order|highest|biggest',
     ignoresPeriod: true,
@@ -147,7 +149,7 @@ export const SUPPLY_INTENTS = [
     lookup: 'orderTotals',
     audiences: ['owner', 'crew', 'supplier'],
     subject:
-      'spen[dt]\\w*|expenses?|expenditure|purchases|costs? us|cost(?:s|ing)? (?:the )?most|(?:has|did) VESSEL cost|sales|revenue|turnover|sold|(?:did|do) (?:we|i) sell|(?:top(?: \\w+)?|biggest|main|largest) (?:supplier|buyer)|much business|best buyer|(?:use|buy from|order from)(?: the)? most|total (?:order )?value|(?:most|much) of (?:our|my) (?:money|business)|(?:buys|order)(?: the)? most|most (?:business|order)|(?:our|my) money go',
+      'spen[dt]\\w*|expenses?|expenditure|purchases|costs? us|cost(?:s|ing)? (?:the )?most|(?:has|did) VESSEL cost|sales|revenue|turnover|sold|(?:did|do) (?:we|i) sell|(?:top(?: \\w+)?|biggest|main|largest) (?:supplier|buyer)|much business|best buyer|(?:use|buy from|order from)(?: the)? most|total (?:order )?value|(?:most|much) of (?:our|my) (?:money|business)|(?:buys?|bought|order(?:ed)?|sell)(?: the)? most|most (?:business|order)|(?:our|my) money go',
     accepts:
       'total|money|vessel|fleet|stores|supplies|supplier|buyer|most|per|breakdown|whole|across|overall|order|won',
     priority: 1,
@@ -165,7 +167,7 @@ export const SUPPLY_INTENTS = [
     audiences: ['owner', 'crew'],
     subject: `${VESSEL_SUBJECT}|most (?:open )?order|(?:my|our) (?:imo|dwt|flag|deadweight)`,
     generalStates: {
-      listed: 'listed|listing',
+      listed: 'listed|listing|on the(?: charter)? market',
       idle: 'idle|free|unemployed|available',
       chartered: 'chartered|on charter|on hire',
       active: 'active|trading',
@@ -186,7 +188,7 @@ export const SUPPLY_INTENTS = [
     ...ORDER_INTENT,
     audiences: ['owner', 'crew', 'supplier'],
     subject:
-      'where (?:is|are) (?:my|our|the)|coming|arriv\\w+|come|status|short$|received|(?:got|get) everything|waiting (?:for|on)$|expect\\w*|on (?:the|its) way|confirm(?:ed)?|make it|in time|on time|dispatched|shipped|berth|agent|eta|etd|sails?|PERIOD due|due',
+      'where (?:is|are) (?:my|our|the)|coming|arriv\\w+|come|status|short$|on ?board$|when (?:do |will )?we get|received|(?:got|get) everything|waiting (?:for|on)$|expect\\w*|on (?:the|its) way|confirm(?:ed)?|make it|in time|on time|dispatched|shipped|berth|agent|eta|etd|sails?|PERIOD due|due',
     priority: -1,
   },
 ];

@@ -9,6 +9,7 @@ const UNCOVERED_GENERAL_TERM_WEIGHT = 0.9;
 const MAX_GENERAL_TERM_WEIGHT = 1.6;
 const MIN_RECORD_TERM_WEIGHT = 2.1;
 const ACTION_TERMS = extractTerms('change delete cancel withdraw decline copy undo export');
+const [OFFLINE_TERM] = extractTerms('offline');
 const RECORD_TERMS = new Set(extractTerms('request quote order invoice shipment vessel offer delivery'));
 
 // Fitted by multinomial logistic regression on about 580 model-labelled questions, so scores differ by log-odds.
@@ -22,6 +23,10 @@ const FEATURE_WEIGHTS = {
   missesAction: -3.5,
   // Set by hand, so that "How do I …?" with an article's title gets that article.
   equalsTitle: 3,
+  // Set by hand, so that a one-term query such as "How do I invoice?" gets the article with that phrasing.
+  equalsPhrasing: 1.5,
+  // Set by hand: "no internet, can I …?" needs an article that covers offline use, whatever the main clause asks.
+  missesOffline: -5,
 };
 const MIN_CONFIDENT_SCORE = 7.6;
 const MIN_CONFIDENT_MARGIN = 1.1;
@@ -82,6 +87,7 @@ function extractFeatures({ article, phrasings, headTerms, bodyTerms }, { queryTe
   const coveredWeight = sumWeights(inHead) + BODY_MATCH_FACTOR * sumWeights(inBodyOnly);
   const uncoveredWeight = sumNumbers(uncovered.map((term) => getUncoveredWeight(term, contextTerms)));
   const [titleTerms] = phrasings;
+  const equalsQuery = (terms) => terms.length === queryTerms.length && terms.every((term) => queryTerms.includes(term));
   const countPhrasings = (term) => phrasings.filter((terms) => terms.includes(term)).length;
   return {
     coverage: coveredWeight / (coveredWeight + uncoveredWeight),
@@ -91,8 +97,10 @@ function extractFeatures({ article, phrasings, headTerms, bodyTerms }, { queryTe
     repetition: sumNumbers(inHead.map((term) => getWeight(term) * Math.log(countPhrasings(term)))),
     // An article with many terms covers a query by chance more often.
     breadth: Math.log(headTerms.size),
-    equalsTitle: titleTerms.length === queryTerms.length && titleTerms.every((term) => queryTerms.includes(term)),
+    equalsTitle: equalsQuery(titleTerms),
+    equalsPhrasing: phrasings.some(equalsQuery),
     isForOthers: !article.audiences.some((audience) => audiences.includes(audience)),
+    missesOffline: notInHead.includes(OFFLINE_TERM),
     missesAction: notInHead.some((term) => ACTION_TERMS.includes(term) && !contextTerms.includes(term)),
   };
 }

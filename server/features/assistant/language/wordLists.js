@@ -5,6 +5,7 @@ export const CONTRACTIONS = {
   'will not': 'wont',
   '$1 not': '(do|does|did|is|are|was|were|has|have|had|could|should|would)nt',
   '$1 is': '(what|where|who|how|when|there|that)s',
+  $1: '(yesterday|today|tomorrow|(?:last|this|next) (?:week|month|year))s',
   i: 'im|ive',
   you: 'u',
   please: 'pls|plz|kindly',
@@ -47,6 +48,8 @@ export const SYNONYMS = {
   change: 'edit(?:ed|ing)?|modif(?:y|ied)|amend(?:ed)?|updat(?:e|ed|ing)(?! on)|alter|adjust',
   'delete from': 'take (?:\\w+ ){0,2}off(?= (?:the|our|my) (?:schedule|fleet|list|account|request|draft))',
   delete: 'remov(?:e|ed|ing)|erase|get rid of|throw away|discard|scrap|take (?:her|it) (?:off|out)(?! the market)',
+  'delete $1': 'take out ((?:an?|one|the|some) (?:item|line))',
+  expired: 'lapsed',
   minimum: 'min',
   maximum: 'max|limits?|at most',
   several: 'multiple|more than one',
@@ -93,7 +96,7 @@ export const GENERAL_WORDS = new Set(
   `able above accidentally across actual afternoon against ahead allowed almost alone along always amount anymore apart appear apply arrange ask
   attempt automatically available away back bad basically become begin behind below best better between big bit boss box bring
   busy button case certain chance clear click come complete completely continue correct correctly couple course day dear decide
-  different direct directly down during earlier early easier easily easy either end enough entire especially even evening
+  department dept different direct directly down during earlier early easier easily easy either end enough entire especially even evening
   exact example except exist existing expect explain extra fast faster feature few field figure fill final finish fine first
   form forward fresh friday friend full fully further general good great guess guy handle hard hear help hit hope hour idea
   immediately inside interested job keep kept large later least leave left little local long longer lot made main make manage
@@ -116,7 +119,7 @@ export const HELP_PHRASES = {
   accept: 'go (?:ahead with|with|firm on)|proceed with',
   'delete $1': 'kick ((?:\\w+ ){0,2})out',
   substitute: 'something (?:else|similar)',
-  colleague: '(?<=(?:my|our) )(?:assistant|storekeeper|secretary|manager|boss(?= an? | needs))',
+  colleague: '(?<=(?:my|our) )(?:assistant|dispatcher|storekeeper|secretary|manager|boss(?= an? | needs))',
   phone: 'mobile(?= n)',
   undo: 'undone',
   enable: '(?:turn|switch) on',
@@ -125,6 +128,15 @@ export const HELP_PHRASES = {
   eta: 'arrival (?:date|time|day)',
   change: '(?:raise|increase|lower|reduce|drop)(?= (?:my|our) (?:price|rate|offer|quote))',
   unregistered: 'not (?:on|in|using) (?:here|hawser|the (?:app|platform|system))',
+  'picked up': 'collected(?= the cargo| from|$)|pickup',
+  'specific supplier':
+    '(?:only|just)(?: to)? (?:\\d+|one|two|three|some|certain|a few|selected|my|our) (?:\\w+ )?suppliers?',
+  overcharged: '(?:invoiced|billed|charged)(?: \\w+)? too much',
+  bulk: '(?:all )?(?:at once|in one go)',
+  'another language': 'tagalog|filipino|russian|ukrainian|greek|chinese|spanish|turkish|hindi|german|french',
+  browse: 'find(?= (?:\\w+ )?requests? to)|(?:find|see) new(?= (?:freight )?request)',
+  'file too large': '\\d+ ?mb',
+  cost: 'how much (?:is|are|for)',
   lading: 'bills? of lading|bl|bol',
 };
 
@@ -136,7 +148,8 @@ export const HELP_SYNONYM_GROUPS = [
   'answer reply respond',
   'copy repeat duplicate clone reuse',
   'notify inform warn',
-  'damaged broken faulty defective',
+  'damaged broken faulty defective cracked leaking dented torn crushed',
+  'rotten spoiled mouldy',
   'delay postpone',
   'withdraw retract recall revoke',
   'import load',
@@ -162,13 +175,25 @@ export const HELP_SYNONYM_GROUPS = [
   'dispute escalate',
   'specification spec',
   'dispatch despatch',
-  'left resigned retired',
+  'left resigned retired quit',
   'advertise promote',
   'flag reflag',
-  'item paint rope glove valve vegetable',
+  'item paint rope glove valve vegetable shackle gasket grease rice meat coverall rag',
   'supplier chandlery',
   'exchange convert',
   'invoice bill',
   'change revise',
+  'expert specialist consultant adviser advisor',
+  'alternative equivalent',
+  'laptop pc',
+  'admin administrator',
+  'provisions food',
+  'spend spent',
+  'negotiate haggle bargain',
+  'truck van lorry',
+  'confidential secret',
+  'hide hidden',
+  'forgot forgotten forget',
+  'accountant bookkeeper auditor',
   'undo reverse revert restore',
 ];
