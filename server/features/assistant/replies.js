@@ -3,37 +3,14 @@ import { addMessage } from '#features/threads/commands/addMessage.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { log } from '#platform/log.js';
 import { settings } from '#platform/settings.js';
-import { listAudiences } from './audiences.js';
-import { answerBuiltIn } from './builtIn/answerBuiltIn.js';
-import { answerWithModel } from './model/answerWithModel.js';
-import { presentReply } from './presenter.js';
-
-const ERROR_ANSWER = {
-  source: 'none',
-  text: 'I don’t know: something went wrong while I looked. Ask again, or open a ticket.',
-};
 
 /** `{threadId, controller, promise}` for each unfinished reply in this process, oldest first. */
 const pendingReplies = new Set();
 
-async function composeReply(actor, question, signal) {
-  const audiences = await listAudiences(actor);
-  if (settings.assistant) {
-    try {
-      return presentReply(await answerWithModel(actor, audiences, question, signal), { engine: 'model', question });
-    } catch (err) {
-      log.warn({ err }, 'The language model failed; using the built-in answer');
-    }
-  }
-  const answer = await answerBuiltIn(actor, audiences, question.body).catch((err) => {
-    log.error({ err }, 'The built-in answer failed');
-    return ERROR_ANSWER;
-  });
-  return presentReply(answer, { engine: settings.assistant ? 'fallback' : 'built_in', question });
-}
-
 async function sendReply(actor, question, signal) {
   try {
+    // Imported on first use, because indexing the guides would delay start-up.
+    const { composeReply } = await import('./composeReply.js');
     const reply = await composeReply(actor, question, signal);
     await inTransaction(() => addMessage(question.threadId, { author: 'assistant', ...reply }));
   } catch (err) {
