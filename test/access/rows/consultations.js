@@ -1,16 +1,26 @@
 import { Consultation } from '#models/consultations.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { createColleague } from '#test/accounts.js';
-import { bookConsultation, confirmConsultation, consultationFields } from '#test/consultations.js';
+import { bookConsultation, confirmConsultation, consultationFields, freeSlots } from '#test/consultations.js';
 import { row } from '../cast.js';
 import { staffOnly } from '../staffOnly.js';
 
 const SECRET = 'We may sell the Polar Tern';
 
+const usedSlots = new Set();
+
+// With several staff a slot stays free after a booking, but the cast's one host cannot confirm it twice.
+async function pickUnusedSlot(account) {
+  const slot = (await freeSlots(account)).findLast((candidate) => !usedSlots.has(candidate));
+  usedSlots.add(slot);
+  return slot;
+}
+
 // A user of its own each time, since one user may have only a few bookings.
 async function booked({ owner }) {
   const as = await createColleague(owner, 'member');
-  return { as, params: await bookConsultation(as, { question: SECRET }), secrets: [SECRET] };
+  const booking = await bookConsultation(as, { question: SECRET, slot: await pickUnusedSlot(as) });
+  return { as, params: booking, secrets: [SECRET] };
 }
 
 const onBooking = (body) => staffOnly(async (cast) => ({ params: (await booked(cast)).params, body }));
