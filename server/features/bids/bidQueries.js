@@ -74,7 +74,7 @@ export function bidQueries({ Request, Bid, life, askerKey, describe, linkedType 
   /** For a list of requests, in one query: gives the asker its `liveCount`, and a bidder its `ownStatus`. */
   async function standings(actor, requests) {
     const where = { requestId: requests.map(({ id }) => id), isLatest: true };
-    const all = await Bid.findAll({ where, attributes: STANDING, raw: true });
+    const all = await findRows(Bid, { where, attributes: STANDING });
     const bestFirst = [life.won, life.live, life.lost, 'expired', 'withdrawn'];
     return (request) => {
       const bids = all.filter(({ requestId }) => requestId === request.id);

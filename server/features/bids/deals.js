@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { notify } from '#features/notifications/notify.js';
-import { findPage, listPage, NEWEST_FIRST, slicePage } from '#platform/http/paging.js';
+import { findRows } from '#platform/database/plainRows.js';
+import { findRowPage, listPage, NEWEST_FIRST, slicePage } from '#platform/http/paging.js';
 import { announceChange } from '#platform/realtime/publish.js';
 
 /** The two `sides` of what a won bid becomes: a shipment or a fixture. Each side is a column, such as `ownerId`. */
@@ -19,11 +20,11 @@ export function dealParties({ Deal, sides, kind, linkedType }) {
         attributes: ['id', 'createdAt'],
         order: NEWEST_FIRST,
       };
-      bySide.push(await findPage(Deal, reach, options, (rows) => rows));
+      bySide.push(await findRowPage(Deal, reach, options, (rows) => rows));
     }
     const newestFirst = bySide.flatMap(({ items }) => items).sort((a, b) => b.createdAt - a.createdAt);
     const ids = slicePage(query, newestFirst).items.map(({ id }) => id);
-    const deals = await Deal.findAll({ where: { id: ids }, include, order: NEWEST_FIRST });
+    const deals = await findRows(Deal, { where: { id: ids }, include, order: NEWEST_FIRST });
     return listPage(
       query,
       deals.map(present),

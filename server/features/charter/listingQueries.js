@@ -2,8 +2,9 @@ import { Op } from 'sequelize';
 import { normalisePort } from '#domain/ports.js';
 import { party } from '#features/accounts/presenter.js';
 import { CharterInvitation, CharterListing } from '#models/charter.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { notFound } from '#platform/errors.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 import { idleVessels } from './availability.js';
 import { findOwnCharterRequest } from './policy.js';
 import { presentListing } from './presenter.js';
@@ -21,7 +22,7 @@ export function listListings(actor, { type, minDwt, maxDwt, port, to, ownerId, .
     ...(to && { openDate: { [Op.lte]: to } }),
   };
   const include = listingParts(idleVessels({ minDwt, maxDwt, vesselType: type }));
-  return findPage(CharterListing, page, { where, include, order: SOONEST_FIRST }, (listings) =>
+  return findRowPage(CharterListing, page, { where, include, order: SOONEST_FIRST }, (listings) =>
     listings.map((listing) => presentListing(listing, actor)),
   );
 }
@@ -48,8 +49,8 @@ export const fitting = (request, where) => ({
 
 export async function listFittingListings(actor, requestId, page) {
   const request = await findOwnCharterRequest(actor, requestId);
-  const invitations = await CharterInvitation.findAll({ where: { requestId }, attributes: ['vesselId'], raw: true });
-  return findPage(CharterListing, page, fitting(request), (listings) =>
+  const invitations = await findRows(CharterInvitation, { where: { requestId }, attributes: ['vesselId'] });
+  return findRowPage(CharterListing, page, fitting(request), (listings) =>
     listings.map((listing) => ({
       ...presentListing(listing, actor),
       isInvited: invitations.some(({ vesselId }) => vesselId === listing.vesselId),

@@ -7,7 +7,7 @@ import { visibleVessels } from '#features/fleet/policy.js';
 import { presentVesselParticulars } from '#features/fleet/presenter.js';
 import { CharterInvitation, CharterRequest, Fixture } from '#models/charter.js';
 import { Vessel } from '#models/fleet.js';
-import { findPage, NEWEST_FIRST, slicePage } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST, slicePage } from '#platform/http/paging.js';
 import { readMisfits, stillOpen } from './availability.js';
 import { fixtureParties, offerQueries } from './market.js';
 import { findCharterRequest } from './policy.js';
@@ -19,7 +19,9 @@ async function presentRequests(actor, requests) {
 }
 
 const listRequests = (actor, page, options) =>
-  findPage(CharterRequest, page, { ...options, include: [party('charterer')] }, (rows) => presentRequests(actor, rows));
+  findRowPage(CharterRequest, page, { ...options, include: [party('charterer')] }, (rows) =>
+    presentRequests(actor, rows),
+  );
 
 export const listOwnRequests = (actor, { status, ...page }) =>
   listRequests(actor, page, {

@@ -7,7 +7,7 @@ import { party } from '#features/accounts/presenter.js';
 import { NOT_SUSPENDED } from '#features/accounts/queries.js';
 import { FreightRequest, Shipment } from '#models/freight.js';
 import { containsWords } from '#platform/database/textSearch.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { quoteQueries, shipmentParties } from './market.js';
 import { assertQuotesFreight, findFreightRequest } from './policy.js';
 import { presentFreightQuote, presentFreightRequest } from './presenter.js';
@@ -22,7 +22,7 @@ async function presentRequests(actor, requests) {
 function listRequests(actor, { q, mode, ...page }, conditions) {
   const where = { [Op.and]: [conditions, containsWords(SEARCHED, q)], ...(mode && { mode }) };
   const options = { where, include: [party('shipper')], order: NEWEST_FIRST };
-  return findPage(FreightRequest, page, options, (requests) => presentRequests(actor, requests));
+  return findRowPage(FreightRequest, page, options, (requests) => presentRequests(actor, requests));
 }
 
 export const listOwnRequests = (actor, { status, ...query }) =>

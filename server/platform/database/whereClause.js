@@ -13,6 +13,7 @@ function joinConditions(conditions, keyword) {
 
 function renderComparison(column, operator, value, { bindValue }) {
   if (value === null && NULL_TESTS[operator]) return `${column} ${NULL_TESTS[operator]}`;
+  if (operator === Op.notIn && isLiteral(value)) return `${column} NOT IN ${renderValue(value, bindValue)}`;
   if (!Object.hasOwn(COMPARATORS, operator))
     throw new TypeError(`Unsupported operator ${String(operator)} on ${column}.`);
   return `${column} ${COMPARATORS[operator]} ${renderValue(value, bindValue)}`;
