@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { countOf } from '#domain/countOf.js';
 import { groupThousands } from '#domain/decimal.js';
 import { importItems } from '#features/catalogue/commands/importItems.js';
 import { readCatalogueFile } from '#features/catalogue/readCatalogueFile.js';
@@ -9,7 +10,6 @@ import { withDatabase } from './withDatabase.js';
 const LISTED_ROWS = 50;
 const PROGRESS_STEP = 20_000;
 
-const counted = (count, noun) => `${groupThousands(count)} ${noun}${count === 1 ? '' : 's'}`;
 const refusal = (reason) => new OperatorError(`Nothing was imported. ${reason}`);
 
 function listRows(rows, { check }) {
@@ -35,7 +35,7 @@ function reportReading({ layouts, skipped, fields }, options) {
     console.log(`Columns${layout.sheet ? ` of the sheet "${layout.sheet}"` : ''}: ${columns.join(', ')}`);
   }
   if (!fields.includes('unit')) console.log('With no column of units, new items are counted by the piece.');
-  if (skipped.length > 0) console.log(`Passed over ${counted(skipped.length, 'row')}:\n${listRows(skipped, options)}`);
+  if (skipped.length > 0) console.log(`Passed over ${countOf(skipped.length, 'row')}:\n${listRows(skipped, options)}`);
 }
 
 export async function importCatalogue(file, options) {
@@ -44,19 +44,19 @@ export async function importCatalogue(file, options) {
   const { items, problems, fields } = reading;
   reportReading(reading, options);
   if (problems.length > 0)
-    throw refusal(`Correct ${counted(problems.length, 'problem')} and try again:\n${listRows(problems, options)}`);
+    throw refusal(`Correct ${countOf(problems.length, 'problem')} and try again:\n${listRows(problems, options)}`);
   if (items.length === 0) throw refusal('The file has no items.');
 
   if (options.check) {
     for (const { code, name, unit, description } of items) console.log([code, name, unit, description].join(' | '));
-    return console.log(`${counted(items.length, 'item')} can be imported. Nothing was saved.`);
+    return console.log(`${countOf(items.length, 'item')} can be imported. Nothing was saved.`);
   }
 
   const onProgress = (saved) =>
     saved % PROGRESS_STEP === 0 && console.log(`  ${groupThousands(saved)} of ${groupThousands(items.length)}`);
-  console.log(`Saving ${counted(items.length, 'item')}`);
+  console.log(`Saving ${countOf(items.length, 'item')}`);
   const { added, updated } = await withDatabase(() => importItems(items, { fields, onProgress }));
   console.log(
-    `Imported ${counted(items.length, 'item')}: ${groupThousands(added)} added, ${groupThousands(updated)} updated.`,
+    `Imported ${countOf(items.length, 'item')}: ${groupThousands(added)} added, ${groupThousands(updated)} updated.`,
   );
 }

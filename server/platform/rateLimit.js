@@ -60,7 +60,7 @@ export function rateLimit({ name, count, seconds, message }) {
  * Like `rateLimit`, for events too frequent for one database write each. Events are counted in memory. On PostgreSQL
  * they are added to the shared count in batches, and one at a time once that count passes half of the limit.
  */
-export function batchedRateLimit({ name, count, seconds, message }) {
+export function createBatchedRateLimit({ name, count, seconds, message }) {
   const batchSize = Math.ceil(count / BATCHES_PER_LIMIT);
   const windows = new LRUCache({ max: MAX_CACHED_WINDOWS });
 

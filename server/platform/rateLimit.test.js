@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { setClock } from '#test/clock.js';
 import { useSingleProcessServer } from '#test/useServer.js';
-import { batchedRateLimit, rateLimit, RateLimitWindow } from './rateLimit.js';
+import { createBatchedRateLimit, rateLimit, RateLimitWindow } from './rateLimit.js';
 
 useSingleProcessServer();
 
 const OPTIONS = { count: 2, seconds: 60, message: 'Too many.' };
 
-describe.each(Object.entries({ rateLimit, batchedRateLimit }))('%s', (name, createLimit) => {
+describe.each(Object.entries({ rateLimit, createBatchedRateLimit }))('%s', (name, createLimit) => {
   const limit = createLimit({ ...OPTIONS, name });
   const countEvents = (key, length) => Promise.allSettled(Array.from({ length }, () => limit.count(key)));
 
@@ -30,8 +30,8 @@ describe.each(Object.entries({ rateLimit, batchedRateLimit }))('%s', (name, crea
   });
 });
 
-it('batchedRateLimit writes nothing for a key far below its limit', async () => {
-  const limit = batchedRateLimit({ ...OPTIONS, name: 'light', count: 1200 });
+it('createBatchedRateLimit writes nothing for a key far below its limit', async () => {
+  const limit = createBatchedRateLimit({ ...OPTIONS, name: 'light', count: 1200 });
   const rowCount = await RateLimitWindow.count();
   for (let index = 0; index < 59; index += 1) await limit.count('user');
   expect(await RateLimitWindow.count()).toBeLessThanOrEqual(rowCount);

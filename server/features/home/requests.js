@@ -25,7 +25,7 @@ const needAbout = (type, { id, reference, title, vessel, port, lineCount, quoteB
   ...facts,
 });
 
-const whereOpen = (actor) => ({
+const buildOpenFilter = (actor) => ({
   ...ownRfqs(actor),
   status: ['draft', ...ACTIVE_RFQ_STATUSES],
   openLineCount: { [Op.gt]: 0 },
@@ -35,7 +35,7 @@ const whereOpen = (actor) => ({
  * A superset of the open requests that can need the buyer `today`. Requests with leftover lines stay open indefinitely,
  * so the rest are only counted. The 2-day margin on `validUntil` covers a request sent in another time zone.
  */
-const whereMayNeedBuyer = (today) =>
+const buildBuyerAttentionFilter = (today) =>
   literal(`(
     (rfqs.status = 'draft' AND rfqs."handedOverAt" IS NOT NULL)
     OR (rfqs."requiredBy" >= '${today}' AND COALESCE(rfqs."quoteBy", rfqs."requiredBy") <= '${addDays(today, WARNING_DAYS)}')
@@ -44,7 +44,7 @@ const whereMayNeedBuyer = (today) =>
 
 async function findOpenRequests(actor, condition = {}) {
   const requests = await findRows(Rfq, {
-    where: [whereOpen(actor), condition],
+    where: [buildOpenFilter(actor), condition],
     attributes: [
       ...['id', 'reference', 'title', 'status', 'port', 'lineCount', 'quoteBy', 'requiredBy', 'timeZone'],
       ...['draftedByCrew', 'handedOverAt'],
@@ -75,11 +75,11 @@ async function withLiveQuotes(requests) {
 
 export async function summariseBuying(actor) {
   const today = todayIn(actor.timeZone);
-  const { sentCount, unorderedCount } = await countEach(Rfq, whereOpen(actor), {
+  const { sentCount, unorderedCount } = await countEach(Rfq, buildOpenFilter(actor), {
     sentCount: "status <> 'draft'",
     unorderedCount: "status IN ('sent', 'quoted')",
   });
-  const { drafts, sent } = await findOpenRequests(actor, whereMayNeedBuyer(today));
+  const { drafts, sent } = await findOpenRequests(actor, buildBuyerAttentionFilter(today));
   const tallies = await withLiveQuotes(sent);
   const quoted = tallies.filter(({ count }) => count > 0);
   const unquoted = tallies.filter(({ rfq, count }) => count === 0 && rfq.status !== 'ordered');

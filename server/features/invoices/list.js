@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 import { todayIn } from '#domain/days.js';
 import { amountDue, isOverdue } from '#domain/invoices.js';
 import { formatMoney } from '#domain/money.js';
-import { listedFor, orderSide } from '#features/orders/policy.js';
+import { buildPartyFilter, orderSide } from '#features/orders/policy.js';
 import { presentInvoiceSummary } from '#features/orders/presenters/invoice.js';
 import { Invoice } from '#models/invoices.js';
 import { findRows } from '#platform/database/plainRows.js';
@@ -22,7 +22,7 @@ export const issuedBetween = ({ from, to }) =>
 /** The options that find the invoices of a list or an export. What is unpaid comes by its due day. */
 export function invoiceSelection(actor, { q, side, state, ...period }, tableAlias = Invoice.tableName) {
   const where = [
-    listedFor(actor, side),
+    buildPartyFilter(actor, side),
     inState(state, todayIn(actor.timeZone)),
     ...issuedBetween(period),
     containsWords([`${tableAlias}.searchText`], q),
@@ -45,7 +45,7 @@ export const presentListedInvoice = (actor, invoice) =>
 export async function findBalances(actor, side) {
   const today = todayIn(actor.timeZone);
   const unpaid = await findRows(Invoice, {
-    where: { ...listedFor(actor, side), status: 'issued' },
+    where: { ...buildPartyFilter(actor, side), status: 'issued' },
     attributes: ['supplierId', 'status', 'currency', 'payable', 'credited', 'dueOn'],
     order: ['currency'],
   });

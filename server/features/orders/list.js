@@ -7,13 +7,13 @@ import { findRows } from '#platform/database/plainRows.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { findRowPage, givenFilters, NEWEST_FIRST } from '#platform/http/paging.js';
 import { ordersAtRisk } from './atRisk.js';
-import { listedFor, orderSide, visibleOrders } from './policy.js';
+import { buildPartyFilter, orderSide, visibleOrders } from './policy.js';
 import { ORDER_PARTS, presentOrderSummary } from './presenters/order.js';
 
 /** The associations whose `name` a search reads. The caller's own company, when its `side` is known, is not joined. */
 const getSearchedAssociations = (side) => ['vessel', 'buyer', 'supplier'].filter((name) => name !== side);
 
-const listedOrders = (actor, side) => (actor.isCrew ? visibleOrders(actor) : listedFor(actor, side));
+const listedOrders = (actor, side) => (actor.isCrew ? visibleOrders(actor) : buildPartyFilter(actor, side));
 
 function byRisk(atRisk) {
   if (atRisk == null) return [];

@@ -10,7 +10,7 @@ export const tradedBy = ({ companyId }, side) =>
   side ? { [`${side}Id`]: companyId } : { [Op.or]: [{ buyerId: companyId }, { supplierId: companyId }] };
 
 /** `tradedBy` for a list. A company with one of the two roles has one side, which an index gives in order. */
-export function listedFor(actor, side) {
+export function buildPartyFilter(actor, side) {
   const [buys, sells] = ['owner', 'supplier'].map((role) => actor.roles.includes(role));
   return tradedBy(actor, side ?? (buys !== sells && (buys ? 'buyer' : 'supplier')));
 }

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { groupThousands } from '#domain/decimal.js';
 import { inTransaction } from '../database/transaction.js';
 import { notFound } from '../errors.js';
-import { batchedRateLimit } from '../rateLimit.js';
+import { createBatchedRateLimit } from '../rateLimit.js';
 import { settings } from '../settings.js';
 import { readBearerToken } from './bearerToken.js';
 import { Download } from './Download.js';
@@ -31,7 +31,7 @@ function send(request, response, status, answer) {
 
 /** What one user may send in a minute, over HTTP and the socket together. */
 export const requestLimit = () =>
-  batchedRateLimit({
+  createBatchedRateLimit({
     name: 'requests',
     count: settings.requestsPerMinute,
     seconds: 60,
