@@ -1,4 +1,4 @@
-import { Op, UniqueConstraintError } from 'sequelize';
+import { literal, Op, UniqueConstraintError } from 'sequelize';
 import { beforeAll, expect, it } from 'vitest';
 import { createScratchStore } from '#test/scratchStore.js';
 import { loadSettings } from '../settings.js';
@@ -54,7 +54,7 @@ it.each(
     alternatives: { where: { parentId: 'active', [Op.or]: [{ name: 'name 0' }, { name: 'name 1' }] } },
     'no alternatives': { where: { [Op.or]: [] } },
     'a negation': { where: { [Op.not]: [{ name: 'name 0' }, { parentId: 'active' }] } },
-    'NOT IN a subquery': { where: { id: { [Op.notIn]: sql`(SELECT id FROM samples WHERE name = ${'name 0'})` } } },
+    'NOT IN a subquery': { where: { id: { [Op.notIn]: literal("(SELECT id FROM samples WHERE name = 'name 0')") } } },
     'an outer join': { include: ['parent'] },
     'a filtered join': { include: [{ association: 'parent', where: { isActive: true } }] },
     'excluded attributes': { attributes: { exclude: ['tags'] } },
