@@ -30,7 +30,11 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.HAWSER_CHROMIUM ?? chromiumOnPath() },
+    launchOptions: {
+      executablePath: process.env.HAWSER_CHROMIUM ?? chromiumOnPath(),
+      // The headless shell's default hinting spaces letters unevenly, unlike a phone.
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
     project('phone', 390, 844),
