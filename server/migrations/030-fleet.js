@@ -18,6 +18,8 @@ export default {
     });
     await schema.addIndex('vessels', ['companyId', 'imo'], { unique: true, where: { deletedAt: null } });
     await schema.addIndex('vessels', ['companyId', 'name']);
+    // Covers the join with which the charter market counts listings.
+    await schema.addIndex('vessels', ['id', 'status', 'deletedAt', 'dwt', 'type']);
 
     await schema.createTable('port_calls', {
       id: id(),
