@@ -8,6 +8,7 @@ import { DatabaseError, UniqueConstraintError } from 'sequelize';
 const SQLITE_BUSY = 5;
 const BUSY_PAUSE_MS = 20;
 const BUSY_TRIES = 3000;
+const READER_CACHE_KIB = 16 * 1024;
 const KEPT_STATEMENTS = 500;
 
 const SQLITE_ERRORS = [
@@ -116,7 +117,8 @@ export function openSqliteFile(file) {
     'secure_delete = FAST',
     'busy_timeout = 0',
   ]);
-  const reader = inMemory ? writer : connect(file, ['query_only = ON']);
+  // The default page cache of 2 MB cannot hold the indexes that the count of a 10,000-row list reads.
+  const reader = inMemory ? writer : connect(file, ['query_only = ON', `cache_size = -${READER_CACHE_KIB}`]);
   const inTurn = pLimit(1);
 
   let latestTransaction;
