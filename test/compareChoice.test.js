@@ -35,7 +35,9 @@ it('names each order’s payable as it is then placed, and adds no currencies wi
   expect(Object.fromEntries(totalsByCurrency(orders, 'USD'))).toEqual({ USD: 13505n, JPY: 1001n });
 
   const { items } = await owner.post(`/rfqs/${rfq.id}/award`, { picks: orders.map(({ pick }) => pick) });
-  expect(items.map(({ payable }) => payable)).toEqual(orders.map(({ payable, quote }) => formatMoney(payable, quote.currency)));
+  expect(items.map(({ payable }) => payable)).toEqual(
+    orders.map(({ payable, quote }) => formatMoney(payable, quote.currency)),
+  );
 });
 
 it('drops a pick whose quote has been revised', async () => {

@@ -105,7 +105,7 @@ test(
     const { owner, vessel, request } = await planCall();
     const { order } = await placeOrder({ owner, request, quote: { leadDays: 5 } });
     const page = await openAs(owner, `/fleet/${vessel.id}`);
-      await goOffline(page);
+    await goOffline(page);
     await movePortCall(page, 'Singapore', inDays(2));
     await expect(button(page, /Singapore.*Waiting to send/)).toBeVisible();
     await expect(text(page, 'An order will miss the ship')).toBeVisible();

@@ -11,7 +11,10 @@ export default {
   'GET /inbox': row([401, 200, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq', hidingWinner)),
   'GET /inbox/:id': row([401, 404, 200, 403, 403], onTrade(ordered, 'supplier', 'rfq', hidingWinner)),
   'POST /rfqs/:id/opened': row([401, 404, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq')),
-  'POST /rfqs/:id/decline': row([401, 404, 200, 403, 403], async (cast) => ({ as: cast.supplier, params: { id: (await requested(cast)).id } })),
+  'POST /rfqs/:id/decline': row([401, 404, 200, 403, 403], async (cast) => ({
+    as: cast.supplier,
+    params: { id: (await requested(cast)).id },
+  })),
   'GET /rfqs/:id/last-prices': row([401, 404, 200, 403, 403], onTrade(ordered, 'owner', 'rfq', hidingWinner)),
   'GET /rfqs/:id/price-sheet': row([401, 404, 200, 403, 403], onTrade(quoted, 'supplier', 'rfq')),
   'POST /rfqs/:id/price-sheet': row(
