@@ -2,12 +2,12 @@
 // Point the app at it with EXPO_PUBLIC_SERVER_URL.
 import { loadSettings } from '#platform/settings.js';
 import { serve } from '../server/cli/serve.js';
-import { throwAwayFolder } from './throwAwayFolder.js';
+import { createTemporaryDirectory } from './createTemporaryDirectory.js';
 
 loadSettings({
   ...process.env,
   DATABASE_URL: 'sqlite::memory:',
-  HAWSER_DATA_DIR: throwAwayFolder(),
+  HAWSER_DATA_DIR: createTemporaryDirectory(),
   HAWSER_S3_BUCKET: '',
 });
 await serve();

@@ -1,9 +1,9 @@
 import { withSystemRoutes } from '#platform/http/systemRoutes.js';
 import housekeeping from '#platform/jobs/housekeeping.js';
-import { importFromSubfolders } from '#platform/modules.js';
+import { importFromSubdirectories } from '#platform/modules.js';
 
 const fromFeatures = async (fileName) =>
-  (await importFromSubfolders(new URL('features/', import.meta.url), fileName)).flat();
+  (await importFromSubdirectories(new URL('features/', import.meta.url), fileName)).flat();
 
 /** A feature joins the server by having any of these files, each with a default export. */
 export async function loadFeatures() {

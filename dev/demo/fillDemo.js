@@ -1,5 +1,5 @@
 import { mock } from 'node:test';
-import { importFolder } from '#platform/modules.js';
+import { importDirectory } from '#platform/modules.js';
 import { createWorld } from './world.js';
 
 const DAY_MS = 86_400_000;
@@ -17,6 +17,6 @@ async function runDaysAgo(dayCount, action) {
 /** Seeds the server at `url`, which must run in this process. Returns the demo's accounts and records. */
 export async function fillDemo(url) {
   const world = { ...createWorld(url), daysAgo: runDaysAgo };
-  for (const addPart of await importFolder(new URL('parts/', import.meta.url))) await addPart(world);
+  for (const addPart of await importDirectory(new URL('parts/', import.meta.url))) await addPart(world);
   return world;
 }

@@ -2,7 +2,7 @@
 import { loadSettings } from '#platform/settings.js';
 import { stopOnSignals } from '../../server/cli/serve.js';
 import { startServer } from '../../server/startServer.js';
-import { throwAwayFolder } from '../throwAwayFolder.js';
+import { createTemporaryDirectory } from '../createTemporaryDirectory.js';
 import { fillDemo } from './fillDemo.js';
 import { PASSWORD } from './world.js';
 
@@ -11,7 +11,7 @@ loadSettings({
   PORT,
   HOST,
   HAWSER_PUBLIC_URL,
-  HAWSER_DATA_DIR: throwAwayFolder(),
+  HAWSER_DATA_DIR: createTemporaryDirectory(),
   HAWSER_REQUESTS_PER_MINUTE: '100000',
 });
 

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
-import { importFolder } from '#platform/modules.js';
+import { importDirectory } from '#platform/modules.js';
 import { loadSettings } from '#platform/settings.js';
 import { VERSION } from '#platform/version.js';
 import { explainFailure } from './explainFailure.js';
@@ -30,7 +30,7 @@ const program = new Command('hawser')
   .showHelpAfterError('Run "hawser --help" for the commands.')
   .hook('preAction', () => void loadSettings(process.env));
 
-for (const addCommand of await importFolder(new URL('commands/', import.meta.url))) addCommand(program);
+for (const addCommand of await importDirectory(new URL('commands/', import.meta.url))) addCommand(program);
 
 try {
   await program.parseAsync();

@@ -3,23 +3,23 @@ import { OperatorError } from './OperatorError.js';
 
 const importDefault = async (url) => (await import(url.href)).default;
 
-/** The default export of each `.js` file in `folder`, in the order of their names. */
-export const importFolder = (folder) =>
+/** The default export of each `.js` file in `directory`, in the order of their names. */
+export const importDirectory = (directory) =>
   Promise.all(
     fs
-      .readdirSync(folder)
+      .readdirSync(directory)
       .filter((name) => name.endsWith('.js') && !name.endsWith('.test.js'))
       .sort()
-      .map((name) => importDefault(new URL(name, folder))),
+      .map((name) => importDefault(new URL(name, directory))),
   );
 
-/** The default export of `fileName` from each subfolder of `folder` that has such a file. */
-export const importFromSubfolders = (folder, fileName) =>
+/** The default export of `fileName` from each subdirectory of `directory` that has such a file. */
+export const importFromSubdirectories = (directory, fileName) =>
   Promise.all(
     fs
-      .readdirSync(folder)
+      .readdirSync(directory)
       .sort()
-      .map((name) => new URL(`${name}/${fileName}`, folder))
+      .map((name) => new URL(`${name}/${fileName}`, directory))
       .filter((url) => fs.existsSync(url))
       .map(importDefault),
   );

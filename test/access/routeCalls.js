@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-// Imported here and not by the server's `importFolder`, whose imports Vitest would load as second module instances.
+// Imported here and not by the server's `importDirectory`, whose imports Vitest would load as second module instances.
 const rowFiles = readdirSync(path.join(import.meta.dirname, 'rows')).sort();
 const rowModules = await Promise.all(rowFiles.map((file) => import(`./rows/${path.basename(file, '.js')}.js`)));
 

@@ -10,20 +10,20 @@ import { photoFile } from '#test/files.js';
 import { findViolations } from '#test/invariants.js';
 import { createWorkload } from '#test/workload.js';
 import { apiClient } from '../../dev/apiClient.js';
-import { throwAwayFolder } from '../../dev/throwAwayFolder.js';
+import { createTemporaryDirectory } from '../../dev/createTemporaryDirectory.js';
 
 const CHECKOUT = path.resolve(import.meta.dirname, '../..');
 const DEVELOPMENT_FILE = /\.test\.js$|^(dev|test|bench|scripts|app\/src)\//;
 
 // Node version managers install under a dot directory, which a static file server may refuse to serve from.
-const prefix = path.join(throwAwayFolder(), '.prefix');
+const prefix = path.join(createTemporaryDirectory(), '.prefix');
 const packageDirectory = path.join(prefix, 'node_modules/hawser');
 const executable = path.join(prefix, 'node_modules/.bin/hawser');
 
 const runNpm = (cwd, ...args) =>
   execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 const listFiles = (...segments) => fs.readdirSync(path.join(...segments), { recursive: true }).sort();
-const createEnvironment = () => ({ PORT: '0', HAWSER_DATA_DIR: throwAwayFolder(), DATABASE_URL: '' });
+const createEnvironment = () => ({ PORT: '0', HAWSER_DATA_DIR: createTemporaryDirectory(), DATABASE_URL: '' });
 
 function packCheckout() {
   const [{ filename, size }] = JSON.parse(runNpm(CHECKOUT, 'pack', '--json', '--pack-destination', prefix));

@@ -5,15 +5,15 @@ import { newId } from './newId';
 const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|%#[\]^\r\n]|^\./g;
 
 // A file is sent and shared under its name on disk, so each one gets a folder of its own.
-const fileIn = (folder, name) => new File(folder, name.replace(UNSAFE_NAME_CHARACTERS, '_'));
+const getSafeFile = (directory, name) => new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '_'));
 const getTemporaryDirectory = () => new Directory(Paths.cache, 'temporary');
-const keptFolder = (key) => new Directory(Paths.document, 'outbox', key);
+const getQueueDirectory = (key) => new Directory(Paths.document, 'outbox', key);
 
 /** Makes a temporary file from text or bytes, in the shape that the pickers give. */
 export function createFile({ name, mime, content }) {
   const directory = new Directory(getTemporaryDirectory(), newId());
   directory.create({ intermediates: true });
-  const file = fileIn(directory, name);
+  const file = getSafeFile(directory, name);
   file.create();
   file.write(content);
   return { name, mime, size: file.size, uri: file.uri };
@@ -33,17 +33,17 @@ export async function clearTemporaryFiles() {
 /** The bytes of queued files. The system may empty a picker's folder at any time; it leaves this one alone. */
 export const keptFiles = {
   async keep(key, { uri, name }) {
-    keptFolder(key).create({ intermediates: true, idempotent: true });
-    await new File(uri).copy(fileIn(keptFolder(key), name));
+    getQueueDirectory(key).create({ intermediates: true, idempotent: true });
+    await new File(uri).copy(getSafeFile(getQueueDirectory(key), name));
   },
 
   async open(key, file) {
-    const kept = fileIn(keptFolder(key), file.name);
+    const kept = getSafeFile(getQueueDirectory(key), file.name);
     return kept.exists ? { ...file, uri: kept.uri } : null;
   },
 
   async remove(key) {
-    if (keptFolder(key).exists) keptFolder(key).delete();
+    if (getQueueDirectory(key).exists) getQueueDirectory(key).delete();
   },
 };
 

@@ -1,4 +1,4 @@
-import { importFolder } from '../modules.js';
+import { importDirectory } from '../modules.js';
 import { OperatorError } from '../OperatorError.js';
 import { isPostgres, selectRows, sequelize } from './connection.js';
 import { inTransaction } from './transaction.js';
@@ -16,7 +16,7 @@ const storage = {
 
 /** Those of `names` that this release does not have. */
 export async function findUnknownMigrations(names) {
-  const knownNames = (await importFolder(MIGRATIONS)).map(({ name }) => name);
+  const knownNames = (await importDirectory(MIGRATIONS)).map(({ name }) => name);
   return names.filter((name) => !knownNames.includes(name));
 }
 
@@ -35,7 +35,7 @@ export async function lockMigrations() {
 
 /** Applies the pending migrations, or only those in `names`, in one transaction. */
 export async function migrate({ names } = {}) {
-  const migrations = (await importFolder(MIGRATIONS)).filter(({ name }) => !names || names.includes(name));
+  const migrations = (await importDirectory(MIGRATIONS)).filter(({ name }) => !names || names.includes(name));
   await inTransaction(async () => {
     await lockMigrations();
     await sequelize.query('CREATE TABLE IF NOT EXISTS migrations (name TEXT PRIMARY KEY)');

@@ -20,7 +20,7 @@ export const megabytes = (bytes) => `${groupThousands(Math.round(bytes / 2 ** 20
 export const tooManyRows = (limits) =>
   tooLarge(`A spreadsheet can have at most ${groupThousands(limits.rows)} rows. Split it into smaller files.`);
 
-export const tooLargeUnpacked = (limits) =>
+export const createUnpackedSizeError = (limits) =>
   tooLarge(`A spreadsheet can hold at most ${megabytes(limits.unpackedBytes)} when unpacked.`);
 
 export const tooManyColumns = () => tooLarge(`A spreadsheet can have at most ${MOST_COLUMNS} columns.`);

@@ -1,6 +1,6 @@
 import readExcelFile from 'read-excel-file/node';
 import { tidyCells } from './cells.js';
-import { tooLargeUnpacked } from './limits.js';
+import { createUnpackedSizeError } from './limits.js';
 
 function countCharacters(sheets) {
   let characterCount = 0;
@@ -14,7 +14,7 @@ function countCharacters(sheets) {
 export default async function parseXlsx(archive, { limits }) {
   const sheets = await readExcelFile(Buffer.from(archive.buffer, archive.byteOffset, archive.length), { trim: false });
   // A shared string is stored once for all of its cells, so the size of the archive does not bound the text.
-  if (countCharacters(sheets) > limits.unpackedBytes) throw tooLargeUnpacked(limits);
+  if (countCharacters(sheets) > limits.unpackedBytes) throw createUnpackedSizeError(limits);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.flatMap((values, index) => {

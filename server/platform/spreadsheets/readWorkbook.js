@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 import yauzl from 'yauzl';
 import { ApiError, invalidField } from '../errors.js';
-import { tooLargeUnpacked } from './limits.js';
+import { createUnpackedSizeError } from './limits.js';
 import { runParser } from './runParser.js';
 import { surveyWorkbook } from './surveyWorkbook.js';
 
@@ -16,7 +16,7 @@ async function unpackXml(bytes, limits) {
   let unpackedBytes = 0;
   for await (const entry of archive.eachEntry()) {
     unpackedBytes += entry.uncompressedSize;
-    if (unpackedBytes > limits.unpackedBytes) throw tooLargeUnpacked(limits);
+    if (unpackedBytes > limits.unpackedBytes) throw createUnpackedSizeError(limits);
     if (/^xl\/.+\.xml(\.rels)?$/.test(entry.fileName)) {
       const stream = await archive.openReadStreamPromise(entry);
       parts.set(entry.fileName, withErrorsAsText(Buffer.concat(await stream.toArray())));
