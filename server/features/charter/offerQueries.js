@@ -3,7 +3,7 @@ import { charterOfferLife, charterRequestTable, laycanHasPassed, RATE_BASES } fr
 import { comparedUnitPrice, formatUnitPrice } from '#domain/money.js';
 import { party } from '#features/accounts/presenter.js';
 import { CharterOffer } from '#models/charter.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { fixObstacle, readMisfits } from './availability.js';
 import { offerQueries } from './market.js';
 import { findCharterRequest } from './policy.js';
@@ -23,7 +23,7 @@ export const readOffer = async (actor, id) =>
 
 export function listOwnOffers(actor, page) {
   const options = { where: { bidderId: actor.companyId, isLatest: true }, include: parts(), order: NEWEST_FIRST };
-  return findPage(CharterOffer, page, options, (offers) => offers.map((offer) => presentWithVoyage(offer, actor)));
+  return findRowPage(CharterOffer, page, options, (offers) => offers.map((offer) => presentWithVoyage(offer, actor)));
 }
 
 /** Hire by the day leaves bunkers and port costs to the charterer and freight does not, so each basis is ranked apart. */
