@@ -1,10 +1,10 @@
-import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { instant, integer, key as keyColumn } from './database/columns.js';
 import { defineModel, isPostgres, selectRows } from './database/connection.js';
 import { inTransaction } from './database/transaction.js';
 import { tooFast } from './errors.js';
+import { hashText } from './hashText.js';
 
 const BATCHES_PER_LIMIT = 20;
 const MAX_CACHED_WINDOWS = 50_000;
@@ -16,7 +16,7 @@ export const RateLimitWindow = defineModel(
 );
 
 // Keys contain e-mail and IP addresses, which must not outlive an account.
-const hashKey = (name, key) => hash('sha256', `${name} ${key}`, 'base64url');
+const hashKey = (name, key) => hashText(`${name} ${key}`);
 
 const createRefusal = (message, { expiresAt }) =>
   tooFast(message, Math.max(1, Math.ceil((expiresAt - Date.now()) / 1000)));

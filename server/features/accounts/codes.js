@@ -5,7 +5,7 @@ import { LIMITS } from '#domain/limits.js';
 import { AccountCode } from '#models/accounts.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { invalidField } from '#platform/errors.js';
-import { hashOf } from './sessions.js';
+import { hashText } from '#platform/hashText.js';
 
 const wrongCode = () => invalidField('code', 'This code is wrong or has expired. Check it, or ask for a new one.');
 
@@ -17,7 +17,7 @@ export async function issueCode(userId, purpose, sentTo) {
       userId,
       purpose,
       sentTo,
-      codeHash: hashOf(digits),
+      codeHash: hashText(digits),
       expiresAt: minutesFromNow(LIMITS.codeMinutes),
     }),
   );
@@ -29,7 +29,7 @@ export async function tryCode(userId, purpose, code) {
   const live = { userId, purpose, expiresAt: { [Op.gt]: new Date() }, tries: { [Op.lte]: LIMITS.codeTries } };
   const row = await inTransaction(async () => {
     await AccountCode.increment('tries', { where: live });
-    return AccountCode.findOne({ where: { ...live, codeHash: hashOf(code) } });
+    return AccountCode.findOne({ where: { ...live, codeHash: hashText(code) } });
   });
   if (!row) throw wrongCode();
   return row;

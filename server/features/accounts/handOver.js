@@ -5,22 +5,23 @@ import { minutesFromNow } from '#domain/days.js';
 import { Session } from '#models/accounts.js';
 import { inTransaction, ROW_LOCK } from '#platform/database/transaction.js';
 import { invalidField } from '#platform/errors.js';
+import { hashText } from '#platform/hashText.js';
 import { recheckSockets } from '#platform/realtime/publish.js';
-import { hashOf, startSession } from './sessions.js';
+import { startSession } from './sessions.js';
 
 // Long enough to load the web app over a slow link.
 const CODE_MINUTES = 2;
 
 export async function issueHandOverCode({ sessionKey }) {
   const code = randomBytes(24).toString('base64url');
-  const fields = { handOverHash: hashOf(code), handOverEndsAt: minutesFromNow(CODE_MINUTES) };
-  await inTransaction(() => Session.update(fields, { where: { keyHash: hashOf(sessionKey) } }));
+  const fields = { handOverHash: hashText(code), handOverEndsAt: minutesFromNow(CODE_MINUTES) };
+  await inTransaction(() => Session.update(fields, { where: { keyHash: hashText(sessionKey) } }));
   return code;
 }
 
 /** Spends a code, and gives the token of a session that ends with the one that asked for the code. */
 export async function takeOverSession(code) {
-  const where = { handOverHash: hashOf(code), handOverEndsAt: { [Op.gt]: new Date() } };
+  const where = { handOverHash: hashText(code), handOverEndsAt: { [Op.gt]: new Date() } };
   const parent = await Session.findOne({ where, lock: ROW_LOCK });
   if (!parent) throw invalidField('code', 'This code has been used or has expired.');
   await parent.update({ handOverHash: null, handOverEndsAt: null });

@@ -1,9 +1,9 @@
 // The OpenID Connect code flow. The device that starts a sign-in keeps its PKCE verifier, and the state and nonce are
 // made from that. So the server stores nothing meanwhile, and the code in the address is of no use to anyone else.
 import { invalid, notFound, unavailable } from '#platform/errors.js';
+import { hashText } from '#platform/hashText.js';
 import { log } from '#platform/log.js';
 import { settings } from '#platform/settings.js';
-import { hashOf } from './sessions.js';
 
 export const CALLBACK_PATH = '/auth/callback';
 const TIMEOUT_SECONDS = 10;
@@ -11,8 +11,8 @@ const TIMEOUT_SECONDS = 10;
 const discovered = new Map();
 
 const callbackUrl = () => settings.publicUrl + CALLBACK_PATH;
-const stateFor = (returnTo, verifier) => `${returnTo}.${hashOf(`state ${verifier}`)}`;
-const nonceFor = (verifier) => hashOf(`nonce ${verifier}`);
+const stateFor = (returnTo, verifier) => `${returnTo}.${hashText(`state ${verifier}`)}`;
+const nonceFor = (verifier) => hashText(`nonce ${verifier}`);
 
 export const returnToOf = (query) => (query.get('state')?.startsWith('app.') ? 'app' : 'web');
 

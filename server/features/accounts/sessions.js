@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { Op } from 'sequelize';
 import { daysFromNow } from '#domain/days.js';
@@ -6,6 +6,7 @@ import { Session, User } from '#models/accounts.js';
 import { selectRows } from '#platform/database/connection.js';
 import { inTransaction } from '#platform/database/transaction.js';
 import { unauthenticated } from '#platform/errors.js';
+import { hashText } from '#platform/hashText.js';
 import { recheckSockets } from '#platform/realtime/publish.js';
 import { loadSigningSecret } from '#platform/secret.js';
 
@@ -27,11 +28,9 @@ export async function loadTokenKey() {
   verify = createVerifier({ key, algorithms: ['HS256'] });
 }
 
-export const hashOf = (secret) => hash('sha256', secret, 'base64url');
-
 /** Who is calling, read afresh each time: what the token says of roles is only for the app. */
 async function loadActor(sessionKey) {
-  const [row] = await selectRows(ACTOR_QUERY, { keyHash: hashOf(sessionKey) });
+  const [row] = await selectRows(ACTOR_QUERY, { keyHash: hashText(sessionKey) });
   if (!row) throw unauthenticated('Your session has ended. Sign in again.');
   const { suspendedAt, ...known } = row;
   return Object.assign(known, {
@@ -64,12 +63,12 @@ async function tokenFor(sessionKey) {
 
 export async function startSession(userId, parentKeyHash) {
   const sessionKey = randomBytes(24).toString('base64url');
-  await Session.create({ keyHash: hashOf(sessionKey), userId, parentKeyHash, expiresAt: daysFromNow(SESSION_DAYS) });
+  await Session.create({ keyHash: hashText(sessionKey), userId, parentKeyHash, expiresAt: daysFromNow(SESSION_DAYS) });
   return tokenFor(sessionKey);
 }
 
 export async function renewSession({ sessionKey }) {
-  const where = { keyHash: hashOf(sessionKey) };
+  const where = { keyHash: hashText(sessionKey) };
   await inTransaction(() => Session.update({ expiresAt: daysFromNow(SESSION_DAYS) }, { where }));
   return tokenFor(sessionKey);
 }
@@ -83,16 +82,16 @@ async function endSessions(userId, keyHash) {
   await recheckSockets([userId]);
 }
 
-export const endSession = ({ userId, sessionKey }) => endSessions(userId, hashOf(sessionKey));
+export const endSession = ({ userId, sessionKey }) => endSessions(userId, hashText(sessionKey));
 
-export const endOtherSessions = ({ userId, sessionKey }) => endSessions(userId, { [Op.ne]: hashOf(sessionKey) });
+export const endOtherSessions = ({ userId, sessionKey }) => endSessions(userId, { [Op.ne]: hashText(sessionKey) });
 
 export const endAllSessions = (userId) => endSessions(userId, { [Op.ne]: null });
 
 /** A device's pushes are for whoever signed in on it last, and only while that session lasts. */
 export async function setPushToken({ userId, sessionKey }, pushToken) {
   if (pushToken) await User.update(NO_PUSH, { where: { pushToken } });
-  await User.update(pushToken ? { pushToken, pushSession: hashOf(sessionKey) } : NO_PUSH, { where: { id: userId } });
+  await User.update(pushToken ? { pushToken, pushSession: hashText(sessionKey) } : NO_PUSH, { where: { id: userId } });
 }
 
 export async function forgetExpiredSessions() {

@@ -1,10 +1,10 @@
 // An index from a person's name, e-mail address or phone number to the users whose stored idempotent answers contain
 // it. Deleting an account then searches those users' answers, not the whole table.
-import { hash } from 'node:crypto';
 import { Op } from 'sequelize';
 import { key, uuid } from '../database/columns.js';
 import { defineModel } from '../database/connection.js';
 import { insertRows } from '../database/plainRows.js';
+import { hashText } from '../hashText.js';
 
 const AnswerMention = defineModel(
   'answer_mentions',
@@ -15,8 +15,6 @@ const AnswerMention = defineModel(
 // `requiredBy` and `quoteBy` are dates.
 const NAME_FIELD = /^(by|(?!requiredBy|quoteBy)\w+By|(author|uploader|signer|user)Name)$/;
 const CONTACT_FIELD = /(email|phone)$/i;
-
-const hashValue = (value) => hash('sha256', value, 'base64url');
 
 export const isContactField = (field) => CONTACT_FIELD.test(field);
 
@@ -37,7 +35,7 @@ function collectPersonalValues(parent, values = new Set()) {
 /** Call it in the transaction that stores `answer` for `userId`. */
 export async function indexMentions(userId, answer) {
   // Sorted, so that concurrent writes of one user take their row locks in the same order.
-  const valueHashes = [...collectPersonalValues(answer ?? {})].map(hashValue).sort();
+  const valueHashes = [...collectPersonalValues(answer ?? {})].map(hashText).sort();
   await insertRows(
     AnswerMention,
     valueHashes.map((valueHash) => ({ valueHash, userId })),
@@ -46,10 +44,10 @@ export async function indexMentions(userId, answer) {
 }
 
 export async function findMentioningUserIds(values) {
-  const mentions = await AnswerMention.findAll({ where: { valueHash: values.map(hashValue) }, raw: true });
+  const mentions = await AnswerMention.findAll({ where: { valueHash: values.map(hashText) }, raw: true });
   return [...new Set(mentions.map(({ userId }) => userId))];
 }
 
 /** Deletes the entries of `values`, and all entries that point to the answers of `userId`. */
 export const deleteMentions = (userId, values) =>
-  AnswerMention.destroy({ where: { [Op.or]: [{ userId }, { valueHash: values.map(hashValue) }] } });
+  AnswerMention.destroy({ where: { [Op.or]: [{ userId }, { valueHash: values.map(hashText) }] } });

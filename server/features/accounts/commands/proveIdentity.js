@@ -3,11 +3,11 @@ import { LIMITS } from '#domain/limits.js';
 import { Session, User } from '#models/accounts.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { conflict, invalidField, unauthenticated } from '#platform/errors.js';
-import { hashOf } from '../sessions.js';
+import { hashText } from '#platform/hashText.js';
 import { checkPassword } from './signIn.js';
 
 async function findSession({ sessionKey }) {
-  const session = await Session.findByPk(hashOf(sessionKey));
+  const session = await Session.findByPk(hashText(sessionKey));
   if (!session) throw unauthenticated();
   return session;
 }
