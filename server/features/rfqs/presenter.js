@@ -43,7 +43,7 @@ export function presentRfqPortCall(rfq, side) {
   return rfq.portCall && isVisible ? presentCallSchedule(rfq.portCall) : null;
 }
 
-export const presentRfqLine = ({ id, itemCode, name, description, qty, unit, remark, ordered }) => ({
+export const presentRfqLine = ({ id, itemCode, name, description, qty, unit, remark, ordered, carriedOver }) => ({
   id,
   itemCode,
   name,
@@ -52,4 +52,5 @@ export const presentRfqLine = ({ id, itemCode, name, description, qty, unit, rem
   unit,
   remark,
   ordered,
+  carriedOver,
 });

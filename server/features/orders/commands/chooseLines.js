@@ -11,6 +11,7 @@ function namedLines(priced, lineIds, path) {
   const named = new Set(lineIds);
   const chosen = priced.filter(({ id }) => named.has(id));
   const taken = chosen.find(({ ordered }) => ordered);
+  if (taken?.carriedOver) throw conflict(`“${taken.description}” has been carried over to another request.`);
   if (taken) throw conflict(`“${taken.description}” has already been ordered.`);
   return chosen;
 }
@@ -34,7 +35,10 @@ export async function chooseLines(quote, requestedLines, { lineIds, quantities, 
   const offeredLines = await findQuoteLines(quote.id);
   const priced = requestedLines.filter(({ position }) => offeredLines[position].available);
   const chosen = lineIds?.length > 0 ? namedLines(priced, lineIds, path) : priced.filter(({ ordered }) => !ordered);
-  if (chosen.length === 0) throw conflict('Every line of this quote has already been ordered.');
+  if (chosen.length === 0) {
+    const state = priced.some(({ carriedOver }) => carriedOver) ? 'ordered or carried over' : 'ordered';
+    throw conflict(`Every line of this quote has already been ${state}.`);
+  }
 
   const chosenIds = new Set(chosen.map(({ id }) => id));
   const stray = Object.keys(quantities ?? {}).find((id) => !chosenIds.has(id));

@@ -17,6 +17,7 @@ import { insertRows } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, notFound } from '#platform/errors.js';
 import { chooseLines } from './chooseLines.js';
+import { closeCarriedRequest } from './closeCarriedRequest.js';
 import { recordStep } from './recordStep.js';
 import { announceOrder } from './settleOrder.js';
 import { settleOrderPoints } from './settleOrderPoints.js';
@@ -75,6 +76,7 @@ async function placeOrders(actor, lockedRfq, picks) {
   const orders = [];
   for (const pick of picks) orders.push(await placeOrder(actor, lockedRfq, requestedLines, pick));
   await settleRequest(lockedRfq);
+  await closeCarriedRequest(actor, lockedRfq, requestedLines);
   return orders;
 }
 

@@ -31,7 +31,7 @@ const SentLine = memo(function SentLine({ line, ...place }) {
       trailing={
         <Stack gap={4} align="end">
           <Text strong>{line.qty && quantityText(line.qty, line.unit)}</Text>
-          {line.ordered && <StatusBadge status="ordered" />}
+          {line.ordered && <StatusBadge status={line.carriedOver ? 'carried_over' : 'ordered'} />}
         </Stack>
       }
     />
