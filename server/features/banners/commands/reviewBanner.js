@@ -1,5 +1,6 @@
 import { daysBetween, todayIn } from '#domain/days.js';
 import { displayMoney } from '#domain/money.js';
+import { assertImpartial } from '#features/operator/policy.js';
 import { logStaffAction } from '#features/operator/staffLog.js';
 import { lockBannerFor } from '../policy.js';
 import { markFailed, markPaid } from './payForBanner.js';
@@ -18,6 +19,7 @@ function daysRun({ status, startDate, timeZone, updatedAt }) {
 
 export async function confirmTransfer(actor, id, seen) {
   const banner = await lockBannerFor('staff', 'confirm_payment', { id }, seen);
+  await assertImpartial(actor, { companyIds: [banner.supplierId] }, 'confirm the payment');
   await markPaid(banner, actor.userId);
   await log(actor, 'paymentConfirmed', banner, displayMoney(banner.price, banner.currency));
 }
@@ -30,6 +32,7 @@ export async function giveUpOnTransfer(actor, id, { reason }) {
 
 export async function approveBanner(actor, id, seen) {
   const banner = await lockBannerFor('staff', 'approve', { id }, seen);
+  await assertImpartial(actor, { companyIds: [banner.supplierId] }, 'approve the banner');
   await banner.update({ status: 'live', waitingSince: null });
   await recordBannerStep(banner, 'approved', { title: 'Your banner is approved' });
   await log(actor, 'approved', banner);

@@ -1,6 +1,7 @@
 import { countOf } from '#domain/countOf.js';
 import { redemptionLife } from '#domain/rewards.js';
 import { notify } from '#features/notifications/notify.js';
+import { assertImpartial } from '#features/operator/policy.js';
 import { logStaffAction } from '#features/operator/staffLog.js';
 import { takeBackPoints } from '#features/points/points.js';
 import { Redemption } from '#models/rewards.js';
@@ -29,7 +30,9 @@ async function report(actor, { id, userId, companyId, name, status }, message) {
 }
 
 export async function fulfilRedemption(actor, id, { note }) {
-  const redemption = await end(await lockFor('fulfil', 'staff', { id }), 'fulfilled', note);
+  const redemption = await lockFor('fulfil', 'staff', { id });
+  await assertImpartial(actor, { companyIds: [redemption.companyId], userId: redemption.userId }, 'fulfil the reward');
+  await end(redemption, 'fulfilled', note);
   await report(actor, redemption, { title: 'Your reward has been fulfilled', body: redemption.name });
   return redemption;
 }

@@ -3,6 +3,7 @@ import { endListings } from '#features/charter/commands/listings.js';
 import { offerCommands } from '#features/charter/market.js';
 import { quoteCommands } from '#features/freight/market.js';
 import { notify } from '#features/notifications/notify.js';
+import { assertImpartial } from '#features/operator/policy.js';
 import { logStaffAction } from '#features/operator/staffLog.js';
 import { endOpenQuotes } from '#features/quotes/commands/endOpenQuotes.js';
 
@@ -20,6 +21,7 @@ export async function suspendCompany(actor, companyId, { reason }) {
 }
 
 export async function reinstateCompany(actor, companyId) {
+  await assertImpartial(actor, { companyIds: [companyId] }, 'lift the suspension');
   await setSuspended(companyId, false);
   await tellCompany(
     companyId,

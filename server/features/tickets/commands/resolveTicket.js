@@ -1,11 +1,12 @@
 import { ticketLife } from '#domain/tickets.js';
 import { creditByRuling } from '#features/invoices/commands/issueCreditNote.js';
+import { assertImpartial } from '#features/operator/policy.js';
 import { logStaffAction } from '#features/operator/staffLog.js';
 import { addMessage } from '#features/threads/commands/addMessage.js';
 import { assertAllowed, invalidField } from '#platform/errors.js';
 import { LINKED_RECORDS } from '../linkedRecords.js';
 import { announceTicket, tellParties } from '../notices.js';
-import { findAnyTicket, findTicket } from '../policy.js';
+import { findAnyTicket, findTicket, partiesOf } from '../policy.js';
 import { lockTicket } from '../threads.js';
 
 /** Ends the freeze, and gives what the ruling's message says besides its words. */
@@ -26,6 +27,7 @@ export async function resolveAsStaff(actor, id, { ruling, outcome, ...credit }) 
   const ticket = await findAnyTicket(id);
   assertAllowed(ticketLife, 'resolve', 'staff', ticket);
   const isDispute = ticket.kind === 'dispute';
+  if (isDispute) await assertImpartial(actor, partiesOf(ticket), 'rule on the dispute');
   if (credit.invoiceId && !(isDispute && ticket.linkedType === 'order')) {
     throw invalidField('invoiceId', 'Only a ruling on an order can credit an invoice.');
   }
