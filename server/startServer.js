@@ -10,7 +10,7 @@ import { startUploadCleanup } from '#platform/jobs/staleUploads.js';
 import { startWorker } from '#platform/jobs/worker.js';
 import { log } from '#platform/log.js';
 import { startSocketServer } from '#platform/realtime/socketServer.js';
-import { isWebSocketUpgrade } from '#platform/realtime/upgrade.js';
+import { isWebSocketUpgrade, routeUpgrades } from '#platform/realtime/upgrade.js';
 import { settings } from '#platform/settings.js';
 import { loadFeatures } from './loadFeatures.js';
 
@@ -58,7 +58,7 @@ export async function startServer() {
     stops.push(() => server && finishRequests(server), sockets.stop);
     const app = createApp({ routes, pages, metricsRouter: await loadMetricsRouter(sockets), ...gate });
     server = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_MS, shouldUpgradeCallback: isWebSocketUpgrade });
-    server.on('upgrade', sockets.handleUpgrade);
+    routeUpgrades(server, sockets.handleUpgrade);
     await once(server.listen(settings.port, settings.host), 'listening');
 
     const url = localUrl(server.address());

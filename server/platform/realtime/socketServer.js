@@ -7,7 +7,6 @@ import { validate } from '../http/readCall.js';
 import { createListeners } from './listeners.js';
 import { channelsOf } from './publish.js';
 import { listenToRelay } from './relay.js';
-import { isWebSocketUpgrade, rejectUpgrade } from './upgrade.js';
 
 const CLOSE = { goingAway: 1001, tryAgain: 1013, signedOut: 4401 };
 const SIGN_IN_WAIT_MS = 10_000;
@@ -41,7 +40,7 @@ function startHeartbeat(socket) {
 
 /**
  * Serves `/api/socket`. Each of `frames` is `{type, schema, handle({actor, frame})}`.
- * Returns `{handleUpgrade, countSockets, stop}`; `handleUpgrade` is the listener for the HTTP server's `upgrade` event.
+ * Returns `{handleUpgrade, countSockets, stop}`; `handleUpgrade` takes the arguments of a WebSocket's `upgrade` event.
  */
 export async function startSocketServer({ frames, sessions, limit }) {
   const server = new WebSocketServer({ noServer: true, path: '/api/socket', maxPayload: LIMITS.socketFrameBytes });
@@ -137,10 +136,7 @@ export async function startSocketServer({ frames, sessions, limit }) {
   }
 
   return {
-    handleUpgrade: (request, connection, head) =>
-      isWebSocketUpgrade(request)
-        ? server.handleUpgrade(request, connection, head, acceptSocket)
-        : rejectUpgrade(connection),
+    handleUpgrade: (request, connection, head) => server.handleUpgrade(request, connection, head, acceptSocket),
     countSockets: () => server.clients.size,
     stop,
   };
