@@ -62,6 +62,7 @@ export const Shipment = defineModel('shipments', {
 
 whenDatabaseOpens(() => {
   FreightRequest.belongsTo(Company, { as: 'shipper' });
+  FreightQuote.belongsTo(FreightRequest, { as: 'request' });
   FreightQuote.belongsTo(Company, { as: 'bidder' });
   Shipment.belongsTo(FreightRequest, { as: 'request' });
   Shipment.belongsTo(FreightQuote, { as: 'quote', foreignKey: 'freightQuoteId' });

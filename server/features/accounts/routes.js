@@ -1,23 +1,20 @@
-import { companyChangesSchema } from '#domain/schemas/companyChanges.js';
 import {
   emailChangeSchema,
   emailConfirmationSchema,
   passwordChangeSchema,
   userChangesSchema,
 } from '#domain/schemas/profile.js';
-import { office, signedIn } from '#platform/http/policies.js';
+import { signedIn } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { authRoutes } from './authRoutes.js';
 import { tryCode } from './codes.js';
-import { changeCompany } from './commands/changeCompany.js';
 import { changeEmail } from './commands/changeEmail.js';
 import { changePassword } from './commands/changePassword.js';
 import { changeUser } from './commands/changeUser.js';
 import { askForConfirmation, confirmEmail } from './commands/confirmEmail.js';
 import { proveIdentity } from './commands/proveIdentity.js';
 import { hashPassword } from './passwords.js';
-import { readCompany, readMe, readUser } from './queries.js';
-import { renewSession } from './sessions.js';
+import { readMe, readUser } from './queries.js';
 
 // Read after the write, so that the push token is no part of a stored answer.
 const withUser = (_, { actor }) => readUser(actor.userId);
@@ -78,16 +75,5 @@ export default [
     answer: '`{timeZones}`: IANA names, such as `Europe/Oslo`.',
     policy: signedIn,
     handle: () => ({ timeZones: [...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])] }),
-  }),
-  route('PATCH /company', {
-    summary: 'Change your company’s details, supply ports or exchange rates',
-    answer: '`{token, company}`; the token has the company’s roles as they now are.',
-    policy: office(),
-    body: companyChangesSchema,
-    async handle({ actor, body }) {
-      await changeCompany(actor, body);
-      return readCompany(actor.companyId);
-    },
-    finish: async (company, { actor }) => ({ token: await renewSession(actor), company }),
   }),
 ];

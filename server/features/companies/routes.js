@@ -1,10 +1,12 @@
 import { companySetupSchema } from '#domain/schemas/accounts.js';
+import { companyChangesSchema } from '#domain/schemas/companyChanges.js';
 import { listQuery } from '#domain/schemas/fields.js';
 import { readCompany } from '#features/accounts/queries.js';
 import { renewSession } from '#features/accounts/sessions.js';
 import { office, signedIn } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { setUpCompany } from './commands/setUpCompany.js';
+import { updateCompany } from './commands/updateCompany.js';
 import { listCompanyReviews, readCompanyPage } from './queries.js';
 
 export default [
@@ -15,6 +17,18 @@ export default [
     body: companySetupSchema,
     status: 201,
     handle: async ({ actor, body }) => readCompany((await setUpCompany(actor, body)).id),
+    finish: async (company, { actor }) => ({ token: await renewSession(actor), company }),
+  }),
+  route('PATCH /company', {
+    summary: 'Change your company’s details, supply ports or exchange rates',
+    answer:
+      '`{token, company}`; the token has the company’s roles as they now are. Dropping a role that has open business is refused with 409.',
+    policy: office(),
+    body: companyChangesSchema,
+    async handle({ actor, body }) {
+      await updateCompany(actor, body);
+      return readCompany(actor.companyId);
+    },
     finish: async (company, { actor }) => ({ token: await renewSession(actor), company }),
   }),
   route('GET /companies/:id', {

@@ -8,10 +8,10 @@ import { findVessel } from '#features/fleet/policy.js';
 import { notify } from '#features/notifications/notify.js';
 import { User } from '#models/accounts.js';
 import { Order } from '#models/orders.js';
+import { assertNoRecords } from '#platform/assertNoRecords.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { forbidden } from '#platform/errors.js';
 import { endRequests, lockOpenRequests } from './openRequests.js';
-import { refuseOver } from './refuseOver.js';
 
 async function assertNothingIsOpen({ id: vesselId, name }) {
   const orders = await Order.findAll({
@@ -20,7 +20,7 @@ async function assertNothingIsOpen({ id: vesselId, name }) {
     order: ['reference'],
     raw: true,
   });
-  refuseOver(
+  assertNoRecords(
     [...(await openFixturesOf(vesselId)), ...orders],
     (references) => `${name} cannot be deleted while it has open orders or charters: ${references}.`,
   );

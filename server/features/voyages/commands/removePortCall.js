@@ -5,15 +5,15 @@ import { lockPortCall } from '#features/fleet/policy.js';
 import { untieCancelledOrders } from '#features/orders/commands/untieCancelledOrders.js';
 import { changeDraft } from '#features/rfqs/commands/saveDraft.js';
 import { Order } from '#models/orders.js';
+import { assertNoRecords } from '#platform/assertNoRecords.js';
 import { lockOpenRequests } from './openRequests.js';
-import { refuseOver } from './refuseOver.js';
 import { tellSuppliers } from './tellSuppliers.js';
 
 /** Its requests stay, with their own port and day. A call with a live order stays too, or no risk could be seen. */
 export async function removePortCall(actor, id) {
   const { vessel, call } = await lockPortCall(actor, id);
   const requests = await lockOpenRequests({ portCallId: id });
-  refuseOver(
+  assertNoRecords(
     await Order.findAll({ where: { portCallId: id, cancelledAt: null }, order: ['reference'] }),
     (references) => `This port call has orders, so it can be moved but not removed: ${references}.`,
   );
