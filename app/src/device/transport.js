@@ -12,6 +12,13 @@ export const transport = {
     return { ...response, text: content };
   },
 
+  // Through `fetch`, which is another native client than those of `send`, so that it does not queue behind the upload.
+  probe: ({ url, signal }) =>
+    fetch(url, { method: 'HEAD', signal }).then(
+      ({ ok }) => ok,
+      () => false,
+    ),
+
   async download({ name, ...call }) {
     const { content, ...response } = await httpRequest({ ...call, responseType: 'arraybuffer' });
     const bytes = new Uint8Array(content);

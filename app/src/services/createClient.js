@@ -1,6 +1,6 @@
 import { ApiError } from './ApiError';
+import { startStallTimer } from './stallTimer';
 
-const TIMEOUT_MS = 15_000;
 const SLOWEST_UPLOAD_BYTES_PER_MS = 16; // 128 kbit/s
 
 /** Leaves out the filters that are not set. */
@@ -42,7 +42,8 @@ function readAnswer({ status, text }) {
 
 /**
  * The HTTP client, free of any platform. `transport` moves the bytes: its `send` and `download` resolve to
- * `{status, text, header(name)}`; `session` has `token()`, `renew(token)` and `end()`.
+ * `{status, text, header(name)}`, and its `probe` to whether the server answered.
+ * `session` has `token()`, `renew(token)` and `end()`.
  */
 export function createClient({ baseUrl, transport, session, onSilence }) {
   /** Upload progress counts bytes written to the socket, up to `transport.sendBufferBytes` of which are still unsent. */
@@ -56,7 +57,8 @@ export function createClient({ baseUrl, transport, session, onSilence }) {
     const token = session.token();
     const controller = new AbortController();
     const abort = () => controller.abort();
-    let timer = setTimeout(abort, TIMEOUT_MS);
+    const probe = () => transport.probe({ url: `${baseUrl}/health/live`, signal: controller.signal });
+    const stallTimer = startStallTimer({ onTimeout: abort, probe });
     signal?.addEventListener('abort', abort);
 
     let response;
@@ -68,8 +70,7 @@ export function createClient({ baseUrl, transport, session, onSilence }) {
         headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
         signal: controller.signal,
         onProgress(share) {
-          clearTimeout(timer);
-          timer = setTimeout(abort, TIMEOUT_MS + getDrainTimeMs(call, share));
+          stallTimer.recordProgress(getDrainTimeMs(call, share));
           if (Number.isFinite(share)) onProgress?.(share);
         },
       });
@@ -79,7 +80,7 @@ export function createClient({ baseUrl, transport, session, onSilence }) {
       onSilence?.();
       throw ApiError.local(controller.signal.aborted ? 'timeout' : 'offline');
     } finally {
-      clearTimeout(timer);
+      stallTimer.stop();
       signal?.removeEventListener('abort', abort);
     }
 

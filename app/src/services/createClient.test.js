@@ -1,10 +1,10 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createClient } from './createClient';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-function setUp({ sendBufferBytes } = {}) {
+function setUp({ sendBufferBytes, probe } = {}) {
   const session = { token: vi.fn(() => 'first'), renew: vi.fn(), end: vi.fn() };
   const wire = {};
   const send = (call) =>
@@ -13,7 +13,7 @@ function setUp({ sendBufferBytes } = {}) {
       wire.call = call;
       wire.answer = (status, text, headers = {}) => resolve({ status, text, header: (name) => headers[name] });
     });
-  const client = createClient({ baseUrl: '/api', transport: { send, sendBufferBytes }, session });
+  const client = createClient({ baseUrl: '/api', transport: { send, sendBufferBytes, probe }, session });
   return { session, wire, request: (call) => client.request({ path: '/vessels', ...call }).catch((error) => error) };
 }
 
@@ -38,14 +38,40 @@ test('gives up 15 s after the last progress', async () => {
   expect(await outcome).toMatchObject({ code: 'timeout', isTemporary: true });
 });
 
-test('extends the timeout of an upload by the time that the send buffer needs to drain', () => {
-  const { request, wire } = setUp({ sendBufferBytes: 160_000 });
-  request({ method: 'POST', file: { size: 2_000_000 } });
-  wire.call.onProgress(1);
-  vi.advanceTimersByTime(24_999);
-  expect(wire.call.signal.aborted).toBe(false);
-  vi.advanceTimersByTime(1);
-  expect(wire.call.signal.aborted).toBe(true);
+describe('an upload that may take 60 s to leave the send buffer', () => {
+  function startUpload(probe) {
+    const { request, wire } = setUp({ sendBufferBytes: 960_000, probe });
+    request({ method: 'POST', file: { size: 2_000_000 } });
+    wire.call.onProgress(1);
+    return wire;
+  }
+
+  async function measureTimeoutMs(probe) {
+    const startTime = Date.now();
+    let timeoutMs;
+    startUpload(probe).call.signal.addEventListener('abort', () => (timeoutMs = Date.now() - startTime));
+    await vi.runAllTimersAsync();
+    return timeoutMs;
+  }
+
+  test('times out after 15 s on a dead link', async () => {
+    expect(await measureTimeoutMs(() => new Promise(() => {}))).toBe(15_000);
+  });
+
+  test('times out 15 s after the last answered probe', async () => {
+    expect(await measureTimeoutMs(vi.fn().mockResolvedValueOnce(true).mockResolvedValue(false))).toBe(20_000);
+  });
+
+  test('times out only after the drain time while every probe is answered', async () => {
+    expect(await measureTimeoutMs(async () => true)).toBe(70_000);
+  });
+
+  test('sends no probe after its answer', async () => {
+    const probe = vi.fn();
+    startUpload(probe).answer(201, '{}');
+    await vi.runAllTimersAsync();
+    expect(probe).not.toHaveBeenCalled();
+  });
 });
 
 test("a proxy's error page becomes the same kind of error as the server's", async () => {
