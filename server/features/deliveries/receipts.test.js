@@ -141,3 +141,14 @@ it('forgets a signer’s name and signature everywhere, and keeps the count', as
   const { answer } = await IdempotentAnswer.findOne({ where: { userId: crew.user.id } });
   expect(answer).not.toMatch(/The mate|M70 180/);
 });
+
+it.each(['Jose', 'Jose Santos'])(
+  'keeps the signature of Jose Santos when a colleague named %s is forgotten',
+  async (name) => {
+    const { owner, crew, order } = await orderWithCrew();
+    await crew.patch('/me', { name: 'Jose Santos' });
+    const { id } = await signFor(crew, order, [1], { signerName: 'Jose Santos, C/O' });
+    await inTransaction(() => forgetSigner({ ...owner.user, name }));
+    expect((await owner.get(`/receipts/${id}`)).signature).toBe(SIGNATURE);
+  },
+);
