@@ -2,7 +2,7 @@ import { itemCodeFromCell } from '#domain/itemCodes.js';
 import { LIMITS } from '#domain/limits.js';
 import { knownUnit, normaliseUnit } from '#domain/units.js';
 import { invalidField } from '#platform/errors.js';
-import { cellText, isPlaceholder, readTable, sortRows } from '#platform/spreadsheets/index.js';
+import { cellText, readCellText, readTable, sortRows } from '#platform/spreadsheets/index.js';
 
 const MB = 1024 * 1024;
 const FILE_LIMITS = { bytes: 200 * MB, unpackedBytes: 500 * MB, rows: LIMITS.catalogueRows, cellLength: 4000 };
@@ -79,15 +79,13 @@ const SECTION_HEADING = /^((section|chapter|group) )?\d\d?$/i;
 const CLOSING_LINE =
   /^((sub|grand)\W?)?total|^(count|signature|signed|prepared|approved|checked|issued|printed|date|page|notes?|source|master|end of)\b|_{3}/i;
 
-const filled = (cell) => (isPlaceholder(cell) ? '' : cellText(cell));
-
 function isNoItem({ cells, text }, name) {
   if (isCode(cells.code)) return false;
   if (name && isUnit(cells.unit)) return false;
   return (
     CLOSING_LINE.test(text) ||
     !name ||
-    (!filled(cells.unit) && (!filled(cells.code) || SECTION_HEADING.test(cells.code)))
+    (!readCellText(cells.unit) && (!readCellText(cells.code) || SECTION_HEADING.test(cells.code)))
   );
 }
 
@@ -97,7 +95,7 @@ function findProblems(item, codeCell) {
     .map(([field, most]) => ({ field, message: `The ${field} is longer than ${most} characters.` }));
   if (!item.name) problems.push({ field: 'name', message: 'The name is missing.' });
   if (!item.code) {
-    const message = filled(codeCell)
+    const message = readCellText(codeCell)
       ? `"${codeCell}" is not a code of six digits, such as 230104.`
       : 'The code is missing.';
     problems.push({ field: 'code', message });
@@ -108,15 +106,15 @@ function findProblems(item, codeCell) {
 /** Of the columns with wording, the first is the name: a list that has only "Description" names its items there. */
 function readRow(source, [nameField, ...descriptionFields]) {
   const { cells } = source;
-  const name = filled(cells[nameField]);
+  const name = readCellText(cells[nameField]);
   if (isNoItem(source, name)) return null;
-  const size = filled(cells.size);
+  const size = readCellText(cells.size);
   const item = {
     code: itemCodeFromCell(cells.code),
     name: name && size && !` ${name} `.includes(` ${size} `) ? `${name}, ${size}` : name,
-    unit: normaliseUnit(filled(cells.unit)) || DEFAULT_UNIT,
+    unit: normaliseUnit(readCellText(cells.unit)) || DEFAULT_UNIT,
     description: descriptionFields
-      .map((field) => filled(cells[field]))
+      .map((field) => readCellText(cells[field]))
       .filter(Boolean)
       .join(' · '),
   };

@@ -39,6 +39,11 @@ export const filledCells = (cells) => cells.filter((cell) => cellText(cell) !== 
 /** Empty, or what people write to say so: `-`, `N/A`, `nil`. */
 export const isPlaceholder = (cell) => PLACEHOLDER.test(cellText(cell));
 
+/** The text of `cell`, or an empty string if it is a placeholder. */
+export const readCellText = (cell) => (isPlaceholder(cell) ? '' : cellText(cell));
+
+export const startsWithDigit = (cell) => /^\d/.test(cellText(cell));
+
 /** A, B, … Z, AA, as spreadsheets name their columns. */
 export const columnLetter = (index) =>
   (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));

@@ -1,11 +1,11 @@
-import { cellText, filledCells } from './cells.js';
+import { filledCells, startsWithDigit } from './cells.js';
 import { HEADER_SEARCH_ROWS } from './limits.js';
 
 const ROWS_TO_SAMPLE = 30;
 
 /** The headings of a header on two rows, where "Quantity" is merged over "R.O.B" and "Required"; else null. */
 function stackedHeadings(upper, lower, matcher) {
-  if (lower?.row !== upper.row + 1 || lower.cells.some((cell) => /^\d/.test(cellText(cell)))) return null;
+  if (lower?.row !== upper.row + 1 || lower.cells.some(startsWithDigit)) return null;
   const parentOf = (index) => upper.cells.slice(0, index + 1).findLast((cell) => cell !== null) ?? '';
   const headings = Array.from({ length: Math.max(upper.cells.length, lower.cells.length) }, (_, index) => {
     const own = lower.cells[index];
@@ -30,7 +30,7 @@ export function headerAt(rows, start, matcher) {
 /** A header further down a table: the same one on a new page, or a new section's. */
 export function laterHeaderAt(rows, index, matcher) {
   const { cells } = rows[index];
-  if (cells.some((cell) => /^\d/.test(cellText(cell)))) return null;
+  if (cells.some(startsWithDigit)) return null;
   const header = headerAt(rows, index, matcher);
   return header.isComplete && header.named >= 2 ? header : null;
 }
@@ -42,7 +42,7 @@ export function findHeader(rows, matcher) {
     .map((_, index) => headerAt(rows, index, matcher))
     .filter(({ named, isComplete, fields, headings }) => {
       const found = Object.keys(fields).length;
-      const hasNumber = headings.some((heading) => /^\d/.test(cellText(heading)));
+      const hasNumber = headings.some(startsWithDigit);
       return named >= 2 || (isComplete && !hasNumber && (found >= 2 || named === 1));
     });
   const complete = candidates.filter(({ isComplete }) => isComplete);

@@ -1,4 +1,4 @@
-export { cellText, isPlaceholder } from './cells.js';
+export { cellText, isPlaceholder, readCellText, startsWithDigit } from './cells.js';
 export { numberReader } from './numbers.js';
 export { readTable } from './readTable.js';
 export { sortRows } from './sortRows.js';

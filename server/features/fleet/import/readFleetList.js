@@ -1,7 +1,14 @@
 import { isValidImo } from '#domain/imo.js';
 import { messagesByField } from '#domain/schemas/messages.js';
 import { vesselSchema } from '#domain/schemas/vessels.js';
-import { cellText, isPlaceholder, readTable, sortRows } from '#platform/spreadsheets/index.js';
+import {
+  cellText,
+  isPlaceholder,
+  readCellText,
+  readTable,
+  sortRows,
+  startsWithDigit,
+} from '#platform/spreadsheets/index.js';
 import { flagOf, FLEET_COLUMNS, FLEET_GUESSES, imoOf, readWholeNumber } from './fleetColumns.js';
 import { vesselTypeOf } from './vesselTypeOf.js';
 
@@ -14,9 +21,7 @@ const tonnage = (cell) =>
 function isShip({ name, imo, type, flag, dwt }) {
   if (/^\d{6,8}$/.test(imoOf(imo))) return !SUMMARY.test(cellText(name)) || isValidImo(imoOf(imo));
   if (isPlaceholder(name) || SUMMARY.test(cellText(name))) return false;
-  return (
-    /^\d/.test(cellText(dwt)) || /^\d+$/.test(cellText(imo)) || Boolean(vesselTypeOf(cellText(type)) || flagOf(flag))
-  );
+  return startsWithDigit(dwt) || /^\d+$/.test(cellText(imo)) || Boolean(vesselTypeOf(cellText(type)) || flagOf(flag));
 }
 
 const lacking = (cell, noun) =>
@@ -39,7 +44,7 @@ export async function readFleetList(bytes, choice = {}) {
   return sortRows(table, 'dwt', ({ row, cells }) => {
     if (!isShip(cells)) return null;
     const ship = {
-      name: isPlaceholder(cells.name) ? null : cellText(cells.name),
+      name: readCellText(cells.name) || null,
       imo: isPlaceholder(cells.imo) ? null : imoOf(cells.imo),
       type: vesselTypeOf(cellText(cells.type)),
       flag: isPlaceholder(cells.flag) ? null : flagOf(cells.flag),

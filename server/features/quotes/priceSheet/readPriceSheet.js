@@ -1,5 +1,5 @@
 import { QUOTE_LINE_TEXT_LENGTHS } from '#domain/schemas/quotes.js';
-import { cellText, isPlaceholder, readTable, sortRows } from '#platform/spreadsheets/index.js';
+import { cellText, readCellText, readTable, sortRows } from '#platform/spreadsheets/index.js';
 import { lineFinder } from './matchRows.js';
 import { currencyNamedIn, priceReader, quantityReader } from './priceCells.js';
 
@@ -24,8 +24,6 @@ const COLUMNS = {
   substitute: { label: 'Substitute', names: ['substitute', 'alternative'] },
   note: { label: 'Note', names: ['note', 'notes', 'comment', 'comments', 'supplier remark', 'remarks', 'remark'] },
 };
-
-const textOf = (cell) => (isPlaceholder(cell) ? null : cellText(cell));
 
 function lineProblem(candidates, earlierRow) {
   if (candidates.length === 0) return 'This row is no line of this request.';
@@ -56,7 +54,7 @@ export async function readPriceSheet(bytes, lines, { currency: expected, ...choi
   function readRow({ row, cells }) {
     const candidates = findLines(cells);
     const [price, qty] = [readPrice(cells.unitPrice), readQuantity(cells.qty)];
-    const item = textOf(cells.description ?? cells.code ?? cells.key);
+    const item = readCellText(cells.description ?? cells.code ?? cells.key) || null;
     const isPricedItem = item && !/^(sub|grand )?total\b/i.test(item) && /\d/.test(cellText(cells.unitPrice));
     if (candidates.length === 0 && !isPricedItem) return null;
 
@@ -70,8 +68,8 @@ export async function readPriceSheet(bytes, lines, { currency: expected, ...choi
       available,
       unitPrice: (available && price.value) || null,
       qty: (available && qty.value) || null,
-      substitute: available ? textOf(cells.substitute) : null,
-      note: textOf(cells.note),
+      substitute: (available && readCellText(cells.substitute)) || null,
+      note: readCellText(cells.note) || null,
       problems: [
         message && { field: 'rfqLineId', message },
         available && price.problem && { field: 'unitPrice', ...price.problem },

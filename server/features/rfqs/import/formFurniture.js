@@ -1,7 +1,7 @@
 // Tells a form's headings, totals and signature lines from items that merely lack their quantity.
 import { foldText } from '#domain/foldText.js';
 import { knownUnit } from '#domain/units.js';
-import { cellText, isPlaceholder } from '#platform/spreadsheets/index.js';
+import { cellText, isPlaceholder, startsWithDigit } from '#platform/spreadsheets/index.js';
 
 const TOTAL =
   /^((sub|grand|page)[ -]?)?(totals?|sum|summe|toplam|итого)( (no\.?|number|of|items?|lines?|qty|quantity|amount|pcs|rows))* ?(:.*|\d*)$/i;
@@ -19,7 +19,7 @@ const SECTION_WORDS = new Set(
   ),
 );
 
-const hasNumber = ({ number }) => /^\d/.test(cellText(number));
+const hasNumber = ({ number }) => startsWithDigit(number);
 const isCapitals = (text) => text !== text.toLowerCase() && text === text.toUpperCase();
 const texts = ({ cells }) => Object.values(cells).map(cellText);
 
@@ -47,12 +47,12 @@ export function furnitureTest(drafts) {
     if (itemCode) return false;
     if (TOTAL.test(description)) return true;
     if (knownUnit(unit)) return !description && !hasNumber(draft);
-    if (!description) return !hasNumber(draft) || row >= footRow || !/^\d/.test(cellText(cells.lineNumber));
+    if (!description) return !hasNumber(draft) || row >= footRow || !startsWithDigit(cells.lineNumber);
     if (hasNumber(draft)) return row >= lastItemRow && SIGNATURE.test(description);
     if (texts(draft).some((text) => text !== cells.remark && (SIGNATURE.test(text) || TOTAL.test(text)))) return true;
     if (unit || !isPlaceholder(draft.number) || cells.onBoard !== null) return false;
     if (namesSection(description) || COURTESY.test(description)) return true;
-    if (itemsAreNumbered) return !/^\d/.test(cellText(cells.lineNumber));
+    if (itemsAreNumbered) return !startsWithDigit(cells.lineNumber);
     return row >= footRow || (isCapitals(description) && !itemsAreInCapitals && !/\d/.test(description));
   };
 }

@@ -1,15 +1,20 @@
 import { itemCodeFromCell, splitImpaCode } from '#domain/itemCodes.js';
 import { quantity } from '#domain/schemas/fields.js';
 import { knownUnit, normaliseUnit } from '#domain/units.js';
-import { cellText, isPlaceholder, numberReader, readTable, sortRows } from '#platform/spreadsheets/index.js';
+import {
+  cellText,
+  isPlaceholder,
+  numberReader,
+  readCellText,
+  readTable,
+  sortRows,
+} from '#platform/spreadsheets/index.js';
 import { furnitureTest } from './formFurniture.js';
 import { splitQuantity, splitSentence } from './quantityText.js';
 import { REQUISITION_COLUMNS, REQUISITION_GUESSES } from './requisitionColumns.js';
 
 const DITTO = /^(["”〃]|''|,,|-? ?do ?-|do\.|ditto|-"-)$/i;
 const APPROVED_AS_ASKED = /^(ok|yes|y|true|approved|[✓✔√])$/i;
-
-const textOf = (cell) => (isPlaceholder(cell) ? '' : cellText(cell));
 
 function resolveDittos(rows) {
   rows.forEach(({ cells }, index) => {
@@ -27,19 +32,21 @@ function quantityCell({ qty, approvedQty }) {
 
 function draftOf({ row, cells }, inSentences) {
   const written = inSentences
-    ? splitSentence(textOf(cells.description))
-    : { description: textOf(cells.description), ...splitQuantity(quantityCell(cells)) };
-  const name = written.description.toLowerCase().includes(textOf(cells.name).toLowerCase()) ? '' : textOf(cells.name);
-  const description = [name, written.description, textOf(cells.details)].filter(Boolean).join(', ');
+    ? splitSentence(readCellText(cells.description))
+    : { description: readCellText(cells.description), ...splitQuantity(quantityCell(cells)) };
+  const name = written.description.toLowerCase().includes(readCellText(cells.name).toLowerCase())
+    ? ''
+    : readCellText(cells.name);
+  const description = [name, written.description, readCellText(cells.details)].filter(Boolean).join(', ');
   const inColumn = itemCodeFromCell(cellText(cells.itemCode));
   const marked = splitImpaCode(description);
   return {
     row,
     cells,
-    itemCode: inColumn ?? marked.code ?? splitImpaCode(textOf(cells.partNumber)).code,
+    itemCode: inColumn ?? marked.code ?? splitImpaCode(readCellText(cells.partNumber)).code,
     description: inColumn && inColumn !== marked.code ? description : marked.rest,
     number: written.number,
-    unit: textOf(cells.unit) || written.unit || '',
+    unit: readCellText(cells.unit) || written.unit || '',
     unitWithNumber: written.unit,
   };
 }
@@ -61,10 +68,10 @@ function unitProblem({ unit, unitWithNumber }) {
 
 /** A code of another kind, such as ISSA's or the company's own, still helps the chandler. */
 function remarkOf({ cells }) {
-  const code = textOf(cells.itemCode);
-  const partNumber = splitImpaCode(textOf(cells.partNumber)).rest;
+  const code = readCellText(cells.itemCode);
+  const partNumber = splitImpaCode(readCellText(cells.partNumber)).rest;
   const parts = [
-    textOf(cells.remark),
+    readCellText(cells.remark),
     /[1-9]/.test(code) && !itemCodeFromCell(code) && `Code ${code}`,
     partNumber && `Part no. ${partNumber}`,
   ];
