@@ -15,6 +15,7 @@ export const authService = {
   signInSocially: ({ providerId, ...proof }) => post(`/auth/social/${providerId}`, proof),
   spendConsoleCode: (code) => post('/auth/console', { code }),
   acceptInvitation: (code) => post(`${invitationPath(code)}/accept`, {}),
+  fetchDeletion: (userId) => client.request({ path: `/users/${userId}/deletion` }),
   invitation: (code) => ({ path: invitationPath(code), isSteady: true }),
   options: () => ({ path: '/auth/options', isSteady: true }),
   profile: () => ({ path: '/me' }),

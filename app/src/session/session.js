@@ -1,11 +1,12 @@
 import { create } from 'zustand';
 import { takeTurns } from '../offline/takeTurns';
-import { isOnline } from '../realtime/online';
+import { isOnline, onOnlineChange } from '../realtime/online';
 import { authService } from '../services/authService';
 import { client } from '../services/client';
 import { takeConsoleCode } from '../device/hostApp';
 import { TOKEN_KEY } from '../device/secureToken';
 import { onOtherTabChange } from '../device/tabs';
+import { eraseDeletedUsers } from './eraseUserWork';
 import { loadToken, setToken, tokenStore } from './token';
 import { forgetUser, openUserData, savedProfile } from './userData';
 
@@ -58,7 +59,10 @@ export function startSession() {
       if (userId === before.userId) return;
       if (before.userId || !userId) closeUserData();
       if (before.userId) inTurn(() => forgetUser(before.userId));
+      // Not awaited, so that a slow link does not delay the next sign-in.
+      inTurn(() => void eraseDeletedUsers());
     }),
+    onOnlineChange(eraseDeletedUsers),
     onOtherTabChange(TOKEN_KEY, resumeSession),
   ];
   resumeSession();

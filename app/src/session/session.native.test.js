@@ -8,8 +8,9 @@ import { setDraft, useDrafts } from '../offline/drafts';
 import { submitWrite, useQueue } from '../offline/queue';
 import { queryClient } from '../query/queryClient';
 import { recordOptions } from '../query/readOptions';
-import { eraseUserWork } from './eraseUserWork';
+import { eraseDeletedUsers, eraseUserWork } from './eraseUserWork';
 import { signIn, signOut, startSession, useSession } from './session';
+import { tokenStore } from './token';
 
 jest.mock('../device/transport', () => ({ transport: { send: jest.fn() } }));
 jest.mock('../realtime/socket', () => ({ socket: { start() {}, stop() {} } }));
@@ -108,6 +109,59 @@ test('deleting an account removes its queued writes, files and drafts from the d
 
   expect(await storedText()).not.toContain('deleted-user');
   expect(await keptFiles.open(file.key, file)).toBeNull();
+});
+
+describe('a device with unsent work of an account that is deleted on another device', () => {
+  const waitForErasure = () => waitFor(async () => expect(await storedText()).not.toContain('deleted-user'));
+
+  function deleteAccountOnServer() {
+    transport.send.mockImplementation(async ({ url }) =>
+      url.endsWith('/deletion') ? answer({ isDeleted: url.includes('/deleted-user/') }) : answer({}, 401),
+    );
+  }
+
+  async function queueWriteOffline(email) {
+    await signIn({ email });
+    onlineManager.setOnline(false);
+    await submitWrite(sendRequest);
+  }
+
+  beforeEach(() => queueWriteOffline('deleted-user'));
+  afterEach(() => onlineManager.setOnline(true));
+
+  test('erases it when the session is refused', async () => {
+    deleteAccountOnServer();
+    onlineManager.setOnline(true);
+    await waitForErasure();
+  });
+
+  test('erases it at the next start if the user had signed out', async () => {
+    await signOut();
+    stopSession();
+    tokenStore.setState(tokenStore.getInitialState());
+    deleteAccountOnServer();
+    onlineManager.setOnline(true);
+    stopSession = startSession();
+    await waitForErasure();
+  });
+
+  test('keeps the unsent work of another user who is only signed out', async () => {
+    await signOut();
+    await queueWriteOffline('absent-user');
+    await signOut();
+    deleteAccountOnServer();
+    onlineManager.setOnline(true);
+    await eraseDeletedUsers();
+    expect(await storedText()).toContain('hawser:queue:absent-user:');
+  });
+
+  test('keeps it while the server does not answer', async () => {
+    await signOut();
+    transport.send.mockResolvedValue(answer({}, 503));
+    onlineManager.setOnline(true);
+    await eraseDeletedUsers();
+    expect(await storedText()).toContain('hawser:queue:deleted-user:');
+  });
 });
 
 test('after a sign-out, a token stored by another tab resumes its own user', async () => {

@@ -214,3 +214,23 @@ describe('a company', () => {
     await expect(buyer.get(`/invitations/${invitation.code}`)).rejects.toMatchObject({ status: 404 });
   });
 });
+
+describe('the deletion status of an account', () => {
+  const readDeletion = (userId) => clientWith().get(`/users/${userId}/deletion`);
+
+  it('is true once it is deleted', async () => {
+    const account = await createUser();
+    await deleteAccount(account);
+    expect(await readDeletion(account.user.id)).toEqual({ isDeleted: true });
+  });
+
+  it('is false after a sign-out', async () => {
+    const account = await createUser();
+    await account.post('/auth/logout');
+    expect(await readDeletion(account.user.id)).toEqual({ isDeleted: false });
+  });
+
+  it('is false for an unknown id', async () => {
+    expect(await readDeletion(randomUUID())).toEqual({ isDeleted: false });
+  });
+});

@@ -10,6 +10,9 @@ export async function readDeparture({ userId, companyId, companyRole }) {
   return { isLastUser, isLastAdmin };
 }
 
+/** False for an unknown `id`, so that a server with another database never makes a device erase unsent work. */
+export const isUserDeleted = async (id) => (await User.count({ where: { id, deletedAt: { [Op.ne]: null } } })) > 0;
+
 export const versionsOf = (user) => [personalDetailsOf(user), ...user.formerDetails];
 
 /** `{name, email, phone}`, each a list of what the user has or had. An address that is now another's is left out. */

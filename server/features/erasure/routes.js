@@ -1,10 +1,10 @@
 import { identityProofSchema } from '#domain/schemas/profile.js';
 import { proveIdentity } from '#features/accounts/commands/proveIdentity.js';
-import { anyColleague, signedIn } from '#platform/http/policies.js';
+import { anyColleague, anyone, signedIn } from '#platform/http/policies.js';
 import { route } from '#platform/http/route.js';
 import { deleteAccount } from './commands/deleteAccount.js';
 import { leaveCompany } from './commands/leaveCompany.js';
-import { readDeparture } from './queries.js';
+import { isUserDeleted, readDeparture } from './queries.js';
 
 const withProof = {
   description:
@@ -31,5 +31,12 @@ export default [
     summary: 'Delete your account and its personal data; trade records stay, by "Former user"',
     policy: signedIn,
     handle: ({ actor }) => deleteAccount(actor),
+  }),
+  route('GET /users/:id/deletion', {
+    summary: 'Tell whether an account has been deleted',
+    description: 'For a device that keeps the drafts and unsent work of a user who is signed out.',
+    answer: '`{isDeleted}`, which is false for an unknown id.',
+    policy: anyone,
+    handle: async ({ params }) => ({ isDeleted: await isUserDeleted(params.id) }),
   }),
 ];
