@@ -46,7 +46,7 @@ const featureDirections = FEATURE_ORDER.map((feature, index) =>
 );
 
 const NO_SERVER = ['^(#(features|models|platform)/|(\\.\\./)+server/)', 'Only the server imports the server.'];
-const appLayer = (folders, message) => [`^(\\.\\./)+(${folders})(/|$)`, message];
+const appLayer = (directories, message) => [`^(\\.\\./)+(${directories})(/|$)`, message];
 
 // A browser has these and Hermes does not, so only a lint can tell.
 const MISSING_IN_HERMES = [

@@ -7,7 +7,7 @@ const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser
 
 const chromiumOnPath = () =>
   process.env.PATH.split(path.delimiter)
-    .flatMap((folder) => CHROMIUM_NAMES.map((name) => path.join(folder, name)))
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find(existsSync);
 
 const project = (name, width, height) => ({

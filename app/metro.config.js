@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const PHONE_PLATFORMS = ['ios', 'android'];
 const DOMAIN_ALIAS = '#domain/';
-const domainFolder = path.resolve(__dirname, '../domain');
+const domainDirectory = path.resolve(__dirname, '../domain');
 
 const pushService = path.resolve(__dirname, '..', process.env.HAWSER_PUSH_SERVICE ?? 'app/src/device/noPushService.js');
 
@@ -12,7 +12,7 @@ const zodLocalesDirectory = path.dirname(require.resolve('zod/v4/locales'));
 
 function unalias(name) {
   if (name === 'hawser-push-service') return pushService;
-  return name.startsWith(DOMAIN_ALIAS) ? path.join(domainFolder, name.slice(DOMAIN_ALIAS.length)) : name;
+  return name.startsWith(DOMAIN_ALIAS) ? path.join(domainDirectory, name.slice(DOMAIN_ALIAS.length)) : name;
 }
 
 // Without a server URL a release bundle would call localhost, and both systems block plain HTTP.
@@ -27,7 +27,7 @@ function assertReleaseServerUrl() {
 
 const config = getDefaultConfig(__dirname);
 
-config.watchFolders.push(domainFolder, path.dirname(pushService));
+config.watchFolders.push(domainDirectory, path.dirname(pushService));
 config.resolver.resolveRequest = (context, name, platform) => {
   if (!context.dev && PHONE_PLATFORMS.includes(platform)) assertReleaseServerUrl();
   const resolution = context.resolveRequest(context, unalias(name), platform);

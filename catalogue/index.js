@@ -2,24 +2,24 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { itemNames } from './expand.js';
 import { readLedger } from './ledger.js';
 
-const SECTIONS_FOLDER = new URL('sections/', import.meta.url);
+const SECTIONS_DIRECTORY = new URL('sections/', import.meta.url);
 
 export const SEALS_FILE = new URL('codes/seals.json', import.meta.url);
 
-async function readSection(folderName) {
-  const folder = new URL(`${folderName}/`, SECTIONS_FOLDER);
-  const files = readdirSync(folder)
+async function readSection(directoryName) {
+  const directory = new URL(`${directoryName}/`, SECTIONS_DIRECTORY);
+  const files = readdirSync(directory)
     .filter((file) => file.endsWith('.js'))
     .sort();
-  const topics = await Promise.all(files.map((file) => import(new URL(file, folder).href)));
-  const category = folderName.slice(0, 2);
+  const topics = await Promise.all(files.map((file) => import(new URL(file, directory).href)));
+  const category = directoryName.slice(0, 2);
   const ledgerFile = new URL(`codes/${category}.txt`, import.meta.url);
   const ledger = existsSync(ledgerFile) ? readFileSync(ledgerFile, 'utf8') : '';
   return { category, families: topics.flatMap((topic) => topic.default), ledger, ledgerFile };
 }
 
 const listSectionDirectories = () =>
-  readdirSync(SECTIONS_FOLDER)
+  readdirSync(SECTIONS_DIRECTORY)
     .filter((name) => /^\d\d-/.test(name))
     .sort();
 

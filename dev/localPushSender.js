@@ -1,4 +1,4 @@
-// A push sender with no vendor behind it: it writes each push to pushes.jsonl in the data folder.
+// A push sender with no vendor behind it: it writes each push to pushes.jsonl in the data directory.
 // Start the server with HAWSER_PUSH_MODULE=dev/localPushSender.js.
 import fs from 'node:fs/promises';
 import path from 'node:path';

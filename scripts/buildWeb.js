@@ -29,15 +29,15 @@ const COMPRESSIBLE = /\.(js|css|html|json|ttf|svg|ico)$/;
 const STAMP = '.sources';
 
 const root = path.resolve(import.meta.dirname, '..');
-const appFolder = path.join(root, 'app');
-const distFolder = path.join(appFolder, 'dist');
+const appDirectory = path.join(root, 'app');
+const distDirectory = path.join(appDirectory, 'dist');
 
-const filesIn = (place) =>
-  statSync(place).isDirectory()
-    ? readdirSync(place)
+const listFiles = (entryPath) =>
+  statSync(entryPath).isDirectory()
+    ? readdirSync(entryPath)
         .sort()
-        .flatMap((name) => filesIn(path.join(place, name)))
-    : [place];
+        .flatMap((name) => listFiles(path.join(entryPath, name)))
+    : [entryPath];
 
 function fingerprintSources() {
   const inlinedSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
@@ -45,7 +45,7 @@ function fingerprintSources() {
   const files = SOURCES.concat(process.env.HAWSER_PUSH_SERVICE ?? [])
     .map((source) => path.resolve(root, source))
     .filter(existsSync)
-    .flatMap(filesIn);
+    .flatMap(listFiles);
   for (const file of files.filter((name) => !name.endsWith('.test.js'))) {
     hash.update(path.relative(root, file)).update(readFileSync(file));
   }
@@ -53,19 +53,23 @@ function fingerprintSources() {
 }
 
 function isBuilt(fingerprint, quick) {
-  const stampFile = path.join(distFolder, STAMP);
+  const stampFile = path.join(distDirectory, STAMP);
   if (!existsSync(stampFile)) return false;
   const built = JSON.parse(readFileSync(stampFile, 'utf8'));
   return built.fingerprint === fingerprint && (quick || !built.quick);
 }
 
-function exportApp(folder) {
-  const expo = createRequire(path.join(appFolder, 'package.json')).resolve('expo/bin/cli');
-  const { status } = spawnSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
-    cwd: appFolder,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+function exportApp(outputDirectory) {
+  const expo = createRequire(path.join(appDirectory, 'package.json')).resolve('expo/bin/cli');
+  const { status } = spawnSync(
+    process.execPath,
+    [expo, 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    {
+      cwd: appDirectory,
+      stdio: ['ignore', 'inherit', 'inherit'],
+      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
   if (status !== 0) {
     console.error('The web app could not be built.');
     process.exit(1);
@@ -85,15 +89,15 @@ const fingerprint = fingerprintSources();
 if (!isBuilt(fingerprint, quick)) {
   console.log('Building the web app. The first time takes a minute or two.');
   // Built aside, so that a failed build leaves the last good one.
-  const folder = path.join(appFolder, '.expo', 'web-export');
-  exportApp(folder);
-  await writeServiceWorker(folder);
+  const outputDirectory = path.join(appDirectory, '.expo', 'web-export');
+  exportApp(outputDirectory);
+  await writeServiceWorker(outputDirectory);
   await Promise.all(
-    filesIn(folder)
+    listFiles(outputDirectory)
       .filter((file) => COMPRESSIBLE.test(file))
       .map((file) => compress(file, quick)),
   );
-  writeFileSync(path.join(folder, STAMP), JSON.stringify({ fingerprint, quick }));
-  rmSync(distFolder, { recursive: true, force: true });
-  renameSync(folder, distFolder);
+  writeFileSync(path.join(outputDirectory, STAMP), JSON.stringify({ fingerprint, quick }));
+  rmSync(distDirectory, { recursive: true, force: true });
+  renameSync(outputDirectory, distDirectory);
 }

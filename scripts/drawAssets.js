@@ -43,14 +43,14 @@ async function cutFamily(packageName, family, weights, letters) {
 
 /** Keeps the outlined Ionicons under their plain names, and the filled star of a rating. */
 async function cutIcons() {
-  const folder = '@expo/vector-icons/build/vendor/react-native-vector-icons';
-  const all = require(`${folder}/glyphmaps/Ionicons.json`);
+  const directory = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+  const all = require(`${directory}/glyphmaps/Ionicons.json`);
   const outlined = Object.entries(all)
     .filter(([name]) => name.endsWith('-outline'))
     .map(([name, code]) => [name.replace(/-outline$/, ''), code]);
   const glyphs = { ...Object.fromEntries(outlined), 'star-filled': all.star };
   await writeFile(asset('fonts/Ionicons-Outline.json'), `${JSON.stringify(glyphs, null, 2)}\n`);
-  await cutFont(`${folder}/Fonts/Ionicons.ttf`, 'Ionicons-Outline', String.fromCodePoint(...Object.values(glyphs)));
+  await cutFont(`${directory}/Fonts/Ionicons.ttf`, 'Ionicons-Outline', String.fromCodePoint(...Object.values(glyphs)));
 }
 
 await drawMark('icon.png', { pixels: 1024, scale: 0.9, ground: NAVY });

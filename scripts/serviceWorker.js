@@ -6,13 +6,13 @@ const WORKER = new URL('../app/src/offline/serviceWorker.web.js', import.meta.ur
 const NEEDED_TO_RUN = /\.(html|js|css|ttf|woff2|png|svg|ico)$/;
 
 /** Adds the service worker to a web export, with the address and hash of each file that it is to keep. */
-export async function writeServiceWorker(folder) {
-  const names = (await readdir(folder, { recursive: true })).filter((name) => NEEDED_TO_RUN.test(name)).sort();
+export async function writeServiceWorker(outputDirectory) {
+  const names = (await readdir(outputDirectory, { recursive: true })).filter((name) => NEEDED_TO_RUN.test(name)).sort();
   const files = {};
   for (const name of names) {
-    const hash = createHash('sha256').update(await readFile(path.join(folder, name)));
+    const hash = createHash('sha256').update(await readFile(path.join(outputDirectory, name)));
     files[`/${name.replaceAll(path.sep, '/')}`] = `sha256-${hash.digest('base64')}`;
   }
   const source = `const FILES = ${JSON.stringify(files)};\n${await readFile(WORKER, 'utf8')}`;
-  await writeFile(path.join(folder, 'service-worker.js'), source);
+  await writeFile(path.join(outputDirectory, 'service-worker.js'), source);
 }

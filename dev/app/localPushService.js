@@ -4,7 +4,7 @@ import { newId } from '../../app/src/device/newId';
 import { client } from '../../app/src/services/client';
 import { useSession } from '../../app/src/session/session';
 
-const LOOK_EVERY_MS = 3000;
+const POLL_INTERVAL_MS = 3000;
 // A browser has real notifications, and a permission to deny. On a phone the listeners alone are told.
 const { Notification } = globalThis;
 
@@ -27,7 +27,7 @@ function raise(notification) {
 
 function watchList(userId) {
   let known;
-  async function look() {
+  async function pollList() {
     if (useSession.getState().user?.id !== userId) return clearInterval(timer);
     const list = await client.request({ path: '/notifications' }).catch(() => null);
     if (!list) return;
@@ -36,8 +36,8 @@ function watchList(userId) {
     fresh.reverse().forEach(raise);
   }
   clearInterval(timer);
-  timer = setInterval(look, LOOK_EVERY_MS);
-  return look();
+  timer = setInterval(pollList, POLL_INTERVAL_MS);
+  return pollList();
 }
 
 export const pushService = {

@@ -4,19 +4,19 @@ import { isImpaCode, normaliseItemCode } from '../itemCodes.js';
 import { normaliseUnit } from '../units.js';
 import { id, optional, optionalText, quantity, text } from './fields.js';
 
-const LONGEST_TEXT = 1000;
+const MAX_TEXT_LENGTH = 1000;
 
 export const RFQ_TEXT_LENGTHS = { title: 120, buyerReference: 60 };
 
 const itemCode = text(20).check(z.overwrite((typed) => normaliseItemCode(typed) ?? typed));
 const unit = text(40).check(z.overwrite(normaliseUnit));
-const remark = optionalText(LONGEST_TEXT);
+const remark = optionalText(MAX_TEXT_LENGTH);
 
 export const rfqLineSchema = z
   .object({
     id: z.optional(id),
     itemCode: optional(itemCode),
-    description: optionalText(LONGEST_TEXT),
+    description: optionalText(MAX_TEXT_LENGTH),
     qty: optional(quantity),
     unit: optional(unit),
     remark,
@@ -31,7 +31,7 @@ export const rfqLineSchema = z
 /** A line as it is typed. Its code is the one that it has, or an IMPA code, since neither needs the catalogue. */
 export const typedLineSchema = (presentCode) =>
   z.object({
-    description: text(LONGEST_TEXT),
+    description: text(MAX_TEXT_LENGTH),
     qty: quantity,
     unit,
     remark,

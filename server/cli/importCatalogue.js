@@ -14,7 +14,7 @@ const refusal = (reason) => new OperatorError(`Nothing was imported. ${reason}`)
 
 function listRows(rows, { check }) {
   const listed = check ? rows : rows.slice(0, LISTED_ROWS);
-  const lines = listed.map(({ place, message, text }) => `  ${place}: ${message ?? text}`);
+  const lines = listed.map(({ location, message, text }) => `  ${location}: ${message ?? text}`);
   const rest = rows.length - listed.length;
   return lines.concat(rest > 0 ? `  and ${groupThousands(rest)} more, which --check lists.` : []).join('\n');
 }

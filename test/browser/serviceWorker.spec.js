@@ -6,13 +6,13 @@ import express from 'express';
 import { writeServiceWorker } from '../../scripts/serviceWorker.js';
 
 /** A page and one lazy part, named as an export names them. */
-async function deploy(folder, build) {
-  await rm(folder, { recursive: true, force: true });
-  await mkdir(folder, { recursive: true });
-  await writeFile(path.join(folder, 'index.html'), `<title>${build}</title>`);
-  await writeFile(path.join(folder, `part-${build}.js`), build);
-  await writeFile(path.join(folder, 'font.ttf'), 'the same in each build');
-  await writeServiceWorker(folder);
+async function deploy(directory, build) {
+  await rm(directory, { recursive: true, force: true });
+  await mkdir(directory, { recursive: true });
+  await writeFile(path.join(directory, 'index.html'), `<title>${build}</title>`);
+  await writeFile(path.join(directory, `part-${build}.js`), build);
+  await writeFile(path.join(directory, 'font.ttf'), 'the same in each build');
+  await writeServiceWorker(directory);
 }
 
 const loadPart = (page, build) => page.evaluate(async (name) => (await fetch(`/part-${name}.js`)).text(), build);
@@ -26,22 +26,22 @@ const install = (page) =>
   });
 
 test('an update waits until it is complete and old tabs close', { tag: '@anyWidth' }, async ({ page, context }) => {
-  const folder = test.info().outputPath('site');
-  const server = express().use(express.static(folder)).listen(0, '127.0.0.1');
+  const directory = test.info().outputPath('site');
+  const server = express().use(express.static(directory)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${server.address().port}`;
 
-  await deploy(folder, 'first');
+  await deploy(directory, 'first');
   await page.goto(url);
   expect(await install(page)).toBe(true);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
-  await deploy(folder, 'broken');
-  await writeFile(path.join(folder, 'part-broken.js'), 'cut off');
+  await deploy(directory, 'broken');
+  await writeFile(path.join(directory, 'part-broken.js'), 'cut off');
   expect(await install(page)).toBe(false);
 
-  await deploy(folder, 'second');
-  await rm(path.join(folder, 'font.ttf')); // It is kept already, so it is not asked for.
+  await deploy(directory, 'second');
+  await rm(path.join(directory, 'font.ttf')); // It is kept already, so it is not asked for.
   expect(await install(page)).toBe(true);
   server.close().closeAllConnections();
   expect(await loadPart(page, 'first')).toBe('first');

@@ -1,6 +1,6 @@
 // The app's real queue and client against the real server, over a link that fails in every way that a ship's does.
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { Vessel } from '#models/fleet.js';
@@ -9,7 +9,7 @@ import { clientWith, createOwner, PASSWORD, signedOut } from '#test/accounts.js'
 import { createDevice, sendOverHttp } from '#test/device.js';
 import { useServer } from '#test/useServer.js';
 import { vesselFields } from '#test/vessels.js';
-import { takeTurns } from '../../app/src/offline/takeTurns.js';
+import { createMutex } from '../../app/src/offline/createMutex.js';
 
 const VOYAGES = 4;
 const WRITES_A_VOYAGE = 250;
@@ -44,11 +44,11 @@ const silence = () => Promise.reject(new Error('No answer'));
 
 /** Each write sets a vessel's DWT to its own number. That mark is noted and wiped at once, so a second effect shows. */
 function watchServer(companyId) {
-  const inTurn = takeTurns();
+  const runExclusively = createMutex();
   const applied = {};
 
   const deliver = (call) =>
-    inTurn(async () => {
+    runExclusively(async () => {
       const response = await sendOverHttp({ ...call, signal: undefined });
       for (const { id, dwt } of await Vessel.findAll({ where: { companyId }, attributes: ['id', 'dwt'], raw: true })) {
         if (dwt === UNMARKED) continue;
@@ -120,7 +120,7 @@ async function sail(voyage, fateOfCalls, fatesMet) {
     const marks = (made[ids[vessel]] ??= []);
     const outcome = app.submit(writeOf(ids[vessel], index + 1, marks.length === 0));
     marks.push(index + 1);
-    await (next === 'awaitOutcome' ? outcome : nextTurn());
+    await (next === 'awaitOutcome' ? outcome : yieldToEventLoop());
     if (next === 'restart') app.kill();
     if (next === 'flipLink') {
       device.isOnline = !device.isOnline;

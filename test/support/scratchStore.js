@@ -14,27 +14,27 @@ export async function runAdminStatement(sql) {
 }
 
 /**
- * The settings of an empty data folder and database, and the way to remove them.
+ * The settings of an empty data directory and database, and the way to remove them.
  * The database is SQLite, or a new one on the PostgreSQL server that HAWSER_TEST_DATABASE_URL names.
  * With `forceSqlite` it is SQLite in either case.
  */
 export async function createScratchStore({ forceSqlite = false } = {}) {
   const usesPostgres = Boolean(POSTGRES_URL) && !forceSqlite;
-  const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hawser-test-'));
+  const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'hawser-test-'));
   const database = `hawser_${randomBytes(8).toString('hex')}`;
   if (usesPostgres) await runAdminStatement(`CREATE DATABASE ${database}`);
 
   return {
     environment: {
       PORT: '0',
-      HAWSER_DATA_DIR: folder,
+      HAWSER_DATA_DIR: directory,
       HAWSER_LOG_LEVEL: 'error',
       HAWSER_REQUESTS_PER_MINUTE: '100000000',
       DATABASE_URL: usesPostgres ? new URL(database, POSTGRES_URL).href : '',
     },
     async remove() {
       if (usesPostgres) await runAdminStatement(`DROP DATABASE ${database} WITH (FORCE)`);
-      await fs.rm(folder, { recursive: true, force: true });
+      await fs.rm(directory, { recursive: true, force: true });
     },
   };
 }

@@ -41,7 +41,7 @@ async function createAccount(url, role) {
  * Creates the `{buyer, supplier, vessel, reward}` of each client. Buyers share suppliers, so they contend for invoice
  * numbers and points balances. `environment` names the store of the server at `url`.
  */
-export async function createTradeParties({ url, environment, executable, buyerCount = 4, supplierCount = 2 }) {
+async function createTradeParties({ url, environment, executable, buyerCount = 4, supplierCount = 2 }) {
   const createAccounts = (length, role) => Promise.all(Array.from({ length }, () => createAccount(url, role)));
   const buyers = await createAccounts(buyerCount, 'owner');
   const suppliers = await createAccounts(supplierCount, 'supplier');

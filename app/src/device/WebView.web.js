@@ -7,11 +7,11 @@ export function WebView({ ref, path, title, onMessage, onLoad }) {
   useImperativeHandle(ref, () => ({ post: (text) => frame.current.contentWindow.postMessage(text) }));
 
   useEffect(() => {
-    function hear({ source, origin, data }) {
+    function handleMessage({ source, origin, data }) {
       if (source === frame.current?.contentWindow && origin === window.location.origin) onMessage?.(data);
     }
-    window.addEventListener('message', hear);
-    return () => window.removeEventListener('message', hear);
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
   }, [onMessage]);
 
   return <iframe ref={frame} src={path} title={title} onLoad={onLoad} style={FILL} />;

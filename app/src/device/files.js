@@ -4,7 +4,7 @@ import { newId } from './newId';
 // Besides the characters that file systems reject: Android parses the path with java.net.URI, which rejects [ ] and ^.
 const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|%#[\]^\r\n]|^\./g;
 
-// A file is sent and shared under its name on disk, so each one gets a folder of its own.
+// A file is sent and shared under its name on disk, so each one gets a directory of its own.
 const getSafeFile = (directory, name) => new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '_'));
 const getTemporaryDirectory = () => new Directory(Paths.cache, 'temporary');
 const getQueueDirectory = (key) => new Directory(Paths.document, 'outbox', key);
@@ -20,8 +20,8 @@ export function createFile({ name, mime, content }) {
 }
 
 export function releaseFile({ uri }) {
-  const folder = new File(uri).parentDirectory;
-  if (folder.exists) folder.delete();
+  const directory = new File(uri).parentDirectory;
+  if (directory.exists) directory.delete();
 }
 
 /** Deletes every file made by `createFile`, including downloads that were handed to the share sheet. */
@@ -30,7 +30,7 @@ export async function clearTemporaryFiles() {
   if (directory.exists) directory.delete();
 }
 
-/** The bytes of queued files. The system may empty a picker's folder at any time; it leaves this one alone. */
+/** The bytes of queued files. The system may empty a picker's directory at any time; it leaves this one alone. */
 export const keptFiles = {
   async keep(key, { uri, name }) {
     getQueueDirectory(key).create({ intermediates: true, idempotent: true });

@@ -1,4 +1,4 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-/** A buzz for an action that has succeeded. A tablet with nothing to buzz with stays still. */
-export const buzz = () => notificationAsync(NotificationFeedbackType.Success).catch(() => {});
+/** Does nothing on a device without a haptic engine, such as most tablets. */
+export const playSuccessHaptic = () => notificationAsync(NotificationFeedbackType.Success).catch(() => {});

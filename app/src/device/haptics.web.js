@@ -1,1 +1,1 @@
-export async function buzz() {}
+export async function playSuccessHaptic() {}

@@ -2,12 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
+import { DOCUMENT_TYPES } from '#domain/documents.js';
 import { toast } from '../components/overlays/toast';
 import { recordError } from './crashReports';
 import { pickedFile } from './files';
 import { preparePhoto } from './preparePhoto';
-
-const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
 
 // iOS resolves a photo while the picker is still animating out, and cannot close the sheet below it until that ends.
 const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
@@ -34,7 +33,7 @@ async function pickGalleryImage() {
   return photo;
 }
 
-export const pickDocument = () => pickFile(DOCUMENT_TYPES).catch(reportPickerError);
+export const pickDocument = () => pickFile(Object.keys(DOCUMENT_TYPES)).catch(reportPickerError);
 
 // Systems disagree on the type of a .csv, so any file may be chosen and the server says what it cannot read.
 export const pickSpreadsheet = () => pickFile('*/*').catch(reportPickerError);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { createChunkedStorage } from '../offline/chunkedStorage';
-import { createShelf } from '../offline/shelf';
+import { createJsonStore } from '../offline/jsonStore';
 
 // Android accepts a row larger than 2 MB, and then fails to read it.
 const storage = Platform.OS === 'android' ? createChunkedStorage(AsyncStorage) : AsyncStorage;
@@ -10,7 +10,7 @@ const storage = Platform.OS === 'android' ? createChunkedStorage(AsyncStorage) :
 export const MAX_CACHE_LENGTH = Platform.OS === 'web' ? 2_000_000 : 8_000_000;
 
 /** Cached reads, which the server can give again. */
-export const cacheShelf = (userId) => createShelf(storage, `cache:${userId}`);
+export const createCacheStore = (userId) => createJsonStore(storage, `cache:${userId}`);
 
 /** Storage for what exists nowhere else. When the device is full, the cached reads make room for it. */
 export const workStorage = {
@@ -22,7 +22,7 @@ export const workStorage = {
     try {
       await storage.setItem(key, text);
     } catch {
-      await createShelf(storage, 'cache').clear();
+      await createJsonStore(storage, 'cache').clear();
       await storage.setItem(key, text);
     }
   },

@@ -9,7 +9,7 @@ import { serverUrl } from '../config';
 import { ErrorBoundary } from './ErrorBoundary';
 import { openLink } from './openLink';
 import { shareFile, shareText } from './share';
-import { cacheShelf, workStorage } from './storage';
+import { createCacheStore, workStorage } from './storage';
 import { WebView } from './WebView';
 
 const mockInject = jest.fn();
@@ -67,7 +67,7 @@ test('a link that no app can open shows a message', async () => {
 
 describe('storage', () => {
   test('when full, gives up cached reads for unsent work', async () => {
-    await cacheShelf('user').set('vessels', []);
+    await createCacheStore('user').set('vessels', []);
     AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
     await workStorage.setItem('write', 'typed');
     expect(await AsyncStorage.getAllKeys()).toEqual(['write']);

@@ -3,7 +3,7 @@ import { useList } from '../query/useList';
 import { useRecord } from '../query/useRecord';
 import { catalogueService } from '../services/catalogueService';
 
-const MOST_RECENT_SEARCHES = 8;
+const MAX_RECENT_SEARCHES = 8;
 
 export const useCatalogue = (params) => useList(params && catalogueService.search(params));
 
@@ -14,6 +14,6 @@ export const useItem = (code) => useRecord(catalogueService.item(code));
 export function useRecentSearches() {
   const [searches, setSearches, clear] = useDraft('catalogue:searches', []);
   const remember = (text) =>
-    text && setSearches((last) => [text, ...last.filter((other) => other !== text)].slice(0, MOST_RECENT_SEARCHES));
+    text && setSearches((last) => [text, ...last.filter((other) => other !== text)].slice(0, MAX_RECENT_SEARCHES));
   return { searches, remember, clear };
 }

@@ -1,4 +1,4 @@
-import { invitationSchema, placeSchema } from '#domain/schemas/colleagues.js';
+import { invitationSchema, membershipSchema } from '#domain/schemas/colleagues.js';
 import { useAppForm } from '../offline/useAppForm';
 import { useWrite } from '../offline/useWrite';
 import { useList } from '../query/useList';
@@ -16,9 +16,9 @@ export const useWithdrawInvitation = () => useWrite(colleaguesService.withdraw);
 export function useColleagueForm(colleague, onDone) {
   const { companyRole, vesselId, vesselName } = colleague;
   const form = useAppForm({
-    schema: placeSchema,
+    schema: membershipSchema,
     defaultValues: { companyRole, vesselId, vesselName },
-    write: (place) => colleaguesService.change(colleague, place, form.getValues('vesselName')),
+    write: (membership) => colleaguesService.change(colleague, membership, form.getValues('vesselName')),
     onDone,
   });
   return form;

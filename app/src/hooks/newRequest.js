@@ -78,8 +78,8 @@ export function useNewRequest({ vesselId, portCallId, supplierId, fromRequest, f
   if (source.error) return source;
   if (fleet.isLoading || source.isLoading || calls.isLoading) return { isLoading: true };
 
-  const wantedId = vesselId ?? source.data?.vessel?.id;
-  const vessel = fleet.total === 1 ? fleet.items[0] : fleet.items.find(({ id }) => id === wantedId);
+  const selectedVesselId = vesselId ?? source.data?.vessel?.id;
+  const vessel = fleet.total === 1 ? fleet.items[0] : fleet.items.find(({ id }) => id === selectedVesselId);
   const call = calls.items.find(({ id }) => id === portCallId);
   const side = isCrew ? 'crew' : 'buyer';
   return {

@@ -11,8 +11,8 @@ import { useRecord } from '../query/useRecord';
 import { ordersService } from '../services/ordersService';
 import { orderWithUnsent, useUnsentPapers } from './unsentPapers';
 
-const MOST_ORDERS_READ_AHEAD = 12;
-const LONGEST_WAIT_FOR_FRESH_MS = 4000;
+const MAX_PREFETCHED_ORDERS = 12;
+const REFRESH_TIMEOUT_MS = 4000;
 
 /** Whether lists show what the company buys or what it sells. A company that does both follows its chosen role. */
 export function useTradeSide() {
@@ -24,7 +24,7 @@ export function useTradeSide() {
 function useReadAhead(orders) {
   useEffect(() => {
     const coming = orders.filter(({ side, actions }) => side === 'crew' && actions.includes('sign'));
-    for (const { id } of coming.slice(0, MOST_ORDERS_READ_AHEAD)) {
+    for (const { id } of coming.slice(0, MAX_PREFETCHED_ORDERS)) {
       const options = recordOptions(ordersService.get(id));
       if (!queryClient.getQueryData(options.queryKey)) queryClient.prefetchQuery(options);
     }
@@ -56,7 +56,7 @@ export function useFreshOrder(id) {
   const [isReady, setReady] = useState(false);
   if (!isReady && query.data && !query.isRefreshing) setReady(true);
   useEffect(() => {
-    const timer = setTimeout(() => setReady(true), LONGEST_WAIT_FOR_FRESH_MS);
+    const timer = setTimeout(() => setReady(true), REFRESH_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
   return isReady || query.error ? query : { ...query, data: undefined, isLoading: true };

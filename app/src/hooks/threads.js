@@ -15,11 +15,11 @@ export function useMessages(threadId) {
   const thread = list.data?.thread;
 
   // A frame holds its whole message, so it shows without waiting for the list to be read again.
-  const [heard, setHeard] = useState([]);
-  useFrames('message', (frame) => frame.threadId === threadId && setHeard((frames) => [...frames, frame]));
+  const [receivedFrames, setReceivedFrames] = useState([]);
+  useFrames('message', (frame) => frame.threadId === threadId && setReceivedFrames((frames) => [...frames, frame]));
 
   const sent = new Map(
-    [...heard, ...list.items]
+    [...receivedFrames, ...list.items]
       .filter((message) => !message.isUnsent && message.threadId === threadId)
       .map((message) => [message.id, message]),
   );

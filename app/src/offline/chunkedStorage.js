@@ -1,4 +1,4 @@
-import { takeTurns } from './takeTurns';
+import { createMutex } from './createMutex';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays below Android's 2 MB row limit.
 const MAX_CHUNK_LENGTH = 500_000;
@@ -21,7 +21,7 @@ function splitText(text, maxLength) {
 
 /** Wraps AsyncStorage so that a JSON value longer than `maxChunkLength` is stored in several rows. */
 export function createChunkedStorage(storage, maxChunkLength = MAX_CHUNK_LENGTH) {
-  const runExclusively = takeTurns();
+  const runExclusively = createMutex();
 
   async function removeChunks(key, firstIndex) {
     const chunkKeys = (await storage.getAllKeys()).filter((storedKey) => {

@@ -4,11 +4,11 @@ import { createSavedWrites } from './savedWrites';
 import { stoppedWrites, waitsFor } from './writeOrder';
 
 // The tab in which a write was made gets the first go at it, since its form waits for the answer.
-const OTHER_TAB_WAIT_MS = 5000;
+const OTHER_TAB_DELAY_MS = 5000;
 const WAITING = { status: 'waiting' };
 
 // Files have a lane of their own, so that ten minutes of upload hold up only what depends on them.
-const laneOf = (write) => (write.file ? 'files' : 'records');
+const getLane = (write) => (write.file ? 'files' : 'records');
 
 /**
  * One user's send queue, free of any platform. It publishes `{writes, progress}` in the zustand `store`.
@@ -39,13 +39,13 @@ export function createQueue({
   const publishProgress = () =>
     publish({ progress: Object.fromEntries([...tries.values()].map(({ id, share }) => [id, share])) });
 
-  function tell(id, outcome) {
+  function resolveCaller(id, outcome) {
     callers.get(id)?.resolve(outcome);
     callers.delete(id);
   }
 
-  function tellAllToMoveOn() {
-    for (const id of callers.keys()) tell(id, WAITING);
+  function resolveAllAsWaiting() {
+    for (const id of callers.keys()) resolveCaller(id, WAITING);
   }
 
   function endPause(id) {
@@ -62,7 +62,7 @@ export function createQueue({
     if (isRunning) pauses.set(id, setTimeout(resume, milliseconds));
   }
 
-  function tryLater(id) {
+  function scheduleRetry(id) {
     failures.set(id, (failures.get(id) ?? 0) + 1);
     pause(id, waitAfter(failures.get(id)));
   }
@@ -75,7 +75,7 @@ export function createQueue({
       await saved.refuse(write.id, error);
       if (isRunning && !callers.has(write.id)) onRefused(write, error);
     }
-    tell(write.id, { status: 'refused', error });
+    resolveCaller(write.id, { status: 'refused', error });
   }
 
   async function send(attempt) {
@@ -97,17 +97,17 @@ export function createQueue({
       answer = await request({ method, path, body, file, idempotencyKey: id, signal, onProgress });
     } catch (error) {
       if (signal.aborted) return;
-      if (error.status === 0) tellAllToMoveOn();
-      return error.isTemporary || error.status === 401 ? tryLater(id) : refuse(write, error);
+      if (error.status === 0) resolveAllAsWaiting();
+      return error.isTemporary || error.status === 401 ? scheduleRetry(id) : refuse(write, error);
     }
     if (isRunning) onSent(write, answer);
     await saved.finish(write, answer);
     failures.delete(id);
-    tell(id, { status: 'sent', answer });
+    resolveCaller(id, { status: 'sent', answer });
   }
 
-  async function startTry(write) {
-    const lane = laneOf(write);
+  async function startAttempt(write) {
+    const lane = getLane(write);
     const attempt = { id: write.id, share: 0, controller: new AbortController() };
     tries.set(lane, attempt);
     publishProgress();
@@ -115,7 +115,7 @@ export function createQueue({
       await inOneTab(`hawser:${userId}:${lane}`, () => send(attempt));
     } catch (error) {
       onStorageError(error);
-      tryLater(write.id);
+      scheduleRetry(write.id);
     }
     tries.delete(lane);
     publishProgress();
@@ -129,18 +129,18 @@ export function createQueue({
     for (const id of callers.keys()) {
       const write = writes.find((other) => other.id === id);
       const isUnderWay = [...tries.values()].some((attempt) => attempt.id === id);
-      if (!isUnderWay && (!write || stopped.has(id) || (slow.has(id) && !write.file))) tell(id, WAITING);
+      if (!isUnderWay && (!write || stopped.has(id) || (slow.has(id) && !write.file))) resolveCaller(id, WAITING);
     }
   }
 
   function advance() {
-    if (!isRunning || !isOnline()) return tellAllToMoveOn();
+    if (!isRunning || !isOnline()) return resolveAllAsWaiting();
     const writes = saved.all();
     if (callers.size > 0) releaseCallers(writes);
     const awaitedFirst = [...writes.filter(({ id }) => callers.has(id)), ...writes];
     for (const write of awaitedFirst) {
-      if (tries.has(laneOf(write)) || write.refusal || pauses.has(write.id)) continue;
-      if (!writes.some((earlier) => waitsFor(write, earlier))) startTry(write);
+      if (tries.has(getLane(write)) || write.refusal || pauses.has(write.id)) continue;
+      if (!writes.some((earlier) => waitsFor(write, earlier))) startAttempt(write);
     }
   }
 
@@ -153,7 +153,7 @@ export function createQueue({
       isRunning = false;
       for (const id of pauses.keys()) endPause(id);
       for (const { controller } of tries.values()) controller.abort();
-      tellAllToMoveOn();
+      resolveAllAsWaiting();
     },
 
     /**
@@ -173,7 +173,7 @@ export function createQueue({
     },
 
     /** Resolves each open `submit` as `waiting`. The writes go on. */
-    stopWaiting: tellAllToMoveOn,
+    stopWaiting: resolveAllAsWaiting,
 
     /** Tries everything that waits, now. */
     wake() {
@@ -185,7 +185,7 @@ export function createQueue({
     async reload() {
       const known = new Set(saved.all().map(({ id }) => id));
       await saved.reload();
-      for (const { id } of saved.all()) if (!known.has(id) && !callers.has(id)) pause(id, OTHER_TAB_WAIT_MS);
+      for (const { id } of saved.all()) if (!known.has(id) && !callers.has(id)) pause(id, OTHER_TAB_DELAY_MS);
       advance();
     },
 
@@ -201,7 +201,7 @@ export function createQueue({
     async discard(id) {
       await saved.discard(id);
       for (const attempt of tries.values()) if (attempt.id === id) attempt.controller.abort();
-      tell(id, { status: 'refused', error: ApiError.local('cancelled') });
+      resolveCaller(id, { status: 'refused', error: ApiError.local('cancelled') });
       advance();
     },
   };

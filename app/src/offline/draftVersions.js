@@ -1,6 +1,6 @@
-import { createShelf } from './shelf';
+import { createJsonStore } from './jsonStore';
 
-const KEPT_FOR_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 /**
  * An edit of a draft names the version that it was made from, but the user's own earlier edits raise that version
@@ -8,7 +8,7 @@ const KEPT_FOR_MS = 30 * 24 * 60 * 60 * 1000;
  * that its chain has reached. A version made by a colleague, or in another tab, is in no chain and gives 409.
  */
 export function createDraftVersions({ storage, userId }) {
-  const reached = createShelf(storage, `versions:${userId}`);
+  const reached = createJsonStore(storage, `versions:${userId}`);
   const chains = new Map();
 
   return {
@@ -16,7 +16,8 @@ export function createDraftVersions({ storage, userId }) {
     async resume(writes) {
       for (const { chain, record } of writes) if (chain) chains.set(record.id, chain);
       if (writes.length > 0) return;
-      for (const [key, { at }] of await reached.entries()) if (Date.now() - at > KEPT_FOR_MS) await reached.remove(key);
+      for (const [key, { at }] of await reached.entries())
+        if (Date.now() - at > RETENTION_MS) await reached.remove(key);
     },
 
     /** The fields that tie a new write to its record's chain. */

@@ -1,16 +1,16 @@
 import { ApiError } from '../services/ApiError';
 import { createDraftVersions } from './draftVersions';
-import { createShelf } from './shelf';
-import { takeTurns } from './takeTurns';
+import { createJsonStore } from './jsonStore';
+import { createMutex } from './createMutex';
 import { byOrder, heldByDiscarding, subjectOf, subjectsBefore } from './writeOrder';
 
 const asRefusal = ({ status, code, message, fields }) => ({ status, code, message, fields });
 
 /** One user's unsent writes. Each change reaches the storage first, and then `onChange(writes)`. */
 export function createSavedWrites({ userId, storage, files, newId, onChange }) {
-  const shelf = createShelf(storage, `queue:${userId}`);
+  const store = createJsonStore(storage, `queue:${userId}`);
   const versions = createDraftVersions({ storage, userId });
-  const inTurn = takeTurns();
+  const runExclusively = createMutex();
   let writes = [];
 
   const find = (id) => writes.find((write) => write.id === id);
@@ -22,18 +22,18 @@ export function createSavedWrites({ userId, storage, files, newId, onChange }) {
   }
 
   async function save(write) {
-    await shelf.set(write.id, write);
+    await store.set(write.id, write);
     show([...allBut(write.id), write]);
     return write;
   }
 
   async function remove(write) {
-    await shelf.remove(write.id);
+    await store.remove(write.id);
     show(allBut(write.id));
     if (write.file) await files.remove(write.file.key);
   }
 
-  const load = async () => show((await shelf.entries()).map(([, write]) => write));
+  const load = async () => show((await store.entries()).map(([, write]) => write));
 
   /** The earlier edit that a self-saving one may absorb. One that may have reached the server must stay as it is. */
   function mergeTarget(write) {
@@ -58,7 +58,7 @@ export function createSavedWrites({ userId, storage, files, newId, onChange }) {
 
     try {
       if (file) await files.keep(id, file);
-      await shelf.set(id, write);
+      await store.set(id, write);
     } catch (error) {
       if (file) await files.remove(id);
       throw error;
@@ -70,7 +70,7 @@ export function createSavedWrites({ userId, storage, files, newId, onChange }) {
 
   /** Fixes a write's body for good. Resolves to nothing when another tab has dealt with the write meanwhile. */
   async function beginTry(id) {
-    const write = await shelf.get(id);
+    const write = await store.get(id);
     if (!write || write.refusal) return load();
     return write.isTried ? write : save({ ...write, body: await versions.bodyToSend(write), isTried: true });
   }
@@ -81,7 +81,7 @@ export function createSavedWrites({ userId, storage, files, newId, onChange }) {
   }
 
   async function setRefusal(id, error) {
-    const write = await shelf.get(id);
+    const write = await store.get(id);
     if (write) await save({ ...write, refusal: error && asRefusal(error) });
   }
 
@@ -96,13 +96,13 @@ export function createSavedWrites({ userId, storage, files, newId, onChange }) {
 
   return {
     all: () => writes,
-    open: () => inTurn(() => load().then(() => versions.resume(writes))),
-    reload: () => inTurn(load),
-    add: (write) => inTurn(() => add(write)),
-    beginTry: (id) => inTurn(() => beginTry(id)),
-    finish: (write, answer) => inTurn(() => finish(write, answer)),
-    refuse: (id, error) => inTurn(() => setRefusal(id, error)),
-    clearRefusal: (id) => inTurn(() => setRefusal(id)),
-    discard: (id) => inTurn(() => discard(id)),
+    open: () => runExclusively(() => load().then(() => versions.resume(writes))),
+    reload: () => runExclusively(load),
+    add: (write) => runExclusively(() => add(write)),
+    beginTry: (id) => runExclusively(() => beginTry(id)),
+    finish: (write, answer) => runExclusively(() => finish(write, answer)),
+    refuse: (id, error) => runExclusively(() => setRefusal(id, error)),
+    clearRefusal: (id) => runExclusively(() => setRefusal(id)),
+    discard: (id) => runExclusively(() => discard(id)),
   };
 }

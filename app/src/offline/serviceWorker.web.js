@@ -4,32 +4,32 @@
 const CACHE = 'hawser-app';
 const PAGE = '/index.html';
 const SERVER_ONLY = /^\/(api|auth)\//;
-const PAGE_PATIENCE_MS = 2000;
+const PAGE_TIMEOUT_MS = 2000;
 
 // Kept by content, so that an update fetches only what has changed, and a broken-off download goes on where it was.
-const keyOf = (path) => new URL(`${path}?${encodeURIComponent(FILES[path])}`, self.location.origin).href;
+const getCacheKey = (path) => new URL(`${path}?${encodeURIComponent(FILES[path])}`, self.location.origin).href;
 
-async function keptCopy(path) {
+async function getCachedResponse(path) {
   const cache = await caches.open(CACHE);
-  const kept = await cache.match(keyOf(path), { ignoreVary: true });
+  const kept = await cache.match(getCacheKey(path), { ignoreVary: true });
   if (kept) return kept;
   const response = await fetch(path, { integrity: FILES[path], cache: path === PAGE ? 'no-cache' : 'default' });
-  await cache.put(keyOf(path), response.clone());
+  await cache.put(getCacheKey(path), response.clone());
   return response;
 }
 
 /** One file at a time, which leaves a thin link to the user's own work. */
-async function keepAll() {
-  for (const path of Object.keys(FILES)) await keptCopy(path);
+async function precacheFiles() {
+  for (const path of Object.keys(FILES)) await getCachedResponse(path);
 }
 
 /** Runs only once the last tab of the build before has closed, so no tab loses a part that it may still load. */
-async function takeOver() {
+async function activateBuild() {
   await self.clients.claim();
   if (self.registration.installing) return;
   const cache = await caches.open(CACHE);
-  const wanted = new Set(Object.keys(FILES).map(keyOf));
-  for (const request of await cache.keys()) if (!wanted.has(request.url)) await cache.delete(request);
+  const currentKeys = new Set(Object.keys(FILES).map(getCacheKey));
+  for (const request of await cache.keys()) if (!currentKeys.has(request.url)) await cache.delete(request);
 }
 
 /** The server's page if it comes quickly, so that a reload shows a new build; else the kept one. */
@@ -38,17 +38,17 @@ async function openPage(request) {
     (response) => (response.status < 500 ? response : null),
     () => null,
   );
-  const patience = new Promise((resolve) => setTimeout(resolve, PAGE_PATIENCE_MS));
-  return (await Promise.race([fresh, patience])) ?? keptCopy(PAGE);
+  const timeout = new Promise((resolve) => setTimeout(resolve, PAGE_TIMEOUT_MS));
+  return (await Promise.race([fresh, timeout])) ?? getCachedResponse(PAGE);
 }
 
-self.addEventListener('install', (event) => event.waitUntil(keepAll()));
-self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
+self.addEventListener('install', (event) => event.waitUntil(precacheFiles()));
+self.addEventListener('activate', (event) => event.waitUntil(activateBuild()));
 
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin || SERVER_ONLY.test(pathname)) return;
   if (request.destination === 'document' && !pathname.includes('.')) event.respondWith(openPage(request));
-  else if (pathname in FILES) event.respondWith(keptCopy(pathname));
+  else if (pathname in FILES) event.respondWith(getCachedResponse(pathname));
 });

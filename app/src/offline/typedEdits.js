@@ -3,9 +3,9 @@
 import { newId } from '../device/newId';
 import { setDraft, useDrafts } from './drafts';
 import { discardWrite, submitWrite, useQueue } from './queue';
-import { takeTurns } from './takeTurns';
+import { createMutex } from './createMutex';
 
-const inTurn = takeTurns();
+const runExclusively = createMutex();
 const lastOutcomes = new Map();
 
 const nameOf = (id) => `edits:${id}`;
@@ -70,7 +70,7 @@ async function gatherRefused(id) {
 
 /** Queues `describe(typed)`, if anything is typed. Resolves to an `error` only when the device could not keep it. */
 export const queueTypedEdits = (id, describe, onQueued) =>
-  inTurn(async () => {
+  runExclusively(async () => {
     if (!typedFor(id)) return {};
     const replaces = await gatherRefused(id);
     const typed = typedFor(id);
@@ -93,10 +93,10 @@ export const overrule = ({ id, version }) => setDraft(nameOf(id), { fields: {}, 
 export function dropUnsent(id) {
   setDraft(nameOf(id), undefined);
   const isAboutIt = ({ record, path }) => record?.id === id || path.includes(id);
-  return inTurn(() => discardLastFirst(useQueue.getState().writes.filter(isAboutIt)));
+  return runExclusively(() => discardLastFirst(useQueue.getState().writes.filter(isAboutIt)));
 }
 
 export function dropEdits(id) {
   setDraft(nameOf(id), undefined);
-  return inTurn(() => discardLastFirst(queuedFor(id)));
+  return runExclusively(() => discardLastFirst(queuedFor(id)));
 }

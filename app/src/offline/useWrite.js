@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { toast } from '../components/overlays/toast';
-import { buzz } from '../device/haptics';
+import { playSuccessHaptic } from '../device/haptics';
 import { submitWrite } from './queue';
 
 /** Submits writes. One that is refused while the screen is open returns to the screen; a later one stays in the outbox. */
@@ -15,7 +15,7 @@ export function useSubmitWrite() {
 
   return async (write) => {
     const outcome = await submitWrite(write, () => isMounted.current && !write.merges && !write.replaces);
-    if (outcome.status === 'sent' && !write.merges) buzz();
+    if (outcome.status === 'sent' && !write.merges) playSuccessHaptic();
     return outcome;
   };
 }

@@ -1,14 +1,14 @@
 /** What a write is about: its record, or for a setting such as `PATCH /company`, its path. */
 export const subjectOf = (write) => write.record?.id ?? write.path;
 
-const textOf = (write) => write.path + JSON.stringify(write.body ?? null);
+const serializeWrite = (write) => write.path + JSON.stringify(write.body ?? null);
 
 /**
  * The subjects that a new write must wait for: its own, those it lists, each queued record whose id it names, and what
  * was put under its own record, such as a request's photos before its Send.
  */
 export function subjectsBefore(write, queued) {
-  const text = textOf(write);
+  const text = serializeWrite(write);
   const isNamed = ({ record }) => record && text.includes(record.id);
   const isUnderIt = ({ path }) => write.record && !write.merges && path.includes(write.record.id);
   const earlier = queued.filter((other) => isNamed(other) || isUnderIt(other));
@@ -30,6 +30,6 @@ export function stoppedWrites(writes, isStopped) {
 
 /** What goes back to the user if a write is discarded: a Send may go out without a photo, but not without its edit. */
 export function heldByDiscarding(write, writes) {
-  const needsIt = (other) => !write.file || (write.creates && textOf(other).includes(write.record.id));
+  const needsIt = (other) => !write.file || (write.creates && serializeWrite(other).includes(write.record.id));
   return writes.filter((other) => waitsFor(other, write) && needsIt(other));
 }

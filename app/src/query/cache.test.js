@@ -3,7 +3,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { memoryStorage } from '../../../test/support/device.js';
 import { itemsWithPreviews } from '../offline/previews';
-import { createShelf } from '../offline/shelf';
+import { createJsonStore } from '../offline/jsonStore';
 import { queryClient } from './queryClient';
 import { keepReads } from './savedReads';
 import { noteChange, noteSent } from './staleness';
@@ -24,7 +24,7 @@ describe('saved reads', () => {
   async function keep(storage, onStorageError) {
     const stop = await keepReads({
       queryClient,
-      shelf: createShelf(storage, 'cache'),
+      store: createJsonStore(storage, 'cache'),
       maxLength: 2_000_000,
       onStorageError,
     });

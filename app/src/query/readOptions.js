@@ -2,14 +2,14 @@ import { client } from '../services/client';
 import { presentParams } from '../services/createClient';
 
 const PAGE_SIZE = 50;
-const FRESH_FOR_MS = 15_000;
-const STEADY_FRESH_FOR_MS = 10 * 60 * 1000;
+const STALE_TIME_MS = 15_000;
+const STEADY_STALE_TIME_MS = 10 * 60 * 1000;
 
 // A read is its own cache key, so no feature keeps a list of keys.
 const sharedOptions = (kind, { path, params, type, matches, isSteady, isSummary }) => ({
   queryKey: [{ kind, type, path, params: presentParams(params) }],
   meta: { matches, isSteady, isSummary },
-  staleTime: isSteady ? STEADY_FRESH_FOR_MS : FRESH_FOR_MS,
+  staleTime: isSteady ? STEADY_STALE_TIME_MS : STALE_TIME_MS,
 });
 
 export const recordOptions = (read) => ({

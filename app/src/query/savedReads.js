@@ -2,14 +2,14 @@
 const isSearch = ([hash]) => 'q' in JSON.parse(hash)[0].params;
 
 /**
- * Fills the query cache from `shelf`, and keeps the most recent reads there until the returned function is called.
+ * Fills the query cache from `store`, and keeps the most recent reads there until the returned function is called.
  * All reads together take at most `maxLength` characters, and one read at most half of that.
  */
-export async function keepReads({ queryClient, shelf, maxLength, onStorageError }) {
+export async function keepReads({ queryClient, store, maxLength, onStorageError }) {
   const sizes = new Map(); // by query hash, least recently read first
   let hasReported = false;
 
-  const entries = (await shelf.entries()).sort(([, one], [, other]) => one.updatedAt - other.updatedAt);
+  const entries = (await store.entries()).sort(([, one], [, other]) => one.updatedAt - other.updatedAt);
   for (const [hash, { queryKey, data, updatedAt, size }] of entries) {
     queryClient.setQueryData(queryKey, data, { updatedAt });
     sizes.set(hash, size);
@@ -18,10 +18,10 @@ export async function keepReads({ queryClient, shelf, maxLength, onStorageError 
 
   function forget(hash) {
     sizes.delete(hash);
-    return shelf.remove(hash);
+    return store.remove(hash);
   }
 
-  function makeRoom() {
+  function evictReads() {
     let excess = [...sizes.values()].reduce((sum, size) => sum + size, -maxLength);
     const removals = [];
     const oldestFirst = [...sizes].slice(0, -1);
@@ -38,7 +38,7 @@ export async function keepReads({ queryClient, shelf, maxLength, onStorageError 
     if (size > maxLength / 2) return forget(queryHash);
     sizes.delete(queryHash);
     sizes.set(queryHash, size);
-    return Promise.all([...makeRoom(), shelf.set(queryHash, { queryKey, data, updatedAt: dataUpdatedAt, size })]);
+    return Promise.all([...evictReads(), store.set(queryHash, { queryKey, data, updatedAt: dataUpdatedAt, size })]);
   }
 
   function reportOnce(error) {

@@ -2,13 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 
 // One action brings an answer and several frames; together they set off one round of reads.
-const GATHER_FOR_MS = 100;
+const BATCH_DELAY_MS = 100;
 const RECORD_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 const cache = queryClient.getQueryCache();
 const changesSeenBy = new WeakMap(); // by query: how many changes were known when it last asked the server
 let changeCount = 0;
-let gathered = [];
+let pendingPredicates = [];
 
 const isBehind = (query) => !query.meta?.isSteady && changesSeenBy.get(query) !== changeCount;
 
@@ -25,9 +25,9 @@ async function readAgain(query) {
   await refetchIfBehind();
 }
 
-function readWhatIsInView() {
-  const tests = gathered;
-  gathered = [];
+function refetchActiveQueries() {
+  const tests = pendingPredicates;
+  pendingPredicates = [];
   if (!focusManager.isFocused()) return;
   const behind = cache.findAll({ type: 'active', predicate: isBehind });
   behind.filter((query) => tests.some((isTouched) => isTouched(query))).forEach(readAgain);
@@ -37,7 +37,7 @@ function readWhatIsInView() {
 function markStale(isTouched) {
   changeCount += 1;
   queryClient.invalidateQueries({ predicate: isBehind, refetchType: 'none' });
-  if (gathered.push(isTouched) === 1) setTimeout(readWhatIsInView, GATHER_FOR_MS);
+  if (pendingPredicates.push(isTouched) === 1) setTimeout(refetchActiveQueries, BATCH_DELAY_MS);
 }
 
 export const refreshAll = () => markStale(() => true);

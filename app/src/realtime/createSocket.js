@@ -1,18 +1,18 @@
 import { backoff } from '../offline/backoff';
 
-const QUIET_BEFORE_PING_MS = 25_000;
-const ANSWER_WITHIN_MS = 15_000;
+const PING_INTERVAL_MS = 25_000;
+const RESPONSE_TIMEOUT_MS = 15_000;
 const SESSION_ENDED = 4401;
 
 /** A socket that signs in, notices a dead link and comes back by itself. It is free of any platform. */
 export function createSocket({ open, token, onFrame, onReadyChange, onSessionEnded }) {
   let connection = null;
   let isReady = false;
-  let isWanted = false;
+  let isStarted = false;
   let failures = 0;
   let timer;
 
-  function after(milliseconds, action) {
+  function setTimer(milliseconds, action) {
     clearTimeout(timer);
     timer = setTimeout(action, milliseconds);
   }
@@ -39,17 +39,17 @@ export function createSocket({ open, token, onFrame, onReadyChange, onSessionEnd
   function reconnectLater() {
     disconnect();
     failures += 1;
-    after(backoff(failures), connect);
+    setTimer(backoff(failures), connect);
   }
 
   function ping() {
     transmit({ type: 'ping' });
-    after(ANSWER_WITHIN_MS, reconnectLater);
+    setTimer(RESPONSE_TIMEOUT_MS, reconnectLater);
   }
 
   function receive({ data }) {
     const frame = JSON.parse(data);
-    after(QUIET_BEFORE_PING_MS, ping);
+    setTimer(PING_INTERVAL_MS, ping);
     if (frame.type === 'ready') {
       failures = 0;
       setReady(true);
@@ -66,25 +66,25 @@ export function createSocket({ open, token, onFrame, onReadyChange, onSessionEnd
       reconnectLater();
       if (code === SESSION_ENDED) onSessionEnded();
     };
-    after(ANSWER_WITHIN_MS, reconnectLater);
+    setTimer(RESPONSE_TIMEOUT_MS, reconnectLater);
   }
 
   return {
     start() {
-      isWanted = true;
+      isStarted = true;
       failures = 0;
       if (!connection) connect();
     },
 
     stop() {
-      isWanted = false;
+      isStarted = false;
       disconnect();
     },
 
     /** The link may be back, or may have died unnoticed: find out now. */
     wake() {
       if (isReady) ping();
-      else if (isWanted && !connection) connect();
+      else if (isStarted && !connection) connect();
     },
 
     /** Returns whether the frame went out. */

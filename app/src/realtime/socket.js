@@ -33,9 +33,9 @@ export const sendFrame = socket.send;
 
 /** Calls `onFrame` with each frame of one type, while the component is mounted. */
 export function useFrames(type, onFrame) {
-  const hear = useEffectEvent((frame) => frame.type === type && onFrame(frame));
+  const handleFrame = useEffectEvent((frame) => frame.type === type && onFrame(frame));
   useEffect(() => {
-    const listener = (frame) => hear(frame);
+    const listener = (frame) => handleFrame(frame);
     listeners.add(listener);
     return () => listeners.delete(listener);
   }, []);

@@ -5,11 +5,11 @@ const invitation = (id) => ({ type: 'invitation', id });
 
 export const colleaguesService = {
   list: () => ({ path: '/company/users', type: 'colleague' }),
-  change: ({ id, name }, place, vesselName) => ({
+  change: ({ id, name }, membership, vesselName) => ({
     ...colleague(id),
     method: 'PATCH',
-    body: place,
-    preview: { ...place, vesselName },
+    body: membership,
+    preview: { ...membership, vesselName },
     label: t('profile:outbox.changeColleague', { name }),
   }),
   remove: ({ id, name }) => ({

@@ -1,7 +1,7 @@
 import { keptFiles } from '../device/files';
 import { workStorage } from '../device/storage';
 import { reportStorageError } from '../offline/reportStorageError';
-import { createShelf } from '../offline/shelf';
+import { createJsonStore } from '../offline/jsonStore';
 import { isOnline } from '../realtime/online';
 import { authService } from '../services/authService';
 import { tokenStore } from './token';
@@ -9,7 +9,7 @@ import { tokenStore } from './token';
 const USER_KEY = /^hawser:(?:cache|draft|profile|queue|versions):([^:]+)/;
 
 async function erase(userId) {
-  const writes = await createShelf(workStorage, `queue:${userId}`).entries();
+  const writes = await createJsonStore(workStorage, `queue:${userId}`).entries();
   for (const [, { file }] of writes) if (file) await keptFiles.remove(file.key);
   for (const key of await workStorage.getAllKeys()) if (key.includes(userId)) await workStorage.removeItem(key);
 }

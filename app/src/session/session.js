@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { takeTurns } from '../offline/takeTurns';
+import { createMutex } from '../offline/createMutex';
 import { isOnline, onOnlineChange } from '../realtime/online';
 import { authService } from '../services/authService';
 import { client } from '../services/client';
@@ -11,7 +11,7 @@ import { loadToken, setToken, tokenStore } from './token';
 import { forgetUser, openUserData, savedProfile } from './userData';
 
 const NOBODY = { user: null, company: null, points: 0 };
-const inTurn = takeTurns();
+const runExclusively = createMutex();
 let userData = null;
 
 /** `{status: 'starting' | 'signedOut' | 'signedIn', user, company, points}`. Takes a selector, like any zustand store. */
@@ -48,7 +48,7 @@ async function resumeSession() {
   await loadToken();
   await followPhoneApp();
   // With no saved profile and no link there is nothing to show but the sign-in screen.
-  await inTurn(followToken).catch(closeUserData);
+  await runExclusively(followToken).catch(closeUserData);
 }
 
 /** Picks up the session that the device holds, and follows a sign-in or sign-out in another tab. */
@@ -58,9 +58,9 @@ export function startSession() {
     tokenStore.subscribe(({ userId }, before) => {
       if (userId === before.userId) return;
       if (before.userId || !userId) closeUserData();
-      if (before.userId) inTurn(() => forgetUser(before.userId));
+      if (before.userId) runExclusively(() => forgetUser(before.userId));
       // Not awaited, so that a slow link does not delay the next sign-in.
-      inTurn(() => void eraseDeletedUsers());
+      runExclusively(() => void eraseDeletedUsers());
     }),
     onOnlineChange(eraseDeletedUsers),
     onOtherTabChange(TOKEN_KEY, resumeSession),
@@ -74,7 +74,7 @@ export async function adoptToken(token, knownProfile) {
   await setToken(token);
   try {
     const profile = knownProfile ?? (await fetchProfile());
-    await inTurn(() => (userData ? userData.setProfile(profile) : followToken(profile)));
+    await runExclusively(() => (userData ? userData.setProfile(profile) : followToken(profile)));
   } catch (error) {
     if (!userData) await setToken(null);
     throw error;

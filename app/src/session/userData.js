@@ -1,10 +1,10 @@
 import { focusManager, QueryObserver } from '@tanstack/react-query';
 import { clearTemporaryFiles } from '../device/files';
-import { cacheShelf, MAX_CACHE_LENGTH, workStorage } from '../device/storage';
+import { createCacheStore, MAX_CACHE_LENGTH, workStorage } from '../device/storage';
 import { openDrafts } from '../offline/drafts';
 import { openQueue } from '../offline/queue';
 import { reportStorageError } from '../offline/reportStorageError';
-import { createShelf } from '../offline/shelf';
+import { createJsonStore } from '../offline/jsonStore';
 import { queryClient } from '../query/queryClient';
 import { recordOptions } from '../query/readOptions';
 import { keepReads } from '../query/savedReads';
@@ -13,19 +13,21 @@ import { socket } from '../realtime/socket';
 import { authService } from '../services/authService';
 
 // Kept apart from the cached reads, which may be dropped for room: the app cannot start offline without it.
-const profiles = createShelf(workStorage, 'profile');
+const profiles = createJsonStore(workStorage, 'profile');
 
 export const savedProfile = (userId) => profiles.get(userId);
 
 export const forgetUser = (userId) =>
-  Promise.all([profiles.remove(userId), cacheShelf(userId).clear(), clearTemporaryFiles()]).catch(reportStorageError);
+  Promise.all([profiles.remove(userId), createCacheStore(userId).clear(), clearTemporaryFiles()]).catch(
+    reportStorageError,
+  );
 
 /** Opens all that belongs to one signed-in user: cached reads, drafts, the send queue and the socket. */
 export async function openUserData(userId) {
   const stops = await Promise.all([
     keepReads({
       queryClient,
-      shelf: cacheShelf(userId),
+      store: createCacheStore(userId),
       maxLength: MAX_CACHE_LENGTH,
       onStorageError: reportStorageError,
     }),

@@ -1,8 +1,8 @@
 export default async function addColleagues(world) {
   const invite = (invitation) => world.owner.post('/company/invitations', invitation);
 
-  async function join(login, name, place) {
-    const { link } = await invite(place);
+  async function join(login, name, membership) {
+    const { link } = await invite(membership);
     const account = await world.signUp(login, name);
     await account.post(`/invitations/${link.split('/').pop()}/accept`);
     return account;

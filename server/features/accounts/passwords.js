@@ -6,10 +6,10 @@ const COST = { N: 2 ** 14, r: 8, p: 5 };
 const KEY_BYTES = 32;
 
 // Hashes share Node's four threads with files and compression, which must not wait behind a crowd signing in.
-const twoAtATime = pLimit(2);
+const limitConcurrency = pLimit(2);
 
 const derive = (password, salt, cost) =>
-  twoAtATime(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, cost);
+  limitConcurrency(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, cost);
 
 const storedForm = (salt, key) => ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join('$');
 

@@ -7,7 +7,7 @@ import { showsTo, WITH_SUPPLIER } from './policy.js';
 import { presentAdvert } from './presenter.js';
 import { stillLive } from './queries.js';
 
-const MOST_AT_ONCE = 3;
+const MAX_SHOWN_BANNERS = 3;
 const RECENT_REQUESTS = 10;
 const CANDIDATE_BATCH_SIZE = 12;
 
@@ -37,7 +37,7 @@ async function aimedAt({ companyId, timeZone }, banners) {
 }
 
 /** Each banner has the same chance to come first, and a user's strip holds still for an hour. */
-function inTurn({ userId }, banners) {
+function rotateBanners({ userId }, banners) {
   const hour = new Date().toISOString().slice(0, 13);
   const lots = new Map(banners.map(({ id }) => [id, hash('sha1', `${hour}${userId}${id}`)]));
   return banners.toSorted((one, other) => (lots.get(one.id) < lots.get(other.id) ? -1 : 1));
@@ -46,12 +46,12 @@ function inTurn({ userId }, banners) {
 /** Loads the banners of `orderedIds` in batches, and returns the first ones that `actor` may see. */
 async function findFirstVisibleBanners(actor, orderedIds) {
   const visible = [];
-  for (let start = 0; start < orderedIds.length && visible.length < MOST_AT_ONCE; start += CANDIDATE_BATCH_SIZE) {
+  for (let start = 0; start < orderedIds.length && visible.length < MAX_SHOWN_BANNERS; start += CANDIDATE_BATCH_SIZE) {
     const where = { id: orderedIds.slice(start, start + CANDIDATE_BATCH_SIZE) };
     const batch = await Banner.findAll({ where, include: WITH_SUPPLIER });
-    visible.push(...inTurn(actor, batch).filter((banner) => showsTo(actor, banner)));
+    visible.push(...rotateBanners(actor, batch).filter((banner) => showsTo(actor, banner)));
   }
-  return visible.slice(0, MOST_AT_ONCE);
+  return visible.slice(0, MAX_SHOWN_BANNERS);
 }
 
 /** The banners of the `category` that the buyer is looking at or, without one, those aimed at the buyer. */
@@ -59,7 +59,7 @@ export async function listShowing(actor, { category }) {
   const where = { ...stillLive(), ...(category && { targetType: 'category', target: category }) };
   const live = await Banner.findAll({ where, attributes: ['id', 'targetType', 'target'], raw: true });
   const candidates = category ? live : await aimedAt(actor, live);
-  const orderedIds = inTurn(actor, candidates).map(({ id }) => id);
+  const orderedIds = rotateBanners(actor, candidates).map(({ id }) => id);
   const banners = await findFirstVisibleBanners(actor, orderedIds);
   return { items: banners.map(presentAdvert) };
 }

@@ -126,8 +126,8 @@ it('lists what the company has bought, the latest first, without cancelled order
 
   await order({ itemCode: rope.code }, { itemCode: '239902', description: 'Hatch cleat' }, { description: 'Seal kit' });
   const { supplier } = await order({ itemCode: shackle.code });
-  const { order: unwanted } = await order({ itemCode: hammer.code });
-  await buyer.post(`/orders/${unwanted.id}/cancel`, { reason: 'Found one on board' });
+  const { order: cancelledOrder } = await order({ itemCode: hammer.code });
+  await buyer.post(`/orders/${cancelledOrder.id}/cancel`, { reason: 'Found one on board' });
 
   expect(await bought()).toEqual([shackle.code, rope.code, '239902']);
   expect(await bought({ category: '21' })).toEqual([rope.code]);

@@ -12,7 +12,7 @@ import { search } from './search/search.js';
 import { suggest } from './search/suggest.js';
 import { findStarterItems } from './starterItems.js';
 
-const MOST_OTHER_SIZES = 100;
+const MAX_OTHER_SIZES = 100;
 const RECENT_ORDERS = 500;
 
 async function indexesOf(companyId) {
@@ -82,11 +82,8 @@ export async function readItem(companyId, typedCode) {
   const item = indexedItem ?? (await findItems([code], companyId)).get(code);
   if (!item) throw notFound('item');
   const family = indexedItem ? familyOf(catalogue, item) : [item];
-  const start = Math.max(
-    0,
-    Math.min(family.indexOf(item) - MOST_OTHER_SIZES / 2, family.length - 1 - MOST_OTHER_SIZES),
-  );
-  const others = family.filter((other) => other !== item).slice(start, start + MOST_OTHER_SIZES);
+  const start = Math.max(0, Math.min(family.indexOf(item) - MAX_OTHER_SIZES / 2, family.length - 1 - MAX_OTHER_SIZES));
+  const others = family.filter((other) => other !== item).slice(start, start + MAX_OTHER_SIZES);
   return { ...item, otherSizes: others.map(({ code, name, unit }) => ({ code, name, unit })) };
 }
 

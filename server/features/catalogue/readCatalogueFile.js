@@ -6,7 +6,7 @@ import { cellText, readCellText, readTable, sortRows } from '#platform/spreadshe
 
 const MB = 1024 * 1024;
 const FILE_LIMITS = { bytes: 200 * MB, unpackedBytes: 500 * MB, rows: LIMITS.catalogueRows, cellLength: 4000 };
-const LONGEST = { name: 500, unit: 20, description: 2000 };
+const MAX_LENGTHS = { name: 500, unit: 20, description: 2000 };
 const DEFAULT_UNIT = 'piece';
 
 const isCode = (cell) => itemCodeFromCell(cell) !== null;
@@ -90,9 +90,9 @@ function isNoItem({ cells, text }, name) {
 }
 
 function findProblems(item, codeCell) {
-  const problems = Object.entries(LONGEST)
-    .filter(([field, most]) => item[field].length > most)
-    .map(([field, most]) => ({ field, message: `The ${field} is longer than ${most} characters.` }));
+  const problems = Object.entries(MAX_LENGTHS)
+    .filter(([field, maxLength]) => item[field].length > maxLength)
+    .map(([field, maxLength]) => ({ field, message: `The ${field} is longer than ${maxLength} characters.` }));
   if (!item.name) problems.push({ field: 'name', message: 'The name is missing.' });
   if (!item.code) {
     const message = readCellText(codeCell)
@@ -131,7 +131,7 @@ function distinctItems(rows) {
     else if (JSON.stringify(first.item) !== JSON.stringify(entry.item)) {
       entry.problems.push({
         field: 'code',
-        message: `The code ${code} is already given to another item (${first.place}).`,
+        message: `The code ${code} is already given to another item (${first.location}).`,
       });
     }
   }
@@ -147,20 +147,20 @@ async function readSheet(bytes, sheet) {
   const has = (name) => layout.columns.some(({ field }) => field === name);
   const wording = ['name', 'description', 'details'].filter(has);
   const { rows, skipped } = sortRows(table, 'name', (source) => readRow(source, wording));
-  const place = (entry) =>
-    Object.assign(entry, { place: `${layout.sheets.length > 1 ? `${layout.sheet}, row` : 'Row'} ${entry.row}` });
+  const addLocation = (entry) =>
+    Object.assign(entry, { location: `${layout.sheets.length > 1 ? `${layout.sheet}, row` : 'Row'} ${entry.row}` });
   return {
     layout,
     otherTables: skipped.flatMap((entry) => entry.sheet ?? []),
-    rows: rows.map(place),
-    skipped: skipped.filter((entry) => !entry.sheet && entry.row !== layout.headerRow).map(place),
+    rows: rows.map(addLocation),
+    skipped: skipped.filter((entry) => !entry.sheet && entry.row !== layout.headerRow).map(addLocation),
     fields: ['name', has('unit') && 'unit', wording.length > 1 && 'description'].filter(Boolean),
   };
 }
 
 /**
  * Reads an operator's list, from every sheet that has a table or from the one named, into `items`, `problems`
- * (`{place, message}`) and `skipped` rows (`{place, text}`). `fields` are the parts of an item that it has columns for.
+ * (`{location, message}`) and `skipped` rows (`{location, text}`). `fields` are the parts of an item that it has columns for.
  */
 export async function readCatalogueFile(bytes, { sheet } = {}) {
   const sheets = [await readSheet(bytes, sheet)];
@@ -170,7 +170,7 @@ export async function readCatalogueFile(bytes, { sheet } = {}) {
   const items = distinctItems(rows);
   return {
     items,
-    problems: rows.flatMap(({ place, problems }) => problems.map(({ message }) => ({ place, message }))),
+    problems: rows.flatMap(({ location, problems }) => problems.map(({ message }) => ({ location, message }))),
     skipped: sheets.flatMap((each) => each.skipped),
     fields: [...new Set(sheets.flatMap((each) => each.fields))],
     layouts: sheets.map((each) => each.layout),

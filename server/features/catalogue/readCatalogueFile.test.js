@@ -61,7 +61,7 @@ it('names each row that it cannot take', async () => {
     '230107,Rope, manila,m',
   ];
   const { problems } = await read(['Code,Name,Unit', ...rows].join('\n'));
-  expect(problems.map(({ place, message }) => `${place}: ${message}`)).toEqual([
+  expect(problems.map(({ location, message }) => `${location}: ${message}`)).toEqual([
     'Row 3: "23O105" is not a code of six digits, such as 230104.',
     'Row 4: The code is missing.',
     'Row 5: The name is missing.',

@@ -15,16 +15,16 @@ const accept = (account, { code }) => account.call('POST', `/invitations/${code}
 const pathOf = ({ user }) => `/company/users/${user.id}`;
 
 describe('an invitation', () => {
-  it('goes by e-mail, and brings that address alone into the company, in the place that it names', async () => {
+  it('goes by e-mail, and brings that address alone into the company, in the membership that it names', async () => {
     const [owner, officer, other] = [await createOwner(), await createUser(), await createUser()];
-    const place = { companyRole: 'crew', vesselId: (await createVessel(owner)).id };
-    const invitation = await createInvitation(owner, { ...place, email: officer.user.email.toUpperCase() });
+    const membership = { companyRole: 'crew', vesselId: (await createVessel(owner)).id };
+    const invitation = await createInvitation(owner, { ...membership, email: officer.user.email.toUpperCase() });
     expect((await server.mailbox.next(officer.user.email, /Join Nordkapp Shipping/)).text).toContain(invitation.link);
     expect(await signedOut().get(`/invitations/${invitation.code}`)).toMatchObject({ vesselName: 'Polar Tern' });
 
     expect((await accept(other, invitation)).status).toBe(409);
     expect((await accept(officer, invitation)).body.company.id).toBe(owner.company.id);
-    expect((await officer.get('/me')).user).toMatchObject(place);
+    expect((await officer.get('/me')).user).toMatchObject(membership);
     expect((await owner.get('/notifications')).items).toMatchObject([{ title: 'A colleague has joined' }]);
     expect((await owner.get('/company/invitations')).total).toBe(0);
   });

@@ -4,7 +4,7 @@ import { sendMail } from '#platform/mail/sendMail.js';
 import { findOpenInvitation } from './policy.js';
 import { invitationLink } from './presenter.js';
 
-export const describePlace = ({ companyRole, vessel }) =>
+export const describeMembership = ({ companyRole, vessel }) =>
   ({ admin: 'an admin', member: 'a member', crew: `crew of ${vessel?.name}` })[companyRole];
 
 export const invitationMailJob = job('mail-invitation', {
@@ -16,7 +16,7 @@ export const invitationMailJob = job('mail-invitation', {
       to: email,
       subject: `Join ${company.name} on Hawser`,
       paragraphs: [
-        `${company.name} invites you to join as ${describePlace(invitation)} on Hawser, the marketplace for ship stores, freight and charters.`,
+        `${company.name} invites you to join as ${describeMembership(invitation)} on Hawser, the marketplace for ship stores, freight and charters.`,
         invitationLink(invitation),
         `The link expires on ${displayDay(todayIn(company.timeZone, expiresAt))}. If you do not know this company, ignore it.`,
       ],

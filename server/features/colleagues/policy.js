@@ -30,7 +30,7 @@ export async function assertAnAdminRemains(user) {
 }
 
 /** A role with, for crew alone, a vessel of the caller's fleet. */
-export const checkedPlace = async (actor, { companyRole, vesselId }) => ({
+export const validateMembership = async (actor, { companyRole, vesselId }) => ({
   companyRole,
   vesselId: companyRole === 'crew' ? (await findVessel(actor, vesselId)).id : null,
 });

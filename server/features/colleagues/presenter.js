@@ -1,6 +1,6 @@
 import { settings } from '#platform/settings.js';
 
-const presentPlace = ({ companyRole, vesselId, vessel }) => ({
+const presentMembership = ({ companyRole, vesselId, vessel }) => ({
   companyRole,
   vesselId,
   vesselName: vessel?.name ?? null,
@@ -16,7 +16,7 @@ export const presentColleague = (user, actor) => ({
   name: user.name,
   email: user.email,
   phone: user.phone,
-  ...presentPlace(user),
+  ...presentMembership(user),
   actions: actionsOn(user, actor),
 });
 
@@ -26,6 +26,6 @@ export const presentInvitation = (invitation) => ({
   id: invitation.id,
   companyName: invitation.company.name,
   email: invitation.email,
-  ...presentPlace(invitation),
+  ...presentMembership(invitation),
   expiresAt: invitation.expiresAt,
 });

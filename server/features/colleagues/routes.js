@@ -1,4 +1,4 @@
-import { invitationSchema, placeSchema } from '#domain/schemas/colleagues.js';
+import { invitationSchema, membershipSchema } from '#domain/schemas/colleagues.js';
 import { listQuery } from '#domain/schemas/fields.js';
 import { readCompany } from '#features/accounts/queries.js';
 import { renewSession } from '#features/accounts/sessions.js';
@@ -25,7 +25,7 @@ export default [
     summary: 'Change a colleague’s role or vessel',
     answer: 'The colleague.',
     policy: companyAdmin,
-    body: placeSchema,
+    body: membershipSchema,
     handle: async ({ actor, params, body }) => presentColleague(await changeColleague(actor, params.id, body), actor),
   }),
   route('DELETE /company/users/:id', {

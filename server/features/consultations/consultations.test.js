@@ -77,7 +77,9 @@ it('takes no more bookings for a time than there are staff, and frees a cancelle
   expect(await statusesOf(calls)).toEqual([201, 201, 409]);
 
   const answers = await Promise.all(calls);
-  const [winner, loser] = [201, 409].map((wanted) => answers.findIndex(({ status }) => status === wanted));
+  const [winner, loser] = [201, 409].map((expectedStatus) =>
+    answers.findIndex(({ status }) => status === expectedStatus),
+  );
   expect(await freeSlots(owners[loser])).not.toContain(body.slot);
   await owners[winner].post(`/consultations/${answers[winner].body.id}/cancel`);
   expect(await freeSlots(owners[loser])).toContain(body.slot);

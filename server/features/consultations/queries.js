@@ -2,7 +2,7 @@ import { BOOKED, CONSULTATION_TOPICS, consultationLife } from '#domain/consultat
 import { findOperator } from '#features/operator/queries.js';
 import { Consultation } from '#models/consultations.js';
 import { findPage, givenFilters } from '#platform/http/paging.js';
-import { findFreeSlots, findHosts } from './diary.js';
+import { findFreeSlots, findHosts } from './schedule.js';
 import { findConsultation } from './policy.js';
 
 const LATEST_FIRST = ['slot', 'createdAt', 'id'].map((column) => [column, 'DESC']);

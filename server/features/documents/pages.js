@@ -4,7 +4,7 @@ import compression from 'compression';
 import express, { Router } from 'express';
 
 const PDFJS = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
-const fromPdfjs = (folder) => express.static(path.join(PDFJS, folder));
+const fromPdfjs = (directory) => express.static(path.join(PDFJS, directory));
 
 // The page holds no document and needs no session: the app fetches the bytes and hands them over.
 const viewer = Router()

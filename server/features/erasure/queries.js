@@ -24,7 +24,7 @@ export async function readPersonalDetails(user) {
         .filter(Boolean),
     ),
   ];
-  const heirs = await User.findAll({ where: { email: each('email'), id: { [Op.ne]: user.id } } });
-  const isOwn = (email) => !heirs.some((heir) => heir.email === email);
+  const otherUsers = await User.findAll({ where: { email: each('email'), id: { [Op.ne]: user.id } } });
+  const isOwn = (email) => !otherUsers.some((otherUser) => otherUser.email === email);
   return { name: each('name'), email: each('email').filter(isOwn), phone: each('phone') };
 }

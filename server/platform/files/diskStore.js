@@ -11,7 +11,7 @@ function nullIfAbsent(error) {
   return null;
 }
 
-/** Keeps files under `root`, readable by their owner alone, in folders named by a key's first two characters. */
+/** Keeps files under `root`, readable by their owner alone, in directories named by a key's first two characters. */
 export function diskStore(root) {
   const pathOf = (key) => path.join(root, key.slice(0, 2), key);
 
@@ -19,7 +19,7 @@ export function diskStore(root) {
     async put(key, source) {
       const target = pathOf(key);
       const unfinished = `${target}.part`;
-      const isNewFolder = await mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
+      const isNewDirectory = await mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
       try {
         await copyFile(source, unfinished);
         await chmod(unfinished, 0o600);
@@ -28,10 +28,12 @@ export function diskStore(root) {
       } finally {
         await rm(unfinished, { force: true });
       }
-      // A new name lasts through a power cut only once its folder is synced, which Windows does by itself.
+      // A new name lasts through a power cut only once its directory is synced, which Windows does by itself.
       if (process.platform === 'win32') return;
       await Promise.all(
-        [path.dirname(target), ...(isNewFolder ? [root, path.dirname(root)] : [])].map((folder) => sync(folder, 'r')),
+        [path.dirname(target), ...(isNewDirectory ? [root, path.dirname(root)] : [])].map((directory) =>
+          sync(directory, 'r'),
+        ),
       );
     },
 

@@ -5,7 +5,7 @@ import { ApiError, invalidField } from '../errors.js';
 import { fileStore } from './fileStore.js';
 import { writeCleanPhoto, writeCropped, writeThumbnail } from './images.js';
 
-const LONGEST_NAME = 150;
+const MAX_NAME_LENGTH = 150;
 
 /** One line, with no path or direction marks, and ending as its content does. */
 function safeName(typed, mime) {
@@ -14,7 +14,7 @@ function safeName(typed, mime) {
     .replace(/%0[ad]/gi, ' ')
     .replace(/[\p{Cc}\p{Cf}\p{Cs}\s/\\]+/gu, ' ')
     .replace(/^[. ]+| $/g, '');
-  const name = [...line].slice(0, LONGEST_NAME).join('') || 'Document';
+  const name = [...line].slice(0, MAX_NAME_LENGTH).join('') || 'Document';
   const endings = DOCUMENT_TYPES[mime];
   return endings.some((ending) => name.toLowerCase().endsWith(`.${ending}`)) ? name : `${name}.${endings[0]}`;
 }

@@ -6,13 +6,13 @@ import { buffer } from 'node:stream/consumers';
 import { afterAll, expect, test } from 'vitest';
 import { diskStore } from './diskStore.js';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'hawser-store-'));
-const source = path.join(folder, 'source');
+const directory = mkdtempSync(path.join(tmpdir(), 'hawser-store-'));
+const source = path.join(directory, 'source');
 const bytes = randomBytes(3_000_000);
 writeFileSync(source, bytes);
-afterAll(() => rmSync(folder, { recursive: true }));
+afterAll(() => rmSync(directory, { recursive: true }));
 
-const stores = [['the disk', diskStore(path.join(folder, 'files'))]];
+const stores = [['the disk', diskStore(path.join(directory, 'files'))]];
 if (process.env.HAWSER_TEST_S3_URL) {
   const { s3Store } = await import('./s3Store.js');
   const { origin, pathname } = new URL(process.env.HAWSER_TEST_S3_URL);
@@ -30,7 +30,7 @@ test.each(stores)('%s keeps and removes a file', async (_, store) => {
 });
 
 test('files on the disk are readable by their owner alone', async () => {
-  const root = path.join(folder, 'private');
+  const root = path.join(directory, 'private');
   await diskStore(root).put(randomUUID(), source);
   const modes = ['', ...readdirSync(root, { recursive: true })].map(
     (name) => statSync(path.join(root, name)).mode & 0o777,
@@ -39,7 +39,7 @@ test('files on the disk are readable by their owner alone', async () => {
 });
 
 test('a write that fails leaves nothing on the disk', async () => {
-  const root = path.join(folder, 'failing');
-  await expect(diskStore(root).put('abcd', path.join(folder, 'absent'))).rejects.toThrow('ENOENT');
+  const root = path.join(directory, 'failing');
+  await expect(diskStore(root).put('abcd', path.join(directory, 'absent'))).rejects.toThrow('ENOENT');
   expect(readdirSync(root, { recursive: true })).toEqual(['ab']);
 });

@@ -10,7 +10,7 @@ const textOf = (cell) => (cell !== null && typeof cell === 'object' ? cell.text 
 const styleOf = ({ type }) => (type === 'number' || type === 'code' ? STYLES.figure : STYLES.text);
 const sumOf = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 
-async function inTurns(rows, onRow) {
+async function forEachRowInSlices(rows, onRow) {
   for (const [index, row] of rows.entries()) {
     if (index % ROWS_PER_TURN === 0) await setImmediate();
     onRow(row);
@@ -23,7 +23,7 @@ async function placeColumns(flow, { columns, rows }) {
   const needs = columns.map(({ header, wide }) =>
     wide ? 0 : widest(flow.wrap(header.toUpperCase(), STYLES.tableHead, 72)),
   );
-  await inTurns(rows, (row) =>
+  await forEachRowInSlices(rows, (row) =>
     columns.forEach((column, index) => {
       if (!column.wide)
         needs[index] = Math.max(needs[index], widest(flow.wrap(textOf(row[column.key]), styleOf(column))));
@@ -54,7 +54,7 @@ export async function drawTable(flow, table) {
     flow.rule({ colour: COLOURS.ink, thickness: 1 });
   };
   flow.onNewPage();
-  await inTurns(table.rows, (row) => {
+  await forEachRowInSlices(table.rows, (row) => {
     const cells = columns.map((column) => ({
       ...column,
       lines: [

@@ -29,6 +29,6 @@ export function createListeners() {
     add,
     remove,
     tokenOf: (socket) => sessions.get(socket)?.token,
-    hearing: (channels) => new Set(channels.flatMap((channel) => [...(byChannel.get(channel) ?? [])])),
+    findSubscribers: (channels) => new Set(channels.flatMap((channel) => [...(byChannel.get(channel) ?? [])])),
   };
 }

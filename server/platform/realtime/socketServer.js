@@ -9,7 +9,7 @@ import { channelsOf } from './publish.js';
 import { listenToRelay } from './relay.js';
 
 const CLOSE = { goingAway: 1001, tryAgain: 1013, signedOut: 4401 };
-const SIGN_IN_WAIT_MS = 10_000;
+const SIGN_IN_TIMEOUT_MS = 10_000;
 const HEARTBEAT_MS = 30_000;
 const MAX_WAITING_FRAMES = 100;
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -93,20 +93,20 @@ export async function startSocketServer({ frames, sessions, limit }) {
 
   async function deliver({ recheck = [], deliveries = [] }) {
     for (const recheckedChannels of pendingSignIns) recheck.forEach((channel) => recheckedChannels.add(channel));
-    for (const socket of listeners.hearing(recheck)) {
+    for (const socket of listeners.findSubscribers(recheck)) {
       await signIn(socket, listeners.tokenOf(socket)).catch(({ status }) =>
         drop(socket, status === 401 ? CLOSE.signedOut : CLOSE.tryAgain),
       );
     }
     for (const { channels, frame } of deliveries) {
       const text = JSON.stringify(frame);
-      listeners.hearing(channels).forEach((socket) => sendText(socket, text));
+      listeners.findSubscribers(channels).forEach((socket) => sendText(socket, text));
     }
   }
 
   function acceptSocket(socket) {
     const inOrder = pLimit(1);
-    const deadline = setTimeout(() => listeners.tokenOf(socket) || socket.close(CLOSE.tryAgain), SIGN_IN_WAIT_MS);
+    const deadline = setTimeout(() => listeners.tokenOf(socket) || socket.close(CLOSE.tryAgain), SIGN_IN_TIMEOUT_MS);
     socket.on('message', (data) =>
       inOrder.pendingCount < MAX_WAITING_FRAMES ? inOrder(receive, socket, data) : drop(socket, CLOSE.tryAgain),
     );

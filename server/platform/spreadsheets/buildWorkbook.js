@@ -7,7 +7,7 @@ const HEADER_STYLE = {
 };
 const ROW_STYLE = { alignVertical: 'top', bottomBorderStyle: 'thin', bottomBorderColor: '#E5E7EB' };
 const INPUT_STYLE = { backgroundColor: '#FFF9E5' };
-const [NARROWEST, WIDEST] = [8, 60];
+const [MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH] = [8, 60];
 const EXACT_DIGITS = 15;
 
 // The text format keeps "=1+1" and "000101" as they are, also after the user has edited the cell.
@@ -36,7 +36,7 @@ function valueCell(value, { type = 'text', decimals }) {
 
 function widthOf({ key, header, width }, rows) {
   const longest = rows.reduce((most, row) => Math.max(most, String(row[key] ?? '').length), header.length);
-  return width ?? Math.min(WIDEST, Math.max(NARROWEST, longest + 3));
+  return width ?? Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, longest + 3));
 }
 
 function layOutSheet({ name, title, notes = [], columns, rows, totals = [], frozenColumns }) {

@@ -1,7 +1,7 @@
 import { foldText } from '#domain/foldText.js';
 import { cellText, isPlaceholder } from './cells.js';
 
-const LONGEST_HEADING = 80;
+const MAX_HEADING_LENGTH = 80;
 const SAMPLE_ROWS = 30;
 const MAX_CACHED_CELLS = 50_000;
 const [NAMED, PARTLY_NAMED, ALIKE, VAGUE] = [4000, 3000, 2000, 1000];
@@ -33,7 +33,7 @@ export function headingMatcher(columns) {
     ranks: ranksOf(column.names),
     vagueRanks: ranksOf(column.vagueNames),
   }));
-  const remembered = new Map();
+  const meaningsCache = new Map();
 
   function meaningsOf(heading) {
     const key = nameKey(heading);
@@ -51,10 +51,10 @@ export function headingMatcher(columns) {
   }
 
   function meanings(cell) {
-    if (typeof cell !== 'string' || cell.length > LONGEST_HEADING) return [];
-    if (remembered.size === MAX_CACHED_CELLS) remembered.clear();
-    if (!remembered.has(cell)) remembered.set(cell, meaningsOf(cell));
-    return remembered.get(cell);
+    if (typeof cell !== 'string' || cell.length > MAX_HEADING_LENGTH) return [];
+    if (meaningsCache.size === MAX_CACHED_CELLS) meaningsCache.clear();
+    if (!meaningsCache.has(cell)) meaningsCache.set(cell, meaningsOf(cell));
+    return meaningsCache.get(cell);
   }
 
   /** The labels of what is required but not among `fields`. Of columns that share a `required` name, one is enough. */

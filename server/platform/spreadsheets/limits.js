@@ -12,8 +12,8 @@ export const DEFAULT_LIMITS = {
 
 /** How many filled rows may stand above a table's header. */
 export const HEADER_SEARCH_ROWS = 100;
-export const MOST_COLUMNS = 256;
-export const MOST_SHEETS = 100;
+export const MAX_COLUMNS = 256;
+export const MAX_SHEETS = 100;
 
 export const megabytes = (bytes) => `${groupThousands(Math.round(bytes / 2 ** 20))} MB`;
 
@@ -23,4 +23,4 @@ export const tooManyRows = (limits) =>
 export const createUnpackedSizeError = (limits) =>
   tooLarge(`A spreadsheet can hold at most ${megabytes(limits.unpackedBytes)} when unpacked.`);
 
-export const tooManyColumns = () => tooLarge(`A spreadsheet can have at most ${MOST_COLUMNS} columns.`);
+export const tooManyColumns = () => tooLarge(`A spreadsheet can have at most ${MAX_COLUMNS} columns.`);

@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { invalidField } from '../errors.js';
 import { tidyCells } from './cells.js';
-import { HEADER_SEARCH_ROWS, MOST_COLUMNS, tooManyColumns, tooManyRows } from './limits.js';
+import { HEADER_SEARCH_ROWS, MAX_COLUMNS, tooManyColumns, tooManyRows } from './limits.js';
 
 const ROWS_IN_EXCEL = 2 ** 20;
 const NO_QUOTES = '\0';
@@ -55,7 +55,7 @@ export function collectFilledRows(text, delimiter, { cellLength }, check = () =>
 export default function parseDelimited(bytes, { delimiter, limits }) {
   const rows = collectFilledRows(decodeText(bytes), delimiter, limits, ({ filled, empty, columns }) => {
     if (filled > limits.rows + HEADER_SEARCH_ROWS || empty > ROWS_IN_EXCEL) throw tooManyRows(limits);
-    if (columns > MOST_COLUMNS) throw tooManyColumns();
+    if (columns > MAX_COLUMNS) throw tooManyColumns();
   });
   return [{ name: null, hidden: false, rows }];
 }

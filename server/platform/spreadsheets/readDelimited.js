@@ -1,5 +1,5 @@
 import { invalidField } from '../errors.js';
-import { HEADER_SEARCH_ROWS, MOST_COLUMNS } from './limits.js';
+import { HEADER_SEARCH_ROWS, MAX_COLUMNS } from './limits.js';
 import { collectFilledRows, decodeText, notASpreadsheet } from './parseDelimited.js';
 import { runParser } from './runParser.js';
 
@@ -10,7 +10,7 @@ const SAMPLE_BYTES = 32 * 1024;
 function chooseDelimiter(sample, limits, headerScore) {
   const trials = DELIMITERS.map((delimiter) => {
     const rows = collectFilledRows(sample, delimiter, limits)
-      .filter(({ cells }) => cells.length <= MOST_COLUMNS)
+      .filter(({ cells }) => cells.length <= MAX_COLUMNS)
       .slice(0, HEADER_SEARCH_ROWS);
     const isEven =
       rows.length > (delimiter === ',' ? 1 : 0) && rows.every(({ width }) => width > 1 && width === rows[0].width);

@@ -25,7 +25,7 @@ async function readSheets(bytes, limits, matcher) {
 }
 
 const hasTable = ({ header, rows }) => Boolean(header?.isComplete) && rows.length > header.end;
-const isAside = ({ hidden, name }) => hidden || /example|sample|instruction/i.test(name);
+const isAuxiliary = ({ hidden, name }) => hidden || /example|sample|instruction/i.test(name);
 
 function chooseSheet(sheets, name) {
   if (name) {
@@ -33,8 +33,8 @@ function chooseSheet(sheets, name) {
     if (!chosen) throw invalidField('sheet', 'This file has no filled sheet of that name.');
     return chosen;
   }
-  const merit = (sheet) => 4 * hasTable(sheet) + 2 * !isAside(sheet) + Boolean(sheet.header);
-  return sheets.toSorted((a, b) => merit(b) - merit(a) || (a.header ? 0 : b.rows.length - a.rows.length))[0];
+  const scoreSheet = (sheet) => 4 * hasTable(sheet) + 2 * !isAuxiliary(sheet) + Boolean(sheet.header);
+  return sheets.toSorted((a, b) => scoreSheet(b) - scoreSheet(a) || (a.header ? 0 : b.rows.length - a.rows.length))[0];
 }
 
 function chooseHeader(sheet, headerRow, matcher) {
@@ -130,7 +130,7 @@ export async function readTable(bytes, { columns, guesses = {}, choice = {}, lim
   const { rows, skipped } = await inSlices(
     splitRows(sheet, header, fields, { columns, matcher, canRemap: !choice.columns }),
   );
-  const unreadSheets = sheets.filter((other) => other !== sheet && hasTable(other) && !isAside(other));
+  const unreadSheets = sheets.filter((other) => other !== sheet && hasTable(other) && !isAuxiliary(other));
   const missing = matcher.missing(fields);
 
   return {

@@ -3,7 +3,7 @@ import { StringDecoder } from 'node:string_decoder';
 import { setImmediate } from 'node:timers/promises';
 import { Parser } from 'saxen';
 import { tooLarge } from '../errors.js';
-import { megabytes, MOST_COLUMNS, MOST_SHEETS, tooManyColumns, tooManyRows } from './limits.js';
+import { megabytes, MAX_COLUMNS, MAX_SHEETS, tooManyColumns, tooManyRows } from './limits.js';
 
 // Leaves room for a look-up sheet beside the table, and for borders drawn down to a sheet's last row.
 const SPARE_CELLS = 3_000_000;
@@ -55,7 +55,7 @@ export async function surveyWorkbook(parts, limits) {
   // A sheet that is named twice would be read twice, but measured once.
   function addOnce(seen, key) {
     if (seen.has(key)) throw new Error('The workbook names a sheet twice.');
-    if (seen.add(key).size > MOST_SHEETS) throw tooLarge(`A workbook can have at most ${MOST_SHEETS} sheets.`);
+    if (seen.add(key).size > MAX_SHEETS) throw tooLarge(`A workbook can have at most ${MAX_SHEETS} sheets.`);
   }
 
   for (const xml of parts.values()) {
@@ -68,7 +68,7 @@ export async function surveyWorkbook(parts, limits) {
       if (gridCells() > cellsLeft) throw tooManyRows(limits);
     };
     const onValue = () => {
-      if (cell.column > MOST_COLUMNS) throw tooManyColumns();
+      if (cell.column > MAX_COLUMNS) throw tooManyColumns();
       grid.filledRows = grid.rows;
       grid.filledColumns = Math.max(grid.filledColumns, cell.column);
       growTo(cell.row);

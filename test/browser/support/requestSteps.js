@@ -16,10 +16,10 @@ export const searchCatalogue = (page, words) =>
   page.getByRole('searchbox', { name: 'Search the catalogue' }).fill(words);
 
 /** Searches for each `[phrase, qty]` and adds the first item that it finds. Gives those items. */
-export async function addFromCatalogue(page, account, wanted) {
+export async function addFromCatalogue(page, account, requestedItems) {
   await press(page.getByRole('main'), 'Catalogue');
   const items = [];
-  for (const [phrase, qty] of wanted) {
+  for (const [phrase, qty] of requestedItems) {
     const [item] = (await account.get(`/catalogue?${new URLSearchParams({ q: phrase })}`)).items;
     await searchCatalogue(page, phrase);
     await press(page, `Add ${item.name}`);

@@ -12,8 +12,8 @@ export async function joinCompany(userId, { companyId, companyRole, vesselId = n
 }
 
 /** Gives a user another role, vessel or company. What they were told goes if they may no longer see its records. */
-export async function moveUser(user, place) {
-  await saveUser(user, place);
+export async function moveUser(user, membership) {
+  await saveUser(user, membership);
   if (!user.companyId || user.companyRole === 'crew') {
     await forgetNotifications(user.id);
     await deletePersonalThreads(user.id);

@@ -8,7 +8,7 @@ import { importSettingsModule } from '#platform/modules.js';
 import { settings } from '#platform/settings.js';
 import { bankTransfer } from './bankTransfer.js';
 
-const ANSWER_WITHIN_MS = 7000;
+const RESPONSE_TIMEOUT_MS = 7000;
 
 const startedSchema = z.object({
   paymentRef: z.string().check(z.minLength(1)),
@@ -27,7 +27,7 @@ export async function loadPaymentService() {
 export const paymentMethod = () => (service === bankTransfer ? 'transfer' : 'provider');
 
 async function checkedAnswer(schema, ask) {
-  const signal = AbortSignal.timeout(ANSWER_WITHIN_MS);
+  const signal = AbortSignal.timeout(RESPONSE_TIMEOUT_MS);
   const silence = new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
   try {
     return schema.parse(await Promise.race([silence, Promise.resolve().then(ask)]));

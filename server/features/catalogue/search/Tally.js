@@ -5,7 +5,7 @@ const WORTH = { name: 1, otherName: 0.85, variant: 0.85, usedVariant: 0.8, descr
 const IN_ITS_NAME = 0.9;
 
 // A word in an item's own name sets it apart from its family, even where the family's other names have it too.
-const LEAST_ITEM_GAIN = 0.05;
+const MIN_ITEM_GAIN = 0.05;
 
 // A family that has "AAA" does not also offer "AAAA": its items must match a clause about as well as its best do.
 const AS_GOOD = 0.88;
@@ -105,7 +105,7 @@ export class Tally {
       if (itemBits[item] & bit || clauseWorth[family] > IN_ITS_NAME || worth < itemWorth[family] * AS_GOOD) continue;
       if (worth > itemWorth[family]) itemWorth[family] = worth;
       itemBits[item] |= bit;
-      itemScore[item] += weight * Math.max(worth - clauseWorth[family], worth * LEAST_ITEM_GAIN) + (mustFit ? FIT : 0);
+      itemScore[item] += weight * Math.max(worth - clauseWorth[family], worth * MIN_ITEM_GAIN) + (mustFit ? FIT : 0);
       const best = bestItem[family];
       if (best === 0 && familyBits[family] === 0) this.touchedFamilies.push(family);
       if (best === 0 || itemScore[item] > itemScore[best - 1]) bestItem[family] = item + 1;

@@ -3,7 +3,7 @@ import { createTypoFinder } from './typos.js';
 import { wordRoot } from './words.js';
 
 const COMPLETIONS_PER_LETTER = 6;
-const MOST_CORRECTIONS = 12;
+const MAX_CORRECTIONS = 12;
 
 /** About how many families have the term in some name. */
 function countUses({ inNames, inOtherNames, inVariants }, familyOfItem) {
@@ -94,6 +94,6 @@ export class Vocabulary {
   }
 
   correctionsOf(word, typos) {
-    return mostUsed(this.#findTypos(word, typos), MOST_CORRECTIONS);
+    return mostUsed(this.#findTypos(word, typos), MAX_CORRECTIONS);
   }
 }

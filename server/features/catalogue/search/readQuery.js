@@ -4,7 +4,7 @@ import { mustFit } from './sizes.js';
 import { tokenise } from './tokens.js';
 
 // Each has a bit of one integer.
-const MOST_CLAUSES = 24;
+const MAX_CLAUSES = 24;
 // A term that so few families have, such as "macaroni" or "22212", names the goods wherever it stands.
 const RARE = 3;
 
@@ -39,11 +39,11 @@ function dropMakerLabels(tokens, vocabulary) {
 }
 
 function queryTokens(text, vocabulary) {
-  const tokens = dropMakerLabels(tokenise(text.replace(PLEASANTRIES, ' ')).slice(0, MOST_CLAUSES), vocabulary);
+  const tokens = dropMakerLabels(tokenise(text.replace(PLEASANTRIES, ' ')).slice(0, MAX_CLAUSES), vocabulary);
   // By itself, "on" is no filler word but the start of "onions".
   const word = text.trim().toLowerCase();
   if (tokens.length === 0 && /^[a-z]+$/.test(word)) return [{ text: word, gap: '', isAside: false, word }];
-  return tokens.flatMap((token) => splitJoinedWord(token, vocabulary)).slice(0, MOST_CLAUSES);
+  return tokens.flatMap((token) => splitJoinedWord(token, vocabulary)).slice(0, MAX_CLAUSES);
 }
 
 /** Turns a query into clauses, one for each word or size, with what it may mean and a weight. The weights add up to 1. */

@@ -14,14 +14,14 @@ function answerFrom(index, text) {
   return { index, clauses, matches, grasp };
 }
 
-function groupsOf({ index, matches }, isWanted) {
+function groupsOf({ index, matches }, matchesFilter) {
   return matches.map((match) => {
-    const wanted = isWanted && itemsOf(index, match).filter(isWanted);
+    const filteredItems = matchesFilter && itemsOf(index, match).filter(matchesFilter);
     return {
       score: match.score / matches[0].score,
       category: match.family.category,
-      size: wanted ? wanted.length : countItems(index, match),
-      items: () => wanted ?? itemsOf(index, match),
+      size: filteredItems ? filteredItems.length : countItems(index, match),
+      items: () => filteredItems ?? itemsOf(index, match),
     };
   });
 }
@@ -39,10 +39,10 @@ export function search(indexes, text, { category, codes, offset = 0, limit = 20 
   const bestAnswers = answers.filter(({ grasp }) => grasp === bestGrasp);
 
   const listed = new Set(answers.length > 0 ? coded : []);
-  const isWanted =
+  const matchesFilter =
     codes || listed.size > 0 ? (item) => !listed.has(item) && (!codes || codes.has(item.code)) : undefined;
   const groups = bestAnswers
-    .flatMap((answer) => groupsOf(answer, isWanted))
+    .flatMap((answer) => groupsOf(answer, matchesFilter))
     .filter(({ size }) => size > 0)
     .sort((a, b) => b.score - a.score);
 

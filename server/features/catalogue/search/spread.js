@@ -17,7 +17,7 @@ export function spreadFamilies(groups, count) {
   const spread = [];
   const rests = new Map();
 
-  function takeTurns(band, until) {
+  function interleaveGroups(band, until) {
     let waiting = band;
     while (waiting.length > 0) {
       const unfinished = [];
@@ -34,14 +34,14 @@ export function spreadFamilies(groups, count) {
   }
 
   const leaders = takeBand(groups, 0);
-  takeTurns(leaders, Math.max(LEADING_ITEMS, leaders.length));
+  interleaveGroups(leaders, Math.max(LEADING_ITEMS, leaders.length));
   if (leaders.length < GLIMPSES) {
     const glimpsed = groups.slice(leaders.length, leaders.length + GLIMPSES);
-    takeTurns(glimpsed, spread.length + glimpsed.length);
+    interleaveGroups(glimpsed, spread.length + glimpsed.length);
   }
   for (let start = 0; start < groups.length && spread.length < count;) {
     const band = takeBand(groups, start);
-    takeTurns(band, count);
+    interleaveGroups(band, count);
     start += band.length;
   }
   return spread;

@@ -36,19 +36,19 @@ export const isLikelySlip = (word, { key }) =>
 export function createTypoFinder(terms) {
   const byLength = [];
   for (const term of terms) {
-    const shelf = (byLength[term.key.length] ??= { terms: [], letters: [] });
-    shelf.terms.push(term);
-    shelf.letters.push(letterBits(term.key));
+    const bucket = (byLength[term.key.length] ??= { terms: [], letters: [] });
+    bucket.terms.push(term);
+    bucket.letters.push(letterBits(term.key));
   }
 
   return (word, typos) => {
     const typed = letterBits(word);
     const found = [];
-    byLength.slice(Math.max(0, word.length - typos), word.length + typos + 1).forEach((shelf) => {
-      const { letters } = shelf;
+    byLength.slice(Math.max(0, word.length - typos), word.length + typos + 1).forEach((bucket) => {
+      const { letters } = bucket;
       for (let at = 0; at < letters.length; at++) {
         if (hasMoreBitsThan(typed & ~letters[at], typos) || hasMoreBitsThan(letters[at] & ~typed, typos)) continue;
-        if (isWithin(word, shelf.terms[at].key, typos)) found.push(shelf.terms[at]);
+        if (isWithin(word, bucket.terms[at].key, typos)) found.push(bucket.terms[at]);
       }
     });
     return found;

@@ -3,7 +3,7 @@ import { lockOwnAccount } from '#features/accounts/commands/proveIdentity.js';
 import { notify } from '#features/notifications/notify.js';
 import { conflict } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
-import { describePlace } from '../invitationMail.js';
+import { describeMembership } from '../invitationMail.js';
 import { findInvitationByCode, lockCompany } from '../policy.js';
 import { withdrawInvitation } from './withdrawInvitation.js';
 
@@ -22,7 +22,7 @@ export async function acceptInvitation(actor, code) {
     {
       kind: 'account',
       title: 'A colleague has joined',
-      body: `Your invitation to join as ${describePlace(invitation)} was accepted.`,
+      body: `Your invitation to join as ${describeMembership(invitation)} was accepted.`,
       linkedType: 'colleague',
       linkedId: user.id,
     },

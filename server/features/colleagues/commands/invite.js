@@ -7,7 +7,7 @@ import { invalidField } from '#platform/errors.js';
 import { rateLimit } from '#platform/rateLimit.js';
 import { settings } from '#platform/settings.js';
 import { invitationMailJob } from '../invitationMail.js';
-import { checkedPlace, findOpenInvitation, lockAsAdmin } from '../policy.js';
+import { validateMembership, findOpenInvitation, lockAsAdmin } from '../policy.js';
 import { forgetInvitations } from './withdrawInvitation.js';
 
 const invitations = rateLimit({
@@ -17,7 +17,7 @@ const invitations = rateLimit({
   message: `That is over the limit of ${LIMITS.invitationsPerDay} invitations a day. Try again tomorrow.`,
 });
 
-export async function invite(actor, { id, email, ...place }) {
+export async function invite(actor, { id, email, ...membership }) {
   const { companyId } = actor;
   await lockAsAdmin(actor);
   if (email) {
@@ -26,7 +26,7 @@ export async function invite(actor, { id, email, ...place }) {
     await forgetInvitations({ companyId, email });
   }
   const invitation = await Invitation.create({
-    ...(await checkedPlace(actor, place)),
+    ...(await validateMembership(actor, membership)),
     id,
     email,
     companyId,

@@ -3,14 +3,14 @@ import { BOOKED } from '#domain/consultations.js';
 import { LIMITS } from '#domain/limits.js';
 import { Consultation } from '#models/consultations.js';
 import { conflict } from '#platform/errors.js';
-import { findFreeSlots, lockDiary } from '../diary.js';
+import { findFreeSlots, lockSchedule } from '../schedule.js';
 import { announceBooking, tellStaff } from '../notices.js';
 
 const NOT_FREE = 'This time is not free. Choose another.';
 
 export async function bookConsultation(actor, fields) {
   const { userId, companyId } = actor;
-  const operator = await lockDiary();
+  const operator = await lockSchedule();
   const comingCount = await Consultation.count({ where: { userId, status: BOOKED, slot: { [Op.gt]: new Date() } } });
   if (comingCount >= LIMITS.comingConsultations) {
     throw conflict(`You can have at most ${LIMITS.comingConsultations} consultations booked at a time.`);

@@ -1,13 +1,13 @@
 import { consultationLife } from '#domain/consultations.js';
 import { assertAllowed, conflict, invalidField } from '#platform/errors.js';
-import { findHosts, lockDiary } from '../diary.js';
+import { findHosts, lockSchedule } from '../schedule.js';
 import { announceBooking, logBooking, tellStaff, tellUser } from '../notices.js';
 import { findConsultation } from '../policy.js';
 
 const BUSY = 'This staff member holds another consultation at that time.';
 
 async function lockBooking(actor, side, id, action) {
-  const operator = await lockDiary();
+  const operator = await lockSchedule();
   const booking = await findConsultation(actor, side, id);
   assertAllowed(consultationLife, action, side, booking);
   await announceBooking(booking);

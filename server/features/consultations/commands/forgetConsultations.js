@@ -1,12 +1,12 @@
 import { Op } from 'sequelize';
 import { Consultation } from '#models/consultations.js';
 import { announceChange } from '#platform/realtime/publish.js';
-import { lockDiary } from '../diary.js';
+import { lockSchedule } from '../schedule.js';
 import { tellUser } from '../notices.js';
 
 /** Puts the consultations that a leaving staff member was to hold back in the work queue. */
 export async function releaseHostedConsultations(userId) {
-  await lockDiary();
+  await lockSchedule();
   const hosted = { status: 'confirmed', hostId: userId, slot: { [Op.gt]: new Date() } };
   for (const booking of await Consultation.findAll({ where: hosted })) {
     await booking.update({ status: 'requested', hostId: null, place: null });

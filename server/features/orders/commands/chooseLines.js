@@ -16,8 +16,8 @@ function namedLines(priced, lineIds, path) {
   return chosen;
 }
 
-function orderedQuantity(requested, offered, wanted, path) {
-  const qty = parseQuantity(wanted) ?? offered.qty;
+function orderedQuantity(requested, offered, chosenQty, path) {
+  const qty = parseQuantity(chosenQty) ?? offered.qty;
   if (qty > offered.qty) {
     throw invalidField(
       `${path}quantities.${requested.id}`,
@@ -41,9 +41,9 @@ export async function chooseLines(quote, requestedLines, { lineIds, quantities, 
   }
 
   const chosenIds = new Set(chosen.map(({ id }) => id));
-  const stray = Object.keys(quantities ?? {}).find((id) => !chosenIds.has(id));
-  if (stray)
-    throw invalidField(`${path}quantities.${stray}`, 'A quantity is given for a line that is not being ordered.');
+  const unchosenId = Object.keys(quantities ?? {}).find((id) => !chosenIds.has(id));
+  if (unchosenId)
+    throw invalidField(`${path}quantities.${unchosenId}`, 'A quantity is given for a line that is not being ordered.');
 
   const { currency } = quote;
   return chosen.map((requested) => {

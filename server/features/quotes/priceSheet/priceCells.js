@@ -7,7 +7,7 @@ import { cellText, isPlaceholder, numberReader } from '#platform/spreadsheets/in
 const SIGNS = { '€': 'EUR', '£': 'GBP', US$: 'USD', S$: 'SGD' };
 const CURRENCY_MARK = /(?<![a-z])(?:US\$|S\$|[a-z]{3}(?![a-z]))|\p{Sc}/giu;
 const NOT_AVAILABLE = /^(not? ?(available|avail\.?|in stock|stock|quote|offer)|unavailable|out of stock|n\/?[qs]|x)$/i;
-const FINEST = 30;
+const MAX_DECIMALS = 30;
 
 const currencyOfMark = (mark) => SIGNS[mark.toUpperCase()] ?? [mark.toUpperCase()].find(isCurrencyCode);
 
@@ -24,8 +24,8 @@ const signOf = (currency) =>
 
 // A formula such as =10/3 has more decimals than a price can hold.
 function roundedPrice(value) {
-  const exact = parseDecimal(value, FINEST);
-  const rounded = exact && divideRounded(exact, powerOfTen(FINEST - DECIMALS.unitPrice));
+  const exact = parseDecimal(value, MAX_DECIMALS);
+  const rounded = exact && divideRounded(exact, powerOfTen(MAX_DECIMALS - DECIMALS.unitPrice));
   return rounded ? formatDecimal(rounded, DECIMALS.unitPrice) : value;
 }
 

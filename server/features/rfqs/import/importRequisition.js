@@ -6,13 +6,13 @@ import { findItems, suggestItems } from '#features/catalogue/queries.js';
 import { findMatches } from '../matches.js';
 import { readRequisition } from './readRequisition.js';
 
-const ROWS_IN_A_SLICE = 25;
-const MOST_SUGGESTIONS = 3;
+const ROWS_PER_SLICE = 25;
+const MAX_SUGGESTIONS = 3;
 
 const presentItem = ({ code, name, unit }) => ({ code, name, unit });
 
 /** A code that only looks like a starter code is the ship's own, and goes to the remark like any other such. */
-function withoutStrayCode(row, items) {
+function moveUnknownCodeToRemark(row, items) {
   if (!isStarterCode(row.itemCode) || items.has(row.itemCode)) return row;
   return { ...row, itemCode: null, remark: [row.remark, `Code ${row.itemCode}`].filter(Boolean).join('; ') };
 }
@@ -32,7 +32,7 @@ function problemsOf(row, item) {
 async function suggestionsFor(description, chosenBefore) {
   const others = (await suggestItems(description)).filter(({ code }) => code !== chosenBefore?.code).map(presentItem);
   const all = chosenBefore ? [{ ...presentItem(chosenBefore), remembered: true }, ...others] : others;
-  return all.slice(0, MOST_SUGGESTIONS);
+  return all.slice(0, MAX_SUGGESTIONS);
 }
 
 /** A requisition's rows, each with the catalogue's `item` for its code, or with `suggestions` where it has none. */
@@ -44,7 +44,7 @@ export async function importRequisition({ companyId }, bytes, choice) {
 
   const rows = [];
   for (const read of requisition.rows) {
-    const row = withoutStrayCode(read, items);
+    const row = moveUnknownCodeToRemark(read, items);
     const { itemCode, description } = row;
     const item = items.get(itemCode);
     const isText = description && !itemCode;
@@ -54,7 +54,7 @@ export async function importRequisition({ companyId }, bytes, choice) {
       suggestions: isText ? await suggestionsFor(description, items.get(matches.get(description))) : [],
       problems: problemsOf(row, item),
     });
-    if (rows.length % ROWS_IN_A_SLICE === 0) await letOthersRun();
+    if (rows.length % ROWS_PER_SLICE === 0) await letOthersRun();
   }
   return { ...requisition, rows };
 }

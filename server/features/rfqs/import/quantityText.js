@@ -29,13 +29,13 @@ const SENTENCES = [
   String.raw`^(?<rest>.*\D) [x×] ?(?<number>${NUMBER})$`,
   String.raw`^(?<rest>.+?)[,;]? ${AMOUNT}$`,
 ].map((pattern) => new RegExp(pattern, 'iu'));
-const LONGEST_SENTENCE = 600;
+const MAX_SENTENCE_LENGTH = 600;
 
 /** Finds the quantity in a line as written in an e-mail: `12 pcs Bow shackle`, `Bow shackle - 12`. */
 export function splitSentence(sentence) {
   const text = sentence.replace(LIST_MARK, '');
   const found =
-    text.length <= LONGEST_SENTENCE &&
+    text.length <= MAX_SENTENCE_LENGTH &&
     SENTENCES.map((pattern) => pattern.exec(text)?.groups).find(
       (parts) => parts && (!parts.unit || knownUnit(parts.unit)),
     );

@@ -9,7 +9,7 @@ import {
   readTable,
   sortRows,
 } from '#platform/spreadsheets/index.js';
-import { furnitureTest } from './formFurniture.js';
+import { createBoilerplateTest } from './boilerplateRows.js';
 import { splitQuantity, splitSentence } from './quantityText.js';
 import { REQUISITION_COLUMNS, REQUISITION_GUESSES } from './requisitionColumns.js';
 
@@ -111,8 +111,8 @@ export async function readRequisition(bytes, choice = {}) {
   const drafts = table.rows.map((row) => draftOf(row, !quantityColumn));
   if (!quantityColumn && drafts.some(({ number }) => number)) table.layout.problem = null;
 
-  const isFurniture = furnitureTest(drafts);
-  const items = new Set(drafts.filter((draft) => !isFurniture(draft)));
+  const isBoilerplate = createBoilerplateTest(drafts);
+  const items = new Set(drafts.filter((draft) => !isBoilerplate(draft)));
   const context = {
     readNumber: numberReader(
       [...items].map(({ number }) => number),

@@ -12,7 +12,7 @@ const withQuantityWord = (names) =>
     name,
   ]);
 
-const NOT_WANTED =
+const OTHER_QUANTITY_WORDS =
   /\b(rob|r o b|board|onboard|stock|hand|remain\w*|balance|inventory|last|previous|min\w*|max\w*|receiv\w*|suppl[iy]\w*|deliver\w*|consum\w*|used?|per|pack\w*|price|cost|date|by)\b/;
 
 const isCode = (cell) => normaliseItemCode(cellText(cell)) !== null;
@@ -30,7 +30,7 @@ function isLineNumber(cell, { index, rows }) {
   return (
     index === 0 &&
     !isCode(cell) &&
-    first.every(({ cells }, place) => parseInt(cells[0]) === parseInt(first[0].cells[0]) + place) &&
+    first.every(({ cells }, rowIndex) => parseInt(cells[0]) === parseInt(first[0].cells[0]) + rowIndex) &&
     first.some(({ cells }) => cells.slice(1).some((other) => isQuantity(other) && !isCode(other)))
   );
 }
@@ -72,7 +72,7 @@ export const REQUISITION_COLUMNS = {
       ...list('aantal, antall, miktar, ilosc, количество, кол-во, ποσότητα, 数量'),
     ],
     like: /\b(qty|qnty|quantity)\b/,
-    unlike: new RegExp(`${NOT_WANTED.source}|\\bapp`),
+    unlike: new RegExp(`${OTHER_QUANTITY_WORDS.source}|\\bapp`),
     vagueNames: list('amount, pcs, pieces, nos, count, number, units'),
     holds: isQuantity,
   },

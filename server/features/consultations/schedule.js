@@ -14,7 +14,7 @@ import { ROW_LOCK } from '#platform/database/transaction.js';
 dayjs.extend(utc).extend(timezone);
 
 /** Every change of a booking holds the operator's row, so that no two can both find the same time free. */
-export const lockDiary = () => findOperator({ lock: ROW_LOCK });
+export const lockSchedule = () => findOperator({ lock: ROW_LOCK });
 
 function slotsOn(day, { timeZone, consultationDays, consultationsFrom, consultationsUntil, consultationMinutes }) {
   if (!consultationDays.includes(new Date(day).getUTCDay())) return [];

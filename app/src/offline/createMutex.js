@@ -1,5 +1,5 @@
 /** Returns a function that runs the tasks given to it one after another. */
-export function takeTurns() {
+export function createMutex() {
   let last = Promise.resolve();
   return (task) => {
     const result = last.then(() => task());

@@ -2,7 +2,7 @@
  * JSON values under one prefix of a key-value storage. Each value has a row of its own, so that two browser tabs never
  * overwrite each other's and no row grows with the number of values.
  */
-export function createShelf(storage, name) {
+export function createJsonStore(storage, name) {
   const prefix = `hawser:${name}:`;
   const rowKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 

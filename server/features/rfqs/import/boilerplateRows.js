@@ -33,7 +33,7 @@ function namesSection(text) {
 }
 
 /** Makes the test for "this row is no item", which learns from the rows that plainly are items. */
-export function furnitureTest(drafts) {
+export function createBoilerplateTest(drafts) {
   const items = drafts.filter((draft) => hasNumber(draft) && draft.description && !TOTAL.test(draft.description));
   const most = (test) => items.filter(test).length > items.length / 2;
   const itemsAreNumbered = most(({ cells }) => cells.lineNumber !== null);
