@@ -12,3 +12,6 @@ export const isCurrencyCode = (code) => CURRENCY_CODES.includes(code);
 export const currencyName = (code) => currencies[code].name;
 
 export const currencyDecimals = (code) => currencies[code].decimals;
+
+/** The message for an amount that has more decimals than its currency. */
+export const describeCurrencyDecimals = (code) => `${code} has ${currencyDecimals(code) || 'no'} decimals.`;

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { currencyDecimals, isCurrencyCode } from '../currencies.js';
+import { describeCurrencyDecimals, isCurrencyCode } from '../currencies.js';
 import { dayOf, isDay } from '../days.js';
 import {
   CONTAINER_TYPES,
@@ -84,7 +84,7 @@ export const freightQuoteSchema = z
   .check(
     z.superRefine((quote, context) => {
       if (!isCurrencyCode(quote.currency) || parseMoney(quote.price, quote.currency) !== null) return;
-      const message = `${quote.currency} has ${currencyDecimals(quote.currency) || 'no'} decimals.`;
+      const message = describeCurrencyDecimals(quote.currency);
       context.addIssue({ code: 'custom', path: ['price'], message });
     }),
   );

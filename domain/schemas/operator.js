@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { CONSULTATION_LENGTHS, minutesOf } from '../consultations.js';
-import { currencyDecimals } from '../currencies.js';
+import { describeCurrencyDecimals } from '../currencies.js';
 import { parseMoney } from '../money.js';
 import { companyFields, email } from './accounts.js';
 import { currency, id, listOf, listQuery, money, optional, optionalText, text, wholeNumber } from './fields.js';
@@ -25,7 +25,7 @@ export const operatorSchema = z
   .check(
     z.refine(({ bannerDayPrice: price, currency: code }) => !price || parseMoney(price, code) !== null, {
       path: ['bannerDayPrice'],
-      error: ({ input }) => `${input.currency} has ${currencyDecimals(input.currency) || 'no'} decimals.`,
+      error: ({ input }) => describeCurrencyDecimals(input.currency),
       when: ({ issues }) => issues.length === 0,
     }),
     z.refine(

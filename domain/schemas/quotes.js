@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { currencyDecimals, isCurrencyCode } from '../currencies.js';
+import { describeCurrencyDecimals, isCurrencyCode } from '../currencies.js';
 import { LIMITS } from '../limits.js';
 import { parseMoney } from '../money.js';
 import { INBOX_SCOPES, INBOX_STATES } from '../quotes.js';
@@ -56,7 +56,7 @@ function checkChargeDecimals({ value: quote, issues }) {
   if (!isCurrencyCode(quote.currency)) return;
   quote.charges.forEach(({ amount }, index) => {
     if (parseMoney(amount, quote.currency) !== null) return;
-    const message = `${quote.currency} has ${currencyDecimals(quote.currency)} decimals.`;
+    const message = describeCurrencyDecimals(quote.currency);
     issues.push({ code: 'custom', path: ['charges', index, 'amount'], message, input: amount });
   });
 }

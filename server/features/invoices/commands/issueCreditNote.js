@@ -1,4 +1,4 @@
-import { currencyDecimals } from '#domain/currencies.js';
+import { describeCurrencyDecimals } from '#domain/currencies.js';
 import { todayIn } from '#domain/days.js';
 import { creditNoteReference, invoiceReference, taxInCredit } from '#domain/invoices.js';
 import { displayMoney, parseMoney } from '#domain/money.js';
@@ -15,7 +15,7 @@ import { recordInvoiceStep } from './recordInvoiceStep.js';
 
 function creditableAmount({ currency, payable, credited }, given) {
   const amount = parseMoney(given, currency);
-  if (amount === null) throw invalidField('amount', `${currency} has ${currencyDecimals(currency) || 'no'} decimals.`);
+  if (amount === null) throw invalidField('amount', describeCurrencyDecimals(currency));
   if (amount > payable - credited) {
     throw invalidField('amount', `At most ${displayMoney(payable - credited, currency)} can be credited.`);
   }
