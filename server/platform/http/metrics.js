@@ -8,6 +8,15 @@ import { observeRequests } from './observeRequests.js';
 
 const DURATION_BUCKETS = [0.001, 0.0025, 0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 1, 5];
 
+// Each of these enumerates every open socket, which blocks the event loop for tens of milliseconds at 5,000.
+const PER_HANDLE_METRICS = [
+  'process_open_fds',
+  'nodejs_active_handles',
+  'nodejs_active_handles_total',
+  'nodejs_active_resources',
+  'nodejs_active_resources_total',
+];
+
 // Hashing gives timingSafeEqual the equal lengths that it requires.
 const isSameToken = (actual, expected) =>
   timingSafeEqual(hash('sha256', actual, 'buffer'), hash('sha256', expected, 'buffer'));
@@ -17,6 +26,7 @@ export function createMetricsRouter({ token, countSockets }) {
   const registry = new Registry();
   const createGauge = (name, help, labelNames = []) => new Gauge({ name, help, labelNames, registers: [registry] });
   collectDefaultMetrics({ register: registry });
+  for (const name of PER_HANDLE_METRICS) registry.removeSingleMetric(name);
 
   const requestDuration = new Histogram({
     name: 'hawser_http_request_duration_seconds',
