@@ -13,6 +13,9 @@ import { loadSigningSecret } from '#platform/secret.js';
 // Outlasts a 30-day passage with no contact. A token that is a day old is renewed when it is used.
 const SESSION_DAYS = 45;
 
+// Only the signature check is cached. The session is read from the database on every request.
+const VERIFIED_TOKEN_CACHE_SIZE = 5000;
+
 const ACTOR_QUERY = `
   SELECT u.id AS "userId", u.name, u.staff, u."companyId", u."companyRole", u."vesselId",
          c.name AS "companyName", CAST(c.roles AS TEXT) AS roles, c.currency, c."timeZone", c."suspendedAt"
@@ -25,7 +28,7 @@ let verify;
 export async function loadTokenKey() {
   const key = await loadSigningSecret();
   sign = createSigner({ key, algorithm: 'HS256', expiresIn: `${SESSION_DAYS}d` });
-  verify = createVerifier({ key, algorithms: ['HS256'] });
+  verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKEN_CACHE_SIZE });
 }
 
 /** Who is calling, read afresh each time: what the token says of roles is only for the app. */

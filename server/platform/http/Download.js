@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { compressResponse } from './compressResponse.js';
 
 /** An answer that is a file. `body` is a Buffer, or a stream with its `size`. */
 export class Download {
@@ -7,6 +8,7 @@ export class Download {
   }
 
   async sendTo(response) {
+    await compressResponse(response.req, response);
     response.attachment(this.name.replace(/[\p{Cc}\p{Cs}/\\]+/gu, ' '));
     response.set({ 'Content-Type': this.mime, 'Content-Length': this.size });
     if (Buffer.isBuffer(this.body)) response.end(this.body);

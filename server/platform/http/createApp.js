@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express from 'express';
 import { notFound } from '../errors.js';
 import { log } from '../log.js';
@@ -20,7 +19,7 @@ export function createApp({ routes, pages, sessions, limit, metricsRouter }) {
   if (log.isLevelEnabled('debug')) app.use(observeRequests((fields) => log.debug(fields, 'Request completed')));
   if (metricsRouter) app.use(metricsRouter);
   return app
-    .use('/api', compression(), apiRouter({ routes, sessions, limit }))
+    .use('/api', apiRouter({ routes, sessions, limit }))
     .use(...pages, webApp(), () => {
       throw notFound('page');
     })

@@ -1,4 +1,5 @@
 import { brotliCompressSync, constants } from 'node:zlib';
+import { compressResponse } from './compressResponse.js';
 
 // The threshold and the quality are those of the `compression` middleware.
 const MIN_COMPRESSED_BYTES = 1024;
@@ -14,11 +15,16 @@ const BROTLI_OPTIONS = {
  * Compresses a small body in one call, since a Brotli stream allocates megabytes and crosses the thread pool twice.
  * A larger body is left to the `compression` middleware, which does not block the event loop.
  */
-export function sendJson(request, response, body) {
+export async function sendJson(request, response, body) {
   const bytes = Buffer.from(JSON.stringify(body));
-  const isSmall = bytes.length >= MIN_COMPRESSED_BYTES && bytes.length <= 2 ** WINDOW_BITS;
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  if (!isSmall || !request.acceptsEncodings('br')) return response.send(bytes);
-  response.setHeader('Content-Encoding', 'br');
-  return response.send(brotliCompressSync(bytes, BROTLI_OPTIONS));
+  response.setHeader('Vary', 'Accept-Encoding');
+  if (bytes.length < MIN_COMPRESSED_BYTES) {
+    response.send(bytes);
+  } else if (bytes.length <= 2 ** WINDOW_BITS && request.acceptsEncodings('br')) {
+    response.setHeader('Content-Encoding', 'br').send(brotliCompressSync(bytes, BROTLI_OPTIONS));
+  } else {
+    await compressResponse(request, response);
+    response.send(bytes);
+  }
 }

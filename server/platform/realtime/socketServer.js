@@ -22,8 +22,22 @@ function readFrame(data) {
   }
 }
 
-// An app that has fallen this far behind catches up sooner by connecting again.
-const sendText = (socket, text) => (socket.bufferedAmount > MAX_UNSENT_BYTES ? socket.terminate() : socket.send(text));
+const connectionsBySocket = new WeakMap();
+
+/** The frames of one commit then leave in one system call and one TCP segment. */
+function corkUntilNextTick(connection) {
+  if (connection.writableCorked > 0) return;
+  connection.cork();
+  process.nextTick(() => connection.uncork());
+}
+
+function sendText(socket, text) {
+  // An app that has fallen this far behind catches up sooner by connecting again.
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
+  corkUntilNextTick(connectionsBySocket.get(socket));
+  socket.send(text);
+}
+
 const send = (socket, frame) => sendText(socket, JSON.stringify(frame));
 
 /** Terminates a socket that misses a pong. One timer per socket spreads the pings, instead of thousands in one tick. */
@@ -104,7 +118,8 @@ export async function startSocketServer({ frames, sessions, limit }) {
     }
   }
 
-  function acceptSocket(socket) {
+  function acceptSocket(socket, request) {
+    connectionsBySocket.set(socket, request.socket);
     const inOrder = pLimit(1);
     const deadline = setTimeout(() => listeners.tokenOf(socket) || socket.close(CLOSE.tryAgain), SIGN_IN_TIMEOUT_MS);
     socket.on('message', (data) =>
