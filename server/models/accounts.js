@@ -1,5 +1,6 @@
 import { boolean, id, instant, integer, json, key, nullable, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 
 export const Company = defineModel('companies', {
   id: id(),

@@ -1,5 +1,5 @@
 import { key, text, uuid } from '#platform/database/columns.js';
-import { defineModel } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 
 /** An item that the operator has imported. The starter items are not stored: they are read from `catalogue/`. */
 export const CatalogueItem = defineModel(

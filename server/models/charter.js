@@ -1,5 +1,6 @@
 import { day, id, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { Company } from './accounts.js';
 import { bidColumns } from './bidColumns.js';
 import { Vessel } from './fleet.js';

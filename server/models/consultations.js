@@ -1,5 +1,6 @@
 import { id, instant, nullable, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { Company, User } from './accounts.js';
 
 export const Consultation = defineModel('consultations', {

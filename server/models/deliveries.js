@@ -1,5 +1,5 @@
 import { day, id, instant, integer, nullable, scaled, text, uuid } from '#platform/database/columns.js';
-import { defineModel } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 
 export const DeliveryNote = defineModel('delivery_notes', {
   id: id(),

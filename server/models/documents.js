@@ -1,5 +1,6 @@
 import { integer, nullable, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { orderedId } from '#platform/database/ids.js';
 import { User } from './accounts.js';
 

@@ -1,5 +1,6 @@
 import { day, id, instant, integer, nullable, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 
 export const Vessel = defineModel('vessels', {
   id: id(),

@@ -1,5 +1,5 @@
 import { instant, nullable, text, uuid } from '#platform/database/columns.js';
-import { defineModel } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { orderedId } from '#platform/database/ids.js';
 
 export const Notification = defineModel(

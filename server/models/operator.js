@@ -1,5 +1,6 @@
 import { instant, integer, json, key, nullable, scaled, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { orderedId } from '#platform/database/ids.js';
 import { Company, User } from './accounts.js';
 

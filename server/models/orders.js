@@ -1,5 +1,6 @@
 import { day, id, instant, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { Company } from './accounts.js';
 import { PortCall, Vessel } from './fleet.js';
 import { Quote } from './quotes.js';

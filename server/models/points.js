@@ -1,5 +1,5 @@
 import { instant, integer, key, nullable, text, uuid } from '#platform/database/columns.js';
-import { defineModel } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { orderedId } from '#platform/database/ids.js';
 
 export const PointsEntry = defineModel(

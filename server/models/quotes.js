@@ -1,5 +1,6 @@
 import { boolean, day, id, instant, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { Company } from './accounts.js';
 import { Rfq } from './rfqs.js';
 

@@ -1,5 +1,6 @@
 import { id, integer, nullable, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { Company } from './accounts.js';
 
 export const Review = defineModel(

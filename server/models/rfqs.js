@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { literal, Op } from 'sequelize';
 import { boolean, day, id, instant, integer, key, nullable, scaled, text, uuid } from '#platform/database/columns.js';
-import { defineModel, whenDatabaseOpens } from '#platform/database/connection.js';
+import { whenDatabaseOpens } from '#platform/database/connection.js';
+import { defineModel } from '#platform/database/defineModel.js';
 import { Company } from './accounts.js';
 import { PortCall, Vessel } from './fleet.js';
 
@@ -85,3 +87,6 @@ whenDatabaseOpens(() => {
   Rfq.belongsTo(PortCall, { as: 'portCall' });
   RfqSupplier.belongsTo(Company, { as: 'supplier' });
 });
+
+/** The condition of a partial index. With a bound value, SQLite would prepare the statement again on each call. */
+export const HAS_OPEN_LINES = { openLineCount: { [Op.gt]: literal('0') } };

@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { instant, integer, key as keyColumn } from './database/columns.js';
-import { defineModel, isPostgres, selectRows } from './database/connection.js';
+import { isPostgres, selectRows } from './database/connection.js';
+import { defineModel } from './database/defineModel.js';
 import { inTransaction } from './database/transaction.js';
 import { tooFast } from './errors.js';
 import { hashText } from './hashText.js';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { key, text } from './database/columns.js';
-import { defineModel } from './database/connection.js';
+import { defineModel } from './database/defineModel.js';
 import { inTransaction } from './database/transaction.js';
 
 const Secret = defineModel('secrets', { name: key(), value: text() }, { timestamps: false });

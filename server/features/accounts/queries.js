@@ -1,7 +1,8 @@
-import { cast, col, literal, Op, where } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { findOperator } from '#features/operator/queries.js';
 import { pointsBalance } from '#features/points/points.js';
 import { Company, SupplyPort, User } from '#models/accounts.js';
+import { sql } from '#platform/database/sql.js';
 import { OperatorError } from '#platform/OperatorError.js';
 import { findRow, findRows } from '#platform/database/plainRows.js';
 import { settings } from '#platform/settings.js';
@@ -11,7 +12,7 @@ import { presentCompany, presentUser } from './presenter.js';
 export const tradingAs = (role) => ({
   closedAt: null,
   suspendedAt: null,
-  roles: where(cast(col('roles'), 'TEXT'), Op.like, `%${role}%`),
+  [Op.and]: sql`CAST(roles AS TEXT) LIKE ('%' || ${role} || '%')`,
 });
 
 /** A condition on a column of company ids. */

@@ -6,8 +6,8 @@ import { assertAllowed, conflict, notFound } from '#platform/errors.js';
 
 export const WITH_SUPPLIER = [{ association: 'supplier', attributes: ['id', 'name', 'roles', 'suspendedAt'] }];
 
-/** The banner as its state table reads it. */
-export const stateOf = (banner) => ({ ...banner.get(), status: bannerStatus(banner) });
+/** A banner's plain row, as its state table reads it. */
+export const stateOf = (banner) => ({ ...banner, status: bannerStatus(banner) });
 
 export async function findBanner(where, options = { include: WITH_SUPPLIER }) {
   const banner = await Banner.findOne({ where, ...options });
@@ -20,7 +20,7 @@ export const ownBanner = ({ companyId }, id) => ({ id, supplierId: companyId });
 export const lockBanner = (where) => findBanner(where, { lock: ROW_LOCK });
 
 export function assertBannerAllows(banner, side, action, { version = banner.version } = {}) {
-  assertAllowed(bannerLife, action, side, stateOf(banner));
+  assertAllowed(bannerLife, action, side, stateOf(banner.get()));
   if (version !== banner.version) throw conflict('This banner has just been changed. Look at it again first.');
 }
 

@@ -3,7 +3,7 @@ import { addDays, todayIn } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
 import { readTimeline } from '#features/timeline/timeline.js';
 import { Banner, BannerDay } from '#models/banners.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { findBanner, WITH_SUPPLIER } from './policy.js';
 import { presentBanner } from './presenter.js';
 
@@ -34,7 +34,7 @@ async function withCounts(banners, side) {
 }
 
 const listFor = (side, query, options) =>
-  findPage(Banner, query, { include: WITH_SUPPLIER, order: NEWEST_FIRST, ...options }, (rows) =>
+  findRowPage(Banner, query, { include: WITH_SUPPLIER, order: NEWEST_FIRST, ...options }, (rows) =>
     withCounts(rows, side),
   );
 
@@ -44,7 +44,7 @@ export const listOwnBanners = ({ companyId }, query) =>
 export const listBannersForStaff = (query) => listFor('staff', query, STAFF_VIEWS[query.view]?.());
 
 export async function readBanner(side, where) {
-  const [banner] = await withCounts([await findBanner(where)], side);
+  const [banner] = await withCounts([(await findBanner(where)).get()], side);
   const days = { where: { bannerId: banner.id }, attributes: ['day', 'views', 'taps'], order: ['day'], raw: true };
   return { ...banner, daily: await BannerDay.findAll(days), timeline: await readTimeline(banner.id) };
 }

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { CompanyItem } from '#models/catalogue.js';
 import { isPostgres, selectRows } from '#platform/database/connection.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { buildIndex } from './search/buildIndex.js';
 import { findByCode } from './search/codes.js';
 import { groupItems } from './search/groupItems.js';
@@ -24,10 +25,9 @@ async function readVersion(companyId) {
 
 /** The IMPA codes that a company has used with its own descriptions, as items. `codes` narrows them. */
 export async function readOwnItems(companyId, codes) {
-  const rows = await CompanyItem.findAll({
+  const rows = await findRows(CompanyItem, {
     where: { companyId, ...(codes && { code: codes }) },
     order: ['code'],
-    raw: true,
   });
   return rows.map(({ code, name, unit }) => ({
     code,

@@ -2,6 +2,7 @@ import { sectionTitle } from '#domain/catalogueSections.js';
 import { isImpaCode, isStarterCode, normaliseItemCode, splitImpaCode } from '#domain/itemCodes.js';
 import { CatalogueItem } from '#models/catalogue.js';
 import { selectRows } from '#platform/database/connection.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { notFound } from '#platform/errors.js';
 import { listPage, pageWindow } from '#platform/http/paging.js';
 import { currentCatalogue } from './currentCatalogue.js';
@@ -56,7 +57,7 @@ export async function listSections(companyId) {
 }
 
 async function findImportedItems(codes) {
-  const rows = await CatalogueItem.findAll({ where: { code: codes }, raw: true });
+  const rows = await findRows(CatalogueItem, { where: { code: codes } });
   return rows.map((row) => ({ ...row, category: row.code.slice(0, 2) }));
 }
 

@@ -3,7 +3,7 @@ import { readContact } from '#features/bids/contacts.js';
 import { findVessel } from '#features/fleet/policy.js';
 import { readTimeline } from '#features/timeline/timeline.js';
 import { CharterListing, Fixture } from '#models/charter.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { listingParts } from './listingQueries.js';
 import { fixtureParties } from './market.js';
 import { findFixture } from './policy.js';
@@ -34,7 +34,7 @@ export async function listVesselCharters(actor, vesselId, page) {
   const listing = await CharterListing.findOne({ where: { vesselId, status: 'open' }, include: listingParts() });
   const options = { where: { vesselId }, include: parts(), order: NEWEST_FIRST };
   return {
-    ...(await findPage(Fixture, page, options, (fixtures) => fixtures.map((one) => presentFixture(one, actor)))),
+    ...(await findRowPage(Fixture, page, options, (fixtures) => fixtures.map((one) => presentFixture(one, actor)))),
     listing: listing && presentListing(listing, actor),
     actions: vessel.status === 'idle' && !listing ? ['list'] : [],
   };

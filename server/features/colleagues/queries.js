@@ -1,7 +1,7 @@
-import { col, fn } from 'sequelize';
+import { literal } from 'sequelize';
 import { User } from '#models/accounts.js';
 import { Invitation } from '#models/invitations.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { openInvitations } from './policy.js';
 import { invitationLink, presentColleague, presentInvitation } from './presenter.js';
 
@@ -9,15 +9,15 @@ export function listColleagues(actor, page) {
   const options = {
     where: { companyId: actor.companyId },
     include: ['vessel'],
-    order: [fn('lower', col('users.name')), 'id'],
+    order: [literal('lower(users.name)'), 'id'],
   };
-  return findPage(User, page, options, (users) => users.map((user) => presentColleague(user, actor)));
+  return findRowPage(User, page, options, (users) => users.map((user) => presentColleague(user, actor)));
 }
 
 /** Only its maker sees a link, and it ends with their time as an admin: nobody leaves with a way back in. */
 export function listInvitations({ userId, companyId }, page) {
   const options = { where: { companyId, ...openInvitations() }, include: ['company', 'vessel'], order: NEWEST_FIRST };
-  return findPage(Invitation, page, options, (invitations) =>
+  return findRowPage(Invitation, page, options, (invitations) =>
     invitations.map((invitation) => ({
       ...presentInvitation(invitation),
       link: invitation.inviterId === userId ? invitationLink(invitation) : null,

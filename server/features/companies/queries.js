@@ -4,7 +4,7 @@ import { AUTHOR, presentReview } from '#features/reviews/presenter.js';
 import { Company, SupplyPort } from '#models/accounts.js';
 import { Review } from '#models/reviews.js';
 import { notFound } from '#platform/errors.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { deliveryRecord, shipmentRecord } from './trackRecord.js';
 
 async function findCompany(id) {
@@ -39,7 +39,7 @@ export async function readCompanyPage(actor, id) {
 
 export async function listCompanyReviews(actor, id, page) {
   await findCompany(id);
-  return findPage(Review, page, { where: { toCompanyId: id }, include: AUTHOR, order: NEWEST_FIRST }, (reviews) =>
+  return findRowPage(Review, page, { where: { toCompanyId: id }, include: AUTHOR, order: NEWEST_FIRST }, (reviews) =>
     reviews.map((review) => presentReview(review, actor)),
   );
 }

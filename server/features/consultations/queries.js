@@ -1,7 +1,7 @@
 import { BOOKED, CONSULTATION_TOPICS, consultationLife } from '#domain/consultations.js';
 import { findOperator } from '#features/operator/queries.js';
 import { Consultation } from '#models/consultations.js';
-import { findPage, givenFilters } from '#platform/http/paging.js';
+import { findRowPage, givenFilters } from '#platform/http/paging.js';
 import { findFreeSlots, findHosts } from './schedule.js';
 import { findConsultation } from './policy.js';
 
@@ -39,7 +39,7 @@ const present = (booking, side) => ({
 });
 
 const pageOfBookings = (side, query, options) =>
-  findPage(Consultation, query, { include: parts(), ...options }, (rows) => rows.map((row) => present(row, side)));
+  findRowPage(Consultation, query, { include: parts(), ...options }, (rows) => rows.map((row) => present(row, side)));
 
 export const listConsultations = ({ userId }, query) =>
   pageOfBookings('user', query, { where: { userId }, order: LATEST_FIRST });

@@ -24,7 +24,7 @@ export async function lockNote(actor, id, action) {
   const order = await findOrder(actor, await orderIdOfNote(actor, id), { lock: ROW_LOCK });
   const [note] = await findDeliveryNotes({ id });
   const receipts = await findReceipts({ orderId: order.id, deliveryNoteId: id });
-  const isInvoiced = (await Invoice.count({ where: { deliveryNoteId: id } })) > 0;
+  const isInvoiced = (await countRows(Invoice, { where: { deliveryNoteId: id } })) > 0;
   assertAllowed(noteLife, action, orderSide(actor, order), noteStanding(note, { order, receipts, isInvoiced }));
   return { order, note, receipts };
 }

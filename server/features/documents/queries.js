@@ -3,7 +3,7 @@ import { Document } from '#models/documents.js';
 import { notFound } from '#platform/errors.js';
 import { fileStore } from '#platform/files/fileStore.js';
 import { Download } from '#platform/http/Download.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 import { findDocument, parentAccess } from './policy.js';
 import { describeDocument, presentDocument } from './presenter.js';
 
@@ -18,7 +18,7 @@ async function openStored(key) {
 export async function listDocuments(actor, parent, query) {
   const access = await parentAccess(actor, parent);
   const options = { where: parent, include: [{ association: 'uploader', attributes: ['name'] }], order: OLDEST_FIRST };
-  const page = await findPage(Document, query, options, (documents) =>
+  const page = await findRowPage(Document, query, options, (documents) =>
     documents.map((document) => presentDocument(document, actor, access)),
   );
   return { ...page, actions: access.cannotAdd ? [] : ['add'] };

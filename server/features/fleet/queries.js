@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 import { todayIn } from '#domain/days.js';
 import { PortCall } from '#models/fleet.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 import { findVessel } from './policy.js';
 import { presentPortCall } from './presenter.js';
 
@@ -12,7 +12,6 @@ export async function listPortCalls(actor, vesselId, { when, ...page }) {
   const options = {
     where: { vesselId, etd: { [isPast ? Op.lt : Op.gte]: todayIn(actor.timeZone) } },
     order: [['eta', isPast ? 'DESC' : 'ASC'], 'id'],
-    raw: true,
   };
-  return findPage(PortCall, page, options, (calls) => calls.map(presentPortCall));
+  return findRowPage(PortCall, page, options, (calls) => calls.map(presentPortCall));
 }

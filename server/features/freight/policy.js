@@ -1,11 +1,12 @@
 import { Company } from '#models/accounts.js';
 import { FreightQuote, FreightRequest, Shipment } from '#models/freight.js';
+import { countRows } from '#platform/database/plainRows.js';
 import { forbidden, notFound } from '#platform/errors.js';
 import { shipmentParties } from './market.js';
 
 /** A company with the forwarder's role may only ship, and have switched quoting off. */
 export const quotesFreight = async ({ roles, companyId }) =>
-  roles.includes('forwarder') && (await Company.count({ where: { id: companyId, quotesFreight: true } })) > 0;
+  roles.includes('forwarder') && (await countRows(Company, { where: { id: companyId, quotesFreight: true } })) > 0;
 
 export async function assertQuotesFreight(actor) {
   if (!(await quotesFreight(actor))) throw forbidden('Switch on “We quote freight” in your company’s details first.');

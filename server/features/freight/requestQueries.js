@@ -1,4 +1,4 @@
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { lowestBids } from '#domain/bids.js';
 import { daysFromNow, todayIn } from '#domain/days.js';
 import { FREIGHT_SERVICES, STALE_REQUEST_DAYS } from '#domain/freight.js';
@@ -13,6 +13,9 @@ import { assertQuotesFreight, findFreightRequest } from './policy.js';
 import { presentFreightQuote, presentFreightRequest } from './presenter.js';
 
 const SEARCHED = ['destinationName', 'originName', 'cargo', 'reference'];
+
+// The condition of a partial index. With a bound value, SQLite would prepare the statement again on each call.
+const IS_DECIDED = { [Op.ne]: literal("'open'") };
 
 async function presentRequests(actor, requests) {
   const standingOf = await quoteQueries.standings(actor, requests);
@@ -37,7 +40,7 @@ function excludeStaleRequests(timeZone) {
 export function inInbox({ companyId, timeZone }, view) {
   const hasQuoted = view === 'quoted' || view === 'decided';
   const conditions = [
-    { status: view === 'decided' ? { [Op.ne]: 'open' } : 'open' },
+    { status: view === 'decided' ? IS_DECIDED : 'open' },
     !hasQuoted && { shipperId: { [Op.ne]: companyId, ...NOT_SUSPENDED } },
     view === 'new' && excludeStaleRequests(timeZone),
     view && quoteQueries.bidOnBy(companyId, 'freight_requests.id', hasQuoted),

@@ -1,7 +1,7 @@
 import { todayIn } from '#domain/days.js';
 import { isShipmentOverdue, UNDER_WAY } from '#domain/shipments.js';
 import { FreightRequest, Shipment } from '#models/freight.js';
-import { findRows } from '#platform/database/plainRows.js';
+import { countRows, findRows } from '#platform/database/plainRows.js';
 import { describeRequest, quoteQueries, shipmentParties } from './market.js';
 import { quotesFreight } from './policy.js';
 import { inInbox } from './requestQueries.js';
@@ -14,7 +14,7 @@ function getNeedType(actor, shipment) {
 /** For Home and the assistant: an office user's open counts, and what needs them today. */
 export async function summariseFreight(actor) {
   const { open, received, sent, toCompare } = await quoteQueries.summarise(actor);
-  const toQuote = (await quotesFreight(actor)) ? await FreightRequest.count({ where: inInbox(actor, 'new') }) : 0;
+  const toQuote = (await quotesFreight(actor)) ? await countRows(FreightRequest, { where: inInbox(actor, 'new') }) : 0;
   const shipments = await findRows(Shipment, {
     where: { ...shipmentParties.involving(actor.companyId), status: [...UNDER_WAY, 'delivered', 'disputed'] },
     attributes: ['id', 'status', 'shipperId', 'eta', 'expectedOn'],

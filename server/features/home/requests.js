@@ -1,4 +1,4 @@
-import { literal, Op } from 'sequelize';
+import { literal } from 'sequelize';
 import { addDays, todayIn } from '#domain/days.js';
 import { hasExpired } from '#domain/expiry.js';
 import { portName } from '#domain/ports.js';
@@ -6,7 +6,7 @@ import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
 import { countInbox, listInbox } from '#features/quotes/inbox.js';
 import { ownRfqs } from '#features/rfqs/policy.js';
 import { Quote } from '#models/quotes.js';
-import { Rfq } from '#models/rfqs.js';
+import { HAS_OPEN_LINES, Rfq } from '#models/rfqs.js';
 import { countEach } from '#platform/database/counted.js';
 import { findRows } from '#platform/database/plainRows.js';
 import { asOne, MOST_NAMED } from './needs.js';
@@ -28,7 +28,7 @@ const needAbout = (type, { id, reference, title, vessel, port, lineCount, quoteB
 const buildOpenFilter = (actor) => ({
   ...ownRfqs(actor),
   status: ['draft', ...ACTIVE_RFQ_STATUSES],
-  openLineCount: { [Op.gt]: 0 },
+  ...HAS_OPEN_LINES,
 });
 
 /**

@@ -1,5 +1,5 @@
 import { StaffAction } from '#models/operator.js';
-import { findPage, givenFilters } from '#platform/http/paging.js';
+import { findRowPage, givenFilters } from '#platform/http/paging.js';
 import { announceChange } from '#platform/realtime/publish.js';
 
 /**
@@ -24,5 +24,5 @@ export function listStaffActions({ companyId, ...page }) {
     include: ['user', 'company'].map((association) => ({ association, attributes: ['name'] })),
     order: ['at', 'id'].map((column) => [column, 'DESC']),
   };
-  return findPage(StaffAction, page, options, (actions) => actions.map(presentAction));
+  return findRowPage(StaffAction, page, options, (actions) => actions.map(presentAction));
 }

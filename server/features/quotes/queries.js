@@ -1,5 +1,6 @@
 import { findRfq, rfqSide } from '#features/rfqs/policy.js';
 import { Quote } from '#models/quotes.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { slicePage } from '#platform/http/paging.js';
 import { COMPARED_PARTS, compareQuotes } from './compare/compareQuotes.js';
 import { presentWeighed } from './compare/presenter.js';
@@ -8,7 +9,7 @@ import { findQuote } from './policy.js';
 import { presentQuoteLine, presentQuoteSummary } from './presenter.js';
 
 export const findLatestQuote = (rfqId, supplierCompanyId) =>
-  Quote.findOne({ where: { rfqId, supplierCompanyId, isLatest: true } });
+  findRow(Quote, { where: { rfqId, supplierCompanyId, isLatest: true } });
 
 export const presentWithLines = async (quote, rfq, side) => ({
   ...presentQuoteSummary(quote, rfq, side),

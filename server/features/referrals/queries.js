@@ -1,6 +1,6 @@
 import { LIMITS } from '#domain/limits.js';
 import { Referral } from '#models/referrals.js';
-import { findPage, NEWEST_FIRST } from '#platform/http/paging.js';
+import { findRowPage, NEWEST_FIRST } from '#platform/http/paging.js';
 import { settings } from '#platform/settings.js';
 import { referralCodeOf, referralLink } from './codes.js';
 
@@ -15,7 +15,7 @@ export const presentInvitee = ({ id, inviteeEmail, inviteeCompany, status, creat
 export function listInvitees({ userId }, query) {
   const include = [{ association: 'inviteeCompany', attributes: ['name'] }];
   const options = { where: { inviterId: userId }, include, order: NEWEST_FIRST };
-  return findPage(Referral, query, options, (referrals) => referrals.map(presentInvitee));
+  return findRowPage(Referral, query, options, (referrals) => referrals.map(presentInvitee));
 }
 
 export async function readReferral(actor) {

@@ -3,6 +3,7 @@ import { Fixture } from '#models/charter.js';
 import { Shipment } from '#models/freight.js';
 import { Order } from '#models/orders.js';
 import { Review } from '#models/reviews.js';
+import { findRow, findRows } from '#platform/database/plainRows.js';
 import { notFound } from '#platform/errors.js';
 import { AUTHOR } from './presenter.js';
 
@@ -24,10 +25,10 @@ function refusalOf(recordType, record, isReviewed) {
 /** A record's reviews, the caller's `role` in it, the `otherId` of the other company, and any `refusal` of a review now. */
 export async function findStanding({ companyId }, { recordType, recordId }, options) {
   const { model, sides } = REVIEWED[recordType];
-  const record = await model.findByPk(recordId, options);
+  const record = await findRow(model, { where: { id: recordId }, ...options });
   const role = sides.find((side) => record?.[`${side}Id`] === companyId);
   if (!role) throw notFound(recordType);
-  const reviews = await Review.findAll({ where: { recordType, recordId }, include: AUTHOR, order: ['createdAt'] });
+  const reviews = await findRows(Review, { where: { recordType, recordId }, include: AUTHOR, order: ['createdAt'] });
   const isReviewed = reviews.some(({ fromCompanyId }) => fromCompanyId === companyId);
   const otherId = record[`${sides.find((side) => side !== role)}Id`];
   return { record, reviews, role, otherId, refusal: refusalOf(recordType, record, isReviewed) };

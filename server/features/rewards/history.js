@@ -7,7 +7,7 @@ import { PointsEntry } from '#models/points.js';
 import { Review } from '#models/reviews.js';
 import { Redemption } from '#models/rewards.js';
 import { Rfq } from '#models/rfqs.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 
 const ON_A_REQUEST = ['quote_sent', 'order_placed'];
 
@@ -51,5 +51,5 @@ async function withSubjects(entries) {
 
 export async function listPoints({ userId }, query) {
   const options = { where: { userId }, order: ['at', 'id'].map((column) => [column, 'DESC']) };
-  return { ...(await findPage(PointsEntry, query, options, withSubjects)), balance: await pointsBalance(userId) };
+  return { ...(await findRowPage(PointsEntry, query, options, withSubjects)), balance: await pointsBalance(userId) };
 }

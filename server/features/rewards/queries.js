@@ -1,6 +1,6 @@
 import { pointsBalance } from '#features/points/points.js';
 import { Redemption, Reward } from '#models/rewards.js';
-import { findPage, givenFilters } from '#platform/http/paging.js';
+import { findRowPage, givenFilters } from '#platform/http/paging.js';
 import { findRedemption } from './policy.js';
 import { presentRedemption, presentRedemptionToStaff, presentReward } from './presenter.js';
 
@@ -12,18 +12,18 @@ const WHO_REDEEMED = [
 ];
 
 export const listRewards = (query, where) =>
-  findPage(Reward, query, { where, order: [['onOffer', 'DESC'], 'cost', 'name', 'id'] }, (rewards) =>
+  findRowPage(Reward, query, { where, order: [['onOffer', 'DESC'], 'cost', 'name', 'id'] }, (rewards) =>
     rewards.map(presentReward),
   );
 
 export const listOwnRedemptions = ({ userId }, query) =>
-  findPage(Redemption, query, { where: { userId }, order: byTime('DESC') }, (rows) => rows.map(presentRedemption));
+  findRowPage(Redemption, query, { where: { userId }, order: byTime('DESC') }, (rows) => rows.map(presentRedemption));
 
 /** Those that wait come oldest first, and all others newest first. */
 export function listRedemptionsForStaff({ status, ...page }) {
   const order = byTime(status === 'requested' ? 'ASC' : 'DESC');
   const options = { where: givenFilters({ status }), include: WHO_REDEEMED, order };
-  return findPage(Redemption, page, options, (rows) => rows.map(presentRedemptionToStaff));
+  return findRowPage(Redemption, page, options, (rows) => rows.map(presentRedemptionToStaff));
 }
 
 export async function readRedemptionForStaff(id) {

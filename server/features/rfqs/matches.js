@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { foldText } from '#domain/foldText.js';
 import { ItemMatch } from '#models/rfqs.js';
+import { findRows } from '#platform/database/plainRows.js';
 
 // A hash, because a description can be longer than PostgreSQL lets an index entry be.
 const hashOf = (description) => hash('sha256', foldText(description).replace(/,?\s+/g, ' '), 'base64url').slice(0, 22);
@@ -9,7 +10,7 @@ const hashOf = (description) => hash('sha256', foldText(description).replace(/,?
 export async function findMatches(companyId, descriptions) {
   if (descriptions.length === 0) return new Map();
   const hashes = descriptions.map(hashOf);
-  const rows = await ItemMatch.findAll({ where: { companyId, descriptionHash: hashes }, raw: true });
+  const rows = await findRows(ItemMatch, { where: { companyId, descriptionHash: hashes } });
   const codeByHash = new Map(rows.map(({ descriptionHash, itemCode }) => [descriptionHash, itemCode]));
   return new Map(descriptions.map((description, index) => [description, codeByHash.get(hashes[index])]));
 }

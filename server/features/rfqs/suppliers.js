@@ -5,24 +5,22 @@ import { unreadCounts } from '#features/threads/queries.js';
 import { Company } from '#models/accounts.js';
 import { Quote } from '#models/quotes.js';
 import { RfqSupplier } from '#models/rfqs.js';
-import { sequelize } from '#platform/database/connection.js';
 import { findRows } from '#platform/database/plainRows.js';
+import { sql } from '#platform/database/sql.js';
 import { containsWords } from '#platform/database/textSearch.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 
 const otherSuppliers = (buyerId) => ({ ...tradingAs('supplier'), id: { [Op.ne]: buyerId } });
 
 const serves = (port) =>
-  literal(
-    `EXISTS (SELECT 1 FROM supply_ports p WHERE p."companyId" = companies.id AND p.port = ${sequelize.escape(port ?? '')})`,
-  );
+  sql`EXISTS (SELECT 1 FROM supply_ports p WHERE p."companyId" = companies.id AND p.port = ${port ?? ''})`;
 
 // Three imagined reviews of four stars, so that one of five does not outrank a hundred of 4.8.
 const STEADY_RATING = literal('("ratingStars" + 12.0) / ("ratingCount" + 3)');
 
 export async function findSupplierIdsAtPort(buyerId, port) {
   const where = [otherSuppliers(buyerId), serves(port)];
-  return (await Company.findAll({ attributes: ['id'], where, raw: true })).map(({ id }) => id);
+  return (await findRows(Company, { attributes: ['id'], where })).map(({ id }) => id);
 }
 
 /** Whom a buyer can invite: those who serve the port first, then the best rated. */
@@ -33,7 +31,11 @@ export async function listSuppliers({ companyId }, { q, port, ...page }) {
     order: [[serves(port), 'DESC'], [STEADY_RATING, 'DESC'], 'name', 'id'],
   };
   const present = (company) => ({ ...presentParty(company), servesPort: atPort.has(company.id) });
-  return { ...(await findPage(Company, page, options, (rows) => rows.map(present))), port, atPortCount: atPort.size };
+  return {
+    ...(await findRowPage(Company, page, options, (rows) => rows.map(present))),
+    port,
+    atPortCount: atPort.size,
+  };
 }
 
 export const findSupplierIds = async (where) =>

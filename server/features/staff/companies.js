@@ -1,4 +1,4 @@
-import { col, fn, Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { presentParty } from '#features/accounts/presenter.js';
 import { fixtureParties } from '#features/charter/market.js';
 import { shipmentParties } from '#features/freight/market.js';
@@ -10,7 +10,7 @@ import { Shipment } from '#models/freight.js';
 import { Order } from '#models/orders.js';
 import { containsWords } from '#platform/database/textSearch.js';
 import { notFound } from '#platform/errors.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 
 const IS_SET = { [Op.ne]: null };
 const STANDINGS = {
@@ -37,8 +37,8 @@ async function matching(text) {
 }
 
 export async function lookUpCompanies({ q, status, ...page }) {
-  const options = { where: { ...(await matching(q)), ...STANDINGS[status] }, order: [fn('lower', col('name')), 'id'] };
-  return findPage(Company, page, options, (companies) => companies.map(presentCompany));
+  const options = { where: { ...(await matching(q)), ...STANDINGS[status] }, order: [literal('lower(name)'), 'id'] };
+  return findRowPage(Company, page, options, (companies) => companies.map(presentCompany));
 }
 
 /** Who a company is and how much it trades, but never with whom or at what price. */

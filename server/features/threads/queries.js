@@ -2,7 +2,7 @@ import { documentsOf } from '#features/documents/queries.js';
 import { Company } from '#models/accounts.js';
 import { Message } from '#models/threads.js';
 import { selectRows } from '#platform/database/connection.js';
-import { findPage } from '#platform/http/paging.js';
+import { findRowPage } from '#platform/http/paging.js';
 import { kindOf } from './kinds.js';
 import { findThread } from './policy.js';
 import { presentMessage, WITH_NAMES } from './presenter.js';
@@ -47,7 +47,7 @@ export async function listMessages(actor, threadId, query) {
   const { takesFiles, closedReason, countsUnread } = kindOf(thread);
   const options = { where: { threadId }, include: WITH_NAMES, order: [['position', 'DESC']] };
   return {
-    ...(await findPage(Message, query, options, presentMessages)),
+    ...(await findRowPage(Message, query, options, presentMessages)),
     thread: {
       id,
       kind,

@@ -3,7 +3,7 @@ import { UNRESOLVED } from '#domain/tickets.js';
 import { unreadCounts } from '#features/threads/queries.js';
 import { Ticket } from '#models/tickets.js';
 import { containsWords } from '#platform/database/textSearch.js';
-import { findPage, givenFilters } from '#platform/http/paging.js';
+import { findRowPage, givenFilters } from '#platform/http/paging.js';
 import { LINKED_RECORDS } from './linkedRecords.js';
 import { findAnyTicket, findTicket, involving, visibleTickets } from './policy.js';
 import { presentTicket, ticketParts } from './presenter.js';
@@ -16,7 +16,7 @@ const filtersOf = ({ status, kind, linkedId }) =>
   givenFilters({ kind, linkedId, status: status === 'unresolved' ? UNRESOLVED : status });
 
 const pageOfTickets = (actor, side, query, options) =>
-  findPage(Ticket, query, { include: ticketParts(), ...options }, async (tickets) => {
+  findRowPage(Ticket, query, { include: ticketParts(), ...options }, async (tickets) => {
     const unread = await unreadCounts(
       actor,
       tickets.map(({ id }) => id),

@@ -1,6 +1,7 @@
 import { v7 as createOrderedId } from 'uuid';
 import { TimelineEntry } from '#models/timeline.js';
-import { findRows, insertRows } from '#platform/database/plainRows.js';
+import { findRows } from '#platform/database/plainRows.js';
+import { insertRows } from '#platform/database/rowWrites.js';
 
 /** Notes a step on a record's timeline. All who see the record see `details`, crew too, so they hold no price. */
 export const addToTimeline = (recordId, actor, action, details = {}) =>

@@ -3,7 +3,7 @@ import { channel } from 'node:diagnostics_channel';
 import fs from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
-import { Model, QueryTypes, Sequelize } from 'sequelize';
+import { QueryTypes, Sequelize } from 'sequelize';
 import { settings } from '../settings.js';
 import { toNamedParameters } from './sqliteValues.js';
 import { withTableInfoCache } from './tableInfoCache.js';
@@ -35,12 +35,6 @@ let sqliteFile;
 /** Runs a model's set-up, such as its associations, once the settings have named the database. */
 export const whenDatabaseOpens = (setUp) => void (sequelize ? setUp() : waiting.push(setUp));
 
-export function defineModel(tableName, columns, options) {
-  const model = class extends Model {};
-  whenDatabaseOpens(() => model.init(columns, { sequelize, modelName: tableName, ...options }));
-  return model;
-}
-
 export const isPostgres = () => /^postgres/.test(settings.databaseUrl);
 
 export const getSqlitePath = () => path.join(settings.dataDir, 'hawser.sqlite');
@@ -57,12 +51,13 @@ async function openPostgres() {
 }
 
 async function openSqlite() {
-  const [{ openSqliteFile }, { sqliteModule }] = await Promise.all([
+  const [{ openSqliteFile }, { createSqliteModule }] = await Promise.all([
     import('./sqliteFile.js'),
     import('./sqliteModule.js'),
   ]);
   sqliteFile = openSqliteFile(settings.databaseUrl ? ':memory:' : getSqlitePath());
-  const dialectModule = withTableInfoCache(sqliteModule(sqliteFile));
+  const runOnConnection = (sql, execute) => sqliteFile.runOnConnection(getSqliteTransaction(), sql, execute);
+  const dialectModule = withTableInfoCache(createSqliteModule(runOnConnection));
   return new Sequelize({ ...OPTIONS, dialect: 'sqlite', storage: 'hawser', dialectModule });
 }
 
@@ -79,18 +74,30 @@ export async function closeDatabase() {
   await sqliteFile?.close();
 }
 
-/** Holds `{transaction, sqliteTransaction, effects}` inside `inTransaction`. */
+/** Inside `inTransaction`, holds `effects` and either Sequelize's `transaction` or `sqliteTransaction`. */
 export const transactionContext = new AsyncLocalStorage();
 
-export const getLatestSqliteTransaction = () => sqliteFile?.getLatestTransaction();
+const getSqliteTransaction = () => transactionContext.getStore()?.sqliteTransaction;
+
+/** Runs `work` in a new transaction, which `context` holds until `work` settles. */
+export function runInNewTransaction(context, work) {
+  if (isPostgres()) return transactionContext.run(context, () => sequelize.transaction(() => work()));
+  return sqliteFile.runTransaction(async (sqliteTransaction) => {
+    context.sqliteTransaction = sqliteTransaction;
+    try {
+      return await transactionContext.run(context, work);
+    } finally {
+      context.sqliteTransaction = null;
+    }
+  });
+}
 
 /** Publishes `{sql}` for each statement of `runOnSqlite`, which Sequelize's logging does not see. */
 export const sqliteStatementChannel = channel('hawser:sqlite:statement');
 
 /** Calls `execute(statement)` with the prepared statement of `sql`, in the caller's transaction if it has one. */
 export function runOnSqlite(sql, execute) {
-  const context = transactionContext.getStore();
-  return sqliteFile.runStatement(context?.transaction && context.sqliteTransaction, sql, (statement) => {
+  return sqliteFile.runStatement(getSqliteTransaction(), sql, (statement) => {
     const result = execute(statement);
     if (sqliteStatementChannel.hasSubscribers) sqliteStatementChannel.publish({ sql: statement.expandedSQL });
     return result;

@@ -1,14 +1,13 @@
 // A model's own finders clone their options, generate SQL and build instances, at many times the cost of the query.
 import { literal } from 'sequelize';
-import { isPostgres, runOnSqlite, selectRows, sequelize } from './connection.js';
+import { isPostgres, runOnSqlite, selectRows } from './connection.js';
 import { buildSelect } from './selectStatement.js';
-import { quoteName } from './sql.js';
 import { toSqliteValue } from './sqliteValues.js';
 
 export const COUNT_ATTRIBUTE = [literal('COUNT(*)'), 'count'];
 
-async function selectArrays(sql, values) {
-  if (isPostgres()) return (await selectRows(sql)).map(Object.values);
+function selectArrays(sql, values) {
+  if (isPostgres()) return selectRows(sql).then((rows) => rows.map(Object.values));
   return runOnSqlite(sql, (statement) => {
     statement.setReturnArrays(true);
     return statement.all(...values.map(toSqliteValue));
@@ -38,24 +37,4 @@ export async function findInstance(model, options) {
   if (options.include) throw new TypeError('findInstance does not support `include`.');
   const row = await findRow(model, options);
   return row && model.build(row, { raw: true, isNewRecord: false });
-}
-
-/** `bulkCreate` without defaults: each row gives every column. */
-export async function insertRows(model, rows, { ignoreDuplicates = false } = {}) {
-  if (rows.length === 0) return;
-  const attributes = model.getAttributes();
-  if (isPostgres()) {
-    await sequelize.getQueryInterface().bulkInsert(model.tableName, rows, { ignoreDuplicates }, attributes);
-    return;
-  }
-  const names = [...new Set(rows.flatMap(Object.keys))];
-  const sql = `INSERT INTO ${quoteName(model.tableName)} (${names.map(quoteName).join()})
-    VALUES (${names.map(() => '?').join()}) ${ignoreDuplicates ? 'ON CONFLICT DO NOTHING' : ''}`;
-  function serializeCell(name, value) {
-    if (value == null) return null;
-    return attributes[name]?.type.key === 'JSON' ? JSON.stringify(value) : toSqliteValue(value);
-  }
-  await runOnSqlite(sql, (statement) => {
-    for (const row of rows) statement.run(...names.map((name) => serializeCell(name, row[name])));
-  });
 }

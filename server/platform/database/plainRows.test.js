@@ -1,10 +1,13 @@
+import { EventEmitter, once } from 'node:events';
 import { literal, Op, UniqueConstraintError } from 'sequelize';
 import { beforeAll, expect, it } from 'vitest';
 import { createScratchStore } from '#test/scratchStore.js';
 import { loadSettings } from '../settings.js';
 import { boolean, instant, json, key, nullable, scaled, text } from './columns.js';
-import { closeDatabase, defineModel, openDatabase } from './connection.js';
-import { countRows, findRow, findRows, insertRows } from './plainRows.js';
+import { closeDatabase, openDatabase } from './connection.js';
+import { defineModel } from './defineModel.js';
+import { countRows, findRow, findRows } from './plainRows.js';
+import { deleteRows, insertRows } from './rowWrites.js';
 import { sql } from './sql.js';
 import { inTransaction } from './transaction.js';
 
@@ -14,6 +17,7 @@ const Sample = defineModel(
   { id: key(), name: text(), amount: scaled(), tags: json(), at: instant(), parentId: nullable(text()) },
   { timestamps: false },
 );
+const Entry = defineModel('sample_entries', { id: key(), name: text('unnamed'), amount: scaled(0), tags: json([]) });
 
 const SQL_LIKE_NAME = `it's $name, $$ and ?1`;
 const SAMPLES = Array.from({ length: 12 }, (_, index) => ({
@@ -33,6 +37,7 @@ beforeAll(async () => {
   await inTransaction(async () => {
     await Parent.sync();
     await Sample.sync();
+    await Entry.sync();
     await Parent.bulkCreate([{ id: 'active', isActive: true }, { id: 'inactive' }]);
     await insertRows(Sample, SAMPLES);
   });
@@ -86,4 +91,50 @@ it('rejects a duplicate key with UniqueConstraintError and rolls back the earlie
   const insertion = inTransaction(() => insertRows(Sample, [{ ...SAMPLES[0], id: 'new' }, SAMPLES[0]]));
   await expect(insertion).rejects.toThrow(UniqueConstraintError);
   expect(await findRow(Sample, { where: { id: 'new' } })).toBeNull();
+});
+
+const createEntry = (values) => inTransaction(() => Entry.create(values));
+const readEntry = (id) => findRow(Entry, { where: { id } });
+
+it('stores the defaults and timestamps of a created instance', async () => {
+  const { createdAt } = await createEntry({ id: 'created' });
+  const expected = { id: 'created', name: 'unnamed', amount: 0n, tags: [], createdAt, updatedAt: createdAt };
+  expect(await readEntry('created')).toEqual(expected);
+});
+
+it('stores the values and types of an updated instance', async () => {
+  const entry = await createEntry({ id: 'updated' });
+  const changes = { name: SQL_LIKE_NAME, amount: 2n ** 40n, tags: [SQL_LIKE_NAME, { path: 'a\\b' }] };
+  await inTransaction(() => entry.update(changes));
+  expect(await readEntry('updated')).toMatchObject({ ...changes, updatedAt: entry.updatedAt });
+});
+
+it('writes only the columns that changed since the last save', async () => {
+  const entry = await createEntry({ id: 'stale', name: 'first' });
+  await inTransaction(() => Entry.update({ name: 'second' }, { where: { id: 'stale' } }));
+  await inTransaction(() => entry.set({ amount: 1n }).save());
+  expect(await readEntry('stale')).toMatchObject({ name: 'second', amount: 1n });
+});
+
+it('deletes only the rows that match', async () => {
+  const ids = ['deleted', 'retained'];
+  for (const id of ids) await createEntry({ id });
+  await inTransaction(() => deleteRows(Entry, { id: 'deleted' }));
+  expect(await findRows(Entry, { where: { id: ids }, attributes: ['id'] })).toEqual([{ id: 'retained' }]);
+});
+
+it('hides an uncommitted row from a query outside the transaction', async () => {
+  const events = new EventEmitter();
+  const inserted = once(events, 'inserted');
+  const queried = once(events, 'queried');
+  const transaction = inTransaction(async () => {
+    await Entry.create({ id: 'uncommitted' });
+    events.emit('inserted');
+    await queried;
+  });
+  await inserted;
+  const row = await readEntry('uncommitted');
+  events.emit('queried');
+  await transaction;
+  expect(row).toBeNull();
 });

@@ -1,54 +1,14 @@
-// Sequelize 6 writes a SELECT's values into its text, so SQLite would parse and plan every query again.
 import { isPostgres } from './connection.js';
-import { escapeValue, isLiteral, quoteName, renderValue } from './sql.js';
-import { renderWhere } from './whereClause.js';
+import { isLiteral, quoteName, renderValue } from './sql.js';
+import { createBinder, getColumnSql, getTable, renderCondition } from './statementParts.js';
 
-// A longer list is bound as one JSON array, so that its length does not change the statement.
-const MAX_LIST_PLACEHOLDERS = 8;
+const SELECT_OPTIONS = ['where', 'attributes', 'include', 'group', 'order', 'limit', 'offset', 'lock'];
+const JOIN_OPTIONS = ['association', 'attributes', 'where', 'required'];
 
-const PARSERS = {
-  BIGINT: BigInt,
-  BOOLEAN: Boolean,
-  DATE: (value) => new Date(value),
-  JSON: (value) => (isPostgres() ? value : JSON.parse(value)),
-};
+const selectionsByTable = new Map();
+const joinsByKey = new Map();
 
-const tablesByKey = new Map();
-
-/** Returns `{from, columns}` for `model` under `alias`. `columns` maps each name to `{name, sql, selectSql, parse}`. */
-function getTable(model, alias) {
-  const key = `${model.tableName} ${alias}`;
-  if (!tablesByKey.has(key)) {
-    const columns = Object.entries(model.getAttributes()).map(([name, { type }]) => {
-      const sql = quoteName(`${alias}.${name}`);
-      const selectSql = alias === model.tableName ? sql : `${sql} AS "${alias}.${name}"`;
-      return [name, { name, sql, selectSql, parse: PARSERS[type.key] }];
-    });
-    tablesByKey.set(key, { from: `${quoteName(model.tableName)} AS ${quoteName(alias)}`, columns: new Map(columns) });
-  }
-  return tablesByKey.get(key);
-}
-
-/** `name` is a column of `table`, an `association.column` or the alias of an attribute. */
-const getColumnSql = (table, name) => table.columns.get(name)?.sql ?? quoteName(name);
-
-// PostgreSQL plans an unnamed statement each time, so it gains nothing from parameters.
-function createBinder() {
-  if (isPostgres()) return { bindValue: escapeValue, bindList: (list) => list.map(escapeValue).join() };
-  const values = [];
-  function bindValue(value) {
-    values.push(value);
-    return `?${values.length}`;
-  }
-  const bindList = (list) =>
-    list.length > MAX_LIST_PLACEHOLDERS
-      ? `SELECT value FROM json_each(${bindValue(list)})`
-      : list.map(bindValue).join();
-  return { values, bindValue, bindList };
-}
-
-const renderCondition = (table, where, { bindValue, bindList }) =>
-  renderWhere(where ?? {}, { bindValue, bindList, getColumnSql: (name) => getColumnSql(table, name) }) || 'TRUE';
+const createSelection = (columns) => ({ columns, selectSql: columns.map(({ selectSql }) => selectSql).join() });
 
 function selectColumns(table, attributes, { bindValue }) {
   if (!Array.isArray(attributes)) {
@@ -65,32 +25,42 @@ function selectColumns(table, attributes, { bindValue }) {
   });
 }
 
-function buildJoin(model, include, binder) {
-  const {
-    association: name,
-    attributes,
-    where,
-    required = Boolean(where),
-    ...unsupported
-  } = typeof include === 'string' ? { association: include } : include;
-  assertNoOptions(unsupported);
-  const { associationType, target, targetKey, foreignKey } = model.associations[name];
-  if (associationType !== 'BelongsTo') throw new TypeError(`Association ${name} must be a belongsTo.`);
-
-  const table = getTable(target, name);
-  // The key comes first: it is null when an outer join found no row.
-  const names = attributes?.length === 0 ? [] : [...new Set([targetKey, ...(attributes ?? table.columns.keys())])];
-  const keysMatch = `${getColumnSql(table, targetKey)} = ${quoteName(`${model.tableName}.${foreignKey}`)}`;
-  return {
-    name,
-    columns: selectColumns(table, names, binder),
-    sql: `${required ? 'JOIN' : 'LEFT JOIN'} ${table.from} ON ${keysMatch} AND ${renderCondition(table, where, binder)}`,
-  };
+function getSelection(table, attributes, binder) {
+  if (attributes) return createSelection(selectColumns(table, attributes, binder));
+  if (!selectionsByTable.has(table)) selectionsByTable.set(table, createSelection([...table.columns.values()]));
+  return selectionsByTable.get(table);
 }
 
-function assertNoOptions(unsupported) {
-  const [name] = Object.keys(unsupported);
-  if (name) throw new TypeError(`Unsupported query option \`${name}\`.`);
+/** Returns the parts of a join that no value affects. `attributes` are column names. */
+function getJoin(model, name, attributes) {
+  const key = `${model.tableName} ${name} ${attributes}`;
+  if (!joinsByKey.has(key)) {
+    const { associationType, target, targetKey, foreignKey } = model.associations[name];
+    if (associationType !== 'BelongsTo') throw new TypeError(`Association ${name} must be a belongsTo.`);
+    if (attributes?.some(Array.isArray)) throw new TypeError(`The attributes of ${name} must be column names.`);
+
+    const table = getTable(target, name);
+    // The key comes first: it is null when an outer join found no row.
+    const names = attributes?.length === 0 ? [] : [...new Set([targetKey, ...(attributes ?? table.columns.keys())])];
+    const keysMatch = `${getColumnSql(table, targetKey)} = ${quoteName(`${model.tableName}.${foreignKey}`)}`;
+    joinsByKey.set(key, { table, keysMatch, ...createSelection(selectColumns(table, names, {})) });
+  }
+  return joinsByKey.get(key);
+}
+
+function buildJoin(model, include, binder) {
+  const options = typeof include === 'string' ? { association: include } : include;
+  assertSupportedOptions(options, JOIN_OPTIONS);
+  const { association: name, attributes, where, required = Boolean(where) } = options;
+  const { table, keysMatch, columns, selectSql } = getJoin(model, name, attributes);
+  const condition = where ? `${keysMatch} AND ${renderCondition(table, where, binder)}` : keysMatch;
+  return { name, columns, selectSql, sql: `${required ? 'JOIN' : 'LEFT JOIN'} ${table.from} ON ${condition}` };
+}
+
+function assertSupportedOptions(options, supportedNames) {
+  for (const name of Object.keys(options)) {
+    if (!supportedNames.includes(name)) throw new TypeError(`Unsupported query option \`${name}\`.`);
+  }
 }
 
 /** Renders the terms of `order` or `group`: each a name or a literal, alone or as `[term, direction]`. */
@@ -126,30 +96,24 @@ function parseRow(columns, joins, cells) {
 }
 
 /** Returns `{sql, values, parseRow(cells)}` for the options of `findRows`. */
-export function buildSelect(
-  model,
-  { attributes, include = [], where, group, order, limit, offset, lock, ...unsupported },
-) {
-  assertNoOptions(unsupported);
+export function buildSelect(model, options) {
+  assertSupportedOptions(options, SELECT_OPTIONS);
+  const { attributes, include, where, group, order, limit, offset, lock } = options;
   const table = getTable(model, model.tableName);
   const binder = createBinder();
-  const columns = selectColumns(table, attributes, binder);
-  const joins = [].concat(include).map((each) => buildJoin(model, each, binder));
-  const selectList = columns.concat(...joins.map((join) => join.columns)).map(({ selectSql }) => selectSql);
-  const clauses = [
-    `SELECT ${selectList.join()} FROM ${table.from}`,
-    ...joins.map(({ sql }) => sql),
-    `WHERE ${renderCondition(table, where, binder)}`,
-    group && `GROUP BY ${renderTerms(table, [].concat(group), binder)}`,
-    order && `ORDER BY ${renderTerms(table, order, binder)}`,
-    // SQLite prepares a statement again whenever a LIMIT parameter is bound.
-    limit !== undefined && `LIMIT ${Number(limit)}`,
-    offset > 0 && `OFFSET ${binder.bindValue(offset)}`,
-    lock && isPostgres() && `FOR ${lock}`,
-  ];
-  return {
-    sql: clauses.filter(Boolean).join(' '),
-    values: binder.values,
-    parseRow: (cells) => parseRow(columns, joins, cells),
-  };
+  const { columns, selectSql } = getSelection(table, attributes, binder);
+  const joins = include ? [].concat(include).map((join) => buildJoin(model, join, binder)) : [];
+
+  let sql = `SELECT ${selectSql}`;
+  for (const join of joins) if (join.selectSql) sql += `,${join.selectSql}`;
+  sql += ` FROM ${table.from}`;
+  for (const join of joins) sql += ` ${join.sql}`;
+  sql += ` WHERE ${renderCondition(table, where, binder)}`;
+  if (group) sql += ` GROUP BY ${renderTerms(table, [].concat(group), binder)}`;
+  if (order) sql += ` ORDER BY ${renderTerms(table, order, binder)}`;
+  // SQLite prepares a statement again whenever a LIMIT parameter is bound.
+  if (limit !== undefined) sql += ` LIMIT ${Number(limit)}`;
+  if (offset > 0) sql += ` OFFSET ${binder.bindValue(offset)}`;
+  if (lock && isPostgres()) sql += ` FOR ${lock}`;
+  return { sql, values: binder.values, parseRow: (cells) => parseRow(columns, joins, cells) };
 }

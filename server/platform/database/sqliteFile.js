@@ -8,8 +8,10 @@ import { DatabaseError, UniqueConstraintError } from 'sequelize';
 const SQLITE_BUSY = 5;
 const BUSY_PAUSE_MS = 20;
 const BUSY_TRIES = 3000;
-const READER_CACHE_KIB = 16 * 1024;
 const KEPT_STATEMENTS = 500;
+// 16 MB. The default page cache of 2 MB cannot hold the indexes that the count of a 10,000-row list reads.
+const CACHE_SIZE_PRAGMA = 'cache_size = -16384';
+const QUERY_PATTERN = /^\s*(SELECT|WITH)\b/;
 
 const SQLITE_ERRORS = [
   { resultCode: 5, code: 'SQLITE_BUSY', message: 'database is locked' },
@@ -40,6 +42,14 @@ function toSequelizeError(error) {
     : new DatabaseError(parent);
 }
 
+function withSequelizeErrors(work) {
+  try {
+    return work();
+  } catch (error) {
+    throw toSequelizeError(error);
+  }
+}
+
 function openConnection(file, pragmas) {
   try {
     const database = new DatabaseSync(file, { timeout: 5000 });
@@ -62,46 +72,39 @@ async function beginWhenFree(database) {
     try {
       return database.exec('BEGIN IMMEDIATE');
     } catch (error) {
-      if (getResultCode(error) !== SQLITE_BUSY || tries === BUSY_TRIES) throw error;
+      if (getResultCode(error) !== SQLITE_BUSY || tries === BUSY_TRIES) throw toSequelizeError(error);
       await sleep(BUSY_PAUSE_MS);
     }
   }
 }
 
-/** The transaction that has begun on `connection`. `release` frees the writer's lock. */
-function createTransaction(connection, release) {
+/** Runs `work(transaction)` between BEGIN and COMMIT. `transaction.run(execute)` calls `execute(connection)`. */
+async function runTransaction(connection, work) {
   const { database } = connection;
   let hasEnded = false;
   let rollbackCause = null;
 
   // On a full disk SQLite rolls back by itself, after which each further statement would commit alone.
-  function run(work) {
+  function run(execute) {
     if (hasEnded) throw new Error('The transaction has already ended.');
     if (rollbackCause) throw rollbackCause;
     try {
-      return work(connection);
+      return execute(connection);
     } catch (error) {
       if (!database.isTransaction) rollbackCause = error;
       throw error;
     }
   }
 
-  function end() {
-    if (hasEnded) return;
+  await beginWhenFree(database);
+  try {
+    const result = await work({ run });
+    run(() => withSequelizeErrors(() => database.exec('COMMIT')));
+    return result;
+  } finally {
     hasEnded = true;
-    release();
     if (database.isTransaction) database.exec('ROLLBACK');
   }
-
-  function commit() {
-    try {
-      run(() => database.exec('COMMIT'));
-    } finally {
-      end();
-    }
-  }
-
-  return { run, commit, end };
 }
 
 /** One writer behind a first-come lock, and a reader that sees only what is committed. */
@@ -116,43 +119,29 @@ export function openSqliteFile(file) {
     'foreign_keys = ON',
     'secure_delete = FAST',
     'busy_timeout = 0',
+    CACHE_SIZE_PRAGMA,
   ]);
-  // The default page cache of 2 MB cannot hold the indexes that the count of a 10,000-row list reads.
-  const reader = inMemory ? writer : connect(file, ['query_only = ON', `cache_size = -${READER_CACHE_KIB}`]);
-  const inTurn = pLimit(1);
+  const reader = inMemory ? writer : connect(file, ['query_only = ON', CACHE_SIZE_PRAGMA]);
+  const withWriteLock = pLimit(1);
 
-  let latestTransaction;
-
-  // In memory there is one connection, so a read waits until no write is half done.
-  const read = inMemory ? (work) => inTurn(work, reader) : (work) => work(reader);
+  /** Calls `execute(connection)` in `transaction` or, with none, on a connection that sees only committed rows. */
+  async function runOnConnection(transaction, sql, execute) {
+    if (transaction) return transaction.run(execute);
+    // In memory there is one connection, so a read waits until no write is half done.
+    if (inMemory) return withWriteLock(execute, reader);
+    // A commit empties the page cache of every other connection, so a query uses the writer whenever it is idle.
+    return execute(QUERY_PATTERN.test(sql) && withWriteLock.activeCount === 0 ? writer : reader);
+  }
 
   return {
-    read,
+    runOnConnection,
 
-    async begin() {
-      const release = await new Promise((granted) => void inTurn(() => new Promise(granted)));
-      const transaction = createTransaction(writer, release);
-      await beginWhenFree(writer.database).catch((error) => {
-        transaction.end();
-        throw error;
-      });
-      latestTransaction = transaction;
-      return transaction;
-    },
+    runTransaction: (work) => withWriteLock(runTransaction, writer, work),
 
-    /** For the caller that holds the writer's lock, this is its own transaction. */
-    getLatestTransaction: () => latestTransaction,
+    /** Calls `execute(statement)` with the cached statement of `sql`. */
+    runStatement: (transaction, sql, execute) =>
+      runOnConnection(transaction, sql, ({ prepareOnce }) => withSequelizeErrors(() => execute(prepareOnce(sql)))),
 
-    /** Calls `execute(statement)` with the cached statement of `sql`, in `transaction` or else on the reader. */
-    async runStatement(transaction, sql, execute) {
-      const work = (connection) => execute(connection.prepareOnce(sql));
-      try {
-        return transaction ? transaction.run(work) : await read(work);
-      } catch (error) {
-        throw toSequelizeError(error);
-      }
-    },
-
-    close: () => inTurn(() => new Set([reader, writer]).forEach(({ database }) => database.close())),
+    close: () => withWriteLock(() => new Set([reader, writer]).forEach(({ database }) => database.close())),
   };
 }

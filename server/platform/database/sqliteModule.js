@@ -13,11 +13,9 @@ function execute(connection, sql, parameters, wantsRows) {
   return { rows: [], changes, lastID: lastInsertRowid };
 }
 
-export function sqliteModule(file) {
-  // Sequelize makes one of these for reading, and a new one for each transaction.
+/** `runOnConnection(sql, execute)` calls `execute(connection)` on the connection that the caller's context selects. */
+export function createSqliteModule(runOnConnection) {
   class Database {
-    #transaction = null;
-
     constructor(_storage, _mode, opened) {
       queueMicrotask(opened);
     }
@@ -43,17 +41,12 @@ export function sqliteModule(file) {
     #answer(outcome, done) {
       outcome.then(
         (result) => done.call(result, null, result.rows),
-        (error) => done.call({}, nameErrorCode(error)),
+        (error) => done.call({}, nameErrorCode(error.parent ?? error)),
       );
     }
 
-    async #execute(sql, parameters, wantsRows) {
-      const work = (connection) => execute(connection, sql, parameters, wantsRows);
-      if (sql.startsWith('BEGIN')) this.#transaction = await file.begin();
-      else if (sql === 'ROLLBACK;') this.#transaction?.end();
-      else if (sql === 'COMMIT;') this.#transaction.commit();
-      else return this.#transaction ? this.#transaction.run(work) : file.read(work);
-      return { rows: [] };
+    #execute(sql, parameters, wantsRows) {
+      return runOnConnection(sql, (connection) => execute(connection, sql, parameters, wantsRows));
     }
   }
 

@@ -5,23 +5,19 @@ const SCHEMA_CHANGE = /^(CREATE|ALTER|DROP)\s/i;
 export function withTableInfoCache({ Database }) {
   const rowsBySql = new Map();
 
+  function invalidateCache(sql) {
+    if (SCHEMA_CHANGE.test(sql)) rowsBySql.clear();
+  }
+
   class CachingDatabase extends Database {
-    #hasChangedSchema = false;
-
-    // An instance is one transaction. After a schema change each of its statements clears the cache, COMMIT included.
-    #invalidateCache(sql) {
-      this.#hasChangedSchema ||= SCHEMA_CHANGE.test(sql);
-      if (this.#hasChangedSchema) rowsBySql.clear();
-    }
-
     run(sql, ...rest) {
-      this.#invalidateCache(sql);
+      invalidateCache(sql);
       super.run(sql, ...rest);
     }
 
     all(sql, ...rest) {
-      this.#invalidateCache(sql);
-      if (this.#hasChangedSchema || !sql.startsWith(COLUMN_TYPES_QUERY)) return super.all(sql, ...rest);
+      invalidateCache(sql);
+      if (!sql.startsWith(COLUMN_TYPES_QUERY)) return super.all(sql, ...rest);
 
       const callback = rest.at(-1);
       if (rowsBySql.has(sql)) return callback(null, rowsBySql.get(sql));

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { useServer } from '#test/useServer.js';
 import { json, key } from './columns.js';
-import { defineModel, sequelize } from './connection.js';
+import { sequelize } from './connection.js';
+import { defineModel } from './defineModel.js';
 import { inTransaction } from './transaction.js';
 
 useServer({ DATABASE_URL: '' });

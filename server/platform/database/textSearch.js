@@ -2,7 +2,7 @@ import { literal, Op } from 'sequelize';
 import { isPostgres } from './connection.js';
 import { quoteName, sql } from './sql.js';
 
-// SQLite's lower() knows only ASCII, so the usual casings of other letters are asked for one by one.
+// SQLite's LIKE folds only ASCII, so the usual casings of other letters are asked for one by one.
 const casings = (word) =>
   /^\p{ASCII}+$/u.test(word)
     ? [word]
@@ -13,12 +13,16 @@ const casings = (word) =>
         word.toLowerCase().replace(/^./u, (first) => first.toUpperCase()),
       ]);
 
-const hasSubstring = (text, part) => sql`${literal(isPostgres() ? 'strpos' : 'instr')}(${text}, ${part}) > 0`;
-
 /** A condition: `column` holds `text`, letter for letter. */
-export const containsText = (column, text) => hasSubstring(literal(quoteName(column)), text);
+export const containsText = (column, text) =>
+  sql`${literal(isPostgres() ? 'strpos' : 'instr')}(${literal(quoteName(column))}, ${text}) > 0`;
 
-const containsWord = (column, word) => hasSubstring(literal(`lower(${quoteName(column)})`), sql`lower(${word})`);
+// SQLite's LIKE ignores ASCII case without copying the text. A bare parameter as its pattern would make SQLite prepare
+// the statement again on each call.
+function containsWord(column, word) {
+  const operator = literal(`${quoteName(column)} ${isPostgres() ? 'ILIKE' : 'LIKE'}`);
+  return sql`${operator} ('%' || ${word.replace(/[%_!]/g, '!$&')} || '%') ESCAPE '!'`;
+}
 
 /** A condition: every word of `text` is in one of `columns`, in any letter case. `%` and `_` mean themselves. */
 export function containsWords(columns, text) {

@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Sequelize, Transaction } from 'sequelize';
 import { log } from '../log.js';
-import { getLatestSqliteTransaction, sequelize, transactionContext } from './connection.js';
+import { runInNewTransaction, transactionContext } from './connection.js';
 
 const DEADLOCK = '40P01';
 const TRIES = 3;
@@ -27,18 +27,14 @@ const runLogged = async (effect) => {
   }
 };
 
-function startWork(work) {
-  transactionContext.getStore().sqliteTransaction = getLatestSqliteTransaction();
-  return work();
-}
-
 /** Runs `work` in a transaction, joining the one that is open. Every write needs one. */
 export async function inTransaction(work) {
-  if (transactionContext.getStore()?.transaction) return work();
+  const context = transactionContext.getStore();
+  if (context?.transaction || context?.sqliteTransaction) return work();
   for (let tries = 1; ; tries += 1) {
     const effects = [];
     try {
-      const result = await transactionContext.run({ effects }, () => sequelize.transaction(() => startWork(work)));
+      const result = await runInNewTransaction({ effects }, work);
       effects.forEach(runLogged);
       return result;
     } catch (error) {

@@ -2,8 +2,8 @@
 // it. Deleting an account then searches those users' answers, not the whole table.
 import { Op } from 'sequelize';
 import { key, uuid } from '../database/columns.js';
-import { defineModel } from '../database/connection.js';
-import { insertRows } from '../database/plainRows.js';
+import { defineModel } from '../database/defineModel.js';
+import { insertRows } from '../database/rowWrites.js';
 import { hashText } from '../hashText.js';
 
 const AnswerMention = defineModel(

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { instant, integer, json, key, nullable, text, uuid } from '../database/columns.js';
-import { defineModel, selectRows } from '../database/connection.js';
+import { selectRows } from '../database/connection.js';
+import { defineModel } from '../database/defineModel.js';
+import { insertRows } from '../database/rowWrites.js';
 import { afterCommit } from '../database/transaction.js';
 
 /** `userId` is the user whose personal data the payload holds, so that it can go with their account. */
@@ -28,9 +30,10 @@ export const queueChanges = new EventEmitter();
  * and may run twice after a crash. With `everyMinutes` it comes round by itself; otherwise `enqueue` it in a write.
  */
 export function job(name, { run, everyMinutes }) {
-  async function enqueueEach(payloads, { runAt = new Date(), userId } = {}) {
+  async function enqueueEach(payloads, { runAt = new Date(), userId = null } = {}) {
     if (payloads.length === 0) return;
-    await QueuedJob.bulkCreate(payloads.map((payload) => ({ id: randomUUID(), name, payload, userId, runAt })));
+    const rows = payloads.map((payload) => ({ id: randomUUID(), name, payload, userId, runAt, attempts: 0 }));
+    await insertRows(QueuedJob, rows);
     if (runAt <= new Date()) afterCommit(() => queueChanges.emit('due'));
   }
   return { name, run, everyMinutes, enqueueEach, enqueue: (payload, options) => enqueueEach([payload], options) };

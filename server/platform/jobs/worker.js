@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 import { minutesFromNow } from '#domain/days.js';
+import { findRow } from '../database/plainRows.js';
 import { inTransaction, ROW_LOCK } from '../database/transaction.js';
 import { log, withLogFields } from '../log.js';
 import { queueChanges, QueuedJob } from './job.js';
@@ -17,7 +18,7 @@ const backoffMinutes = (attempts) => Math.min(60, 2 ** attempts / 12);
 async function claimNext(names) {
   const due = { where: { name: names, runAt: { [Op.lte]: new Date() } }, order: [['runAt', 'ASC']] };
   // Looking first keeps an idle server from taking the write lock every second.
-  if (!(await QueuedJob.findOne({ ...due, attributes: ['id'], raw: true }))) return null;
+  if (!(await findRow(QueuedJob, { ...due, attributes: ['id'] }))) return null;
   return inTransaction(async () => {
     const row = await QueuedJob.findOne({ ...due, lock: ROW_LOCK, skipLocked: true });
     return row?.update({ runAt: minutesFromNow(LEASE_MINUTES), attempts: row.attempts + 1 });

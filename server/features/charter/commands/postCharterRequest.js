@@ -6,19 +6,19 @@ import { Company } from '#models/accounts.js';
 import { CharterRequest } from '#models/charter.js';
 import { Vessel } from '#models/fleet.js';
 import { nextReference } from '#platform/database/counters.js';
+import { findRows } from '#platform/database/plainRows.js';
 import { invalidField } from '#platform/errors.js';
 import { idleVessels } from '../availability.js';
 import { offerCommands } from '../market.js';
 
 async function findOwnerIdsToNotify(request) {
-  const vessels = await Vessel.findAll({
+  const vessels = await findRows(Vessel, {
     where: { ...idleVessels(request), companyId: { [Op.ne]: request.chartererId } },
     attributes: ['companyId'],
     group: ['companyId'],
-    raw: true,
   });
   const where = { ...tradingAs('owner'), id: vessels.map(({ companyId }) => companyId) };
-  const owners = await Company.findAll({ where, attributes: ['id'], raw: true });
+  const owners = await findRows(Company, { where, attributes: ['id'] });
   return owners.map(({ id }) => id);
 }
 

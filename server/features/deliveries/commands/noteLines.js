@@ -1,7 +1,7 @@
 import { BEYOND_LIMIT } from '#domain/deliveries.js';
 import { formatQuantity, parseQuantity } from '#domain/money.js';
 import { DeliveryLine } from '#models/deliveries.js';
-import { insertRows } from '#platform/database/plainRows.js';
+import { deleteRows, insertRows } from '#platform/database/rowWrites.js';
 import { invalidField } from '#platform/errors.js';
 
 /** A line named twice is added up, and it is the sum that must not pass `limitOf(line)`. */
@@ -35,7 +35,7 @@ export const receiptLines = (orderLines, given) =>
   });
 
 export async function replaceNoteLines(noteId, lines) {
-  await DeliveryLine.destroy({ where: { noteId } });
+  await deleteRows(DeliveryLine, { noteId });
   await insertRows(
     DeliveryLine,
     lines.map((line) => ({ ...line, noteId })),

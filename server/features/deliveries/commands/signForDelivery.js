@@ -9,7 +9,7 @@ import { findOrderLines } from '#features/orders/lines.js';
 import { findDeliveryNotes, findReceipts } from '#features/orders/papers.js';
 import { findOrder, orderSide } from '#features/orders/policy.js';
 import { Receipt, ReceiptLine } from '#models/deliveries.js';
-import { insertRows } from '#platform/database/plainRows.js';
+import { insertRows } from '#platform/database/rowWrites.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, conflict, invalidField } from '#platform/errors.js';
 import { lockNote } from '../policy.js';

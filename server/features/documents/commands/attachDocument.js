@@ -1,5 +1,6 @@
 import { DOCUMENTS_PER_RECORD } from '#domain/documents.js';
 import { Document } from '#models/documents.js';
+import { countRows } from '#platform/database/plainRows.js';
 import { conflict } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { parentAccess } from '../policy.js';
@@ -8,7 +9,7 @@ import { addDocument } from './addDocument.js';
 export async function accessToAttach(actor, parent) {
   const access = await parentAccess(actor, parent);
   if (access.cannotAdd) throw conflict(access.cannotAdd);
-  if ((await Document.count({ where: parent })) >= DOCUMENTS_PER_RECORD) {
+  if ((await countRows(Document, { where: parent })) >= DOCUMENTS_PER_RECORD) {
     throw conflict(`A record can have at most ${DOCUMENTS_PER_RECORD} documents.`);
   }
   return access;

@@ -9,7 +9,7 @@ import { presentAddressee } from '#features/orders/presenters/order.js';
 import { storedTotals } from '#features/quotes/totals.js';
 import { Invoice, InvoiceLine } from '#models/invoices.js';
 import { nextNumber } from '#platform/database/counters.js';
-import { insertRows } from '#platform/database/plainRows.js';
+import { insertRows } from '#platform/database/rowWrites.js';
 import { conflict, invalidField } from '#platform/errors.js';
 import { recordInvoiceStep } from './recordInvoiceStep.js';
 

@@ -1,13 +1,16 @@
 import { displayDay } from '#domain/days.js';
 import { isAtRisk } from '#domain/orders.js';
 import { addToTimeline } from '#features/timeline/timeline.js';
+import { PortCall } from '#models/fleet.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { lockOrder } from '../policy.js';
 import { recordStep } from './recordStep.js';
 import { settleOrder } from './settleOrder.js';
 
 async function promiseOf(actor, order) {
   const promise = `${actor.companyName} will deliver on ${displayDay(order.expectedOn)}.`;
-  return isAtRisk(order, await order.getPortCall()) ? `${promise} That will miss the ship.` : promise;
+  const portCall = order.portCallId && (await findRow(PortCall, { where: { id: order.portCallId } }));
+  return isAtRisk(order, portCall) ? `${promise} That will miss the ship.` : promise;
 }
 
 export async function confirmOrder(actor, id, fields) {

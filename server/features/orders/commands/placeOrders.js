@@ -13,7 +13,8 @@ import { findRfq, rfqSide } from '#features/rfqs/policy.js';
 import { Order, OrderLine } from '#models/orders.js';
 import { Quote } from '#models/quotes.js';
 import { nextReference } from '#platform/database/counters.js';
-import { insertRows } from '#platform/database/plainRows.js';
+import { findRow } from '#platform/database/plainRows.js';
+import { insertRows } from '#platform/database/rowWrites.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, notFound } from '#platform/errors.js';
 import { chooseLines } from './chooseLines.js';
@@ -51,7 +52,7 @@ async function createOrder({ id, rfq, quote, lines }) {
 }
 
 async function placeOrder(actor, rfq, requestedLines, { id, quoteId, ...choice }) {
-  const quote = await Quote.findOne({ where: { id: quoteId, rfqId: rfq.id } });
+  const quote = await findRow(Quote, { where: { id: quoteId, rfqId: rfq.id } });
   if (!quote) throw notFound('quote');
   assertAllowed(quoteLife, 'accept', 'buyer', quoteStanding(quote, rfq.timeZone));
 

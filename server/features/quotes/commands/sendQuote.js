@@ -14,8 +14,10 @@ import { notify } from '#features/notifications/notify.js';
 import { earnPoints } from '#features/points/points.js';
 import { noteQuoted } from '#features/rfqs/commands/supplierStanding.js';
 import { findRfqLines } from '#features/rfqs/lines.js';
+import { Company } from '#models/accounts.js';
 import { Quote, QuoteLine } from '#models/quotes.js';
-import { insertRows } from '#platform/database/plainRows.js';
+import { findRow, findRows } from '#platform/database/plainRows.js';
+import { insertRows } from '#platform/database/rowWrites.js';
 import { assertAllowed, conflict, invalidField } from '#platform/errors.js';
 import { lockRfqAsSupplier } from '../policy.js';
 import { storedTotals } from '../totals.js';
@@ -52,19 +54,22 @@ function offeredLines(requestedLines, { lines, currency }) {
 
 /** Withdraws the supplier's last quote, if any, and gives the new one's place among the request's quotes. */
 async function makeWay(rfq, supplierId) {
-  const latest = await Quote.findAll({ where: { rfqId: rfq.id, isLatest: true }, order: [['arrival', 'DESC']] });
+  const latest = await findRows(Quote, { where: { rfqId: rfq.id, isLatest: true }, order: [['arrival', 'DESC']] });
   const previous = latest.find(({ supplierCompanyId }) => supplierCompanyId === supplierId);
   if (!previous && latest.length >= LIMITS.quotingSuppliers) {
     throw conflict(`This request already has quotes from ${LIMITS.quotingSuppliers} suppliers, which is the limit.`);
   }
-  await previous?.update({ isLatest: false, withdrawnAt: previous.withdrawnAt ?? new Date() });
+  if (previous) {
+    const withdrawnAt = previous.withdrawnAt ?? new Date();
+    await Quote.update({ isLatest: false, withdrawnAt }, { where: { id: previous.id } });
+  }
   return { arrival: (latest[0]?.arrival ?? 0) + 1, revision: (previous?.revision ?? 0) + 1 };
 }
 
 export async function sendQuote(actor, rfqId, { lines: answers, ...fields }) {
   const rfq = await lockRfqAsSupplier(actor, rfqId);
   assertAllowed(rfqLife, 'quote', 'supplier', rfq);
-  const buyer = await rfq.getBuyer({ attributes: ['suspendedAt'] });
+  const buyer = await findRow(Company, { where: { id: rfq.buyerCompanyId }, attributes: ['suspendedAt'] });
   if (buyer.suspendedAt) throw conflict('This request takes no quotes at the moment.');
 
   const { currency } = fields;

@@ -2,6 +2,7 @@ import { POINTS } from '#domain/points.js';
 import { earnPoints, takeBackPoints } from '#features/points/points.js';
 import { PointsEntry } from '#models/points.js';
 import { Referral } from '#models/referrals.js';
+import { findInstance } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { tellInviter } from './tellInviter.js';
 
@@ -11,7 +12,7 @@ const hasLiveOrder = async (companyId) =>
 
 /** Call it after an order's points are settled. A referral is qualified while the invited company has a live order. */
 export async function settleReferral(companyId) {
-  const referral = await Referral.findOne({ where: { inviteeCompanyId: companyId }, lock: ROW_LOCK });
+  const referral = await findInstance(Referral, { where: { inviteeCompanyId: companyId }, lock: ROW_LOCK });
   if (!referral) return;
   // Asked under the lock, so that an order placed and another cancelled at once leave the right answer.
   const status = (await hasLiveOrder(companyId)) ? 'qualified' : 'joined';

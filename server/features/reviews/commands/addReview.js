@@ -3,6 +3,7 @@ import { addToRating } from '#features/accounts/commands/addToRating.js';
 import { notify } from '#features/notifications/notify.js';
 import { earnPoints } from '#features/points/points.js';
 import { Review } from '#models/reviews.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { conflict } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
@@ -27,5 +28,5 @@ export async function addReview(actor, subject, { id, stars, text }) {
       linkedId: record.id,
     },
   );
-  return review.reload({ include: AUTHOR });
+  return findRow(Review, { where: { id: review.id }, include: AUTHOR });
 }

@@ -4,7 +4,7 @@ import { parseQuantity } from '#domain/money.js';
 import { rememberItemCodes } from '#features/catalogue/commands/rememberItemCodes.js';
 import { findItems } from '#features/catalogue/queries.js';
 import { RfqLine } from '#models/rfqs.js';
-import { insertRows } from '#platform/database/plainRows.js';
+import { deleteRows, insertRows } from '#platform/database/rowWrites.js';
 import { invalidField } from '#platform/errors.js';
 import { rememberMatches } from '../matches.js';
 
@@ -45,7 +45,7 @@ export async function replaceLines(rfq, lines) {
     };
   });
 
-  await RfqLine.destroy({ where: { rfqId: rfq.id } });
+  await deleteRows(RfqLine, { rfqId: rfq.id });
   await insertRows(RfqLine, rows);
   const coded = rows.filter(({ itemCode }) => itemCode);
   await rememberItemCodes(rfq.buyerCompanyId, coded);

@@ -4,7 +4,9 @@ import { portName } from '#domain/ports.js';
 import { problemsBeforeHandOver, problemsBeforeSend } from '#domain/rfqs.js';
 import { notify } from '#features/notifications/notify.js';
 import { addToTimeline } from '#features/timeline/timeline.js';
+import { Vessel } from '#models/fleet.js';
 import { RfqSupplier } from '#models/rfqs.js';
+import { findRow } from '#platform/database/plainRows.js';
 import { invalid } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { findRfqLines } from '../lines.js';
@@ -19,7 +21,7 @@ function assertNone(problems) {
 }
 
 export async function tellSuppliers(actor, rfq, companyIds) {
-  const vessel = await rfq.getVessel();
+  const vessel = await findRow(Vessel, { where: { id: rfq.vesselId }, attributes: ['name'] });
   await notify(
     { companyIds },
     {
