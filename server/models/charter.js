@@ -1,4 +1,5 @@
-import { day, id, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
+import { literal, Op } from 'sequelize';
+import { boolean, day, id, integer, json, nullable, scaled, text, uuid } from '#platform/database/columns.js';
 import { whenDatabaseOpens } from '#platform/database/connection.js';
 import { defineModel } from '#platform/database/defineModel.js';
 import { Company } from './accounts.js';
@@ -13,7 +14,20 @@ export const CharterListing = defineModel('charter_listings', {
   openPort: text(),
   openDate: day(),
   note: nullable(text()),
+  // Copies of the vessel's fields, current while the listing is open, so that the market is filtered without a join.
+  vesselType: text(),
+  dwt: integer(),
+  isVesselIdle: boolean(),
 });
+
+export const getListedVesselFields = ({ type, dwt, status, deletedAt }) => ({
+  vesselType: type,
+  dwt,
+  isVesselIdle: status === 'idle' && !deletedAt,
+});
+
+/** The condition of a partial index. With a bound value, SQLite would prepare the statement again on each call. */
+export const OPEN_LISTING = { status: { [Op.eq]: literal("'open'") } };
 
 export const CharterRequest = defineModel('charter_requests', {
   id: id(),

@@ -2,17 +2,27 @@ import { Op } from 'sequelize';
 import { isRightSize, misfits } from '#domain/charter.js';
 import { todayIn } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
-import { Fixture } from '#models/charter.js';
+import { Fixture, OPEN_LISTING } from '#models/charter.js';
 
 /** A condition on requests: open, with a laycan that has not passed. */
 export const stillOpen = ({ timeZone }) => ({ status: 'open', laycanTo: { [Op.gte]: todayIn(timeZone) } });
+
+const buildDwtRange = (minDwt, maxDwt) => ({ [Op.gte]: minDwt ?? 0, ...(maxDwt && { [Op.lte]: maxDwt }) });
 
 /** A condition on vessels: idle, and of the size and type that are given. */
 export const idleVessels = ({ minDwt, maxDwt, vesselType }) => ({
   status: 'idle',
   deletedAt: null,
-  dwt: { [Op.gte]: minDwt ?? 0, ...(maxDwt && { [Op.lte]: maxDwt }) },
+  dwt: buildDwtRange(minDwt, maxDwt),
   ...(vesselType && { type: vesselType }),
+});
+
+/** A condition on listings: open, with an idle vessel of the size and type that are given. */
+export const buildMarketFilter = ({ minDwt, maxDwt, vesselType }) => ({
+  ...OPEN_LISTING,
+  isVesselIdle: true,
+  dwt: buildDwtRange(minDwt, maxDwt),
+  ...(vesselType && { vesselType }),
 });
 
 /** Reads the fixtures of `vessels` once, and gives a function from each to the reasons why it does not fit. */

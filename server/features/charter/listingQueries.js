@@ -5,24 +5,23 @@ import { CharterInvitation, CharterListing } from '#models/charter.js';
 import { findRows } from '#platform/database/plainRows.js';
 import { notFound } from '#platform/errors.js';
 import { findRowPage } from '#platform/http/paging.js';
-import { idleVessels } from './availability.js';
+import { buildMarketFilter } from './availability.js';
 import { findOwnCharterRequest } from './policy.js';
 import { presentListing } from './presenter.js';
 
 const SOONEST_FIRST = ['openDate', 'id'];
 
-export const listingParts = (vesselConditions) => [{ association: 'vessel', where: vesselConditions }, party('owner')];
+export const listingParts = () => [{ association: 'vessel' }, party('owner')];
 
 /** A vessel stays open from its day on, so only the end of a range of days rules any out. */
 export function listListings(actor, { type, minDwt, maxDwt, port, to, ownerId, ...page }) {
   const where = {
-    status: 'open',
+    ...buildMarketFilter({ minDwt, maxDwt, vesselType: type }),
     ...(ownerId && { ownerId }),
     ...(port && { openPort: normalisePort(port) }),
     ...(to && { openDate: { [Op.lte]: to } }),
   };
-  const include = listingParts(idleVessels({ minDwt, maxDwt, vesselType: type }));
-  return findRowPage(CharterListing, page, { where, include, order: SOONEST_FIRST }, (listings) =>
+  return findRowPage(CharterListing, page, { where, include: listingParts(), order: SOONEST_FIRST }, (listings) =>
     listings.map((listing) => presentListing(listing, actor)),
   );
 }
@@ -39,11 +38,11 @@ export async function readListing(actor, id) {
 export const fitting = (request, where) => ({
   where: {
     ...where,
-    status: 'open',
+    ...buildMarketFilter(request),
     ownerId: { [Op.ne]: request.chartererId },
     openDate: { [Op.lte]: request.laycanTo },
   },
-  include: listingParts(idleVessels(request)),
+  include: listingParts(),
   order: SOONEST_FIRST,
 });
 

@@ -40,6 +40,14 @@ it('lists only an idle vessel, once, and only while it is idle', async () => {
   expect(await owner.post(`${path}/withdraw`)).toMatchObject({ status: 'withdrawn', actions: [] });
 });
 
+it('filters a listing by the type and size that its vessel has now', async () => {
+  const vessel = await createVessel(owner, { status: 'idle', type: 'tanker', dwt: 700 });
+  const listing = await listVessel(owner, vessel);
+  await owner.patch(`/vessels/${vessel.id}`, { type: 'tug', dwt: 800 });
+  expect(await isIn('/charter-listings?type=tug&minDwt=800', listing)).toBe(true);
+  expect(await isIn('/charter-listings?maxDwt=700', listing)).toBe(false);
+});
+
 it('filters listings by owner', async () => {
   const otherOwner = await createOwner();
   await listVessel(owner, await createVessel(owner, { status: 'idle', dwt: 3000 }));

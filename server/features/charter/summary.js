@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { CharterInvitation, CharterListing, Fixture } from '#models/charter.js';
+import { CharterInvitation, CharterListing, Fixture, OPEN_LISTING } from '#models/charter.js';
 import { countRows, findRows } from '#platform/database/plainRows.js';
 import { stillOpen } from './availability.js';
 import { describeRequest, fixtureParties, offerQueries } from './market.js';
@@ -31,7 +31,7 @@ export async function summariseCharter(actor) {
       requests: open,
       offersReceived: received,
       offersSent: sent,
-      listings: await countRows(CharterListing, { where: { ownerId: companyId, status: 'open' } }),
+      listings: await countRows(CharterListing, { where: { ownerId: companyId, ...OPEN_LISTING } }),
       fixtures: await countRows(Fixture, { where: { ...fixtureParties.involving(companyId), status: 'fixed' } }),
     },
     needs: [

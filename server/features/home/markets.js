@@ -1,8 +1,9 @@
-import { idleVessels } from '#features/charter/availability.js';
+import { buildMarketFilter } from '#features/charter/availability.js';
 import { summariseCharter } from '#features/charter/summary.js';
 import { quotesFreight } from '#features/freight/policy.js';
 import { summariseFreight } from '#features/freight/summary.js';
 import { CharterListing } from '#models/charter.js';
+import { countRows } from '#platform/database/plainRows.js';
 import { asOne } from './needs.js';
 
 /** Any company may ship. */
@@ -30,9 +31,6 @@ export async function summariseChartering(actor) {
     counts: { requests, offersReceived, fixtures },
     needs,
   } = await summariseCharter(actor);
-  const listings = await CharterListing.count({
-    where: { status: 'open' },
-    include: { association: 'vessel', where: idleVessels({}) },
-  });
+  const listings = await countRows(CharterListing, { where: buildMarketFilter({}) });
   return { counts: { requests, offers: offersReceived, fixtures, listings }, needs };
 }

@@ -5,17 +5,17 @@ import { portName } from '#domain/ports.js';
 import { ACTIVE_RFQ_STATUSES } from '#domain/rfqs.js';
 import { presentPortCall, presentVessel } from '#features/fleet/presenter.js';
 import { AT_RISK_SQL } from '#features/orders/atRisk.js';
-import { CharterListing, Fixture } from '#models/charter.js';
+import { CharterListing, Fixture, OPEN_LISTING } from '#models/charter.js';
 import { PortCall } from '#models/fleet.js';
 import { Order } from '#models/orders.js';
-import { Rfq } from '#models/rfqs.js';
+import { HAS_OPEN_LINES, Rfq } from '#models/rfqs.js';
 import { counted } from '#platform/database/counted.js';
 import { findRows } from '#platform/database/plainRows.js';
 
 /** A condition on requests: drafts, and those with lines still to order. */
 export const OPEN_REQUESTS = {
   status: ['draft', ...ACTIVE_RFQ_STATUSES],
-  [Op.or]: [{ status: 'draft' }, { openLineCount: { [Op.gt]: 0 } }],
+  [Op.or]: [{ status: 'draft' }, HAS_OPEN_LINES],
 };
 
 const presentListing = ({ id, openPort, openDate }) => ({ id, openPortName: portName(openPort), openDate });
@@ -37,7 +37,7 @@ export async function presentWithActivity(actor, vessels) {
   });
   const orders = await tally(Order, { status: OPEN_ORDER_STATUSES }, { open: 'TRUE', atRisk: AT_RISK_SQL });
   const requests = await tally(Rfq, OPEN_REQUESTS, { drafts: "status = 'draft'", sent: "status <> 'draft'" });
-  const listings = await forOffice(CharterListing, { where: { status: 'open' } });
+  const listings = await forOffice(CharterListing, { where: OPEN_LISTING });
   const fixtures = await forOffice(Fixture, {
     where: { status: 'fixed' },
     attributes: ['id', 'vesselId', 'laycanFrom', 'laycanTo'],

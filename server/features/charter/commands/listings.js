@@ -1,7 +1,7 @@
 import { listingTable } from '#domain/charter.js';
 import { normalisePort } from '#domain/ports.js';
 import { findVessel } from '#features/fleet/policy.js';
-import { CharterListing } from '#models/charter.js';
+import { CharterListing, getListedVesselFields } from '#models/charter.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { assertAllowed, conflict } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
@@ -18,6 +18,7 @@ export async function listVessel(actor, fields) {
   }
   const listing = await CharterListing.create({
     ...fields,
+    ...getListedVesselFields(vessel),
     ownerId: actor.companyId,
     openPort: normalisePort(fields.openPort),
   });

@@ -1,8 +1,8 @@
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { conflict } from '#platform/errors.js';
-import { announceChange } from '#platform/realtime/publish.js';
 import { assertImoIsFree } from '../imoNumbers.js';
-import { findVessel, vesselAudience } from '../policy.js';
+import { findVessel } from '../policy.js';
+import { saveVessel } from './saveVessel.js';
 
 export async function changeVessel(actor, id, changes) {
   const vessel = await findVessel(actor, id, { lock: ROW_LOCK });
@@ -10,7 +10,6 @@ export async function changeVessel(actor, id, changes) {
     throw conflict(`${vessel.name} is chartered. Its status changes when the fixture ends.`);
   }
   if (changes.imo && changes.imo !== vessel.imo) await assertImoIsFree(actor.companyId, changes.imo);
-  await vessel.update(changes);
-  await announceChange(vesselAudience(vessel), 'vessel', id);
+  await saveVessel(vessel, changes);
   return vessel;
 }

@@ -1,14 +1,10 @@
-import { announceChange } from '#platform/realtime/publish.js';
-import { vesselAudience } from '../policy.js';
-
-async function setStatus(vessel, status, statusBeforeCharter) {
-  await vessel.update({ status, statusBeforeCharter });
-  await announceChange(vesselAudience(vessel), 'vessel', vessel.id);
-}
+import { saveVessel } from './saveVessel.js';
 
 /** A second fixture keeps the status that the vessel had before its first. */
 export async function markChartered(vessel) {
-  if (vessel.status !== 'chartered') await setStatus(vessel, 'chartered', vessel.status);
+  if (vessel.status === 'chartered') return;
+  await saveVessel(vessel, { status: 'chartered', statusBeforeCharter: vessel.status });
 }
 
-export const clearChartered = (vessel) => setStatus(vessel, vessel.statusBeforeCharter, null);
+export const clearChartered = (vessel) =>
+  saveVessel(vessel, { status: vessel.statusBeforeCharter, statusBeforeCharter: null });

@@ -1,7 +1,3 @@
-import { announceChange } from '#platform/realtime/publish.js';
-import { vesselAudience } from '../policy.js';
+import { saveVessel } from './saveVessel.js';
 
-export async function retireVessel(vessel) {
-  await vessel.update({ deletedAt: new Date() });
-  await announceChange(vesselAudience(vessel), 'vessel', vessel.id);
-}
+export const retireVessel = (vessel) => saveVessel(vessel, { deletedAt: new Date() });
