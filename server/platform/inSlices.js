@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 const SLICE_MS = 10;
 
@@ -8,7 +8,7 @@ export async function inSlices(steps) {
     const { done, value } = steps.next();
     if (done) return value;
     if (performance.now() - sliceStart > SLICE_MS) {
-      await letOthersRun();
+      await yieldToEventLoop();
       sliceStart = performance.now();
     }
   }

@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isStarterCode } from '#domain/itemCodes.js';
 import { selectRows } from '#platform/database/connection.js';
 import { nextNumber } from '#platform/database/counters.js';
@@ -34,7 +34,7 @@ async function readImportedItems() {
     for (const { code, name, unit, description } of rows) {
       items.push({ code, name, category: code.slice(0, 2), unit: shared(unit), description: shared(description) });
     }
-    await letOthersRun();
+    await yieldToEventLoop();
   } while (rows.length === ROWS_PER_READ);
   return items;
 }

@@ -9,7 +9,7 @@ import { invoiceSelection, issuedBetween, presentListedInvoice } from './list.js
 import { presentCreditNote } from './presenter.js';
 import { readInBatches } from './readInBatches.js';
 
-const MOST_INVOICES = 10_000;
+const MAX_INVOICES = 10_000;
 const EXPORT_ORDER = ['issuedOn', 'number', 'id'];
 
 const texts = (headers) => Object.entries(headers).map(([key, header]) => ({ key, header }));
@@ -81,8 +81,8 @@ function creditRows(actor, { from, to, ...filters }) {
 
 export async function exportInvoices(actor, filters) {
   const selection = { ...invoiceSelection(actor, filters), order: EXPORT_ORDER };
-  if ((await Invoice.count({ where: selection.where })) > MOST_INVOICES) {
-    throw tooLarge(`An export holds at most ${groupThousands(MOST_INVOICES)} invoices. Choose a shorter period.`);
+  if ((await Invoice.count({ where: selection.where })) > MAX_INVOICES) {
+    throw tooLarge(`An export holds at most ${groupThousands(MAX_INVOICES)} invoices. Choose a shorter period.`);
   }
   const invoiceRows = await readInBatches(Invoice, selection, async (batch) =>
     (await findRows(Invoice, batch)).map((invoice) => invoiceRow(actor, invoice)),

@@ -42,7 +42,7 @@ export const presentListedInvoice = (actor, invoice) =>
   });
 
 /** What is unpaid, and how much of that is overdue, for each side and currency. Currencies are never added up. */
-export async function findBalances(actor, side) {
+async function findBalances(actor, side) {
   const today = todayIn(actor.timeZone);
   const unpaid = await findRows(Invoice, {
     where: { ...buildPartyFilter(actor, side), status: 'issued' },

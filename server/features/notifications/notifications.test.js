@@ -10,14 +10,14 @@ import { pushesFile } from '../../../dev/localPushSender.js';
 
 useServer({ HAWSER_PUSH_MODULE: 'dev/localPushSender.js' });
 
-async function titlesPushedTo(wanted) {
+async function titlesPushedTo(expectedToken) {
   await expect.poll(() => queuedJobs('push-notification')).toEqual([]);
   const pushes = fs
     .readFileSync(pushesFile(), 'utf8')
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line));
-  return pushes.filter(({ token }) => token === wanted).map(({ notification }) => notification.title);
+  return pushes.filter(({ token }) => token === expectedToken).map(({ notification }) => notification.title);
 }
 
 describe('the list', () => {

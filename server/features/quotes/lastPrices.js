@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { Op } from 'sequelize';
 import { todayIn } from '#domain/days.js';
 import { formatUnitPrice } from '#domain/money.js';
@@ -11,7 +11,7 @@ import { selectRows } from '#platform/database/connection.js';
 const DOCUMENTS_SEARCHED = 500;
 const SLOTS = Array.from({ length: 25 }, (_, index) => `document${String(index).padStart(2, '0')}`);
 const AMONG_DOCUMENTS = `IN (${SLOTS.map((slot) => `$${slot}`).join(', ')})`;
-const IS_WANTED = `(item."itemCode" IN (SELECT "itemCode" FROM rfq_lines WHERE "rfqId" = $rfqId)
+const IS_REQUESTED = `(item."itemCode" IN (SELECT "itemCode" FROM rfq_lines WHERE "rfqId" = $rfqId)
   OR lower(item.description) IN (SELECT lower(description) FROM rfq_lines WHERE "rfqId" = $rfqId))`;
 
 const HISTORIES = {
@@ -20,7 +20,7 @@ const HISTORIES = {
     of: (companyId) => ({ buyerId: companyId, cancelledAt: null }),
     linesQuery: `
       SELECT item."orderId" AS "documentId", item."itemCode", item.description, item.unit, item."unitPrice"
-      FROM order_lines item WHERE item."orderId" ${AMONG_DOCUMENTS} AND item.substitute IS NULL AND ${IS_WANTED}`,
+      FROM order_lines item WHERE item."orderId" ${AMONG_DOCUMENTS} AND item.substitute IS NULL AND ${IS_REQUESTED}`,
   },
   supplier: {
     model: Quote,
@@ -28,7 +28,7 @@ const HISTORIES = {
     linesQuery: `
       SELECT l."quoteId" AS "documentId", item."itemCode", item.description, item.unit, l."unitPrice"
       FROM quote_lines l JOIN rfq_lines item ON item.id = l."rfqLineId"
-      WHERE l."quoteId" ${AMONG_DOCUMENTS} AND l.available AND l.substitute IS NULL AND ${IS_WANTED}`,
+      WHERE l."quoteId" ${AMONG_DOCUMENTS} AND l.available AND l.substitute IS NULL AND ${IS_REQUESTED}`,
   },
 };
 
@@ -50,7 +50,7 @@ async function findNewestPrices(documents, linesQuery, rfqId) {
         if (age < (prices.get(key)?.age ?? Infinity)) prices.set(key, { age, unitPrice: BigInt(row.unitPrice) });
       }
     }
-    await letOthersRun();
+    await yieldToEventLoop();
   }
   return prices;
 }

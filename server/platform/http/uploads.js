@@ -11,7 +11,7 @@ function uploadRefusal(error, maxBytes) {
     : unreadable('The upload could not be read. Send one file as multipart, in the field "file".');
 }
 
-/** Streams the request's file to the data folder and gives `{path, name, size}`. It lasts until `discardUpload`. */
+/** Streams the request's file to the data directory and gives `{path, name, size}`. It lasts until `discardUpload`. */
 export async function readUpload({ maxBytes, optional }, request, response) {
   const { default: multer } = await import('multer');
   const read = multer({

@@ -6,7 +6,7 @@ import { log, withLogFields } from '../log.js';
 import { queueChanges, QueuedJob } from './job.js';
 
 const POLL_MS = 1000;
-const AT_ONCE = 4;
+const MAX_CONCURRENCY = 4;
 // A job whose process died is taken again after this long.
 const LEASE_MINUTES = 5;
 const LEASE_RENEWAL_MS = 60_000;
@@ -70,7 +70,7 @@ export async function startWorker(jobs) {
   }
 
   function wake() {
-    if (lanes.size === AT_ONCE) return;
+    if (lanes.size === MAX_CONCURRENCY) return;
     // A lane outlives the request that woke it, and must not log that request's id.
     const lane = withLogFields({}, drain)
       .catch((err) => log.warn({ err }, 'The job queue cannot be read'))

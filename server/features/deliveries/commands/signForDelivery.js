@@ -15,7 +15,7 @@ import { assertAllowed, conflict, invalidField } from '#platform/errors.js';
 import { lockNote } from '../policy.js';
 import { receiptLines } from './noteLines.js';
 
-const MOST_RECEIPTS_WITHOUT_NOTE = 20;
+const MAX_RECEIPTS_WITHOUT_NOTE = 20;
 
 function findingOf(note, lines) {
   if (!note) return 'There is no delivery note for these goods yet.';
@@ -70,8 +70,8 @@ async function noteSignedFor(order, side, receipt, { deliveryNoteId, otherNoteId
   if (pair) return pair.note;
 
   assertAllowed(orderLife, 'sign', side, order);
-  if (receipts.filter((each) => !each.deliveryNoteId).length >= MOST_RECEIPTS_WITHOUT_NOTE) {
-    throw conflict(`At most ${MOST_RECEIPTS_WITHOUT_NOTE} receipts can wait for their delivery notes.`);
+  if (receipts.filter((each) => !each.deliveryNoteId).length >= MAX_RECEIPTS_WITHOUT_NOTE) {
+    throw conflict(`At most ${MAX_RECEIPTS_WITHOUT_NOTE} receipts can wait for their delivery notes.`);
   }
   return null;
 }

@@ -17,10 +17,10 @@ export const announceOrder = (order) =>
 async function countDeliveries({ id: orderId, closedShortAt, currency }, notes) {
   const delivered = sumByLine(notes, 'qtyDelivered');
   const lines = await findOrderLines(orderId);
-  const wanted = (line) => (closedShortAt ? delivered(line) : line.qty);
-  const changed = lines.filter((line) => line.qtyDelivered !== delivered(line) || line.qty !== wanted(line));
+  const getDueQty = (line) => (closedShortAt ? delivered(line) : line.qty);
+  const changed = lines.filter((line) => line.qtyDelivered !== delivered(line) || line.qty !== getDueQty(line));
   for (const line of changed) {
-    const qty = wanted(line);
+    const qty = getDueQty(line);
     Object.assign(line, { qty, qtyDelivered: delivered(line), amount: lineAmount(line.unitPrice, qty, currency) });
   }
   if (changed.length > 0) await saveOrderLines(orderId, changed);

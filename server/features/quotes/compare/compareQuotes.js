@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { searchBaskets } from '#domain/baskets.js';
 import { todayIn } from '#domain/days.js';
 import { formatMoney } from '#domain/money.js';
@@ -65,7 +65,7 @@ export async function compareQuotes(rfq) {
   const weighed = [];
   for (const quote of quotes) {
     weighed.push(weighQuote(quote, await findQuoteLines(quote.id), context));
-    await letOthersRun();
+    await yieldToEventLoop();
   }
 
   return {

@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isStarterCode } from '#domain/itemCodes.js';
 import { messagesByField } from '#domain/schemas/messages.js';
 import { rfqLineSchema } from '#domain/schemas/rfqLine.js';
@@ -54,7 +54,7 @@ export async function importRequisition({ companyId }, bytes, choice) {
       suggestions: isText ? await suggestionsFor(description, items.get(matches.get(description))) : [],
       problems: problemsOf(row, item),
     });
-    if (rows.length % ROWS_PER_SLICE === 0) await letOthersRun();
+    if (rows.length % ROWS_PER_SLICE === 0) await yieldToEventLoop();
   }
   return { ...requisition, rows };
 }
