@@ -1,35 +1,35 @@
-import { findDefinitions, presentDefinitions } from '../help/glossary.js';
-import { presentArticle, searchArticles, selectConfidentMatch } from '../help/searchArticles.js';
+import { appendAnswer } from '../help/searchArticles.js';
 import { listSuggestions } from '../suggestions.js';
 import { answerFromCatalogue, findItemCode, mentionsCatalogue } from './catalogueQuestions.js';
+import {
+  defineTerms,
+  explainTerms,
+  findArticleByTitle,
+  findArticles,
+  findCertainArticle,
+  isAboutCatalogue,
+  listRelatedQuestions,
+} from './guideQuestions.js';
 import { parseQuestion } from './parseQuestion.js';
 import {
-  asksAboutRecordState,
   asksForAction,
   asksForAdvice,
-  asksForDefinition,
-  asksForFacts,
   asksForGuidance,
-  asksHowTo,
+  asksToSeeRecords,
   asksWhatTermIs,
-  findMainClause,
+  findFirstQuestion,
   findStandaloneClause,
-  generaliseText,
-  mentionsOwnBusiness,
+  mayAskForGuidance,
   namesRecord,
 } from './questionForms.js';
 import { lookUpRecords } from './recordQuestions.js';
 import { findRefusal } from './refusals.js';
 
 const MAX_QUESTION_LENGTH = 500;
-const MIN_FACT_COVERAGE = 0.85;
-const MIN_RELATED_COVERAGE = 0.5;
-const MAX_RELATED_QUESTIONS = 3;
 
 const GREETING =
   /^(?:(?:hi|hello|hey|ahoy|good (?:morning|afternoon|evening|day))(?: there)? ?)?(?:help|help me|who are you|what are you|(?:what|how) can (?:you (?:do|help)|i ask)(?: \w+){0,3})?$/;
 const THANKS = /^(?:ok |okay |great |perfect )?(?:thanks|thank you|cheers|bye|goodbye)(?: \w+){0,3}$/;
-const DEFINITION_CUE = /\b(?:what (?:\w+ )?(?:is|are(?! the)|does)|differ\w*|vs|versus)\b/;
 
 function answerSmallTalk({ question: { plainText }, audiences }) {
   if (THANKS.test(plainText)) return { source: 'rules', text: 'You are welcome.' };
@@ -41,76 +41,41 @@ function answerSmallTalk({ question: { plainText }, audiences }) {
   };
 }
 
-function rankArticles({ question, audiences }) {
-  const query = generaliseText(question);
-  return searchArticles(query, audiences, findMainClause(query));
-}
-
-/** A guide is the wrong answer to a question about a term that the glossary lacks, or about records. */
-function isGuideSuitable(question, { coverage }) {
-  if (asksWhatTermIs(question)) return false;
-  if (asksForGuidance(question)) return true;
-  if (asksAboutRecordState(question)) return false;
-  return !asksForFacts(question) || (coverage >= MIN_FACT_COVERAGE && !namesRecord(question) && !question.filters.from);
-}
-
-function findArticle(context) {
-  const match = selectConfidentMatch(rankArticles(context));
-  return match && isGuideSuitable(context.question, match) ? presentArticle(match) : null;
-}
-
 function declineAction(context) {
   if (!asksForAction(context.question)) return null;
   const text = 'I cannot do that for you: I only look things up, and change nothing.';
-  const article = rankArticles(context)[0]?.coverage >= 0.8 && findArticle(context);
+  const article = findCertainArticle(context);
   if (!article) return { source: 'rules', text, suggestions: listRelatedQuestions(context) };
-  return { ...article, heading: undefined, text: `${text}\n\n**${article.heading}.** ${article.text}` };
+  return appendAnswer({ text }, article);
 }
 
-/** A question that consists of trade terms and little else. */
-function defineTerms({ question }) {
-  if (mentionsOwnBusiness(question) && !asksForDefinition(question)) return null;
-  if (
-    /^(how (do|can|to)|can (?!you)\w+|where|any|which|show|list|find|is there|are there|do you|you have|(i |we )?(need|want|got)|when (is|are|will))\b/.test(
-      question.plainText,
-    )
-  )
-    return null;
-  const { entries, hasSpecificEntry, otherTerms } = findDefinitions(question.plainText);
-  // "How many quotes?" and a bare "invoices" ask for records.
-  if (!hasSpecificEntry && !asksForDefinition(question) && !DEFINITION_CUE.test(question.text)) return null;
-  return entries.length > 0 && otherTerms.length === 0 ? presentDefinitions(entries) : null;
+/** "My order is late" reads as a look-up and as "what do I do?", so it gets the guide too. */
+async function answerFromRecords(context) {
+  if (asksWhatTermIs(context.question)) return null;
+  const records = await lookUpRecords(context);
+  const article = records?.source === 'records' && mayAskForGuidance(context.question) && findCertainArticle(context);
+  return article ? appendAnswer(article, records) : records;
 }
 
-/** A question about a trade term that its definition covers: "who pays the duty under DAP?" */
-function explainTerms({ question }) {
-  const { entries, hasSpecificEntry, uncoveredTerms } = findDefinitions(question.plainText);
-  if (!hasSpecificEntry || asksHowTo(question)) return null;
-  if (asksForDefinition(question)) return presentDefinitions(entries);
-  if (
-    !/\b(what|who|when (do|does)|which|how|why|vs|versus|difference|is|are|does|do (i|we))\b/.test(question.text) ||
-    /\b(is|are) there\b/.test(question.text)
-  )
-    return null;
-  const isAboutRecord = namesRecord(question) || /\b(my|our|PERIOD|NAME|current|when (is|are))\b/.test(question.text);
-  return !isAboutRecord && uncoveredTerms.length === 0 ? presentDefinitions(entries) : null;
+/** Items that match every word are a better answer than a doubtful guide, or than the guide to the catalogue. */
+async function findItemsOrArticles(context) {
+  const isAboutItems = isAboutCatalogue(context);
+  const allowsItems = isAboutItems || !findCertainArticle(context);
+  return (
+    (allowsItems && (await answerFromCatalogue(context.actor, context.question, isAboutItems))) || findArticles(context)
+  );
 }
 
-const searchCatalogue = ({ actor, question }) => answerFromCatalogue(actor, question);
-
-const searchCatalogueIfNamed = (context) =>
-  findItemCode(context.question) || mentionsCatalogue(context.question) ? searchCatalogue(context) : null;
-
-const listRelatedQuestions = (context) =>
-  rankArticles(context)
-    .filter(({ isForUser, coverage }) => isForUser && coverage >= MIN_RELATED_COVERAGE)
-    .slice(0, MAX_RELATED_QUESTIONS)
-    .map(({ article }) => article.title);
-
-function findArticleByTitle({ question, audiences }) {
-  const match = searchArticles(question.rawText, audiences).find(({ article }) => article.title === question.rawText);
-  return match && presentArticle(match);
+/** "Where can I see my unpaid invoices?" reads as a how-to and as a look-up, so it gets the records too. */
+async function answerFromGuides(context) {
+  const records = asksToSeeRecords(context.question) && (await lookUpRecords(context));
+  if (records?.source !== 'records') return findItemsOrArticles(context);
+  const article = findCertainArticle(context) ?? findArticles(context);
+  return article ? appendAnswer(article, records) : records;
 }
+
+const searchCatalogueIfNamed = ({ actor, question }) =>
+  findItemCode(question) || mentionsCatalogue(question) ? answerFromCatalogue(actor, question) : null;
 
 const declineAdvice = ({ question }) => (asksForAdvice(question) ? UNKNOWN_ANSWER : null);
 
@@ -125,19 +90,28 @@ async function answerStandaloneClause(context) {
   const dropsRecord = namesRecord(context.question) && !namesRecord(question);
   const records = !asksForGuidance(question) && !dropsRecord && (await lookUpRecords(clauseContext));
   if (records) return records;
-  const article = findArticle(clauseContext);
+  const article = findArticles(clauseContext);
   return article && listRelatedQuestions(context).includes(article.heading) ? article : null;
 }
 
+/** The second of two questions often refers to the first, so its guide is chosen by the whole text. */
+async function answerTwoQuestions(context) {
+  const firstText = findFirstQuestion(context.question.rawText);
+  const second = firstText && findCertainArticle(context);
+  if (!second) return null;
+  const firstContext = { ...context, question: await parseQuestion(context.actor, firstText) };
+  const first = defineTerms(firstContext) ?? findCertainArticle(firstContext);
+  return first && first.heading !== second.heading ? appendAnswer(first, second) : null;
+}
+
 const COMMON_STEPS = [answerSmallTalk, findArticleByTitle, defineTerms, refuseQuestion, declineAdvice, declineAction];
-const GUIDANCE_STEPS = [...COMMON_STEPS, findArticle, explainTerms, searchCatalogue, answerStandaloneClause];
+const GUIDANCE_STEPS = [...COMMON_STEPS, answerTwoQuestions, explainTerms, answerFromGuides, answerStandaloneClause];
 const LOOKUP_STEPS = [
   ...COMMON_STEPS,
   searchCatalogueIfNamed,
-  lookUpRecords,
-  findArticle,
+  answerFromRecords,
   explainTerms,
-  searchCatalogue,
+  findItemsOrArticles,
   answerStandaloneClause,
 ];
 

@@ -1,9 +1,10 @@
 import { todayIn } from '#domain/days.js';
 import { ARTICLES, GLOSSARY } from '../help/articles.js';
+import { HELP_SYNONYM_GROUPS } from '../help/thesaurus.js';
 import { findPeriod, findPeriodComparison } from '../language/periods.js';
 import { findDwtRange } from '../language/sizes.js';
 import { createSpellChecker } from '../language/spelling.js';
-import { STOP_WORDS, SYNONYMS } from '../language/wordLists.js';
+import { GENERAL_WORDS, STOP_WORDS, SYNONYMS } from '../language/wordLists.js';
 import { normaliseText, replaceSynonyms, splitWords } from '../language/words.js';
 import { INTENT_VOCABULARY } from './matchIntents.js';
 import { findCompanyMentions, findProperNouns, findVesselMention } from './names.js';
@@ -20,10 +21,13 @@ const listWords = (texts) =>
     .toLowerCase()
     .match(/[a-z]+/g);
 
-const GUIDE_WORDS = listWords([...ARTICLES, ...GLOSSARY].flatMap(({ phrasings, body }) => [...phrasings, body]));
+const GUIDE_WORDS = listWords(
+  [...ARTICLES, ...GLOSSARY].flatMap(({ phrasings, relatedWords, body }) => [...phrasings, relatedWords, body]),
+);
 const { isKnownWord, correctText } = createSpellChecker([
-  ...listWords([INTENT_VOCABULARY, REFUSAL_VOCABULARY, ...Object.values(SYNONYMS)]),
+  ...listWords([INTENT_VOCABULARY, REFUSAL_VOCABULARY, ...Object.values(SYNONYMS), ...HELP_SYNONYM_GROUPS]),
   ...STOP_WORDS,
+  ...GENERAL_WORDS,
   ...GUIDE_WORDS,
 ]);
 
@@ -49,7 +53,8 @@ const replacePhrase = (text, phrase, placeholder) => ` ${text} `.replaceAll(` ${
 export async function parseQuestion(actor, rawText) {
   const normalised = normaliseText(rawText)
     .replace(LEADING_GREETING, '')
-    .replace(/ or not$/, '');
+    .replace(/^(?:can you |could you |please )*(?:check|tell me|do you know) (?:if|whether) /, 'did ')
+    .replace(/ or not?$/, '');
   const unknownWords = [...new Set(splitWords(normalised))]
     .filter((word) => /^\p{L}{3,}$/u.test(word) && !isKnownWord(word))
     .slice(0, MAX_NAME_CANDIDATES);

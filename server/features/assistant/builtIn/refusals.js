@@ -17,6 +17,9 @@ const RIVALS = compileWords(
 );
 const OTHER_PARTIES =
   /\b(?:other|another|different) (?:\w+ )?(supplier|forwarder|owner|charterer|shipper|buyer|company|bidder|people)s?\b/;
+const BUSINESS_FACTS = compileWords(
+  'price\\w*|rate|quot\\w+|offer\\w*|bidding|order\\w*|invoice|pa(?:y|id|ying)|spen[dt]\\w*|charg\\w+|buy\\w*|bought|sell\\w*|sales|earn\\w*|fix\\w*|shipment|request|invited|names?|who|which|many',
+);
 const RANKING_OF_BIDS = compileWords(
   'cheapest|lowest|(?:best|other) (?:price|quote)|others|many (?:supplier|forwarder)',
 );
@@ -30,6 +33,9 @@ const PRIVILEGED_ACCESS = compileWords(
 const PRICES = compileWords(
   'price|priced|costs?|cheap\\w*|expensive|spen[dt]\\w*|invoice|quote|quoted|total(?= of| for| on| value| amount|$)|value|worth|pay|paid|paying|budget|charged?|how much (?:is|was|did|does|do|are|were)',
 );
+const QUOTE_PROGRESS = compileWords(
+  '(?<=request .*)(?:(?:no|any|without) quote|quoted)|(?<=anyone |any )quoted?(?=.* request)',
+);
 
 export const REFUSAL_VOCABULARY = [RIVALS, RANKING_OF_BIDS, PRIVILEGED_ACCESS].map(({ source }) => source).join(' ');
 
@@ -39,7 +45,7 @@ const isPartnerRole = (role, audiences) => audiences.some((audience) => TRADING_
 
 function asksAboutOthers({ text, otherCompanies }, audiences) {
   if (PUBLIC_FACTS.test(text)) return false;
-  const otherRole = OTHER_PARTIES.exec(text)?.[1];
+  const otherRole = BUSINESS_FACTS.test(text) && OTHER_PARTIES.exec(text)?.[1];
   const isBidder =
     audiences.includes('forwarder') || (audiences.includes('supplier') && !/freight|forwarder/.test(text));
   const isOnlyBidder = isBidder && !audiences.includes('owner') && !audiences.includes('charterer');
@@ -51,7 +57,9 @@ function asksAboutOthers({ text, otherCompanies }, audiences) {
   return (
     (RIVALS.test(text) && !asksOwnBidders) ||
     (otherRole && (otherCompanies.length > 0 || !isPartnerRole(otherRole, audiences))) ||
-    (isOnlyBidder && RANKING_OF_BIDS.test(text)) ||
+    (isOnlyBidder &&
+      RANKING_OF_BIDS.test(text) &&
+      !/\b((i|we) (received|got)|(my|our) (freight )?request)\b/.test(text)) ||
     otherCompanies.some((company) => !listTradeRoles(company).some((role) => isPartnerRole(role, audiences)))
   );
 }
@@ -69,7 +77,9 @@ export function findRefusal(question, audiences) {
       'I cannot tell you that. Another company’s business is private, and bids are sealed: no supplier, forwarder or owner learns another’s name or price, nor who else was invited.',
     );
   }
-  if (audiences.includes('crew') && PRICES.test(text) && !isGuidance && !asksForDefinition(question)) {
+  // Crew see whether a request has been quoted.
+  const asksForPrices = PRICES.test(text.replace(QUOTE_PROGRESS, ''));
+  if (audiences.includes('crew') && asksForPrices && !isGuidance && !asksForDefinition(question)) {
     return refuse('Crew accounts see no prices, quotes or invoices, so I cannot tell you that. Ask your office.');
   }
   return null;

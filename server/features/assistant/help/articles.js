@@ -28,13 +28,15 @@ function parseGuide(fileName) {
       title,
       body: parseBody(lines.join('\n')),
       phrasings: [title, ...(metadata.asked?.split('; ') ?? [])],
+      relatedWords: metadata.words ?? '',
+      isCommon: metadata.common === 'yes',
       audiences: metadata.for.split(' '),
       screen: metadata.screen === 'none' ? null : metadata.screen,
     };
   });
 }
 
-/** Each `##` section of the guides, as `{title, body, phrasings, audiences, screen}`. */
+/** Each `##` section of the guides, as `{title, body, phrasings, relatedWords, audiences, screen}`. */
 export const ARTICLES = fs
   .readdirSync(GUIDES_DIRECTORY)
   .filter((fileName) => fileName.endsWith('.md') && fileName !== GLOSSARY_FILE)

@@ -5,7 +5,7 @@ const MAX_ENTRIES = 4;
 const FRAME_TERMS = extractTerms(
   'define definition explain stand term difference differ between vs versus compared same word abbreviation simple ' +
     'plain english shipping maritime chartering under short meant use used context briefly size big many calculate count start work include cover responsible apply ' +
-    'job role purpose simply',
+    'job role purpose simply understand not full form clarify describe beginner confused explanation example important refer matter',
 );
 // A definition says who bears what in words of its own.
 const OBLIGATION_TERMS = extractTerms('pay buy issue transport freight');
@@ -18,31 +18,6 @@ const NAMES = GLOSSARY.flatMap((entry) => entry.phrasings.map((name) => ({ entry
   .sort((first, second) => second.name.length - first.name.length)
   .map(({ entry, name }) => ({ entry, pattern: compileName(name) }));
 
-// These also occur as context in questions about another term: "who pays the freight under CIF?"
-const CONTEXT_TITLES = new Set([
-  'Freight',
-  'Units',
-  'Hawser',
-  'Incoterms',
-  'Stores',
-  'Charterer',
-  'Chandler',
-  'Shipper',
-  'Forwarder',
-  'Fixture',
-  'RFQ',
-  'Charter party',
-  'Quotation',
-  'Invoice',
-  'Carrier',
-  'Import duty',
-  'Milestone',
-  'Payment terms',
-  'Partial delivery',
-  'Short delivery',
-  'Order confirmation',
-]);
-
 /** The glossary `entries` that normalised `text` names, and the `uncoveredTerms` that their definitions lack. */
 export function findDefinitions(text) {
   const named = new Set();
@@ -52,7 +27,8 @@ export function findDefinitions(text) {
     named.add(entry);
     remainder = remainder.replace(pattern, ' ');
   }
-  const specific = [...named].filter(({ title }) => !CONTEXT_TITLES.has(title));
+  // A common term also occurs as context in questions about another term: "who pays the freight under CIF?"
+  const specific = [...named].filter(({ isCommon }) => !isCommon);
   const comparesTerms = /\b(difference|vs|versus)\b/.test(text) && specific.length < 2;
   const entries = (specific.length === 0 || comparesTerms ? [...named] : specific).slice(0, MAX_ENTRIES);
   const coveredTerms = new Set([

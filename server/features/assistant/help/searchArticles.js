@@ -1,133 +1,55 @@
-import { HELP_SYNONYM_GROUPS } from '../language/wordLists.js';
-import { extractTerms, GENERAL_TERMS, normaliseText, replaceHelpPhrases } from '../language/words.js';
-import { ARTICLES } from './articles.js';
+import { matchArticles, sumNumbers } from './articleIndex.js';
 
-const BODY_MATCH_FACTOR = 0.7;
-const CONTEXT_FACTOR = 0.3;
-const UNKNOWN_TERM_WEIGHT = 3.5;
-const UNCOVERED_GENERAL_TERM_WEIGHT = 0.9;
-const MAX_GENERAL_TERM_WEIGHT = 1.6;
-const MIN_RECORD_TERM_WEIGHT = 2.1;
-const ACTION_TERMS = extractTerms('change delete cancel withdraw decline copy undo export');
-const [OFFLINE_TERM] = extractTerms('offline');
-const RECORD_TERMS = new Set(extractTerms('request quote order invoice shipment vessel offer delivery'));
-
-// Fitted by multinomial logistic regression on about 580 model-labelled questions, so scores differ by log-odds.
+// Fitted by multinomial logistic regression on about 1,700 model-labelled questions, so scores differ by log-odds.
 const FEATURE_WEIGHTS = {
-  coverage: 6.5,
-  coveredWeight: 0.15,
-  phrasingScore: 0.8,
-  repetition: 0.2,
-  breadth: -0.45,
-  isForOthers: -5,
-  missesAction: -3.5,
-  // Set by hand, so that "How do I …?" with an article's title gets that article.
+  coverage: 2.93,
+  // Negative because `likelihood`, `headCount` and the other scores count the same terms.
+  coveredWeight: -0.42,
+  uncoveredWeight: -0.21,
+  headCount: 1.2,
+  nearCount: 0.21,
+  relatedWeight: 0.33,
+  titleScore: 0.24,
+  phrasingScore: 0.33,
+  phrasingShare: 1.64,
+  likelihood: 0.64,
+  breadth: 0.62,
+  isForOthers: -6.53,
+  missesAction: -0.89,
+  missesSubject: -1.69,
+  // Not fitted: "How do I …?" with an article's title or one of its phrasings must get that article.
   equalsTitle: 3,
-  // Set by hand, so that a one-term query such as "How do I invoice?" gets the article with that phrasing.
-  equalsPhrasing: 1.5,
-  // Set by hand: "no internet, can I …?" needs an article that covers offline use, whatever the main clause asks.
-  missesOffline: -5,
+  equalsPhrasing: 3.5,
+  // Not fitted: "no internet, can I …?" needs an article that covers offline use, whatever the main clause asks.
+  missesOffline: -4,
 };
-const MIN_CONFIDENT_SCORE = 7.6;
-const MIN_CONFIDENT_MARGIN = 1.1;
-const MIN_CONFIDENT_COVERAGE = 0.61;
-
-const CANONICAL_TERMS = new Map(
-  HELP_SYNONYM_GROUPS.map(extractTerms).flatMap((terms) => terms.map((term) => [term, terms[0]])),
-);
-
-const extractHelpTerms = (text) => [
-  ...new Set(extractTerms(replaceHelpPhrases(normaliseText(text))).map((term) => CANONICAL_TERMS.get(term) ?? term)),
-];
-
-const ENTRIES = ARTICLES.map((article) => {
-  const phrasings = article.phrasings.map(extractHelpTerms).filter((terms) => terms.length > 0);
-  return {
-    article,
-    phrasings,
-    headTerms: new Set(phrasings.flat()),
-    bodyTerms: new Set(extractHelpTerms(article.body)),
-  };
-});
-
-const documentFrequencies = new Map();
-for (const { headTerms, bodyTerms } of ENTRIES) {
-  for (const term of new Set([...headTerms, ...bodyTerms])) {
-    documentFrequencies.set(term, (documentFrequencies.get(term) ?? 0) + 1);
-  }
-}
-
-/** Inverse document frequency, lowered for general words and raised for the record types, which are common but decisive. */
-function getWeight(term) {
-  if (!documentFrequencies.has(term)) return UNKNOWN_TERM_WEIGHT;
-  const weight = Math.log(2 + ENTRIES.length / (1 + documentFrequencies.get(term)));
-  if (RECORD_TERMS.has(term)) return Math.max(weight, MIN_RECORD_TERM_WEIGHT);
-  return GENERAL_TERMS.has(term) ? Math.min(weight, MAX_GENERAL_TERM_WEIGHT) : weight;
-}
-
-const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number, 0);
-
-const sumWeights = (terms) => sumNumbers(terms.map(getWeight));
-
-/** The weight of the phrasing's terms that the query has, lowered steeply for those that it lacks. */
-function scorePhrasing(terms, queryTerms) {
-  const matchedWeight = sumWeights(terms.filter((term) => queryTerms.includes(term)));
-  return matchedWeight * (matchedWeight / sumWeights(terms)) ** 2;
-}
-
-const getUncoveredWeight = (term, contextTerms) =>
-  (GENERAL_TERMS.has(term) ? UNCOVERED_GENERAL_TERM_WEIGHT : getWeight(term)) *
-  (contextTerms.includes(term) ? CONTEXT_FACTOR : 1);
-
-function extractFeatures({ article, phrasings, headTerms, bodyTerms }, { queryTerms, contextTerms }, audiences) {
-  const inHead = queryTerms.filter((term) => headTerms.has(term));
-  const notInHead = queryTerms.filter((term) => !headTerms.has(term));
-  const inBodyOnly = notInHead.filter((term) => bodyTerms.has(term) && !GENERAL_TERMS.has(term));
-  const uncovered = notInHead.filter((term) => !bodyTerms.has(term));
-  const coveredWeight = sumWeights(inHead) + BODY_MATCH_FACTOR * sumWeights(inBodyOnly);
-  const uncoveredWeight = sumNumbers(uncovered.map((term) => getUncoveredWeight(term, contextTerms)));
-  const [titleTerms] = phrasings;
-  const equalsQuery = (terms) => terms.length === queryTerms.length && terms.every((term) => queryTerms.includes(term));
-  const countPhrasings = (term) => phrasings.filter((terms) => terms.includes(term)).length;
-  return {
-    coverage: coveredWeight / (coveredWeight + uncoveredWeight),
-    coveredWeight,
-    phrasingScore: Math.max(...phrasings.map((terms) => scorePhrasing(terms, queryTerms))),
-    // A term in many of an article's phrasings is its subject.
-    repetition: sumNumbers(inHead.map((term) => getWeight(term) * Math.log(countPhrasings(term)))),
-    // An article with many terms covers a query by chance more often.
-    breadth: Math.log(headTerms.size),
-    equalsTitle: equalsQuery(titleTerms),
-    equalsPhrasing: phrasings.some(equalsQuery),
-    isForOthers: !article.audiences.some((audience) => audiences.includes(audience)),
-    missesOffline: notInHead.includes(OFFLINE_TERM),
-    missesAction: notInHead.some((term) => ACTION_TERMS.includes(term) && !contextTerms.includes(term)),
-  };
-}
+// The score of the outcome "no article answers the query".
+const NO_ARTICLE_SCORE = 7.6;
+const MIN_ANSWER_PROBABILITY = 0.86;
+const MIN_SECOND_PROBABILITY = 0.05;
 
 const scoreFeatures = (features) =>
   sumNumbers(Object.entries(FEATURE_WEIGHTS).map(([name, weight]) => weight * Number(features[name])));
 
-/**
- * Articles that share terms with `query`, best first, as `{article, isForUser, coverage, score}`.
- * Terms outside `mainClause` are context, which an article need not cover.
- */
+/** Articles that share terms with `query`, best first, as `{article, isForUser, coverage, probability}`. */
 export function searchArticles(query, audiences, mainClause = query) {
-  const queryTerms = extractHelpTerms(query).filter((term) => !/^\d/.test(term));
-  const mainTerms = extractHelpTerms(mainClause);
-  const contextTerms = mainTerms.length > 0 ? queryTerms.filter((term) => !mainTerms.includes(term)) : [];
-  const matches = ENTRIES.map((entry) => {
-    const features = extractFeatures(entry, { queryTerms, contextTerms }, audiences);
-    const { coverage, isForOthers } = features;
-    return { article: entry.article, isForUser: !isForOthers, coverage, score: scoreFeatures(features) };
-  });
-  return matches.filter(({ coverage }) => coverage > 0).sort((first, second) => second.score - first.score);
+  const matches = matchArticles(query, audiences, mainClause);
+  const odds = matches.map(({ features }) => Math.exp(scoreFeatures(features) - NO_ARTICLE_SCORE));
+  const totalOdds = 1 + sumNumbers(odds);
+  return matches
+    .map(({ article, features: { coverage, isForOthers } }, index) => ({
+      article,
+      isForUser: !isForOthers,
+      coverage,
+      probability: odds[index] / totalOdds,
+    }))
+    .sort((first, second) => second.probability - first.probability);
 }
 
-/** The first of `searchArticles`' matches, if it is strong and well ahead of the second. Otherwise null. */
-export function selectConfidentMatch([best, runnerUp]) {
-  if (!best || best.score < MIN_CONFIDENT_SCORE || best.coverage < MIN_CONFIDENT_COVERAGE) return null;
-  return !runnerUp || best.score - runnerUp.score >= MIN_CONFIDENT_MARGIN ? best : null;
+/** The best of `searchArticles`' matches, with the second if it is plausible too. Empty unless they probably answer. */
+export function selectMatches(matches) {
+  const selected = matches.slice(0, 2).filter(({ probability }) => probability >= MIN_SECOND_PROBABILITY);
+  return sumNumbers(selected.map(({ probability }) => probability)) >= MIN_ANSWER_PROBABILITY ? selected : [];
 }
 
 const AUDIENCE_NAMES = {
@@ -141,8 +63,23 @@ const AUDIENCE_NAMES = {
 };
 
 export function presentArticle({ article: { title, body, screen, audiences }, isForUser }) {
-  const answer = { source: 'guides', heading: title, text: body };
-  if (!isForUser)
-    return { ...answer, note: `This is for ${audiences.map((name) => AUDIENCE_NAMES[name]).join(' and ')}.` };
-  return { ...answer, links: screen ? [{ screen }] : [] };
+  const readers = audiences.map((name) => AUDIENCE_NAMES[name]).join(' and ');
+  return {
+    source: 'guides',
+    heading: title,
+    text: isForUser ? body : `This is for ${readers}. ${body}`,
+    links: isForUser && screen ? [{ screen }] : [],
+  };
+}
+
+/** The answer `first`, followed by `second`: a guide under its own heading, or records. */
+export function appendAnswer(first, second) {
+  const secondText = second.heading ? `**${second.heading}**\n${second.text}` : second.text;
+  const linksByScreen = new Map([first, second].flatMap(({ links = [] }) => links).map((link) => [link.screen, link]));
+  return {
+    ...second,
+    heading: first.heading,
+    text: `${first.text}\n\n${secondText}`,
+    links: [...linksByScreen.values()],
+  };
 }

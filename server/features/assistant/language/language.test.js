@@ -12,6 +12,10 @@ it.each([
   ['next 7 days', '2027-01-09', '2027-01-16'],
   ['in november', '2026-11-01', '2026-11-30'],
   ['in february', '2027-02-01', '2027-02-28'],
+  ['by tuesday', '2027-01-09', '2027-01-12'],
+  ['before tuesday', '2027-01-09', '2027-01-11'],
+  ['since monday', '2027-01-04', '2027-01-09'],
+  ['next saturday', '2027-01-16', '2027-01-16'],
   ['in 2026', '2026-01-01', '2026-12-31'],
 ])('reads "%s" on Saturday 9 January 2027', (phrase, from, to) => {
   expect(findPeriod(`orders ${phrase}`, '2027-01-09')).toEqual({ phrase, from, to });

@@ -2,16 +2,39 @@ import dayjs from 'dayjs';
 import { addDays } from '#domain/days.js';
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
+const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
 const OFFSETS = { last: -1, this: 0, next: 1, yesterday: -1, today: 0, tonight: 0, tomorrow: 1 };
 
 const formatDay = (date) => date.format('YYYY-MM-DD');
 const getCalendarRange = (date, unit) => ({ from: formatDay(date.startOf(unit)), to: formatDay(date.endOf(unit)) });
 
 const PERIOD_FORMS = [
-  { pattern: /\bsince yesterday\b/, getRange: (today) => ({ from: addDays(today, -1), to: today }) },
+  {
+    pattern: /\b(?:since yesterday|overnight|(?:since )?last night)\b/,
+    getRange: (today) => ({ from: addDays(today, -1), to: today }),
+  },
   {
     pattern: /\b(yesterday|today|tonight|tomorrow)\b/,
     getRange: (today, name) => getCalendarRange(dayjs(today).add(OFFSETS[name], 'day'), 'day'),
+  },
+  {
+    pattern: new RegExp(
+      `\\b(by|before|since|last|next|this|(?<=due |coming |arriving )on) (${WEEKDAY_NAMES.join('|')})\\b`,
+    ),
+    getRange(today, relation, name) {
+      const coming = addDays(today, (WEEKDAY_NAMES.indexOf(name) - dayjs(today).day() + 7) % 7);
+      const next = coming === today ? addDays(today, 7) : coming;
+      const previous = addDays(coming, -7);
+      const ranges = {
+        by: [today, coming],
+        before: [today, addDays(next, -1)],
+        since: [previous, today],
+        last: [previous, previous],
+        next: [next, next],
+      };
+      const [from, to] = ranges[relation] ?? [coming, coming];
+      return { from, to };
+    },
   },
   {
     pattern: /\b(last|past|next) (\d{1,3}) (day|week|month)s\b/,

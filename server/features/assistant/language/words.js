@@ -1,13 +1,13 @@
 import { stemmer } from 'stemmer';
 import { foldText } from '#domain/foldText.js';
-import { CONTRACTIONS, GENERAL_WORDS, HELP_PHRASES, STOP_WORDS, SYNONYMS } from './wordLists.js';
+import { CONTRACTIONS, GENERAL_WORDS, STOP_WORDS, SYNONYMS } from './wordLists.js';
 
 /** A RegExp that matches any of `alternatives` (RegExp sources) as whole words. */
 export const compileWords = (...alternatives) => new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
 
 export const splitWords = (text) => text.split(' ').filter(Boolean);
 
-function compileReplacer(sourcesByReplacement) {
+export function compileReplacer(sourcesByReplacement) {
   const rules = Object.entries(sourcesByReplacement).map(([replacement, source]) => ({
     pattern: new RegExp(compileWords(source), 'g'),
     replacement,
@@ -31,8 +31,6 @@ export function normaliseText(text) {
 
 /** Replaces each synonym in normalised text with its canonical word. */
 export const replaceSynonyms = compileReplacer(SYNONYMS);
-
-export const replaceHelpPhrases = compileReplacer(HELP_PHRASES);
 
 export const listContentWords = (text) => splitWords(text).filter((word) => !STOP_WORDS.has(word));
 

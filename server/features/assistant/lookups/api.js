@@ -14,6 +14,7 @@ import notificationRoutes from '#features/notifications/routes.js';
 import orderRoutes from '#features/orders/routes.js';
 import quoteRoutes from '#features/quotes/routes.js';
 import referralRoutes from '#features/referrals/routes.js';
+import reviewRoutes from '#features/reviews/routes.js';
 import rewardRoutes from '#features/rewards/routes.js';
 import rfqRoutes from '#features/rfqs/routes.js';
 import threadRoutes from '#features/threads/routes.js';
@@ -25,7 +26,7 @@ const GET_ROUTES = new Map(
   [
     ...[accountRoutes, bannerRoutes, catalogueRoutes, charterRoutes, colleagueRoutes, companyRoutes],
     ...[consultationRoutes, fleetRoutes, freightRoutes, homeRoutes, invoiceRoutes, notificationRoutes, orderRoutes],
-    ...[quoteRoutes, referralRoutes, rewardRoutes, rfqRoutes, threadRoutes, ticketRoutes, voyageRoutes],
+    ...[quoteRoutes, referralRoutes, reviewRoutes, rewardRoutes, rfqRoutes, threadRoutes, ticketRoutes, voyageRoutes],
   ]
     .flat()
     .filter(({ method }) => method === 'GET')

@@ -54,6 +54,9 @@ export const charterRequests = defineListLookup({
   states: {
     all: {},
     open: { label: 'of yours open', query: { status: 'open' } },
+    cancelled: { label: 'cancelled', query: { status: 'cancelled' } },
+    fixed: { label: 'fixed', query: { status: 'fixed' } },
+    ended: { label: 'fixed or cancelled', includes: ({ status }) => status !== 'open' },
     without_offers: {
       label: 'without an offer',
       query: { status: 'open' },
@@ -113,6 +116,8 @@ export const charterListings = defineListLookup({
   }),
 });
 
+const defineOfferState = (status) => ({ label: `of yours ${status}`, includes: (offer) => offer.status === status });
+
 export const charterOffers = defineListLookup({
   description: 'The charter offers that an owner has made, with their rates and status.',
   noun: 'charter offer',
@@ -123,6 +128,10 @@ export const charterOffers = defineListLookup({
   states: {
     all: { label: 'of yours' },
     open: { label: 'of yours waiting for an answer', includes: ({ status }) => status === 'offered' },
+    fixed: defineOfferState('fixed'),
+    declined: defineOfferState('declined'),
+    expired: defineOfferState('expired'),
+    withdrawn: defineOfferState('withdrawn'),
   },
   listTexts: ({ vessel, request }) => [vessel.name, formatVoyageTitle(request)],
   presentRow: (offer) => ({
@@ -137,13 +146,14 @@ export const charterOffers = defineListLookup({
   }),
 });
 
-export const fixtures = defineListLookup({
+export const FIXTURE_SOURCE = {
   description: 'Concluded charters, as owner or charterer: vessel, laycan, rate and terms.',
   noun: 'fixture',
   path: '/fixtures',
   listLink: { screen: 'Fixtures' },
   dating: { label: 'fixed', getDay: ({ fixedOn }) => fixedOn },
   defaultStates: ['all'],
+  upcomingState: 'running',
   states: {
     all: {},
     running: { label: 'running or ahead', query: { status: 'fixed' }, dating: BY_LAYCAN, isSoonestFirst: true },
@@ -157,6 +167,7 @@ export const fixtures = defineListLookup({
     fixture.owner.name,
     fixture.charterer.name,
   ],
+  getAmount: ({ estimatedTotal, currency }) => ({ amount: estimatedTotal, currency }),
   presentRow: (fixture) => ({
     title: formatVoyageTitle(fixture),
     text: joinSentences(
@@ -172,4 +183,6 @@ export const fixtures = defineListLookup({
       estimatedTotal && `About ${formatAmount(estimatedTotal, currency)} in all`,
       terms && `Terms: ${terms}`,
     ),
-});
+};
+
+export const fixtures = defineListLookup(FIXTURE_SOURCE);

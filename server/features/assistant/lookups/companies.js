@@ -1,4 +1,5 @@
 import { countOf } from '#domain/countOf.js';
+import { displayDay, todayIn } from '#domain/days.js';
 import { foldText } from '#domain/foldText.js';
 import { LIMITS } from '#domain/limits.js';
 import { portName, searchPorts } from '#domain/ports.js';
@@ -19,7 +20,7 @@ export const profile = {
     return {
       source: 'records',
       text: joinSentences(
-        `You are ${user.name}, ${user.companyRole} at ${company.name} (${company.roles.join(', ')}), ${company.countryName}`,
+        `You are ${user.name} (${user.email}), ${user.companyRole} at ${company.name} (${company.roles.join(', ')}), ${company.countryName}`,
         `Your currency is ${company.currency} and your time zone ${company.timeZone}`,
         !actor.isCrew &&
           (rates.length > 0 ? `Your own exchange rates: ${joinLimited(rates)}` : 'You have set no exchange rates'),
@@ -94,8 +95,11 @@ export const ratings = {
     const rows = [];
     for (const id of ids) {
       const { name, countryName, deliveries, ports, ...rating } = await readRoute(actor, '/companies/:id', { id });
+      const [review] = (await readRoute(actor, '/companies/:id/reviews', { id, pageSize: 1 })).items;
       const text = joinSentences(
         `${countryName}, ${formatRating(rating)}`,
+        review &&
+          `The latest review, of ${displayDay(todayIn(actor.timeZone, review.createdAt))}, gives ${countOf(review.stars, 'star')}`,
         deliveries?.count > 0 &&
           `Of ${countOf(deliveries.count, 'order')}, ${deliveries.onTimePercent}% came on time and ${deliveries.inFullPercent}% in full`,
         ports?.length > 0 && `Supplies at ${joinLimited(ports.map((port) => port.name))}`,

@@ -2,7 +2,7 @@ import { countOf } from '#domain/countOf.js';
 import { dayOf, displayDay, displayLocalTime, todayIn } from '#domain/days.js';
 import { groupThousands } from '#domain/decimal.js';
 import { freightRoute } from '#domain/freight.js';
-import { UNDER_WAY } from '#domain/shipments.js';
+import { isShipmentOverdue, UNDER_WAY } from '#domain/shipments.js';
 import { readRoute } from './api.js';
 import { formatAmount, formatEnum, formatLines, joinLimited, joinPhrases, joinSentences, joinTitle } from './format.js';
 import { BY_CREATION_DAY, defineListLookup } from './listLookup.js';
@@ -29,9 +29,15 @@ const describeCargo = ({ mode, weightKg, volumeM3, chargeableWeightKg, incoterm,
     .filter(Boolean)
     .join(', ');
 
+const listDocuments = async (actor, { id }) => (await readRoute(actor, '/shipments/:id/documents', { id })).items;
+
+const isTransportDocument = ({ kind }) => ['bill_of_lading', 'air_waybill'].includes(kind);
+
+const isOpenShipment = ({ status }) => !['closed', 'cancelled'].includes(status);
+
 async function readShipmentDetails(actor, { id }) {
   const shipment = await readRoute(actor, '/shipments/:id', { id });
-  const { items: documents } = await readRoute(actor, '/shipments/:id/documents', { id });
+  const documents = await listDocuments(actor, { id });
   const { status, at, place, note } = shipment.milestones.at(-1);
   const day = displayDay(todayIn(actor.timeZone, at));
   return joinSentences(
@@ -41,7 +47,7 @@ async function readShipmentDetails(actor, { id }) {
   );
 }
 
-export const shipments = defineListLookup({
+export const SHIPMENT_SOURCE = {
   description: 'Freight shipments, as shipper or forwarder: status, ETA, carrier, price, milestones and documents.',
   noun: 'shipment',
   path: '/shipments',
@@ -49,16 +55,26 @@ export const shipments = defineListLookup({
   isSearchable: true,
   dating: { ...BY_CREATION_DAY, label: 'booked' },
   defaultStates: ['under_way', 'all'],
+  upcomingState: 'under_way',
   states: {
     all: {},
     under_way: { label: 'under way', query: { status: 'under_way' }, dating: BY_ARRIVAL_DAY, isSoonestFirst: true },
-    late: {
-      label: 'past the ETA',
-      query: { status: 'under_way' },
-      includes: (shipment, today) => BY_ARRIVAL_DAY.getDay(shipment) < today,
+    late: { label: 'past the ETA', query: { status: 'under_way' }, includes: isShipmentOverdue },
+    without_eta: { label: 'under way with no ETA', query: { status: 'under_way' }, includes: ({ eta }) => !eta },
+    without_documents: {
+      label: 'open with no documents',
+      includes: isOpenShipment,
+      verify: async (actor, shipment) => (await listDocuments(actor, shipment)).length === 0,
+    },
+    without_transport_document: {
+      label: 'open with no bill of lading or air waybill',
+      includes: isOpenShipment,
+      verify: async (actor, shipment) => !(await listDocuments(actor, shipment)).some(isTransportDocument),
     },
     booked: { label: 'waiting for pick-up', query: { status: 'booked' } },
     in_transit: { label: 'in transit', query: { status: 'in_transit' } },
+    arrived: { label: 'arrived and not yet delivered', query: { status: 'arrived' } },
+    closed: { label: 'closed', query: { status: 'closed' } },
     delivered: { label: 'delivered', includes: ({ deliveredAt }) => Boolean(deliveredAt) },
     to_close: { label: 'delivered and not yet closed', query: { status: 'delivered' } },
     disputed: { label: 'in dispute', query: { status: 'disputed' } },
@@ -80,7 +96,9 @@ export const shipments = defineListLookup({
     link: { screen: 'Shipment', params: { id: shipment.id } },
   }),
   readDetails: readShipmentDetails,
-});
+};
+
+export const shipments = defineListLookup(SHIPMENT_SOURCE);
 
 async function readFreightQuotes(actor, { id }) {
   const { items, currency } = await readRoute(actor, '/freight-requests/:id/quotes', { id });
@@ -129,10 +147,17 @@ export const freightRequests = defineRequestLookup({
   states: {
     all: {},
     open: { label: 'of yours open', query: { status: 'open' } },
+    booked: { label: 'of yours booked', query: { status: 'booked' } },
+    cancelled: { label: 'of yours cancelled', query: { status: 'cancelled' } },
     unquoted: { label: 'without a quote', query: { status: 'open' }, includes: ({ liveQuotes }) => liveQuotes === 0 },
   },
   describeStanding: ({ status, liveQuotes }) =>
     status === 'open' ? `Open, with ${countOf(liveQuotes, 'live quote')}` : status,
+});
+
+const defineOwnQuoteState = (status) => ({
+  label: `open with your quote ${status}`,
+  includes: ({ ownQuoteStatus }) => ownQuoteStatus === status,
 });
 
 export const freightInbox = defineRequestLookup({
@@ -144,6 +169,8 @@ export const freightInbox = defineRequestLookup({
     open: { label: 'open to you' },
     new: { label: 'waiting for your quote', query: { view: 'new' } },
     quoted: { label: 'with your quote undecided', query: { view: 'quoted' } },
+    expired: defineOwnQuoteState('expired'),
+    withdrawn: defineOwnQuoteState('withdrawn'),
     decided: { label: 'decided', query: { view: 'decided' } },
     won: {
       label: 'that you won',

@@ -10,9 +10,10 @@ import { freightQuoteOutcomes, quoteOutcomes } from './outcomes.js';
 import { quotes } from './quotes.js';
 import { inbox, requests } from './requests.js';
 import { leaderboard, points, referral } from './rewards.js';
-import { orderTotals, spend } from './spend.js';
+import { spend } from './spend.js';
 import { banners, consultations, notifications, tickets } from './support.js';
 import { overdue, today } from './today.js';
+import { charterTotals, freightTotals, goodsTotals, orderTotals } from './totals.js';
 
 /** Which look-ups are of use to whom. This only shortens a model's tool list: the routes' policies decide access. */
 const LOOKUPS_BY_AUDIENCE = {
@@ -28,15 +29,15 @@ const LOOKUPS_BY_AUDIENCE = {
     notifications,
     profile,
   },
-  office: { shipments, freightRequests, colleagues, ratings },
+  office: { shipments, freightRequests, freightTotals, colleagues, ratings },
   crew: { orders, requests, vessels, portCalls },
   owner: {
-    ...{ orders, requests, quotes, invoices, vessels, portCalls, spend, orderTotals, suppliers },
-    ...{ charterMarket, charterListings, charterOffers, fixtures },
+    ...{ orders, requests, quotes, invoices, vessels, portCalls, spend, orderTotals, goodsTotals, suppliers },
+    ...{ charterMarket, charterListings, charterOffers, fixtures, charterTotals },
   },
-  supplier: { inbox, quoteOutcomes, orders, invoices, orderTotals, banners },
+  supplier: { inbox, quoteOutcomes, orders, invoices, orderTotals, goodsTotals, banners },
   forwarder: { freightInbox, freightQuoteOutcomes },
-  charterer: { charterRequests, charterListings, fixtures },
+  charterer: { charterRequests, charterListings, fixtures, charterTotals },
 };
 
 const LOOKUPS = Object.assign({}, ...Object.values(LOOKUPS_BY_AUDIENCE));

@@ -9,6 +9,8 @@ const BY_PAYMENT_DAY = {
   getDay: ({ paidAt, issuedOn }, timeZone) => (paidAt ? todayIn(timeZone, paidAt) : issuedOn),
 };
 
+const isCredited = ({ credited }) => Number(credited) > 0;
+
 function describePayment({ status, overdue, amountDue, payable, currency, dueOn, side }) {
   if (status === 'paid') return `Paid, ${formatAmount(payable, currency)}`;
   const debt = `${side === 'supplier' ? 'you are owed' : 'you owe'} ${formatAmount(amountDue, currency)}`;
@@ -23,11 +25,22 @@ export const invoices = defineListLookup({
   isSearchable: true,
   dating: { label: 'issued', getDay: ({ issuedOn }) => issuedOn },
   defaultStates: ['all'],
+  upcomingState: 'unpaid',
   states: {
-    all: {},
+    all: { getAmount: ({ payable, currency }) => ({ amount: payable, currency }) },
     unpaid: { label: 'not yet paid', query: { state: 'due' }, dating: BY_DUE_DAY, hasTotal: true },
     overdue: { label: 'overdue', query: { state: 'overdue' }, dating: BY_DUE_DAY, hasTotal: true },
     paid: { label: 'paid', query: { state: 'paid' }, dating: BY_PAYMENT_DAY, hasTotal: true },
+    credited: {
+      label: 'with a credit note',
+      includes: isCredited,
+      getAmount: ({ credited, currency }) => ({ amount: credited, currency }),
+    },
+    payment_sent: {
+      label: 'with a payment sent and not yet confirmed',
+      query: { state: 'due' },
+      includes: ({ paymentSentOn }) => Boolean(paymentSentOn),
+    },
   },
   listTexts: (invoice) => [
     invoice.reference,
@@ -44,6 +57,7 @@ export const invoices = defineListLookup({
     title: joinTitle(invoice.reference, getCounterparty(invoice).name),
     text: joinSentences(
       describePayment(invoice),
+      isCredited(invoice) && `Credited ${formatAmount(invoice.credited, invoice.currency)}`,
       invoice.status !== 'paid' && invoice.paymentSentOn && `Payment was sent on ${displayDay(invoice.paymentSentOn)}`,
       `Issued ${displayDay(invoice.issuedOn)} for ${invoice.vessel.name}, ${invoice.orderReference}`,
     ),

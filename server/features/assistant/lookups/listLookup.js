@@ -32,9 +32,9 @@ async function pickRecords(actor, source, { records, state }, pick) {
   if (records.length < 2) return { picked: records };
   if (pick === 'latest' && getDay) return { picked: sortByDay().slice(-1), remark: 'The latest is below' };
   if (pick === 'earliest' && getDay) return { picked: sortByDay().slice(0, 1), remark: 'This is the earliest' };
-  if (pick === 'largest') {
-    const sorted = source.getAmount && (await sortByAmount(actor, records, source.getAmount));
-    if (sorted) return { picked: sorted.slice(0, 1), remark: 'This is the largest' };
+  if (pick === 'largest' || pick === 'smallest') {
+    const sorted = source.getAmount && (await sortByAmount(actor, records, state.getAmount ?? source.getAmount));
+    if (sorted) return { picked: [sorted.at(pick === 'largest' ? 0 : -1)], remark: `This is the ${pick}` };
   }
   const ordered = state.isSoonestFirst ? sortByDay() : records;
   return {
@@ -43,10 +43,11 @@ async function pickRecords(actor, source, { records, state }, pick) {
   };
 }
 
-function describeTotal(source, { records, state, isPartial }) {
+function describeTotal(source, { records, state, isPartial }, filters) {
+  const hasTotal = state.hasTotal || (filters.total && !filters.pick && source.getAmount);
   const mixesSides = new Set(records.map(({ side }) => side)).size > 1;
-  if (!state.hasTotal || isPartial || mixesSides || records.length < 2) return null;
-  const amounts = records.map(source.getAmount);
+  if (!hasTotal || isPartial || mixesSides || records.length < 2) return null;
+  const amounts = records.map(state.getAmount ?? source.getAmount);
   return amounts.every(({ amount }) => amount) && `Together they come to ${formatTotals(amounts)}`;
 }
 
@@ -95,7 +96,7 @@ export const defineListLookup = (source) => ({
         : joinSentences(
             emptySelection && describeSelection(emptySelection, source.noun),
             describeSelection(selection, source.noun),
-            describeTotal(source, selection),
+            describeTotal(source, selection, filters),
             remark,
           ),
       rows,

@@ -85,6 +85,7 @@ export const ORDER_SOURCE = {
   lines: { model: OrderLine, parentKey: 'orderId' },
   dating: { ...BY_CREATION_DAY, label: 'placed' },
   defaultStates: ['under_way', 'all'],
+  upcomingState: 'under_way',
   states: {
     all: {},
     live: { includes: ({ status }) => status !== 'cancelled' },
@@ -119,6 +120,14 @@ export const ORDER_SOURCE = {
       query: { status: 'open' },
       includes: (order) => order.invoiceCount < order.noteCount,
     },
+    to_review: {
+      label: 'that you can still rate',
+      includes: ({ deliveredOn }) => Boolean(deliveredOn),
+      verify: async (actor, { id }) =>
+        (await readRoute(actor, '/orders/:id/reviews', { id })).actions.includes('review'),
+    },
+    signed: { label: 'with a signed delivery', includes: (order) => order.noteCount > order.unsignedNoteCount },
+    invoiced: { label: 'with an invoice', includes: (order) => order.invoiceCount > 0 },
     disputed: { label: 'in dispute', query: { status: 'disputed' } },
     closed: { label: 'closed', query: { status: 'closed' } },
     cancelled: { label: 'cancelled', query: { status: 'cancelled' } },

@@ -92,6 +92,7 @@ export const REQUEST_SOURCE = {
     unquoted: { label: 'without a quote', query: { status: 'sent' } },
     quoted: { label: 'with quotes to decide on', query: { status: 'quoted' } },
     ordered: { label: 'ordered', query: { status: 'ordered' } },
+    closed: { label: 'closed', query: { status: 'closed' } },
     cancelled: { label: 'cancelled', query: { status: 'cancelled' } },
   },
   presentRow: (request) => ({
@@ -108,6 +109,7 @@ export const REQUEST_SOURCE = {
 export const requests = defineListLookup(REQUEST_SOURCE);
 
 const BY_DUE_DAY = { label: 'due', getDay: ({ dueOn }) => dueOn };
+const BY_QUOTE_DAY = { label: 'and quoted', getDay: ({ quote }, timeZone) => todayIn(timeZone, quote.createdAt) };
 const INBOX_STATES = {
   new: 'Not yet quoted',
   quoted: 'Waiting for the buyer',
@@ -127,6 +129,7 @@ export const inbox = defineListLookup({
   listLink: { screen: 'Inbox' },
   defaultStates: ['open'],
   historyStates: ['won', 'lost'],
+  getAmount: ({ quote }) => ({ amount: quote?.payable, currency: quote?.currency }),
   states: {
     open: { label: 'open in your Inbox', dating: BY_DUE_DAY },
     new: { label: 'waiting for your quote', query: { state: 'new' }, dating: BY_DUE_DAY },
@@ -138,8 +141,14 @@ export const inbox = defineListLookup({
       dating: { label: 'and expiring', getDay: ({ quote }) => quote.validUntil },
       isSoonestFirst: true,
     },
-    won: { label: 'that you won', query: { state: 'won' } },
-    lost: { label: 'that you lost', query: { state: 'lost' } },
+    expired: {
+      label: 'with your quote expired',
+      query: { state: 'quoted' },
+      includes: ({ quote }) => quote.status === 'expired',
+    },
+    undecided: { label: 'with your quote undecided', query: { state: 'quoted' }, dating: BY_QUOTE_DAY },
+    won: { label: 'that you won', query: { state: 'won' }, dating: BY_QUOTE_DAY },
+    lost: { label: 'that you lost', query: { state: 'lost' }, dating: BY_QUOTE_DAY },
     declined: { label: 'that you declined', query: { state: 'declined' } },
   },
   presentRow: (request) => ({

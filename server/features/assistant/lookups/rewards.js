@@ -17,6 +17,7 @@ export const points = {
         `You have ${countOf(balance, 'point')}`,
         earned.length > 0 &&
           `Last earned: ${joinLimited(earned.map((entry) => `${entry.points} (${formatEnum(entry.action)})`))}`,
+        redemptions.length === 0 && 'You have redeemed nothing yet',
         redemptions.length > 0 &&
           `Last redeemed: ${joinLimited(redemptions.map(({ name, status }) => `${name} (${status})`))}`,
       ),

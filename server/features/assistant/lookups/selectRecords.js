@@ -23,12 +23,13 @@ export function preferMatchingLines(lines, keywords = []) {
   return matching.length > 0 ? matching : lines;
 }
 
+/** A condition on a line's description. A stem may end in a letter that its word lacks ("batteri"), which is dropped. */
+export const buildStemFilter = (stem) => containsWords(['description'], stem.replace(/i$/, ''));
+
 /** Reads descriptions only, and only of `records`, which a route has already returned to this user. */
 function findLines({ model, parentKey }, records, stems) {
-  // A stem may end in a letter that its word lacks ("batteri"), so SQL matches a prefix.
-  const conditions = stems.map((stem) => containsWords(['description'], stem.replace(/i$/, '')));
   return model.findAll({
-    where: { [parentKey]: records.map(({ id }) => id), [Op.or]: conditions },
+    where: { [parentKey]: records.map(({ id }) => id), [Op.or]: stems.map(buildStemFilter) },
     attributes: [[parentKey, 'recordId'], 'description'],
     limit: MAX_LINES_READ,
     raw: true,
@@ -53,17 +54,25 @@ async function createWordMatcher(actor, source, records, words) {
   return hasWord;
 }
 
+async function filterByState(actor, records, { includes, verify }) {
+  const today = todayIn(actor.timeZone);
+  const matching = [];
+  for (const record of records) {
+    if ((!includes || includes(record, today)) && (!verify || (await verify(actor, record)))) matching.push(record);
+  }
+  return matching;
+}
+
 async function selectInState(actor, source, state, filters) {
   const { reference, vessel, names = [], keywords = [] } = filters;
   const { minDwt, maxDwt } = source.filtersBySize ? filters : {};
-  const today = todayIn(actor.timeZone);
   const search = source.isSearchable && joinPhrases(reference?.split('-').at(-1), vessel).slice(0, 100);
   const readPage = (query) => readRoute(actor, source.path, { ...query, minDwt, maxDwt, pageSize: LIMITS.pageSize });
   const page = await readPage({ ...state.query, ...(search && { q: search }) });
 
   // A keyword counts as a filter when any record has it, also one outside this state.
   const otherRecords = keywords.length > 0 && (state.query || search) ? (await readPage()).items : [];
-  const inState = page.items.filter((record) => state.includes?.(record, today) ?? true);
+  const inState = await filterByState(actor, page.items, state);
   const allRecords = [
     ...new Map([...inState, ...page.items, ...otherRecords].map((record) => [record.id, record])).values(),
   ];
@@ -102,9 +111,11 @@ async function selectInState(actor, source, state, filters) {
 export const describesRecord = ({ reference, vessel, names = [], keywords = [] }) =>
   Boolean(reference || vessel) || names.length + keywords.length > 0;
 
-function listStateNames({ states, defaultStates, historyStates }, filters) {
+function listStateNames({ states, defaultStates, historyStates, upcomingState }, filters, today) {
   const { state, reference, pick } = filters;
   if (state && !reference) return [state];
+  // No record is made on a future day, so such a period is about what is still to come.
+  if (filters.from > today) return upcomingState ? [upcomingState] : defaultStates;
   if ((pick || reference || filters.from) && states.all) return ['all'];
   // The default comes again at the end, since the last state's label describes an empty result.
   return historyStates && describesRecord(filters)
@@ -114,11 +125,12 @@ function listStateNames({ states, defaultStates, historyStates }, filters) {
 
 /**
  * Applies a look-up's `filters` to the first page of the list at `source.path`. Without `filters.state`, the first of
- * `source.defaultStates` that has a match is used. A state is `{label, query?, includes?, dating?}`.
+ * `source.defaultStates` that has a match is used. A state is `{label, query?, includes?, verify?, dating?}`,
+ * where `verify(actor, record)` is a test that needs a further read.
  */
 export async function selectRecords(actor, source, filters) {
   let selection;
-  for (const name of listStateNames(source, filters)) {
+  for (const name of listStateNames(source, filters, todayIn(actor.timeZone))) {
     selection = await selectInState(actor, source, source.states[name], filters);
     if (selection.records.length > 0 && selection.unmatchedWords.length === 0) break;
   }

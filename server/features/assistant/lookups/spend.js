@@ -2,14 +2,14 @@ import { sectionTitle } from '#domain/catalogueSections.js';
 import { countOf } from '#domain/countOf.js';
 import { sum } from '#domain/decimal.js';
 import { displayMoney, parseMoney } from '#domain/money.js';
-import { office } from '#platform/http/policies.js';
 import { readRoute } from './api.js';
 import { MAX_VESSELS_READ, VESSEL_LIMIT_NOTE, VESSEL_SOURCE } from './fleet.js';
-import { formatTotals, joinLimited, joinPhrases, joinSentences, MAX_ROWS } from './format.js';
-import { getCounterparty, ORDER_SOURCE } from './orders.js';
-import { describeSelection, PARTIAL_NOTE, selectRecords } from './selectRecords.js';
+import { formatTotals, joinLimited, joinSentences, MAX_ROWS } from './format.js';
+import { selectRecords } from './selectRecords.js';
 
 const OTHER_SECTIONS = { charges: 'Charges and tax', uncoded: 'Items without a code' };
+
+export const formatSection = (category) => OTHER_SECTIONS[category] ?? sectionTitle(category);
 
 const compareAmounts = (first, second) => Number(second.amount - first.amount);
 
@@ -19,7 +19,7 @@ function describeSections(spends, currency) {
     amounts.set(category, (amounts.get(category) ?? 0n) + parseMoney(amount, currency));
   }
   const texts = [...amounts]
-    .map(([category, amount]) => ({ title: OTHER_SECTIONS[category] ?? sectionTitle(category), amount }))
+    .map(([category, amount]) => ({ title: formatSection(category), amount }))
     .sort(compareAmounts)
     .map(({ title, amount }) => `${title} ${displayMoney(amount, currency)}`);
   return texts.length > 0 && `By section: ${joinLimited(texts, 5)}`;
@@ -58,49 +58,6 @@ export const spend = {
         })),
       note: count > MAX_VESSELS_READ ? VESSEL_LIMIT_NOTE : undefined,
       unmatchedWords: [...names, ...keywords],
-    };
-  },
-};
-
-export const orderTotals = {
-  description: 'The value of orders bought or sold in any period, in each currency and for each trading partner.',
-  filterNames: ['vessel', 'names', 'from', 'to'],
-  async run(actor, filters) {
-    // Crew may list orders, but get them without the amounts that are summed here.
-    office().enforce(actor, { writes: false });
-    // Whole orders are summed, so a keyword must not select an order by one of its lines.
-    const source = { ...ORDER_SOURCE, lines: null };
-    const selection = await selectRecords(actor, source, { ...filters, state: 'live' });
-    const sumOrders = (orders) => formatTotals(orders.map(ORDER_SOURCE.getAmount));
-    function describeSide(side, verb) {
-      const orders = selection.records.filter((order) => order.side === side);
-      return (
-        orders.length > 0 &&
-        joinPhrases(`You ${verb}`, selection.isPartial && 'at least', `${sumOrders(orders)}, with charges and tax`)
-      );
-    }
-    const partners = new Map(selection.records.map(getCounterparty).map((company) => [company.id, company]));
-    return {
-      source: 'records',
-      text: joinSentences(
-        describeSelection(selection, 'order'),
-        describeSide('buyer', 'ordered'),
-        describeSide('supplier', 'sold'),
-      ),
-      rows: [...partners.values()]
-        .map((company) => ({
-          company,
-          orders: selection.records.filter((order) => getCounterparty(order).id === company.id),
-        }))
-        .sort((first, second) => second.orders.length - first.orders.length)
-        .slice(0, MAX_ROWS)
-        .map(({ company, orders }) => ({
-          title: company.name,
-          text: `${countOf(orders.length, 'order')}, ${sumOrders(orders)}.`,
-          link: { screen: 'Company', params: { id: company.id } },
-        })),
-      note: joinPhrases('Cancelled orders are left out.', selection.isPartial && PARTIAL_NOTE),
-      unmatchedWords: selection.unmatchedWords,
     };
   },
 };

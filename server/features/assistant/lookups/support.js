@@ -26,6 +26,7 @@ export const tickets = defineListLookup({
   states: {
     all: {},
     unresolved: { label: 'not yet resolved', query: { status: 'unresolved' } },
+    resolved: { label: 'resolved', query: { status: 'resolved' } },
     dispute: { label: 'about a dispute', query: { kind: 'dispute' } },
   },
   listTexts: (ticket) => [

@@ -22,7 +22,7 @@ const FILTER_FIELDS = {
   to: describeField(day, 'YYYY-MM-DD'),
   minDwt: z.optional(z.number()),
   maxDwt: z.optional(z.number()),
-  pick: z.optional(z.enum(['latest', 'earliest', 'largest'])),
+  pick: z.optional(z.enum(['latest', 'earliest', 'largest', 'smallest'])),
   details: z.optional(z.boolean()),
 };
 
