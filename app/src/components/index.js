@@ -1,5 +1,5 @@
 export { Button } from './controls/Button';
-export { Chip, Chips } from './controls/Chips';
+export { Chip, ChipRow, Chips } from './controls/Chips';
 export { IconButton } from './controls/IconButton';
 export { Tick } from './controls/Tick';
 export { Touchable } from './controls/Touchable';
@@ -36,7 +36,7 @@ export { LoadedScreen } from './layout/LoadedScreen';
 export { Screen } from './layout/Screen';
 export { ScreenContext } from './layout/ScreenContext';
 export { Columns, Divider, Grid, Row, Stack, Toolbar } from './layout/Stack';
-export { useIsDesk } from './layout/useIsDesk';
+export { useBreakpointValue, useIsDesk, useIsPhone, useIsSmallPhone, useIsWideDesk } from './layout/breakpoints';
 export { RecordList } from './lists/RecordList';
 export { Table } from './lists/Table';
 export { confirm } from './overlays/confirm';

@@ -84,7 +84,7 @@ export function Sidebar({ focusedName }) {
 
 const styles = StyleSheet.create({
   sidebar: { width: sizes.sidebar, borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  logo: { paddingHorizontal: 22, paddingTop: 24, paddingBottom: 18 },
+  logo: { paddingHorizontal: 22, paddingTop: 20, paddingBottom: 10 },
   links: { paddingHorizontal: 14, paddingBottom: 12 },
   link: {
     minHeight: sizes.touch,
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   current: { backgroundColor: tones.navy.ground },
-  group: { marginTop: 18, marginBottom: 2, paddingHorizontal: 12 },
+  group: { marginTop: 8, marginBottom: 2, paddingHorizontal: 12 },
   account: { paddingLeft: 26, paddingRight: 14, paddingVertical: 14, borderTopWidth: 1, borderColor: colors.line },
 });

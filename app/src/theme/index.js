@@ -33,7 +33,10 @@ export const tones = {
 
 export const radius = { badge: 4, control: 8, card: 12, sheet: 20, pill: 999 };
 
-export const sizes = { touch: 44, control: 48, gutter: 16, deskGutter: 28, sidebar: 232, desk: 1024 };
+export const sizes = { touch: 44, control: 48, gutter: 16, deskGutter: 28, sidebar: 232 };
+
+/** Minimum window widths. `tablet` is the narrowest tablet in portrait orientation. */
+export const breakpoints = { phone: 360, tablet: 744, desk: 1024, wideDesk: 1240 };
 
 // A browser draws with the fallback until the font has arrived.
 const family = (name, fallback) => (Platform.OS === 'web' ? `${name}, ${fallback}` : name);

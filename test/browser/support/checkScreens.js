@@ -18,6 +18,7 @@ export async function checkScreens(page, paths, label) {
     await page.goto(path);
     await expect(page.getByRole('heading').first(), `Heading of ${screenName}`).toBeVisible();
     await expect.poll(countPendingRequests, { message: `Pending requests of ${screenName}`, intervals: [25] }).toBe(0);
+    await expect(page.getByText('Opening…'), `Document viewer of ${screenName}`).toHaveCount(0);
     await expectFinished(page, `${screenName}-${label}`);
   }
 }

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, sizes, tones } from '../../theme';
+import { useIsSmallPhone } from '../layout/breakpoints';
 import { Row, Stack } from '../layout/Stack';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -40,6 +41,8 @@ export function Button({
   const look = disabledReason ? KINDS[kind].off : KINDS[kind];
   const ink = (!disabledReason && tone) || look.ink;
   const isLink = kind === 'link';
+  // Buttons that share a row on a small phone fit only without their icons.
+  const isCondensed = useIsSmallPhone() && grow;
 
   const button = (
     <Touchable
@@ -47,11 +50,18 @@ export function Button({
       disabled={Boolean(disabledReason)}
       aria-busy={isBusy}
       feedback={{ backgroundColor: KINDS[kind].hover }}
-      style={[styles.button, compact && styles.compact, isLink && styles.link, look.box, grow && styles.grow]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        isLink && styles.link,
+        look.box,
+        grow && styles.grow,
+        isCondensed && styles.condensed,
+      ]}
       {...rest}
     >
       <Row gap={isLink ? 6 : 8} justify="center" style={isBusy && styles.hidden}>
-        {icon && <Icon name={icon} size={18} tone={ink} />}
+        {icon && !isCondensed && <Icon name={icon} size={18} tone={ink} />}
         <Text strong variant={isLink && compact ? 'small' : 'body'} tone={ink} align="center" style={styles.label}>
           {count > 0 ? `${label} ${count}` : label}
         </Text>
@@ -81,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: sizes.touch, paddingHorizontal: 14 },
+  condensed: { paddingHorizontal: 12 },
   // 44 px to the touch, but it takes only the room of its text.
   link: { minHeight: sizes.touch, paddingHorizontal: 8, marginHorizontal: -8, marginVertical: -12 },
   grow: { flexGrow: 1, flexShrink: 1 },

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes } from '../../theme';
 import { Row } from '../layout/Stack';
-import { useIsDesk } from '../layout/useIsDesk';
+import { useIsPhone } from '../layout/breakpoints';
 import { numberText } from '../text/format';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -23,11 +23,30 @@ export function Chip({ label, count, icon, selected, ...rest }) {
   );
 }
 
-/** One choice of a few: filters, or the views of a screen. They scroll sideways on a phone, unless they `wrap`. */
+/** A row of chips. It scrolls horizontally on a phone, unless `wrap` is set, and wraps in a wider window. */
+export function ChipRow({ wrap, ...viewProps }) {
+  const isScrollable = useIsPhone() && !wrap;
+  const chips = <View style={[styles.row, !isScrollable && styles.wrap]} {...viewProps} />;
+
+  if (!isScrollable) return <View style={[styles.group, styles.shrink]}>{chips}</View>;
+  return (
+    <View style={[styles.group, styles.edgeToEdge]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.gutters}
+      >
+        {chips}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** One choice of a few: filters, or the views of a screen. */
 export function Chips({ label, options, value, onChange, wrap }) {
-  const wraps = useIsDesk() || wrap;
-  const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, wraps && styles.wrap]}>
+  return (
+    <ChipRow role="radiogroup" aria-label={label} wrap={wrap}>
       {options.filter(Boolean).map((option) => (
         <Chip
           key={String(option.value)}
@@ -40,21 +59,7 @@ export function Chips({ label, options, value, onChange, wrap }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
-  );
-
-  if (wraps) return <View style={[styles.group, styles.shrink]}>{chips}</View>;
-  return (
-    <View style={[styles.group, styles.edgeToEdge]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.gutters}
-      >
-        {chips}
-      </ScrollView>
-    </View>
+    </ChipRow>
   );
 }
 

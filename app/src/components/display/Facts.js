@@ -11,10 +11,10 @@ export function Facts({ items }) {
     <Stack gap={8}>
       {items.filter(hasValue).map(({ label, value, mono, strong }, index) => (
         <Row key={index} gap={16} align="stretch">
-          <Text tone={strong ? 'ink' : 'soft'} strong={strong} style={styles.label}>
+          <Text tone={strong ? 'ink' : 'soft'} strong={strong} style={mono ? styles.figureLabel : styles.label}>
             {label}
           </Text>
-          <Stack grow align="end" justify="center">
+          <Stack grow={!mono} align="end" justify="center" style={styles.shrink}>
             {isValidElement(value) ? (
               value
             ) : (
@@ -29,4 +29,10 @@ export function Facts({ items }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '50%' }, value: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  label: { maxWidth: '50%' },
+  // A figure keeps its own width, and its label takes the rest of the row.
+  figureLabel: { flex: 1, minWidth: '35%' },
+  shrink: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
+});

@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, tones } from '../../theme';
 import { Touchable } from '../controls/Touchable';
+import { useIsSmallPhone } from '../layout/breakpoints';
 import { Card, CARD_PADDING } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
-export function IconTile({ icon, tone, size = 38 }) {
+const TILE_SIZE = 38;
+const SMALL_TILE_SIZE = 30;
+
+export function IconTile({ icon, tone, size = TILE_SIZE }) {
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone ?? 'grey'].ground }]}>
       <Icon name={icon} size={Math.round(size / 2)} tone={tone} />
@@ -28,12 +32,13 @@ export function IconText({ icon, tone = 'soft', children }) {
 
 /** `trailing` is shown inside the row's own press area. A control goes in `action`, which lies beside it. */
 export function ListRow({ icon, tone, overline, title, subtitle, trailing, action, onPress, children, ...rest }) {
+  const isSmallPhone = useIsSmallPhone();
   const Box = onPress ? Touchable : View;
   return (
     <Row gap={0}>
       <Box style={styles.row} {...(onPress && { onPress })} {...rest}>
-        <Row gap={12}>
-          {icon && <IconTile icon={icon} tone={tone} />}
+        <Row gap={isSmallPhone ? 8 : 12}>
+          {icon && <IconTile icon={icon} tone={tone} size={isSmallPhone ? SMALL_TILE_SIZE : TILE_SIZE} />}
           <Stack gap={1} grow>
             {Boolean(overline) && <Text variant="overline">{overline}</Text>}
             <Text strong>{title}</Text>
@@ -49,10 +54,11 @@ export function ListRow({ icon, tone, overline, title, subtitle, trailing, actio
 }
 
 /** A record in a phone's list: a row, and below a line its `footer`, spread from left to right. */
-export function RecordCard({ footer, ...row }) {
+export function RecordCard({ icon, footer, ...row }) {
+  const isSmallPhone = useIsSmallPhone();
   return (
     <Card flush>
-      <ListRow {...row} />
+      <ListRow icon={isSmallPhone ? undefined : icon} {...row} />
       {footer && (
         <Row justify="between" wrap style={styles.footer}>
           {footer}

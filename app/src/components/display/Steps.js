@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
 import { Tick } from '../controls/Tick';
 import { Row, Stack } from '../layout/Stack';
-import { useIsDesk } from '../layout/useIsDesk';
+import { useIsPhone } from '../layout/breakpoints';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
@@ -27,7 +27,7 @@ function StepMark({ state }) {
 /** How far a record has come, from left to right. `current` is an index into the labels in `steps`. */
 export function Stepper({ steps, current }) {
   const { t } = useTranslation();
-  const showsEveryLabel = useIsDesk() || steps.length <= MOST_LABELS_ON_A_PHONE;
+  const showsEveryLabel = !useIsPhone() || steps.length <= MOST_LABELS_ON_A_PHONE;
   const last = steps.length - 1;
   const stateOf = (index) => (index > current ? 'todo' : index < current || index === last ? 'done' : 'current');
   const lineTo = (index) => [

@@ -2,9 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../controls/Button';
 import { IconTile } from '../display/ListRow';
+import { useIsPhone } from '../layout/breakpoints';
 import { Card } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../text/Text';
+
+function Actions({ action, secondary }) {
+  const isStacked = useIsPhone() && action && secondary;
+  const buttons = (
+    <>
+      {action && <Button {...action} />}
+      {secondary && <Button kind="secondary" {...secondary} />}
+    </>
+  );
+  return isStacked ? (
+    <Stack gap={8} style={styles.stackedActions}>
+      {buttons}
+    </Stack>
+  ) : (
+    <Row justify="center" wrap>
+      {buttons}
+    </Row>
+  );
+}
 
 export function EmptyState({ icon = 'file-tray', tone = 'navy', title, message, action, secondary }) {
   return (
@@ -21,12 +41,7 @@ export function EmptyState({ icon = 'file-tray', tone = 'navy', title, message, 
             </Text>
           )}
         </Stack>
-        {(action || secondary) && (
-          <Row justify="center" wrap>
-            {action && <Button {...action} />}
-            {secondary && <Button kind="secondary" {...secondary} />}
-          </Row>
-        )}
+        {(action || secondary) && <Actions action={action} secondary={secondary} />}
       </Stack>
     </Card>
   );
@@ -54,5 +69,6 @@ export function ErrorState({ error, onRetry }) {
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: 20, paddingVertical: 40 },
-  words: { width: '100%', maxWidth: 400 },
+  words: { width: '100%', maxWidth: 440 },
+  stackedActions: { width: '100%', maxWidth: 280 },
 });

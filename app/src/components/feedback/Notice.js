@@ -15,23 +15,28 @@ export function Notice({ tone = 'amber', icon = ICONS[tone] ?? 'information-circ
       style={[styles.notice, { backgroundColor: tones[tone].ground }]}
     >
       <Icon name={icon} size={17} tone={tone} />
-      <Stack gap={0} grow>
-        {Boolean(title) && (
-          <Text strong tone={tone}>
-            {title}
-          </Text>
-        )}
-        {Boolean(children) && (
-          <Text variant="small" tone={tone}>
-            {children}
-          </Text>
-        )}
-      </Stack>
-      {action && <Button kind="link" compact tone={tone} feedback="dim" {...action} />}
+      <Row grow wrap style={styles.content}>
+        <Stack gap={0} style={styles.message}>
+          {Boolean(title) && (
+            <Text strong tone={tone}>
+              {title}
+            </Text>
+          )}
+          {Boolean(children) && (
+            <Text variant="small" tone={tone}>
+              {children}
+            </Text>
+          )}
+        </Stack>
+        {action && <Button kind="link" compact tone={tone} feedback="dim" {...action} />}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { minHeight: sizes.touch, paddingHorizontal: 12, paddingVertical: 9, borderRadius: radius.control },
+  content: { columnGap: 10, rowGap: 4 },
+  // The action wraps below the message if it would leave the message less than this width.
+  message: { flexGrow: 1, flexShrink: 1, width: 160 },
 });

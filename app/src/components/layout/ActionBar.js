@@ -4,11 +4,12 @@ import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import { Text } from '../text/Text';
 import { Row, Stack } from './Stack';
-import { useIsDesk } from './useIsDesk';
+import { useIsDesk, useIsPhone } from './breakpoints';
 
 /** The foot of a screen or sheet: a running figure, why the server refused, and the main action. */
 export function ActionBar({ label, value, note, error, primary, secondary, children }) {
   const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
   const remark = primary?.disabledReason || secondary?.disabledReason || note;
   const hasSummary = Boolean(value || remark || children);
 
@@ -43,9 +44,9 @@ export function ActionBar({ label, value, note, error, primary, secondary, child
             )}
           </Row>
         )}
-        <Row wrap style={!isDesk && styles.buttons}>
-          {secondary && <Button kind="secondary" grow={!isDesk} hideReason {...secondary} />}
-          {primary && <Button grow={!isDesk} hideReason {...primary} />}
+        <Row wrap style={isPhone && styles.buttons}>
+          {secondary && <Button kind="secondary" grow={isPhone} hideReason {...secondary} />}
+          {primary && <Button grow={isPhone} hideReason {...primary} />}
         </Row>
       </Row>
     </Stack>

@@ -5,7 +5,7 @@ import { colors, sizes } from '../../theme';
 import { FormScrollView } from './FormScrollView';
 import { ScreenContext } from './ScreenContext';
 import { ScreenHeader } from './ScreenHeader';
-import { useIsDesk } from './useIsDesk';
+import { useIsDesk } from './breakpoints';
 
 const MAX_WIDTHS = { form: 720, page: 1360, full: '100%' };
 const FOOTER_PADDING = 12;
@@ -33,6 +33,9 @@ export function Screen({ width = 'page', scroll = true, onRefresh, footer, child
     { maxWidth: MAX_WIDTHS[width], paddingHorizontal: isDesk ? sizes.deskGutter : sizes.gutter },
   ];
   const bottomInset = footer ? 0 : insets.bottom;
+  const footerPadding = { paddingBottom: Math.max(insets.bottom, FOOTER_PADDING) };
+  // On the desk, the bottom of the window is too far from the last field of a short form.
+  const isFooterInline = isDesk && scroll && width === 'form' && Boolean(footer);
 
   useEffect(() => {
     onTitle?.(header.title);
@@ -56,6 +59,7 @@ export function Screen({ width = 'page', scroll = true, onRefresh, footer, child
         <FormScrollView
           tabIndex={Platform.select({ web: 0 })}
           refreshControl={refreshControl}
+          style={isFooterInline && styles.contentHeight}
           contentContainerStyle={[column, styles.content, { paddingBottom: 24 + bottomInset }]}
         >
           {children}
@@ -63,8 +67,13 @@ export function Screen({ width = 'page', scroll = true, onRefresh, footer, child
       ) : (
         <View style={[column, styles.content, styles.fixed, { paddingBottom: bottomInset }]}>{children}</View>
       )}
-      {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, FOOTER_PADDING) }]}>
+      {isFooterInline && (
+        <View style={[column, footerPadding]}>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      )}
+      {Boolean(footer) && !isFooterInline && (
+        <View style={[styles.footer, styles.pinnedFooter, footerPadding]}>
           <View style={column}>{footer}</View>
         </View>
       )}
@@ -79,5 +88,7 @@ const styles = StyleSheet.create({
   deskHeader: { paddingTop: 22, paddingBottom: 16, minHeight: 82 },
   content: { gap: 12 },
   fixed: { flex: 1 },
-  footer: { paddingTop: FOOTER_PADDING, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  contentHeight: { flexGrow: 0 },
+  footer: { paddingTop: FOOTER_PADDING, borderTopWidth: 1, borderColor: colors.line },
+  pinnedFooter: { backgroundColor: colors.card },
 });

@@ -1,21 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { OverflowMenu } from '../overlays/OverflowMenu';
 import { Text } from '../text/Text';
 import { Row, Stack } from './Stack';
-import { useIsDesk } from './useIsDesk';
-
-// Below this width, a long word at the full title size does not fit between three buttons.
-const FULL_TITLE_MIN_WIDTH = 360;
+import { useIsPhone, useIsSmallPhone } from './breakpoints';
 
 export function ScreenHeader({ overline, title, onBack, actions = [], menu = [], accessory, style }) {
   const { t } = useTranslation();
-  const isDesk = useIsDesk();
-  const isNarrow = useWindowDimensions().width < FULL_TITLE_MIN_WIDTH;
+  const isPhone = useIsPhone();
+  const isSmallPhone = useIsSmallPhone();
   return (
-    <Row gap={isNarrow ? 8 : 12} style={style}>
+    <Row gap={isSmallPhone ? 8 : 12} style={style}>
       {onBack && <IconButton icon="chevron-back" label={t('action.back')} onPress={onBack} />}
       <Stack gap={0} grow>
         {Boolean(overline) && (
@@ -23,7 +19,7 @@ export function ScreenHeader({ overline, title, onBack, actions = [], menu = [],
             {overline}
           </Text>
         )}
-        <Text variant={isNarrow ? 'narrowTitle' : 'title'} level={1} lines={2}>
+        <Text variant={isSmallPhone ? 'narrowTitle' : 'title'} level={1} lines={3}>
           {title}
         </Text>
       </Stack>
@@ -32,10 +28,10 @@ export function ScreenHeader({ overline, title, onBack, actions = [], menu = [],
         {actions
           .filter(Boolean)
           .map(({ primary, ...action }) =>
-            isDesk ? (
-              <Button key={action.label} kind={primary ? 'primary' : 'secondary'} compact {...action} />
-            ) : (
+            isPhone ? (
               <IconButton key={action.label} {...action} />
+            ) : (
+              <Button key={action.label} kind={primary ? 'primary' : 'secondary'} compact {...action} />
             ),
           )}
         <OverflowMenu items={menu} />

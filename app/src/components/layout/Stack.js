@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
-import { useIsDesk } from './useIsDesk';
+import { useBreakpointValue, useIsDesk, useIsPhone } from './breakpoints';
 
 const PLACES = {
   start: 'flex-start',
@@ -22,8 +22,9 @@ export function Row({ gap = 8, align = 'center', wrap, style, ...rest }) {
 }
 
 /** Cells of equal width: tiles, or fields side by side. */
-export function Grid({ columns = 2, deskColumns = columns, gap = 12, children }) {
-  const cell = { width: `${100 / (useIsDesk() ? deskColumns : columns)}%`, paddingHorizontal: gap / 2 };
+export function Grid({ columns = 2, deskColumns = columns, tabletColumns = deskColumns, gap = 12, children }) {
+  const columnCount = useBreakpointValue({ phone: columns, tablet: tabletColumns, desk: deskColumns });
+  const cell = { width: `${100 / columnCount}%`, paddingHorizontal: gap / 2 };
   return (
     <View style={[styles.row, styles.wrap, { marginHorizontal: -gap / 2, rowGap: gap }]}>
       {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
@@ -31,20 +32,21 @@ export function Grid({ columns = 2, deskColumns = columns, gap = 12, children })
   );
 }
 
-/** A record's page: two columns on the desk, and one on the phone, where `sideFirst` puts the side on top. */
+/** A record's page: two columns, or one on a phone, where `sideFirst` puts the side on top. */
 export function Columns({ side, sideFirst, children }) {
-  const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
+  const sideStyle = useBreakpointValue({ tablet: styles.tabletSide, desk: styles.deskSide });
   const parts = [
-    <Stack key="main" grow={isDesk}>
+    <Stack key="main" grow={!isPhone}>
       {children}
     </Stack>,
-    <Stack key="side" style={isDesk && styles.side}>
+    <Stack key="side" style={sideStyle}>
       {side}
     </Stack>,
   ];
   return (
-    <Stack gap={isDesk ? 20 : 12} style={isDesk && styles.row}>
-      {sideFirst && !isDesk ? parts.reverse() : parts}
+    <Stack gap={isPhone ? 12 : 20} style={!isPhone && styles.row}>
+      {sideFirst && isPhone ? parts.reverse() : parts}
     </Stack>
   );
 }
@@ -66,7 +68,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
-  side: { width: '34%', minWidth: 300 },
-  search: { width: 340 },
+  tabletSide: { width: '42%' },
+  deskSide: { width: '34%', minWidth: 300 },
+  search: { width: '30%', minWidth: 280 },
   divider: { height: 1, backgroundColor: colors.line },
 });

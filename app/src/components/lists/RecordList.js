@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../theme';
 import { Button } from '../controls/Button';
 import { RecordCard } from '../display/ListRow';
@@ -10,7 +10,7 @@ import { Card, CARD_PADDING } from '../layout/Card';
 import { FORM_LIST_PROPS } from '../layout/FormScrollView';
 import { usePullToRefresh } from '../layout/Screen';
 import { Divider, Row, Stack } from '../layout/Stack';
-import { useIsDesk } from '../layout/useIsDesk';
+import { useIsDesk } from '../layout/breakpoints';
 import { numberText } from '../text/format';
 import { Text } from '../text/Text';
 import { TableHead, TableRow } from './Table';
@@ -57,7 +57,11 @@ export function RecordList({ label, list, columns, card, renderRow, onOpen, empt
   function body() {
     if (!list.items?.length) {
       return (
-        <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
+        <ScrollView
+          tabIndex={Platform.select({ web: 0 })}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+        >
           <Placeholder list={list} empty={empty} />
         </ScrollView>
       );

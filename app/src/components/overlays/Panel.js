@@ -5,7 +5,7 @@ import { colors, radius, sizes } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
 import { Row } from '../layout/Stack';
-import { useIsDesk } from '../layout/useIsDesk';
+import { useIsDesk } from '../layout/breakpoints';
 import { Text } from '../text/Text';
 import { ModalToastHost } from './ToastHost';
 import { useWindowInsets } from './windowInsets';

@@ -11,7 +11,7 @@ function PhoneHero({ compact }) {
   const { t } = useTranslation('auth');
   return (
     <View style={styles.hero}>
-      <Stack gap={28} style={compact ? styles.compactWords : styles.words}>
+      <Stack gap={28} style={[styles.column, compact ? styles.compactWords : styles.words]}>
         <Logo inverse size={compact ? 32 : 40} />
         {!compact && (
           <Text variant="display" tone="inverse">
@@ -61,7 +61,7 @@ export function AuthLayout({ title, compact, children }) {
       <Stack grow>
         <FormScrollView contentContainerStyle={[isDesk && styles.centred, { paddingBottom: insets.bottom }]}>
           {!isDesk && <PhoneHero compact={compact} />}
-          <Stack style={styles.form}>
+          <Stack style={[styles.column, styles.form]}>
             <Text variant="title" level={1}>
               {title}
             </Text>
@@ -89,10 +89,11 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   split: { flexDirection: 'row' },
   hero: { backgroundColor: colors.navy, overflow: 'hidden' },
-  words: { maxWidth: 390, paddingHorizontal: 24, paddingTop: 44, paddingBottom: 30 },
-  compactWords: { padding: sizes.gutter, paddingTop: 20 },
+  column: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: sizes.gutter },
+  words: { paddingTop: 44, paddingBottom: 30 },
+  compactWords: { paddingTop: 20, paddingBottom: sizes.gutter },
   deskWords: { maxWidth: 640 },
   centred: { flexGrow: 1, justifyContent: 'center' },
-  form: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: sizes.gutter, paddingVertical: 20 },
+  form: { paddingVertical: 20 },
   question: { flexShrink: 1 },
 });

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { hasBegun } from '#domain/banners.js';
-import { ActionBar, Columns, Grid, joinFacts, LoadedScreen, Screen, toast } from '../../components';
+import { ActionBar, Columns, joinFacts, LoadedScreen, Screen, toast } from '../../components';
 import { openLink } from '../../device/openLink';
 import { useBanner, useBannerTerms, useCheckPayment, useEndBanner, usePayForBanner } from '../../hooks/banners';
-import { useIsPhone } from '../bids/useIsPhone';
 import { BannerCard } from './BannerCard';
 import { BannerFacts, BannerHistory, datesText, priceText } from './bannerParts';
 import { NextStep } from './NextStep';
@@ -71,7 +70,6 @@ function useSteps(banner, navigation) {
 function Banner({ banner, navigation, onRefresh }) {
   const { t } = useTranslation('banners');
   const { primary, secondary, end } = useSteps(banner, navigation);
-  const isPhone = useIsPhone();
   const hasRun = banner.views > 0 || (banner.status === 'live' && hasBegun(banner));
   return (
     <Screen
@@ -84,10 +82,10 @@ function Banner({ banner, navigation, onRefresh }) {
       <Columns
         sideFirst
         side={
-          <Grid columns={isPhone ? 1 : 2} deskColumns={1}>
+          <>
             <BannerCard banner={banner} />
             <BannerFacts banner={banner} />
-          </Grid>
+          </>
         }
       >
         <NextStep banner={banner} />

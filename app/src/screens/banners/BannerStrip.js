@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Grid, Stack, useIsDesk } from '../../components';
+import { Grid, Stack, useBreakpointValue } from '../../components';
 import { useAdvertCounts, useAdverts } from '../../hooks/adverts';
-import { useIsPhone } from '../bids/useIsPhone';
 import { BannerCard } from './BannerCard';
 
 function Advert({ banner }) {
@@ -19,9 +18,8 @@ function Advert({ banner }) {
  * One row of the banners for a catalogue `category` or, without one, for this buyer. With none it draws nothing.
  * `atFoot` is for below a list, where a banner that arrives late moves no row from under the thumb.
  */
-export function BannerStrip({ category, deskColumns = 3, atFoot }) {
-  const touchColumns = useIsPhone() ? 1 : 2;
-  const columns = useIsDesk() ? deskColumns : touchColumns;
+export function BannerStrip({ category, maxCount = 3, atFoot }) {
+  const columns = Math.min(maxCount, useBreakpointValue({ phone: 1, tablet: 2, desk: 3 }));
   const banners = useAdverts(category).slice(0, columns);
   if (banners.length === 0) return null;
   return (

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, EmptyState, Loaded, Notice, Row, Section, Stack } from '../../components';
+import { Card, Divider, EmptyState, Loaded, Notice, Row, Section, Stack, useIsPhone } from '../../components';
 import { RatesSheet } from '../profile/RatesSheet';
 import { BidFigure, BidHead, radioProps } from './BidHead';
 import { BidMatrix } from './BidMatrix';
-import { useIsPhone } from './useIsPhone';
 
 function BidCard({ bid, view, choice }) {
   return (

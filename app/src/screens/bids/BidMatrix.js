@@ -6,7 +6,7 @@ import { colors, tones } from '../../theme';
 import { BidFigure, BidHead, radioProps } from './BidHead';
 
 const LABEL_WIDTH = 170;
-const NARROWEST_BID = 210;
+const NARROWEST_BID = 200;
 
 /** The desk's comparison: a column for each bid, and a row for each thing in which they may differ. */
 export function BidMatrix({ bids, describe, rows, choice, headLabel, figureLabel }) {

@@ -1,7 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Divider, Grid, Icon, IconTile, MoreOptions, Row, Stack, Text, useIsDesk } from '../../components';
-import { useIsPhone } from './useIsPhone';
+import {
+  Card,
+  Divider,
+  Grid,
+  Icon,
+  IconTile,
+  MoreOptions,
+  Row,
+  Stack,
+  Text,
+  useIsDesk,
+  useIsPhone,
+} from '../../components';
 
 const MOST_FACTS_ACROSS = 6;
 
@@ -17,7 +28,7 @@ function Place({ label, name }) {
 /** Labelled figures side by side. One without a value is left out. */
 export function FactGrid({ facts, deskColumns = MOST_FACTS_ACROSS }) {
   return (
-    <Grid deskColumns={deskColumns}>
+    <Grid tabletColumns={2} deskColumns={deskColumns}>
       {facts
         .filter((fact) => fact?.value)
         .map(({ label, value, tone }) => (
@@ -41,7 +52,7 @@ export function RouteCard({ icon, title, subtitle, status, from, to, isCollapsed
   const isDesk = useIsDesk();
   const isPhone = useIsPhone();
   const route = (
-    <Row gap={isDesk ? 28 : 12} align="start" wrap>
+    <Row gap={isDesk ? 28 : 6} align="start" wrap>
       <Row gap={isDesk ? 28 : 8} justify="between" style={isDesk ? styles.shrink : styles.phoneOrigin}>
         <Place {...from} />
         <Icon name="arrow-forward" size={18} tone="navy" />
@@ -77,7 +88,7 @@ export function RouteCard({ icon, title, subtitle, status, from, to, isCollapsed
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   // Half the row, like the facts below it, unless a long name needs more.
-  phoneOrigin: { flexShrink: 1, minWidth: '48%' },
+  phoneOrigin: { flexShrink: 1, minWidth: '50%', paddingRight: 6 },
   // The toggle's touch target is taller than its text.
   toggle: { marginVertical: -8 },
   details: { paddingBottom: 8 },

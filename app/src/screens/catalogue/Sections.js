@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { Chip, Grid, joinFacts, ListCard, ListRow, Loaded, Row, Section, useIsDesk } from '../../components';
+import { Chip, Grid, joinFacts, ListCard, ListRow, Loaded, Row, Section, useBreakpointValue } from '../../components';
 import { useSections } from '../../hooks/catalogue';
 import { BannerStrip } from '../banners/BannerStrip';
 import { LongPage } from '../requests/LongPage';
 import { BOUGHT } from './Results';
 
+function splitIntoColumns(items, columnCount) {
+  const rowCount = Math.ceil(items.length / columnCount);
+  return Array.from({ length: columnCount }, (_, index) => items.slice(index * rowCount, (index + 1) * rowCount));
+}
+
 /** What the catalogue shows before anything is typed. */
 export function Sections({ recent, onSearch, onShelf, children }) {
   const { t } = useTranslation('catalogue');
   const sections = useSections();
-  const half = Math.ceil(sections.items.length / 2);
-  const columns = useIsDesk() ? [sections.items.slice(0, half), sections.items.slice(half)] : [sections.items];
+  const columns = splitIntoColumns(sections.items, useBreakpointValue({ phone: 1, tablet: 2, desk: 3 }));
 
   const head = (
     <>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Chip, DayField, PortField, Row, SelectField } from '../../components';
+import { Chip, ChipRow, DayField, PortField, SelectField } from '../../components';
 import { useSession } from '../../session/session';
 import { typeOptions } from './charterText';
 
@@ -26,7 +26,7 @@ export function MarketFilters({ tab, filters, onChange }) {
     note: t(`size.${value}.names`),
   }));
   return (
-    <Row wrap gap={0} style={{ columnGap: 6, marginVertical: -6 }}>
+    <ChipRow>
       <SelectField {...filter('type')} icon="boat" label={t('vessel.type')} options={typeOptions()} />
       <SelectField {...filter('size')} icon="resize" label={t('request.size')} options={sizes} />
       <PortField {...filter('port')} label={t('market.port')} />
@@ -41,6 +41,6 @@ export function MarketFilters({ tab, filters, onChange }) {
           onPress={() => onChange({ ownerId: isOwnOnly ? undefined : company.id })}
         />
       )}
-    </Row>
+    </ChipRow>
   );
 }

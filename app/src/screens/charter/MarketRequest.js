@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Button, Columns, joinFacts, Notice, Row, Screen, StatusBadge, useIsDesk } from '../../components';
+import { ActionBar, Button, Columns, joinFacts, Notice, Row, Screen, StatusBadge, useIsPhone } from '../../components';
 import { useFleetFit, useWithdrawOffer } from '../../hooks/charter';
 import { PartyCard } from '../bids/PartyCard';
 import { CharterRequestStatus } from './CharterRequestStatus';
@@ -46,7 +46,7 @@ export function MarketRequest({ request, offers, navigation, onRefresh }) {
   const fleet = useFleetFit(canOffer && request.id);
   const openEditor = (vesselId) => navigation.navigate('OfferEditor', { id: request.id, vesselId });
   const hasNoneOfSize = fleet.data && !fleet.items.some((vessel) => vessel.canOffer);
-  const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
   const ownOffers = offers.items.map((offer) => (
     <OwnOffer key={offer.id} offer={offer} onRevise={canOffer && openEditor} />
   ));
@@ -77,13 +77,13 @@ export function MarketRequest({ request, offers, navigation, onRefresh }) {
       <Columns
         side={
           <>
-            {isDesk && ownOffers}
+            {!isPhone && ownOffers}
             <PartyCard title={t('party.charterer')} party={request.charterer} />
           </>
         }
       >
         <VoyageCard voyage={request} status={<CharterRequestStatus request={request} />} />
-        {!isDesk && ownOffers}
+        {isPhone && ownOffers}
         {canOffer && <FleetFit {...{ request, fleet, navigation }} offers={offers.items} onOffer={openEditor} />}
       </Columns>
     </Screen>

@@ -35,7 +35,13 @@ export function RequestList({ isOwn, navigation, ...list }) {
           render: sizeText,
           note: ({ vesselType }) => (vesselType ? typeText(vesselType) : t('request.anyType')),
         },
-        isOwn && { title: t('bids:reference'), width: 120, mono: true, render: (request) => request.reference },
+        isOwn && {
+          title: t('bids:reference'),
+          width: 120,
+          wideOnly: true,
+          mono: true,
+          render: (request) => request.reference,
+        },
         isOwn
           ? { title: t('offer.offers'), width: 100, render: offersText }
           : { title: t('party.charterer'), flex: 2, render: (request) => request.charterer.name },

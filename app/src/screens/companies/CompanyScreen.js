@@ -19,7 +19,7 @@ import {
   Section,
   StatTile,
   Text,
-  useIsDesk,
+  useIsPhone,
 } from '../../components';
 import { useCompanyPage, useCompanyReviews } from '../../hooks/reviews';
 import { ReviewRow } from './ReviewRow';
@@ -50,7 +50,7 @@ function TrackRecord({ company: { ratingAvg, ratingCount, deliveries, shipments 
 
 function About({ company: { countryName, createdAt, roles, ports, ratingCount, starCounts } }) {
   const { t } = useTranslation('companies');
-  const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
   const bars = [5, 4, 3, 2, 1].map((count) => ({ label: t('rating.stars', { count }), value: starCounts[count] ?? 0 }));
   return (
     <>
@@ -76,7 +76,7 @@ function About({ company: { countryName, createdAt, roles, ports, ratingCount, s
           )}
         </Card>
       )}
-      {isDesk && ratingCount > 1 && (
+      {!isPhone && ratingCount > 1 && (
         <Card title={t('byStars')}>
           <BarChart horizontal label={t('byStars')} bars={bars} />
         </Card>

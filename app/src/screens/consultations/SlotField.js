@@ -12,7 +12,7 @@ import {
   joinFacts,
   Stack,
   Text,
-  useIsDesk,
+  useIsPhone,
 } from '../../components';
 import { clockText, zoneText } from './consultationText';
 
@@ -25,7 +25,7 @@ function groupByDeviceDay(slots) {
 /** One of the free `slots`, picked by its day and time on this device. */
 export const SlotField = formField(function SlotControl({ slots, minutes, value, onChange, error }) {
   const { t } = useTranslation('consultations');
-  const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
   const byDay = useMemo(() => groupByDeviceDay(slots), [slots]);
   const days = Object.keys(byDay);
   const [pickedDay, setPickedDay] = useState(() => days.find((each) => byDay[each].includes(value)));
@@ -49,7 +49,7 @@ export const SlotField = formField(function SlotControl({ slots, minutes, value,
   );
 
   // On a phone, an inline month would push the times off the screen.
-  if (!isDesk) {
+  if (isPhone) {
     return (
       <>
         <DayField {...calendar} label={t('form.day')} value={day} onChange={pickDay} />

@@ -60,6 +60,7 @@ export function ShipmentsScreen({ route, navigation }) {
         {
           title: t('bids:reference'),
           width: 140,
+          wideOnly: true,
           mono: true,
           render: (item) => item.reference,
           note: (item) => item.documentNumber,

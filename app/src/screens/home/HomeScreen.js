@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Columns, joinFacts, Loaded, Screen, useIsDesk } from '../../components';
+import { Columns, joinFacts, Loaded, Screen, Section, useIsPhone } from '../../components';
 import { useHome } from '../../hooks/home';
 import { usePrefetchCrewOrders } from '../../hooks/orders';
 import { RoleSwitch } from '../../navigation/RoleSwitch';
@@ -28,22 +28,28 @@ function nameToGreet(name) {
 }
 
 function Dashboard({ home: { role, firstStep, needs, counts, upcoming } }) {
+  const { t } = useTranslation('home');
+  const hasSideColumn = !useIsPhone();
   const today = (
     <>
       {(!firstStep || needs.length > 0) && <Needs needs={needs} />}
-      {firstStep && <FirstStep step={firstStep} />}
+      {firstStep && (
+        <Section title={t('getStarted')}>
+          <FirstStep step={firstStep} />
+        </Section>
+      )}
     </>
   );
   const figures = (
     <>
       <Tiles role={role} counts={counts} />
-      {role === 'owner' && <BannerStrip deskColumns={1} />}
+      {role === 'owner' && <BannerStrip maxCount={1} />}
     </>
   );
   const next = (!firstStep || upcoming.length > 0) && <Upcoming role={role} entries={upcoming} />;
   const shortcuts = !firstStep && <Shortcuts role={role} />;
 
-  return useIsDesk() ? (
+  return hasSideColumn ? (
     <Columns
       side={
         <>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinFacts, ListCard, ListRow, Section, shortDayText, timeText, useIsDesk } from '../../components';
+import { joinFacts, ListCard, ListRow, Section, shortDayText, timeText, useIsPhone } from '../../components';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 
 const UNDER_WAY = ['Orders', { status: 'under_way' }];
@@ -76,7 +76,7 @@ function NeedRow({ need }) {
 export function Needs({ needs }) {
   const { t } = useTranslation('home');
   const [showsAll, setShowsAll] = useState(false);
-  const most = useIsDesk() ? 7 : 4;
+  const most = useIsPhone() ? 4 : 7;
   // A phone's app may be older than its server.
   const known = needs.filter(({ type }) => NEEDS[type]);
   const toggle = known.length > most && {

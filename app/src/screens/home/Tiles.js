@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Grid, Section, StatTile, useIsDesk } from '../../components';
+import { Grid, Section, StatTile, useIsPhone } from '../../components';
 
 const ICONS = {
   requests: 'document-text',
@@ -21,7 +21,7 @@ const orders = { note: 'open', detail: 'ordersDueSoon', to: ['Orders', { status:
 const shipments = { note: 'open', to: ['Shipments'] };
 const points = { note: 'balance', detail: 'rank', to: ['Rewards'] };
 
-// Each tile is named after its count. Its `detail` is a further count, which takes the place of the `note` unless it is 0.
+// Each tile is named after its count. Its `detail` is a further count, which replaces the `note` unless either is 0.
 const TILES = {
   owner: {
     requests: { note: 'open', detail: 'requestsUnquoted', to: ['Requests'] },
@@ -76,12 +76,16 @@ export function Tiles({ role, counts }) {
               label={t(`tile.${name}`)}
               icon={ICONS[name]}
               value={counts[name]}
-              note={counts[detail] > 0 ? t(`note.${detail}`, { count: counts[detail] }) : t(`note.${note}`)}
+              note={
+                counts[name] > 0 && counts[detail] > 0
+                  ? t(`note.${detail}`, { count: counts[detail] })
+                  : t(`note.${note}`)
+              }
               onPress={to && (() => navigation.navigate(...to))}
             />
           ),
       )}
     </Grid>
   );
-  return useIsDesk() ? <Section title={t('tiles')}>{tiles}</Section> : tiles;
+  return useIsPhone() ? tiles : <Section title={t('tiles')}>{tiles}</Section>;
 }

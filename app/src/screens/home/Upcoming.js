@@ -10,7 +10,7 @@ import {
   Stack,
   Table,
   timeText,
-  useIsDesk,
+  useIsWideDesk,
 } from '../../components';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { useSession } from '../../session/session';
@@ -42,7 +42,7 @@ function Entries({
     to ? t('fleet:call.stay', { eta: whenText(from), etd: whenText(to) }) : whenText(from);
   const countdown = ({ from }) => <Countdown to={from} afterwards={{ tone: begun[0], label: t(begun[1]) }} />;
 
-  if (!useIsDesk()) {
+  if (!useIsWideDesk()) {
     return (
       <ListCard>
         {entries.slice(0, MAX_PHONE_ENTRY_COUNT).map((entry) => (

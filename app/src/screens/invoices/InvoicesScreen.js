@@ -29,9 +29,9 @@ function Balance({ title, balances, field, tone }) {
   const { t } = useTranslation('invoices');
   return (
     <Card title={title} gap={4} style={{ flexGrow: 1 }}>
-      <Stack gap={0}>
+      <Stack gap={0} style={{ alignSelf: 'flex-start' }}>
         {balances.map((balance) => (
-          <Money key={balance.currency} align="left" tone={tone} amount={balance[field]} currency={balance.currency} />
+          <Money key={balance.currency} tone={tone} amount={balance[field]} currency={balance.currency} />
         ))}
         {balances.length === 0 && <Text tone="soft">{t('list.nothing')}</Text>}
       </Stack>
@@ -82,7 +82,7 @@ export function InvoicesScreen({ route, navigation }) {
       ]}
     >
       {balances.length > 0 && (
-        <Grid deskColumns={4}>
+        <Grid tabletColumns={2} deskColumns={4}>
           <Balance title={t(`list.balance.${side}`)} balances={balances} field="due" />
           <Balance
             title={t('standing.overdue')}
@@ -144,6 +144,7 @@ export function InvoicesScreen({ route, navigation }) {
           { title: t('fact.dueOn'), flex: 0.8, render: (invoice) => dayText(invoice.dueOn) },
           {
             title: t('orders:totals.payable'),
+            wideOnly: true,
             align: 'right',
             mono: true,
             render: (invoice) => moneyText(invoice.payable, invoice.currency),

@@ -1,7 +1,7 @@
 import { t as translate } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { amountText, Button, ListCard, Money, Stack, Table, Text, useIsDesk } from '../../components';
+import { amountText, Button, ListCard, Money, Stack, Table, Text, useIsWideDesk } from '../../components';
 import { lineNote, nameText } from '../requests/itemText';
 import { useLineSearch } from '../requests/useLineSearch';
 
@@ -31,12 +31,12 @@ const ItemCell = ({ title, subtitle }) => (
 
 /**
  * The lines of an order or one of its papers. A long list gets a search field, and is drawn a part at a time so that
- * what follows it stays in reach. On the desk `columns` make it a table, after the item's own. A line that `staysInView`
+ * what follows it stays in reach. From 1240 px `columns` make it a table, after the item's own. A line that `staysInView`
  * is never left out.
  */
 export function LineList({ lines, columns, factsOf = () => [], renderRow, staysInView = () => false }) {
   const { t } = useTranslation('orders');
-  const isTable = useIsDesk() && Boolean(columns);
+  const isTable = useIsWideDesk() && Boolean(columns);
   const { found, field } = useLineSearch(lines);
   const [count, setCount] = useState(FIRST_SHOWN);
   const first = new Set(found.slice(0, count));

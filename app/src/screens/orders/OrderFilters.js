@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { ORDER_STATUSES } from '#domain/orders.js';
-import { Chip, SelectField, useIsDesk } from '../../components';
+import { Chip, ChipRow, SelectField } from '../../components';
 import { useOrderFilters } from '../../hooks/orders';
-import { sizes } from '../../theme';
 
 export const NO_FILTERS = {
   status: undefined,
@@ -12,23 +10,6 @@ export const NO_FILTERS = {
   port: undefined,
   portCallId: undefined,
 };
-
-/** Wraps on the desk and scrolls horizontally on a phone, like `Chips`. */
-function ChipRow({ children }) {
-  if (useIsDesk()) return <View style={styles.wrapping}>{children}</View>;
-  return (
-    <View style={styles.scrolling}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
-        {children}
-      </ScrollView>
-    </View>
-  );
-}
 
 export function OrderFilters({ side, filters, onChange }) {
   const { t } = useTranslation('orders');
@@ -69,10 +50,3 @@ export function OrderFilters({ side, filters, onChange }) {
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margin offsets the chips' touch area, which is taller than they are drawn.
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6, marginVertical: -6 },
-  scrolling: { marginHorizontal: -sizes.gutter, marginVertical: -6 },
-  scrollContent: { columnGap: 6, paddingHorizontal: sizes.gutter },
-});

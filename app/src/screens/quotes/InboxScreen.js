@@ -95,11 +95,7 @@ export function InboxScreen({ route, navigation }) {
           value={state ?? ALL}
           onChange={filterBy('state')}
         />
-        {isDesk && (
-          <Stack grow align="end">
-            {scopeField}
-          </Stack>
-        )}
+        {isDesk && <Stack style={{ marginLeft: 'auto' }}>{scopeField}</Stack>}
       </Toolbar>
       <RecordList
         label={t('menu.Inbox')}
@@ -121,7 +117,7 @@ export function InboxScreen({ route, navigation }) {
         columns={[
           {
             title: t('request.title'),
-            flex: 1.5,
+            flex: 2,
             render: (request) => joinFacts(request.title, linesOf(request)),
             note: referenceOf,
           },

@@ -16,6 +16,7 @@ import {
   Text,
   unitText,
   useIsDesk,
+  useIsSmallPhone,
 } from '../../components';
 import { nameText } from '../requests/itemText';
 import { CardSlice } from '../requests/LongPage';
@@ -25,6 +26,30 @@ import { OfferNotes, orderedMark, RequestedItem } from './lineParts';
 const ONE_ROW_WIDTH = { tablet: 720, desk: 1240 };
 // Below this width the item name gets its own row above the price input.
 const NAME_BESIDE_INPUT_WIDTH = 375;
+
+function useIsOneRow() {
+  const { width } = useWindowDimensions();
+  return width >= (useIsDesk() ? ONE_ROW_WIDTH.desk : ONE_ROW_WIDTH.tablet);
+}
+
+/** Column headings for the one-row layout. Screen readers get each input's own label instead. */
+export function PriceHeadings({ currency }) {
+  const { t } = useTranslation('quotes');
+  if (!useIsOneRow()) return null;
+  return (
+    <Row gap={12} aria-hidden style={styles.headings}>
+      <Text variant="overline" grow>
+        {t('column.item')}
+      </Text>
+      <Text variant="overline" align="right" style={styles.entry}>
+        {t('column.price', { currency })}
+      </Text>
+      <Text variant="overline" align="right" style={styles.amount}>
+        {t('column.amount')}
+      </Text>
+    </Row>
+  );
+}
 
 function Details({ line, answer, price, lastPrice, currency, error, hideName }) {
   const { t } = useTranslation('quotes');
@@ -56,7 +81,8 @@ function Details({ line, answer, price, lastPrice, currency, error, hideName }) 
 export const PriceRow = memo(function PriceRow({ position, lineCount, column, onChange, onEnter, onMore, ...shown }) {
   const { t } = useTranslation('quotes');
   const { width } = useWindowDimensions();
-  const isOneRow = width >= (useIsDesk() ? ONE_ROW_WIDTH.desk : ONE_ROW_WIDTH.tablet);
+  const isOneRow = useIsOneRow();
+  const isSmallPhone = useIsSmallPhone();
   const isNameAbove = width < NAME_BESIDE_INPUT_WIDTH;
   const [isTyping, setTyping] = useState(false);
   const { line, answer, price, currency } = shown;
@@ -98,7 +124,14 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
       />
     );
   const amount = price.unitPrice && (
-    <Money bare strong={isOneRow} tone="soft" amount={price.amount} currency={currency} />
+    <Money
+      bare
+      variant={isSmallPhone ? 'small' : 'body'}
+      strong={isOneRow}
+      tone="soft"
+      amount={price.amount}
+      currency={currency}
+    />
   );
 
   return (
@@ -133,6 +166,7 @@ export const PriceRow = memo(function PriceRow({ position, lineCount, column, on
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: 10 },
+  headings: { paddingHorizontal: 15, paddingTop: 8, marginBottom: -6 },
   foot: { paddingTop: 2, paddingBottom: 13 },
   name: { paddingHorizontal: 14, paddingTop: 10, marginBottom: -6 },
   footAmount: { marginLeft: 'auto' },

@@ -29,6 +29,7 @@ import { AnswerSheet } from './AnswerSheet';
 import { isOpen, sumsOf } from './draft';
 import { sumFacts } from './lineParts';
 import { PriceList } from './PriceList';
+import { PriceHeadings } from './PriceRow';
 import { TermsFields } from './TermsFields';
 import { useHasDraft, usePrices, useQuoteDraft } from './useQuoteDraft';
 import { useSending } from './useSending';
@@ -161,6 +162,7 @@ function QuoteEditor({ request, navigation }) {
                   />
                   {!isDesk && <TermsRow terms={terms} onPress={showTerms} />}
                 </ListCard>
+                <PriceHeadings currency={currency} />
               </Stack>
             }
             footer={

@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
   Section,
+  Stack,
   Text,
   toast,
 } from '../../components';
@@ -35,15 +36,19 @@ function CodeCard({ referral }) {
 
   return (
     <Card filled title={t('code')} gap={6}>
-      <Text variant="display" tone="inverse" mono strong selectable>
-        {referral.code}
-      </Text>
-      <Text variant="small" tone="inverse" selectable>
-        {referral.link}
-      </Text>
-      <Row wrap style={{ marginTop: 8 }}>
-        <Button kind="secondary" compact icon="copy" label={t('copy.code')} onPress={() => copy('code')} />
-        <Button kind="secondary" compact icon="link" label={t('copy.link')} onPress={() => copy('link')} />
+      <Row gap={14} align="end" justify="between" wrap>
+        <Stack gap={6} style={{ flexShrink: 1 }}>
+          <Text variant="display" tone="inverse" mono strong selectable>
+            {referral.code}
+          </Text>
+          <Text variant="small" tone="inverse" selectable>
+            {referral.link}
+          </Text>
+        </Stack>
+        <Row wrap style={{ flexShrink: 1 }}>
+          <Button kind="secondary" compact icon="copy" label={t('copy.code')} onPress={() => copy('code')} />
+          <Button kind="secondary" compact icon="link" label={t('copy.link')} onPress={() => copy('link')} />
+        </Row>
       </Row>
     </Card>
   );

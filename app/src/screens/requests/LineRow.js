@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { itemCodeLabel } from '#domain/itemCodes.js';
-import { ListRow, Row, Stack, Text, useIsDesk } from '../../components';
+import { ListRow, Row, Stack, Text, useIsWideDesk } from '../../components';
 import { lineNote, nameText } from './itemText';
 import { CardSlice } from './LongPage';
 
-/** A request's line as a ListRow. On the desk its number and code have columns of their own. */
+/** A request's line as a ListRow. On a wide desk its number and code have columns of their own. */
 export function LineRow({ line, number, index, count, ...row }) {
-  const isDesk = useIsDesk();
+  const isWideDesk = useIsWideDesk();
   return (
     <CardSlice index={index} count={count}>
       <Row gap={0}>
-        {isDesk && (
+        {isWideDesk && (
           <>
             <Text variant="small" mono align="right" style={styles.number}>
               {number}
@@ -23,7 +23,7 @@ export function LineRow({ line, number, index, count, ...row }) {
         <Stack grow>
           <ListRow
             title={nameText(line.name)}
-            subtitle={lineNote(isDesk ? { ...line, itemCode: null } : line)}
+            subtitle={lineNote(isWideDesk ? { ...line, itemCode: null } : line)}
             {...row}
           />
         </Stack>

@@ -126,6 +126,7 @@ export function RequestsScreen({ route, navigation }) {
           {
             title: t('field.lines'),
             width: 56,
+            wideOnly: true,
             align: 'right',
             mono: true,
             render: ({ lineCount }) => numberText(lineCount),

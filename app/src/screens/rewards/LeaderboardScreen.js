@@ -11,7 +11,7 @@ import {
   Screen,
   Stack,
   Text,
-  useIsDesk,
+  useIsPhone,
 } from '../../components';
 import { useLeaderboard } from '../../hooks/rewards';
 import { colors, radius, tones } from '../../theme';
@@ -57,7 +57,7 @@ export function LeaderboardScreen({ route, navigation }) {
   const period = route.params?.period ?? 'month';
   const board = useLeaderboard({ period });
   const own = board.data?.own;
-  const maxPoints = useIsDesk() ? board.items[0]?.points : undefined;
+  const maxPoints = useIsPhone() ? undefined : board.items[0]?.points;
 
   return (
     <Screen

@@ -11,6 +11,7 @@ import {
   LoadedScreen,
   NumberField,
   Screen,
+  Section,
   SelectField,
   Stack,
   TextField,
@@ -35,33 +36,39 @@ function OperatorForm({ operator, ...screen }) {
 
   return (
     <Screen {...screen} footer={<ActionBar error={refusal} primary={{ label: t('action.save'), onPress: submit }} />}>
-      <Grid columns={1} deskColumns={2}>
+      <Grid columns={1} tabletColumns={1} deskColumns={2}>
         <Stack>
-          <Card title={t('operator.contact')}>
-            <TextField {...field('name')} kind="name" hint={t('operator.nameHint')} />
-            <Grid columns={1} deskColumns={2}>
-              <TextField {...field('email')} kind="email" optional />
-              <TextField {...field('phone')} kind="phone" optional />
-            </Grid>
-            <TextField {...field('address')} multiline optional />
-          </Card>
-          <Card title={t('operator.banners')}>
-            <Grid>
-              <CurrencyField {...field('currency')} />
-              <NumberField {...field('bannerDayPrice')} decimals={currencyDecimals(currency)} />
-            </Grid>
-            <TextField {...field('bankDetails')} multiline hint={t('operator.bankHint')} />
-          </Card>
+          <Section title={t('operator.contact')}>
+            <Card>
+              <TextField {...field('name')} kind="name" hint={t('operator.nameHint')} />
+              <Grid columns={1} deskColumns={2}>
+                <TextField {...field('email')} kind="email" optional />
+                <TextField {...field('phone')} kind="phone" optional />
+              </Grid>
+              <TextField {...field('address')} multiline optional />
+            </Card>
+          </Section>
+          <Section title={t('operator.banners')}>
+            <Card>
+              <Grid>
+                <CurrencyField {...field('currency')} />
+                <NumberField {...field('bannerDayPrice')} decimals={currencyDecimals(currency)} />
+              </Grid>
+              <TextField {...field('bankDetails')} multiline hint={t('operator.bankHint')} />
+            </Card>
+          </Section>
         </Stack>
-        <Card title={t('operator.consultations')}>
-          <SelectField {...field('consultationDays')} multiple options={WEEKDAYS} hint={t('operator.daysHint')} />
-          <Grid>
-            <SelectField {...field('consultationsFrom')} options={TIME_OPTIONS.slice(0, -1)} />
-            <SelectField {...field('consultationsUntil')} options={TIME_OPTIONS.slice(1)} />
-          </Grid>
-          <TimeZoneField {...field('timeZone')} hint={t('operator.zoneHint')} />
-          <SelectField {...field('consultationMinutes')} options={lengths} />
-        </Card>
+        <Section title={t('operator.consultations')}>
+          <Card>
+            <SelectField {...field('consultationDays')} multiple options={WEEKDAYS} hint={t('operator.daysHint')} />
+            <Grid>
+              <SelectField {...field('consultationsFrom')} options={TIME_OPTIONS.slice(0, -1)} />
+              <SelectField {...field('consultationsUntil')} options={TIME_OPTIONS.slice(1)} />
+            </Grid>
+            <TimeZoneField {...field('timeZone')} hint={t('operator.zoneHint')} />
+            <SelectField {...field('consultationMinutes')} options={lengths} />
+          </Card>
+        </Section>
       </Grid>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Columns, LoadedScreen, moneyText, Screen, useIsDesk } from '../../../components';
+import { ActionBar, Columns, LoadedScreen, moneyText, Screen, useIsPhone } from '../../../components';
 import { useOrder } from '../../../hooks/orders';
 import { PartyCard } from '../../bids/PartyCard';
 import { RecordReviews } from '../../companies/RecordReviews';
@@ -16,18 +16,19 @@ import { useOrderActions } from './useOrderActions';
 
 function OrderPage({ order, onRefresh }) {
   const { t } = useTranslation('orders');
-  const isDesk = useIsDesk();
+  const isPhone = useIsPhone();
   const { all, primary, secondary, menu, sheet } = useOrderActions(order);
   const isOffice = order.side !== 'crew';
   const other = order.side === 'supplier' ? 'buyer' : 'supplier';
-  const payable = isOffice && !order.cancelledAt && (isDesk || !secondary) && moneyText(order.payable, order.currency);
+  const payable =
+    isOffice && !order.cancelledAt && (!isPhone || !secondary) && moneyText(order.payable, order.currency);
 
   return (
     <Screen
       overline={order[other].name}
       title={order.reference}
-      actions={[isDesk && all.pdf]}
-      menu={menu.filter((item) => !isDesk || item !== all.pdf)}
+      actions={[!isPhone && all.pdf]}
+      menu={menu.filter((item) => isPhone || item !== all.pdf)}
       onRefresh={onRefresh}
       footer={
         (payable || primary) && (
@@ -38,23 +39,23 @@ function OrderPage({ order, onRefresh }) {
       <Columns
         side={
           <>
-            {isDesk && <OrderProgress order={order} />}
+            {!isPhone && <OrderProgress order={order} />}
             {isOffice && <OrderFollowUp order={order} />}
             <DeliveryFacts order={order} />
             <PartyCard title={t(`fact.${other}`)} party={order[other]} contact={order.contact} />
             {isOffice && <Attachments path={`/orders/${order.id}/documents`} />}
-            {!isDesk && <OrderHistory steps={order.timeline} />}
+            {isPhone && <OrderHistory steps={order.timeline} />}
           </>
         }
       >
         <ShipCard order={order} />
         <OrderNotices order={order} actions={all} />
-        {!isDesk && <OrderProgress order={order} />}
+        {isPhone && <OrderProgress order={order} />}
         <OrderPapers order={order} />
         <RecordReviews type="order" record={order} />
         <OrderLines order={order} />
         {isOffice && <Totals document={order} />}
-        {isDesk && <OrderHistory steps={order.timeline} />}
+        {!isPhone && <OrderHistory steps={order.timeline} />}
       </Columns>
       {sheet}
     </Screen>

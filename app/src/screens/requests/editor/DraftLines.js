@@ -11,7 +11,7 @@ import {
   Text,
   unitText,
   useInputColumn,
-  useIsDesk,
+  useIsWideDesk,
 } from '../../../components';
 import { quantityProblem, withLine, withoutLine } from '../../../hooks/requestDraft';
 import { LineRow, placeOf } from '../LineRow';
@@ -21,7 +21,7 @@ import { LineSheet } from './LineSheet';
 
 const DraftLine = memo(function DraftLine({ line, column, problem, onChange, onOpen, ...place }) {
   const { t } = useTranslation('requests');
-  const width = useIsDesk() ? 160 : 128;
+  const width = useIsWideDesk() ? 160 : 128;
   const error = problem && (quantityProblem(line.qty) || problem);
   return (
     <LineRow

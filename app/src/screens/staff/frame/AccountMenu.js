@@ -20,5 +20,5 @@ export function AccountMenu() {
         link('DeleteAccount', 'trash'),
       ];
   const items = [...links, { icon: 'log-out', label: t('action.signOut'), onPress: signOut }];
-  return <OverflowMenu plain label={t('frame.account')} items={items} />;
+  return <OverflowMenu label={t('frame.account')} items={items} />;
 }

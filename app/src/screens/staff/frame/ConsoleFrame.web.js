@@ -1,11 +1,10 @@
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Row, ScreenContext, Sheet, Stack, useIsDesk } from '../../../components';
+import { Row, ScreenContext, Sheet, Stack, useIsDesk, useIsPhone } from '../../../components';
 import { useMarkRecordRead } from '../../../hooks/notifications';
 import { consolePages } from '../../../navigation/consolePages';
 import { colors, sizes } from '../../../theme';
-import { useIsPhone } from '../../bids/useIsPhone';
 import { PageLinks } from './PageLinks';
 import { TopBar } from './TopBar';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, IconButton, Logo, Row, Text } from '../../../components';
 import { isInWebView } from '../../../device/hostApp';
 import { useSession } from '../../../session/session';
-import { colors } from '../../../theme';
+import { colors, sizes } from '../../../theme';
 import { NotificationBell } from '../../notifications/NotificationBell';
 import { AccountMenu } from './AccountMenu';
 
@@ -13,8 +13,8 @@ export function TopBar({ onMenu }) {
   // Inside the phone app, the account is the app's to manage.
   const isInApp = isInWebView();
   return (
-    <Row role="banner" gap={10} style={[styles.bar, !onMenu && styles.overSidebar]}>
-      {onMenu && <IconButton plain icon="menu" label={t('frame.pages')} onPress={onMenu} />}
+    <Row role="banner" gap={8} style={[styles.bar, !onMenu && styles.overSidebar]}>
+      {onMenu && <IconButton icon="menu" label={t('frame.pages')} onPress={onMenu} />}
       <Logo />
       {!onMenu && <Badge tone="navy" label={t('title')} />}
       <Text tone="soft" align="right" lines={1} grow>
@@ -29,10 +29,10 @@ export function TopBar({ onMenu }) {
 const styles = StyleSheet.create({
   bar: {
     minHeight: 64,
-    paddingHorizontal: 8,
+    paddingHorizontal: sizes.gutter,
     borderBottomWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  overSidebar: { paddingLeft: 24, paddingRight: 16 },
+  overSidebar: { paddingLeft: 24 },
 });

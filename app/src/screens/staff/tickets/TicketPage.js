@@ -1,9 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Chips, joinFacts, LoadedScreen, Notice, Row, Screen, Stack, StatusBadge } from '../../../components';
+import {
+  Button,
+  Chips,
+  joinFacts,
+  LoadedScreen,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  StatusBadge,
+  useIsPhone,
+} from '../../../components';
 import { useStaffTicket } from '../../../hooks/supportDesk';
-import { useIsPhone } from '../../bids/useIsPhone';
 import { TicketChat } from '../../tickets/TicketChat';
 import { PersonCard } from '../PersonCard';
 import { LinkedRecord } from './LinkedRecord';
