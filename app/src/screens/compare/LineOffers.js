@@ -47,7 +47,8 @@ export function LineOffers({ comparison, quotes, position, pick, quantity, lastP
   const line = lines[position];
   const lowest = lowestFor(comparison, line, position);
   const order = orders.find(({ id }) => id === line.orderId);
-  const history = order?.reference ?? lastPaidText(lastPaid, currency);
+  const outcome = line.carriedOver ? t('status.carried_over') : order?.reference;
+  const history = outcome ?? lastPaidText(lastPaid, currency);
   const Head = onOpen ? Touchable : Stack;
 
   return (

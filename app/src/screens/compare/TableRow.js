@@ -87,7 +87,8 @@ export const TableRow = memo(function TableRow({
   const lowest = lowestFor(comparison, line, position);
   const order = orders.find(({ id }) => id === line.orderId);
   const note = lineNote(line);
-  const history = order?.reference ?? lastPaidText(lastPaid, currency, { withDay: !line.remark });
+  const outcome = line.carriedOver ? t('status.carried_over') : order?.reference;
+  const history = outcome ?? lastPaidText(lastPaid, currency, { withDay: !line.remark });
 
   return (
     <View role="row" style={[table.row, { height }]}>

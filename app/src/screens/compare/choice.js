@@ -30,17 +30,17 @@ export const canPick = (quote, line, position) =>
 
 /** The ids of the quotes that could be in a basket and ask least for a line. One alone is not the lowest of anything. */
 export function lowestFor({ quotes, currency }, line, position) {
-  const wanted = parseQuantity(line.qty);
+  const requestedQty = parseQuantity(line.qty);
   const bids = quotes.flatMap(({ id, leftOut, lines: { [position]: offer } }) => {
     const offered = { ...offer, available: Boolean(offer.buyerAmount), qty: parseQuantity(offer.qty) };
-    const counts = leftOut.length === 0 && coversLine(offered, wanted);
+    const counts = leftOut.length === 0 && coversLine(offered, requestedQty);
     return counts ? { id, amount: parseMoney(offer.buyerAmount, currency) } : [];
   });
   const lowest = bids.filter(({ amount }) => bids.every((other) => amount <= other.amount));
   return lowest.length < bids.length ? lowest.map(({ id }) => id) : [];
 }
 
-function wantedPicks(comparison, { kind, quoteId, picks }) {
+function listChosenQuoteIds(comparison, { kind, quoteId, picks }) {
   if (kind === 'own') return picks;
   if (kind === 'quote') return comparison.lines.map(() => quoteId);
   const pairs = comparison[kind]?.picks.flatMap((pick) => pick.lineIds.map((lineId) => [lineId, pick.quoteId]));
@@ -54,9 +54,9 @@ function wantedPicks(comparison, { kind, quoteId, picks }) {
  */
 export function picksOf(comparison, choice) {
   const quotes = new Map(comparison.quotes.map((quote) => [quote.id, quote]));
-  const wanted = wantedPicks(comparison, choice);
+  const quoteIds = listChosenQuoteIds(comparison, choice);
   return comparison.lines.map((line, position) => {
-    const quote = quotes.get(wanted[position]);
+    const quote = quotes.get(quoteIds[position]);
     return quote && canPick(quote, line, position) ? quote.id : null;
   });
 }
