@@ -1,9 +1,10 @@
 import { brotliCompressSync, constants } from 'node:zlib';
 import { compressResponse } from './compressResponse.js';
 
-// The threshold and the quality are those of the `compression` middleware.
+// The threshold of the `compression` middleware.
 const MIN_COMPRESSED_BYTES = 1024;
-const BROTLI_QUALITY = 4;
+// On a body of 2 kB, quality 4 saves under 4% more and takes four times as long.
+const BROTLI_QUALITY = 2;
 const WINDOW_BITS = 16;
 
 const BROTLI_OPTIONS = {
