@@ -4,6 +4,7 @@ import { DatabaseSync } from '@photostructure/sqlite';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { DatabaseError, UniqueConstraintError } from 'sequelize';
+import { createCheckpointer } from './checkpointer.js';
 
 const SQLITE_BUSY = 5;
 const BUSY_PAUSE_MS = 20;
@@ -116,6 +117,8 @@ export function openSqliteFile(file) {
   const writer = connect(file, [
     'journal_mode = WAL',
     'synchronous = FULL',
+    // More pages than are written between two background checkpoints.
+    'wal_autocheckpoint = 4000',
     'foreign_keys = ON',
     'secure_delete = FAST',
     'busy_timeout = 0',
@@ -123,6 +126,7 @@ export function openSqliteFile(file) {
   ]);
   const reader = inMemory ? writer : connect(file, ['query_only = ON', CACHE_SIZE_PRAGMA]);
   const withWriteLock = pLimit(1);
+  const checkpointer = inMemory ? null : createCheckpointer(file);
 
   /** Calls `execute(connection)` in `transaction` or, with none, on a connection that sees only committed rows. */
   async function runOnConnection(transaction, sql, execute) {
@@ -136,12 +140,20 @@ export function openSqliteFile(file) {
   return {
     runOnConnection,
 
-    runTransaction: (work) => withWriteLock(runTransaction, writer, work),
+    async runTransaction(work) {
+      const result = await withWriteLock(runTransaction, writer, work);
+      checkpointer?.countCommit();
+      return result;
+    },
 
     /** Calls `execute(statement)` with the cached statement of `sql`. */
     runStatement: (transaction, sql, execute) =>
       runOnConnection(transaction, sql, ({ prepareOnce }) => withSequelizeErrors(() => execute(prepareOnce(sql)))),
 
-    close: () => withWriteLock(() => new Set([reader, writer]).forEach(({ database }) => database.close())),
+    close: () =>
+      withWriteLock(async () => {
+        await checkpointer?.close();
+        for (const { database } of new Set([reader, writer])) database.close();
+      }),
   };
 }
