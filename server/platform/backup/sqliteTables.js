@@ -67,7 +67,7 @@ export async function loadRows({ name: tableName, columns }, rows) {
   const values = columns.map(({ type }, index) =>
     type === 'timestamp' ? `replace(replace(value ->> ${index}, 'T', ' '), 'Z', ' +00:00')` : `value ->> ${index}`,
   );
-  await selectRows(`INSERT INTO "${tableName}" (${names.join()}) SELECT ${values.join()} FROM json_each($rows)`, {
+  await selectRows(`INSERT INTO "${tableName}" (${names.join()}) SELECT ${values.join()} FROM jsonb_each($rows)`, {
     rows: JSON.stringify(rows),
   });
 }
