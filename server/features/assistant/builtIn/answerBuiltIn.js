@@ -87,6 +87,8 @@ async function answerStandaloneClause(context) {
   if (!clause) return null;
   const question = await parseQuestion(context.actor, clause);
   const clauseContext = { ...context, question };
+  const definitions = defineTerms(clauseContext);
+  if (definitions) return definitions;
   const dropsRecord = namesRecord(context.question) && !namesRecord(question);
   const records = !asksForGuidance(question) && !dropsRecord && (await lookUpRecords(clauseContext));
   if (records) return records;

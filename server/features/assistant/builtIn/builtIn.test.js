@@ -185,6 +185,10 @@ describe('guides', () => {
     expect((await ask('owner', 'what does a ships agent do')).body).toContain('acts for a ship in port');
   });
 
+  it('defines the term that a second sentence asks about', async () => {
+    expect((await ask('supplier', 'Agent says delivery at OPL. What is OPL?')).body).toMatch(/^OPL\./);
+  });
+
   it('defines both terms of a comparison', async () => {
     expect((await ask('forwarder', 'fob vs cif')).body).toMatch(
       /(?=.*Free on Board)(?=.*Cost, Insurance and Freight)/s,

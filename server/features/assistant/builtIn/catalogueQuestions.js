@@ -14,7 +14,7 @@ const IMPLICIT_SEARCH = compileWords(
   '(?:sold|ordered|listed|supplied|counted|measured|comes?|order \\w+) (?:by|in|per)|by \\w+ or|(?:is|are) (?:by|per) \\w+$|the number (?:for|of)|how many in (?:one|a)|(?:which|what) number$|(?:you|hawser) (?:have|got|list|supply|offer)|how (?:to|do i|can i) order|^list|recommend|suggest|sells?|ask(?:s|ing) for|tell me about|like to see|possible to order|worn out|on the list$|section$|^something (?:to|for)|can (?:i|we) (?:get|order|request)|per \\w+(?: or|$)|listed|sold|packed|stock|find|search\\w*|look(?:ing)? (?:for|up)|needs?|wants?|r[au]n(?:ning)? (?:out of|low on)|show|got any|an item|(?:on|in) (?:here|there|the system|the app|hawser)$|(?<!we |i )have$|is there|are there|any|sizes?|available|buy|price|costs?|how much (?:is|are|for)|impa|code',
 );
 const OTHER_SUBJECT = compileWords(
-  'PERIOD|COMPANY|SIZE|offer|points|tankers?|bulk carriers?|invoice|shipment|banner|charter|password|account|refund|how (?:do|can|to|i) (?!(?:i |we )?(?:find|order|get|request|buy))\\w+|(?:in|at|to|from) NAME|(?:order|buy|get|request) (?:bunkers|fuel$|(?:for|to|from) (?:two|several|\\d+) (?:port|vessel|supplier))|(?:filter|sort|browse) (?:the|by)|stars?$|\\d stars?|weather|forecast|market|(?:bunker|fuel|oil|steel|share|gold) price',
+  'PERIOD|COMPANY|SIZE|tonne of|(?<!you )offer|points|tankers?|bulk carriers?|invoice|shipment|banner|charter|password|account|refund|how (?:do|can|to|i) (?!(?:i |we )?(?:find|order|get|request|buy))\\w+|(?:in|at|to|from) NAME|(?:order|buy|get|request) (?:bunkers|fuel$|(?:for|to|from) (?:two|several|\\d+) (?:port|vessel|supplier))|(?:filter|sort|browse) (?:the|by)|stars?$|\\d stars?|weather|forecast|market|(?:bunker|fuel|oil|steel|share|gold) price',
 );
 const SECTIONS_QUESTION = compileWords(
   '^(?:what|which|how many|list|show)\\b.* (?:categories|sections)|^is (?:the|your) catalogue|^what (?:kinds? of |sorts? of |types? of )?(?:products|item|stores|supplies|goods|things) (?:can (?:i|we) (?:order|buy|get)|do you)|catalogue (?:cover|offer|hold)s?$|(?:big|large|size)(?: is| of)? (?:the|your) catalogue',
@@ -23,7 +23,7 @@ const FRAME_WORD =
   /^(cat[ae]l\w+|impa|codes?|numbers?|no|items?|products?|search|searching|sell|sold|counted|measured|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|uom|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|help|offer|recommend|suggest|sells|asks|asking|worn|cheap|ships?|vessels?|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contains?|part|ran|run|running|cook|bosun|chief|captain)$/;
 const GENERIC_NOUN = /^(equipment|gear|materials?|consumables)$/i;
 const PURPOSE =
-  /\b(?:for|on|in) (?:the |our |my )?(?:engine room|deck|galley|bridge|cabins?|crew|workshop|mess ?room|laundry|hospital)(?=\W*$|[,.?])/i;
+  /\b(?:for|on|in) (?:the |our |my )?(?:engine room|deck|galley|bridge|(?:crew )?cabins?|crew|workshop|mess ?room|laundry|hospital)(?=\W*$|[,.?])/i;
 const GUIDE_STEMS = new Set(ARTICLES.flatMap(({ title, body }) => stemText(`${title} ${body}`)));
 const MAX_BARE_QUERY_WORDS = 6;
 const MAX_SEARCHES = 3;

@@ -121,6 +121,7 @@ export const MARKET_INTENTS = [
       'request|CHR|respon\\w+|repl\\w+|interest\\w*|takers|offer|offered|quote|(?:my|our)(?: \\w+)? cargo|cargoe?s|laycans?|cheapest|lowest',
     states: {
       without_offers: NO_QUOTE,
+      with_offers: '(?:latest|last|newest|recent|first) offer|terms(?=.* offer)|(?<=offer.* )terms',
       open: 'not(?: yet| been)* (?:fixed|covered)|uncovered',
       cancelled: 'cancelled',
       all: EVER,

@@ -151,7 +151,7 @@ const QUESTION_START = /^(?:how|where|what|which|when|who|can|any|anything|is th
 const BACK_REFERENCE = compileWords(
   'it|its|that|this(?! week| month| year)|these|those|they|them|their|he|him|his|she|her|one|same',
 );
-const MIN_CLAUSE_WORDS = 4;
+const MIN_CLAUSE_WORDS = 3;
 
 /** The first of several clauses that is a question by itself: "been away 3 days, [what is pending for me]". */
 export function findStandaloneClause(rawText) {

@@ -41,7 +41,7 @@ export const TOTAL_INTENTS = [
   {
     lookup: 'freightTotals',
     audiences: ['forwarder', 'shipper'],
-    subject: TOTAL_SUBJECT,
+    subject: `${TOTAL_SUBJECT}|value of(?= the freight| freight)(?!.* quote)`,
     accepts: `${TOTAL_WORDS}|freight|shipment|shipping|jobs?|buyer|shipper|forwarder`,
   },
   {

@@ -28,7 +28,7 @@ const extractListTerms = (wordList) => wordList.split(' ').flatMap(extractHelpTe
 const ACTION_TERMS = extractListTerms('change delete cancel withdraw decline copy undo export wrong notify');
 const RECORD_TERMS = extractListTerms('request quote order invoice shipment vessel offer delivery');
 const SUBJECT_TERMS = extractListTerms(
-  'banner points password ticket consultation referral invoice fixture dispute leaderboard review spreadsheet catalogue freight document',
+  'banner points password ticket consultation referral invoice fixture dispute leaderboard review spreadsheet catalogue freight document milestone draft redeem',
 );
 const [OFFLINE_TERM] = extractListTerms('offline');
 const NEAR_TERM_GROUPS = NEAR_SYNONYM_GROUPS.map(extractListTerms);
@@ -87,6 +87,14 @@ const getUncoveredWeight = (term, contextTerms) =>
 
 const hasSameTerms = (first, second) => first.length === second.length && first.every((term) => second.includes(term));
 
+/** The largest share of `phrasings` that one of the query's `topicTerms` is in. A high share marks the article's topic. */
+function getPhrasingShare(phrasings, queryTerms, topicTerms) {
+  const counts = queryTerms
+    .filter((term) => topicTerms.includes(term))
+    .map((term) => phrasings.filter((terms) => terms.includes(term)).length);
+  return Math.max(0, ...counts) / phrasings.length;
+}
+
 function extractFeatures(entry, query, audiences) {
   const { article, phrasings, relatedTerms, headTerms, bodyTerms } = entry;
   const { queryTerms, contextTerms } = query;
@@ -100,7 +108,6 @@ function extractFeatures(entry, query, audiences) {
     sumWeights(inHead) + NEAR_MATCH_FACTOR * sumWeights(nearHead) + BODY_MATCH_FACTOR * sumWeights(inBodyOnly);
   const uncoveredWeight = sumNumbers(uncovered.map((term) => getUncoveredWeight(term, contextTerms)));
   const [titleTerms] = phrasings;
-  const phrasingScore = Math.max(...phrasings.map((terms) => scorePhrasing(terms, query)));
   return {
     coverage: coveredWeight / (coveredWeight + uncoveredWeight),
     coveredWeight,
@@ -109,8 +116,9 @@ function extractFeatures(entry, query, audiences) {
     nearCount: nearHead.length,
     relatedWeight: sumWeights(inHead.filter((term) => relatedTerms.has(term))),
     titleScore: scorePhrasing(titleTerms, query),
-    phrasingScore,
-    phrasingShare: Math.min(1, phrasingScore / sumWeights(queryTerms)),
+    phrasingScore: Math.max(...phrasings.map((terms) => scorePhrasing(terms, query))),
+    subjectShare: getPhrasingShare(phrasings, queryTerms, SUBJECT_TERMS),
+    recordShare: getPhrasingShare(phrasings, queryTerms, RECORD_TERMS),
     likelihood: sumNumbers(queryTerms.map((term) => getLikelihoodRatio(entry, term))),
     // The articles that are asked for most have the most terms.
     breadth: Math.log(headTerms.size),

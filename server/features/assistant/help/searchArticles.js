@@ -1,31 +1,33 @@
 import { matchArticles, sumNumbers } from './articleIndex.js';
 
-// Fitted by multinomial logistic regression on about 1,700 model-labelled questions, so scores differ by log-odds.
+// Fitted by multinomial logistic regression on about 1,900 model-labelled questions, so scores differ by log-odds.
 const FEATURE_WEIGHTS = {
-  coverage: 2.93,
+  coverage: 2.97,
   // Negative because `likelihood`, `headCount` and the other scores count the same terms.
   coveredWeight: -0.42,
-  uncoveredWeight: -0.21,
-  headCount: 1.2,
-  nearCount: 0.21,
-  relatedWeight: 0.33,
-  titleScore: 0.24,
-  phrasingScore: 0.33,
-  phrasingShare: 1.64,
-  likelihood: 0.64,
-  breadth: 0.62,
-  isForOthers: -6.53,
-  missesAction: -0.89,
-  missesSubject: -1.69,
+  uncoveredWeight: -0.23,
+  headCount: 1.02,
+  nearCount: 0.14,
+  relatedWeight: 0.34,
+  titleScore: 0.23,
+  phrasingScore: 0.47,
+  subjectShare: 1,
+  recordShare: 0.66,
+  likelihood: 0.61,
+  breadth: 0.78,
+  isForOthers: -7.43,
+  missesAction: -0.76,
+  missesSubject: -1.31,
   // Not fitted: "How do I …?" with an article's title or one of its phrasings must get that article.
   equalsTitle: 3,
   equalsPhrasing: 3.5,
   // Not fitted: "no internet, can I …?" needs an article that covers offline use, whatever the main clause asks.
   missesOffline: -4,
 };
-// The score of the outcome "no article answers the query".
-const NO_ARTICLE_SCORE = 7.6;
+// The score of the outcome "no article answers the query". Fitted, less 0.7: the fitted questions are unusually hard.
+const NO_ARTICLE_SCORE = 7;
 const MIN_ANSWER_PROBABILITY = 0.86;
+const MIN_DOMINANT_RATIO = 20;
 const MIN_SECOND_PROBABILITY = 0.05;
 
 const scoreFeatures = (features) =>
@@ -46,8 +48,13 @@ export function searchArticles(query, audiences, mainClause = query) {
     .sort((first, second) => second.probability - first.probability);
 }
 
+/** A short query shares its terms with many articles, whose small probabilities add up. */
+const isDominant = ([best, second]) =>
+  best?.coverage === 1 && best.probability >= MIN_DOMINANT_RATIO * second?.probability;
+
 /** The best of `searchArticles`' matches, with the second if it is plausible too. Empty unless they probably answer. */
 export function selectMatches(matches) {
+  if (isDominant(matches)) return matches.slice(0, 1);
   const selected = matches.slice(0, 2).filter(({ probability }) => probability >= MIN_SECOND_PROBABILITY);
   return sumNumbers(selected.map(({ probability }) => probability)) >= MIN_ANSWER_PROBABILITY ? selected : [];
 }

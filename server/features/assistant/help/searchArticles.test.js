@@ -21,6 +21,11 @@ it('selects both of two articles that are close', () => {
   expect(listSelectedProbabilities([0.5, 0.4, 0.08])).toEqual([0.5, 0.4]);
 });
 
+it('selects an article that covers the whole query and is far ahead of the second', () => {
+  const matches = [0.7, 0.02].map((probability) => ({ coverage: 1, probability }));
+  expect(selectMatches(matches)).toEqual([matches[0]]);
+});
+
 it('selects no article when the best two together are doubtful', () => {
   expect(listSelectedProbabilities([0.4, 0.3, 0.25])).toEqual([]);
 });

@@ -2,6 +2,7 @@
 
 /** Wording that makes a question of a task, and says nothing about the task. */
 const QUESTION_FRAMES = [
+  '(?<=(?:review|ticket|vessel|document|banner|listing) )(?:after|once)(?: i| we| it is)? (?:post|creat|sav|add|writ|submit)\\w*',
   '^(?:i (?:am )?|we (?:are )?|as )(?:the|an?) (?:shipper|forwarder|supplier|buyer|owner|charterer|crew)(?= (?:how|where|what|can|do) )',
   '^(?:i )?(?:need |want )?help(?: me)?(?= \\w+ \\w+)',
   '(?:walk|guide|teach|talk) me(?: through)?(?= \\w+ \\w+)',
@@ -19,13 +20,17 @@ export const HELP_PHRASES = {
   review: 'rate(?= (?:the|an?|our|my|this) (?:supplier|buyer|owner|forwarder|shipper|charterer|company|order))',
   decline: 'refuse(?= (?:an?|the|this) (?:order|request|quote|offer))',
   '$1 status': '(placed|confirmed|invoiced|quoted|booked|arrived|withdrawn|rejected)(?= (?:\\w+ ){0,3}mean)',
-  afterwards: 'what (?:happens|comes) (?:after|once|next)|what (?:next|now)|next steps?|do next',
+  dispatch: 'on (?:the|its|their) way',
+  available: 'supported',
+  signout: '(?:signed|logged) out',
+  afterwards: 'what (?:happens|comes) (?:after|once|next)|what (?:next|now)|next steps?|do (?:next|after)',
   'overview ': '^how (?:do |does )?(?=(?!i |we )(?:\\w+ ){1,4}works?$)',
   reputation: 'ratings?',
   competitor: '(?:who|anyone|anybody) else',
   deadline: 'closing (?:date|day)|cut ?off date',
   'payment failed': '(?:card|payment)(?: got| was| is)? (?:declined|refused|rejected|bounced)',
-  accept: 'go (?:ahead with|with|firm on)|proceed with',
+  accept:
+    'takes?(?= (?:only )?(?:part|some)| (?:my|our) (?:quote|offer)(?! back))|go (?:ahead with|with|firm on)|proceed with',
   'delete $1': 'kick ((?:\\w+ ){0,2})out',
   substitute: 'something (?:else|similar)',
   colleague: '(?<=(?:my|our) )(?:assistant|dispatcher|storekeeper|secretary|manager|boss(?= an? | needs))',
@@ -57,7 +62,8 @@ export const HELP_PHRASES = {
   blocked:
     '(?:will|does|do) not (?:let|allow)|gr[ae]yed(?: out)?|(?<=button is )gr[ae]y|disabled|can not(?! (?:i |we )?(?:see|find|remember))|(?:button|option) (?:is )?(?:missing|gone)',
   visible: '(?<!\\b(?:i|we|to|not) |^)(?:sees?|seeing)|(?:get|able) to see|shown to|who can view',
-  notify: 'tell(?! me)|told|let(?= (?:\\w+ ){1,2}know)|alerted|ping(?:ed|s)?|notification',
+  notify:
+    '(?<=(?:will|do) (?:i|we) )know(?= when)|tell(?! me)|told|let(?= (?:\\w+ ){1,2}know)|alerted|ping(?:ed|s)?|notification',
   wrong: 'by (?:mistake|accident|wrong)|accidentally|mistakenly|misspel\\w+|mistyped',
   'withdraw $1': '(?:take|pull) ((?:\\w+ ){1,2})down',
   extend: 'prolong|more time',
@@ -153,6 +159,7 @@ export const HELP_SYNONYM_GROUPS = [
 export const NEAR_SYNONYM_GROUPS = [
   'cancel delete withdraw stop',
   'change wrong',
+  'add set choose',
   'decline refuse',
   'close complete finish end',
   'accept confirm',

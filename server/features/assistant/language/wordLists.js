@@ -97,7 +97,7 @@ export const STOP_WORDS = new Set(
 export const GENERAL_WORDS = new Set(
   `able above accidentally across actual afternoon against ahead allowed almost alone along always amount anymore apart appear apply arrange ask
   attempt automatically available away back bad basically become begin behind below best better between big bit boss box bring
-  busy button case certain chance clear click come complete completely continue correct correctly couple course day dear decide
+  busy button case certain chance choose clear click come complete completely continue correct correctly couple course day dear decide
   department dept different direct directly down during earlier early easier easily easy either end enough entire especially even evening
   exact example except exist existing expect explain extra fast faster feature few field figure fill final finish fine first
   form forward fresh friday friend full fully further general good great guess guy handle hard hear help hit hope hour idea
@@ -106,7 +106,7 @@ export const GENERAL_WORDS = new Set(
   night nobody none normal normally nothing number off often old online option original other otherwise own page part particular past
   people per perhaps person place plan plus prefer present press pretty previous probably problem proceed process
   properly put question quite rather ready real reason recent regular rest result run same saturday screen second seem select
-  separate separately several simple simply since single small somehow sometimes somewhere soon sort special specific start
+  separate separately set several simple simply since single small somehow sometimes somewhere soon sort special specific start
   stay straight suddenly sunday suppose tab take taken tap team third though thursday till time today together told tomorrow took totally
   trouble trust tuesday turn twice two three four five six ten under understand unless until use used useful usual usually very
   view wait wednesday week weekend went whole wish within wonder work worth wrote year yesterday`.split(/\s+/),

@@ -21,7 +21,7 @@ const formatRate = ({ rate, currency, rateBasis }) => `${formatAmount(rate, curr
 const describeLaycan = ({ laycanFrom, laycanTo }) => `Laycan ${displayDay(laycanFrom)} to ${displayDay(laycanTo)}`;
 const describeSize = ({ minDwt, maxDwt }) => `${groupThousands(minDwt)} to ${groupThousands(maxDwt)} DWT`;
 
-async function readOffers(actor, { id }) {
+async function readOffers(actor, { id }, { state }) {
   const { items } = await readRoute(actor, '/charter-requests/:id/offers', { id });
   const describeOffer = (offer) => {
     const facts = [
@@ -30,6 +30,7 @@ async function readOffers(actor, { id }) {
       offer.estimatedTotal && `about ${formatAmount(offer.estimatedTotal, offer.currency)} in all`,
       `${groupThousands(offer.vessel.dwt)} DWT`,
       offer.status === 'offered' ? offer.validUntil && `valid until ${displayDay(offer.validUntil)}` : offer.status,
+      state === 'with_offers' && offer.terms && `terms: ${offer.terms}`,
     ];
     return `${offer.vessel.name} of ${offer.owner.name}: ${facts.filter(Boolean).join(', ')}`;
   };
@@ -57,6 +58,7 @@ export const charterRequests = defineListLookup({
     cancelled: { label: 'cancelled', query: { status: 'cancelled' } },
     fixed: { label: 'fixed', query: { status: 'fixed' } },
     ended: { label: 'fixed or cancelled', includes: ({ status }) => status !== 'open' },
+    with_offers: { label: 'with live offers', query: { status: 'open' }, includes: ({ liveOffers }) => liveOffers > 0 },
     without_offers: {
       label: 'without an offer',
       query: { status: 'open' },
