@@ -28,29 +28,31 @@ const FEATURE_WEIGHTS = {
 const NO_ARTICLE_SCORE = 7;
 const MIN_ANSWER_PROBABILITY = 0.86;
 const MIN_DOMINANT_RATIO = 20;
+// A longer query may equal a phrasing only because its other words are not indexed.
+const MAX_EXACT_QUERY_WORDS = 4;
 const MIN_SECOND_PROBABILITY = 0.05;
 
 const scoreFeatures = (features) =>
   sumNumbers(Object.entries(FEATURE_WEIGHTS).map(([name, weight]) => weight * Number(features[name])));
 
-/** Articles that share terms with `query`, best first, as `{article, isForUser, coverage, probability}`. */
+/** Articles that share terms with `query`, best first, as `{article, isForUser, coverage, isExact, probability}`. */
 export function searchArticles(query, audiences, mainClause = query) {
   const matches = matchArticles(query, audiences, mainClause);
   const odds = matches.map(({ features }) => Math.exp(scoreFeatures(features) - NO_ARTICLE_SCORE));
   const totalOdds = 1 + sumNumbers(odds);
   return matches
-    .map(({ article, features: { coverage, isForOthers } }, index) => ({
+    .map(({ article, features: { coverage, equalsPhrasing, isForOthers } }, index) => ({
       article,
       isForUser: !isForOthers,
       coverage,
+      isExact: equalsPhrasing && query.split(' ').length <= MAX_EXACT_QUERY_WORDS,
       probability: odds[index] / totalOdds,
     }))
     .sort((first, second) => second.probability - first.probability);
 }
 
 /** A short query shares its terms with many articles, whose small probabilities add up. */
-const isDominant = ([best, second]) =>
-  best?.coverage === 1 && best.probability >= MIN_DOMINANT_RATIO * second?.probability;
+const isDominant = ([best, second]) => best?.isExact && best.probability >= MIN_DOMINANT_RATIO * second?.probability;
 
 /** The best of `searchArticles`' matches, with the second if it is plausible too. Empty unless they probably answer. */
 export function selectMatches(matches) {

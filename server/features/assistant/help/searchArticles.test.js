@@ -21,8 +21,8 @@ it('selects both of two articles that are close', () => {
   expect(listSelectedProbabilities([0.5, 0.4, 0.08])).toEqual([0.5, 0.4]);
 });
 
-it('selects an article that covers the whole query and is far ahead of the second', () => {
-  const matches = [0.7, 0.02].map((probability) => ({ coverage: 1, probability }));
+it('selects an article that has the query as a phrasing and is far ahead of the second', () => {
+  const matches = [0.7, 0.02].map((probability) => ({ isExact: true, probability }));
   expect(selectMatches(matches)).toEqual([matches[0]]);
 });
 
