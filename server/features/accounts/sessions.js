@@ -28,7 +28,7 @@ let verify;
 export async function loadTokenKey() {
   const key = await loadSigningSecret();
   sign = createSigner({ key, algorithm: 'HS256', expiresIn: `${SESSION_DAYS}d` });
-  verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKEN_CACHE_SIZE, cacheKeyBuilder: hashText });
+  verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKEN_CACHE_SIZE });
 }
 
 /** Who is calling, read afresh each time: what the token says of roles is only for the app. */
