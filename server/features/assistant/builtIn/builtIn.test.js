@@ -84,6 +84,8 @@ describe('look-ups', () => {
     ['supplier', 'which ordrs do I need to confirm', '1 order waiting for confirmation'],
     ['rival', 'How many points do I have?', 'You have 5 points'],
     ['charterer', 'offers waiting for my answer', 'USD 18,750.00 per day'],
+    ['owner', 'any of my quotes about to expire', 'the next to expire is from'],
+    ['supplier', 'list my quotes awaiting buyer decision', '1 request with your quote undecided'],
     ['charterer', 'any offers on my cargo', 'USD 18,750.00 per day'],
   ])('%s: %s', async (role, question, expectedText) => {
     expect((await ask(role, question)).body).toContain(expectedText);
@@ -176,6 +178,11 @@ describe('guides', () => {
     });
   });
 
+  it('does not answer a newcomer’s how-to question with records', async () => {
+    const { answer } = await ask('owner', 'I am new here, what should I set up first as ship manager?');
+    expect(answer.source).not.toBe('records');
+  });
+
   it('answers both of two questions', async () => {
     const { body } = await ask('supplier', 'How do I create a banner and how much does it cost?');
     expect(body).toMatch(/Create a banner.*See what a banner costs/s);
@@ -201,6 +208,8 @@ describe('catalogue', () => {
     ['a compound word', 'life jackets', /Lifejacket/],
     ['a synonym', 'do you have coveralls', /Boiler suit/],
     ['two items', 'cook needs rice and flour', /“rice”.*“flour”/],
+    ['examples of a category', 'Do you list provisions like rice and flour?', /“rice”.*“flour”/],
+    ['part of a section’s title', 'show galley equipment', /“Tableware and galley utensils”/],
     ['a purpose', 'led floodlight for deck', /floodlight/i],
     ['its sections', 'Which categories does the catalogue cover?', /00 Provisions/],
   ])('answers a question with %s', async (_kind, question, expectedPattern) => {

@@ -1,3 +1,4 @@
+import { CATALOGUE_SECTIONS } from '#domain/catalogueSections.js';
 import { normaliseItemCode } from '#domain/itemCodes.js';
 import { ARTICLES } from '../help/articles.js';
 import { STOP_WORDS } from '../language/wordLists.js';
@@ -8,7 +9,7 @@ import { asksForDefinition, asksForGuidance, asksWhatTermIs } from './questionFo
 
 const ITEM_CODE = /(?<![\w-])(?:\d{2}[ .-]?\d{2}[ .-]?\d{2}|\d{2}[a-z]\d{3})(?![\w-])/i;
 const EXPLICIT_SEARCH = compileWords(
-  '(?:which|what) (?:\\w+ ){1,3}can (?:i|we) (?:order|buy)$|catalogue|(?:your|the) (?:item|product) list|(?:item|impa) (?:no|number|code)(?: please)?$|unit is \\w+ or|(?:impa|code|impa number|unit|uom|(?:item|part) (?:no|number))(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
+  '(?:which|what) (?:\\w+ ){1,3}can (?:i|we) (?:order|buy)$|catalogue|(?:your|the) (?:item|product|stores) list|(?:item|impa) (?:no|number|code)(?: please)?$|unit is \\w+ or|(?:impa|code|impa number|unit|uom|(?:item|part) (?:no|number))(?= for| of)|(?:what|which) (?:unit|section|category|sizes?)|(?:you|hawser) (?:sell|stock|carry)',
 );
 const IMPLICIT_SEARCH = compileWords(
   '(?:sold|ordered|listed|supplied|counted|measured|comes?|order \\w+) (?:by|in|per)|by \\w+ or|(?:is|are) (?:by|per) \\w+$|the number (?:for|of)|how many in (?:one|a)|(?:which|what) number$|(?:you|hawser) (?:have|got|list|supply|offer)|how (?:to|do i|can i) order|^list|recommend|suggest|sells?|ask(?:s|ing) for|tell me about|like to see|possible to order|worn out|on the list$|section$|^something (?:to|for)|can (?:i|we) (?:get|order|request)|per \\w+(?: or|$)|listed|sold|packed|stock|find|search\\w*|look(?:ing)? (?:for|up)|needs?|wants?|r[au]n(?:ning)? (?:out of|low on)|show|got any|an item|(?:on|in) (?:here|there|the system|the app|hawser)$|(?<!we |i )have$|is there|are there|any|sizes?|available|buy|price|costs?|how much (?:is|are|for)|impa|code',
@@ -20,10 +21,11 @@ const SECTIONS_QUESTION = compileWords(
   '^(?:what|which|how many|list|show)\\b.* (?:categories|sections)|^is (?:the|your) catalogue|^what (?:kinds? of |sorts? of |types? of )?(?:products|item|stores|supplies|goods|things) (?:can (?:i|we) (?:order|buy|get)|do you)|catalogue (?:cover|offer|hold)s?$|(?:big|large|size)(?: is| of)? (?:the|your) catalogue',
 );
 const FRAME_WORD =
-  /^(cat[ae]l\w+|impa|codes?|numbers?|no|items?|products?|search|searching|sell|sold|counted|measured|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|uom|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|help|offer|recommend|suggest|sells|asks|asking|worn|cheap|ships?|vessels?|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contains?|part|ran|run|running|cook|bosun|chief|captain)$/;
+  /^(cat[ae]l\w+|impa|codes?|descriptions?|numbers?|no|items?|products?|search|searching|sell|sold|counted|measured|packed|stores|supplies|goods|stock|carry|list|listed|supply|available|sizes?|types?|kinds?|sorts?|options?|comes?|units?|uom|measure|sections?|categor(y|ies)|under|buy|order|ordered|prices?|costs?|many|big|new|help|offer|recommend|suggest|sells|asks|asking|worn|cheap|ships?|vessels?|board|belongs?|called|include[sd]?|lookup|request|rfq|replacement|total|contains?|part|ran|run|running|cook|bosun|chief|captain)$/;
 const GENERIC_NOUN = /^(equipment|gear|materials?|consumables)$/i;
 const PURPOSE =
   /\b(?:for|on|in) (?:the |our |my )?(?:engine room|deck|galley|bridge|(?:crew )?cabins?|crew|workshop|mess ?room|laundry|hospital)(?=\W*$|[,.?])/i;
+const CATEGORY_BEFORE_EXAMPLES = /\b\w+s,? (?:like|such as|e\.g\.)(?= )/i;
 const GUIDE_STEMS = new Set(ARTICLES.flatMap(({ title, body }) => stemText(`${title} ${body}`)));
 const MAX_BARE_QUERY_WORDS = 6;
 const MAX_SEARCHES = 3;
@@ -36,6 +38,7 @@ function listSearchWords(rawText) {
   return rawText
     .replace(/(?:\b(?:by|per|in|unit is)|,)(?: the)? [a-z]+ or .*|\b(?:per|by|in one) [a-z]+\W*$/i, '')
     .replace(PURPOSE, '')
+    .replace(CATEGORY_BEFORE_EXAMPLES, '')
     .replace(/(?<=catalog(?:ue)? )covers?/i, '')
     .replace(/[?!:;]|[.,](?=\s|$)/g, ' ')
     .split(/\s+/)
@@ -71,6 +74,13 @@ async function findItems(actor, keywords, limit) {
   return namesItems(keywords, answer) && isFullMatch && optionalWords.length < keywords.length ? answer : null;
 }
 
+/** "Galley equipment": the one section whose title has all `qualifiers`, or else the items that they name. */
+function findItemsOfKind(actor, qualifiers) {
+  const stems = qualifiers.flatMap(stemText);
+  const sections = CATALOGUE_SECTIONS.filter(({ title }) => stems.every((stem) => stemText(title).includes(stem)));
+  return findItems(actor, sections.length === 1 ? [sections[0].title] : qualifiers);
+}
+
 /** "Rice and flour": a few items for each, if the catalogue has each. */
 async function findEachItem(actor, rawText) {
   const searches = rawText.split(/\band\b|,(?= [a-z]+ and\b)/i).map(listSearchWords);
@@ -102,6 +112,6 @@ export async function answerFromCatalogue(actor, question, isAboutItems = false)
   const answer =
     (await findEachItem(actor, rawText)) ??
     (await findItems(actor, keywords)) ??
-    (GENERIC_NOUN.test(keywords.at(-1)) ? await findItems(actor, keywords.slice(0, -1)) : null);
+    (GENERIC_NOUN.test(keywords.at(-1)) ? await findItemsOfKind(actor, keywords.slice(0, -1)) : null);
   return answer ?? (isExplicit ? runLookup(actor, 'catalogue', { keywords }) : null);
 }

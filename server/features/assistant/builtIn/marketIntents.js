@@ -139,7 +139,7 @@ export const MARKET_INTENTS = [
       'charter offer|(?:my|our) offer|(?:we|i) offer\\w*|offer(?= on| for| accepted| VESSEL| have| did)|VESSEL offer',
     generalStates: {
       open: 'open|pending|live|outstanding',
-      fixed: `fixed|${WON}`,
+      fixed: `fix(?:ed)?|${WON}`,
       declined: `declined|${LOST}`,
       expired: 'expired',
       withdrawn: 'withdrawn',

@@ -34,7 +34,7 @@ const QUALIFIER = /^(past|old|above|below|under|early|earlier|small|large|most|l
 const STATUS_WORD =
   /^(accepted|arrived|cancelled|closed|completed|confirmed|declined|delivered|dispatched|disputed|expired|fixed|invoiced|lost|paid|rejected|resolved|signed|withdrawn|won)$/;
 const COMMON_WORDS =
-  '[A-Z]{2,}|\\d{1,2}|list|many|number|count|status|state|stage|progress|updates?|any change|side|running(?= late| behind)|since|news|details?|current|present|recent(?:ly)?|new|waiting|wait|dates?|days?|soon|stand|pull|display|bring|remind|today|lately|altogether|wondering|latest|time|summar\\w+|overview|sitting|two|three|remaining|heard?|word|company|finally|stuck|worry|worried|exists?|few|couple|mate';
+  '[A-Z]{2,}|\\d{1,2}|list|many|number|count|status|state|stage|progress|updates?|any change|side|running(?= late| behind)|since|news|details?|current|present|recent(?:ly)?|new|a?waiting|wait|dates?|days?|soon|stand|pull|display|bring|remind|today|lately|altogether|wondering|latest|time|summar\\w+|overview|sitting|two|three|remaining|heard?|word|company|finally|stuck|worry|worried|exists?|few|couple|mate';
 
 const listPatterns = ({ subject, states = {}, generalStates = {}, details, accepts, omitsPeriod, unless }) =>
   [

@@ -17,6 +17,7 @@ const PROCEDURE = compileWords(
   'which (?:button|screen|page|menu|tab)|(?:required|needed) to|(?:is it|it is) (?:possible|ok|okay|allowed|safe|mandatory|necessary)|is there a (?:way|maximum)|allowed to|able to|possible|normal$|any way to|how (?:he|she|they)',
   '(?<!\\b(?:which|what|who|when)\\b.*)(?:do|does) (?:i|we) (?:need|have to|lose|get|earn)(?! to (?:sign|confirm|quote|do|pay|deliver|invoice|approve) (?:for )?any)|what do (?:i|we) (?:get|earn) for|what should i (?:change|put|enter|write)',
   'what (?:happens|if|now|next)|next step|what (?:do|should|can|shall) (?:i|we) do(?! PERIOD| first| with (?:my|our) points)|what to do|(?:my|our) options',
+  '(?:i am|we are) new|what (?:do|should|must) (?:i|we) (?:set up|fill in|prepare)',
   '(?:says|shows|showing|stuck on) (?:waiting to send|not sent|saved copy|no rate|too late)',
   `(?:will|does|do) (?!i |we )${PARTY} (?:get to |ever )?(?:see|know|find out)|(?<!(?:which|what|any) )(?!i |we )${PARTY} (?:must|will see|can see)`,
   'can (?:it|hawser|the (?:app|system)) (?!still|make it|arrive|come|be)\\w+',

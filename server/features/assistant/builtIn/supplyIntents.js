@@ -131,6 +131,7 @@ export const SUPPLY_INTENTS = [
     audiences: ['owner', 'crew'],
     subject:
       'quote|quoted|cheap\\w*|basket|splitting|save(?=.* split)|expiring|lowest|best (?:price|offer|deal)|price (?:back|yet|in yet|come in|so far|(?:did|have) (?:i|we))|(?:sent|gave|given|got|received|any|compare|compare the)(?: us| me)? price|lead time|(?:fastest|quickest)',
+    details: 'expir(?:e|es|ing|y)',
     accepts: `${COMPARISON_WORDS}|request|supplier|single|split\\w*|save|saving|combination|lead time|deliver\\w*|cover\\w*|line|open|pending|stores|overall|(?:${NOT_YET} )?accept\\w*|pick|choose|order|difference|gap|spread|currency`,
     priority: 1,
   },

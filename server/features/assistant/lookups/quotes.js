@@ -65,6 +65,15 @@ function describeComparison(comparison) {
   );
 }
 
+function describeNextExpiry(quotes) {
+  const [next] = quotes
+    .filter(({ status }) => status === 'sent')
+    .sort((first, second) => first.validUntil.localeCompare(second.validUntil));
+  return (
+    next && `Of these quotes, the next to expire is from ${next.supplier.name}, after ${displayDay(next.validUntil)}`
+  );
+}
+
 export const quotes = {
   description:
     'For a buyer: compares the quotes on its requests, with the cheapest, the best basket, lead times and validity.',
@@ -72,11 +81,13 @@ export const quotes = {
   async run(actor, filters) {
     const selection = await selectRecords(actor, QUOTED_REQUEST_SOURCE, filters);
     const rows = [];
+    const listedQuotes = [];
     for (const request of selection.records.slice(0, filters.pick === 'latest' ? 1 : MAX_COMPARISONS)) {
       const comparison = await readRoute(actor, '/rfqs/:id/quotes', {
         id: request.id,
         pageSize: LIMITS.quotingSuppliers,
       });
+      listedQuotes.push(...comparison.items);
       rows.push({
         title: formatRequestTitle(request),
         text: describeComparison(comparison),
@@ -89,6 +100,7 @@ export const quotes = {
         describeSelection(selection, 'request'),
         selection.count > rows.length &&
           (rows.length === 1 ? 'This is the latest' : `Here are the latest ${rows.length}`),
+        filters.details && describeNextExpiry(listedQuotes),
       ),
       rows,
       note: selection.isPartial ? PARTIAL_NOTE : undefined,
