@@ -32,6 +32,7 @@ export async function findDemoRecords({ owner, straits, forwarder, charterer, st
     offeredCharter: await findItem(charterer, '/charter-requests', { cargo: 'Soya beans in bulk' }),
     unofferedCharter: await findItem(charterer, '/charter-requests', { cargo: 'Durum wheat in bulk' }),
     listing: await findItem(charterer, '/charter-listings'),
+    ownListing: await findItem(owner, `/charter-listings?ownerId=${owner.company.id}`),
     liveBanner: await findItem(straits, '/banners', { status: 'live' }),
     answeredTicket: await findItem(owner, '/tickets', { kind: 'support', status: 'answered' }),
     dispute: await findItem(owner, '/tickets', { kind: 'dispute' }),

@@ -32,7 +32,7 @@ const getOwnerPaths = ({ vessels, portCalls, orders, straits }, records) => ({
   CharterRequest: `/charter/requests/${records.unofferedCharter.id}`,
   OfferEditor: `/charter/requests/${records.unofferedCharter.id}/offer`,
   CharterOffers: '/charter/offers',
-  ListingEditor: '/charter/list-vessel',
+  ListingEditor: `/charter/list-vessel?id=${records.ownListing.id}`,
   Rewards: '/rewards',
   Leaderboard: '/rewards/leaderboard',
   PointsHistory: '/rewards/history',
