@@ -41,6 +41,7 @@ export function createSqliteModule(runOnConnection) {
     #answer(outcome, done) {
       outcome.then(
         (result) => done.call(result, null, result.rows),
+        // The cause of an earlier rollback may already be wrapped as a Sequelize error.
         (error) => done.call({}, nameErrorCode(error.parent ?? error)),
       );
     }
