@@ -11,7 +11,7 @@ async function findItem(account, path, expectedFields = {}) {
 const getLinkPath = (link) => new URL(link).pathname;
 
 /** Looks up, in a filled demo, the records that the screen list opens. */
-export async function findDemoRecords({ owner, straits, forwarder, charterer, staff, orders }) {
+export async function findDemoRecords({ owner, straits, forwarder, charterer, staff, orders, vessels }) {
   const sentRequest = await findItem(owner, '/rfqs', { title: 'Engine consumables' });
   const creditedOrder = await owner.get(`/orders/${orders.credited.id}`);
   const deliveredOrder = await straits.get(`/orders/${orders.delivered.id}`);
@@ -32,7 +32,7 @@ export async function findDemoRecords({ owner, straits, forwarder, charterer, st
     offeredCharter: await findItem(charterer, '/charter-requests', { cargo: 'Soya beans in bulk' }),
     unofferedCharter: await findItem(charterer, '/charter-requests', { cargo: 'Durum wheat in bulk' }),
     listing: await findItem(charterer, '/charter-listings'),
-    ownListing: await findItem(owner, `/charter-listings?ownerId=${owner.company.id}`),
+    ownListing: (await owner.get(`/vessels/${vessels.skua.id}/charters`)).listing,
     liveBanner: await findItem(straits, '/banners', { status: 'live' }),
     answeredTicket: await findItem(owner, '/tickets', { kind: 'support', status: 'answered' }),
     dispute: await findItem(owner, '/tickets', { kind: 'dispute' }),
