@@ -1,4 +1,3 @@
-import { Op } from 'sequelize';
 import { bannerStatus } from '#domain/banners.js';
 import { charterOfferLife } from '#domain/charter.js';
 import { hasExpired } from '#domain/expiry.js';
@@ -11,7 +10,7 @@ import { CharterListing, CharterOffer, CharterRequest, Fixture } from '#models/c
 import { FreightQuote } from '#models/freight.js';
 import { Order } from '#models/orders.js';
 import { Quote } from '#models/quotes.js';
-import { Rfq } from '#models/rfqs.js';
+import { HAS_OPEN_LINES, Rfq } from '#models/rfqs.js';
 
 async function listReferences(model, where) {
   const records = await model.findAll({ where, attributes: ['reference'], order: ['reference'], raw: true });
@@ -51,7 +50,7 @@ const OPEN_BUSINESS_QUERIES = {
     await listReferences(Rfq, {
       buyerCompanyId: companyId,
       status: ACTIVE_RFQ_STATUSES,
-      openLineCount: { [Op.gt]: 0 },
+      ...HAS_OPEN_LINES,
     }),
     await listLiveBids(CharterOffer, charterOfferLife, companyId),
     await listOpenListings(companyId),
