@@ -5,7 +5,7 @@ import net from 'node:net';
 import path from 'node:path';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { settings } from '../settings.js';
-import { toNamedParameters } from './sqliteValues.js';
+import { runNamedStatement } from './namedStatement.js';
 import { withTableInfoCache } from './tableInfoCache.js';
 
 const OPTIONS = { logging: false, define: { freezeTableName: true } };
@@ -35,7 +35,7 @@ let sqliteFile;
 /** Runs a model's set-up, such as its associations, once the settings have named the database. */
 export const whenDatabaseOpens = (setUp) => void (sequelize ? setUp() : waiting.push(setUp));
 
-export const isPostgres = () => /^postgres/.test(settings.databaseUrl);
+export const isPostgres = () => settings.databaseUrl?.startsWith('postgres') ?? false;
 
 export const getSqlitePath = () => path.join(settings.dataDir, 'hawser.sqlite');
 
@@ -95,7 +95,10 @@ export function runInNewTransaction(context, work) {
 /** Publishes `{sql}` for each statement of `runOnSqlite`, which Sequelize's logging does not see. */
 export const sqliteStatementChannel = channel('hawser:sqlite:statement');
 
-/** Calls `execute(statement)` with the prepared statement of `sql`, in the caller's transaction if it has one. */
+/**
+ * Calls `execute(statement)` in the caller's transaction, if it has one, and returns its result or a promise of it.
+ * The statement returns rows as arrays.
+ */
 export function runOnSqlite(sql, execute) {
   return sqliteFile.runStatement(getSqliteTransaction(), sql, (statement) => {
     const result = execute(statement);
@@ -108,10 +111,7 @@ export function runOnSqlite(sql, execute) {
  * Rows of a statement that both databases understand, with `$name` for each value. Quote camel-case columns.
  * On SQLite a time comes back as text, a boolean as 0 or 1, and JSON unparsed.
  */
-export function selectRows(sql, values) {
+export async function selectRows(sql, values) {
   if (isPostgres()) return sequelize.query(sql, { bind: values, type: QueryTypes.SELECT });
-  // The driver's rows have no prototype, so they are copied.
-  return runOnSqlite(sql, (statement) =>
-    statement.all(values ? toNamedParameters(sql, values) : {}).map((row) => ({ ...row })),
-  );
+  return runOnSqlite(sql, (statement) => runNamedStatement(statement, values));
 }

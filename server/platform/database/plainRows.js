@@ -2,39 +2,36 @@
 import { literal } from 'sequelize';
 import { isPostgres, runOnSqlite, selectRows } from './connection.js';
 import { buildSelect } from './selectStatement.js';
-import { toSqliteValue } from './sqliteValues.js';
 
 export const COUNT_ATTRIBUTE = [literal('COUNT(*)'), 'count'];
 
-function selectArrays(sql, values) {
-  if (isPostgres()) return selectRows(sql).then((rows) => rows.map(Object.values));
-  return runOnSqlite(sql, (statement) => {
-    statement.setReturnArrays(true);
-    return statement.all(...values.map(toSqliteValue));
-  });
+// The result is reduced in the same tick, because every further promise runs the hooks of AsyncLocalStorage.
+async function runSelect(model, options, reduceRows) {
+  const { sql, values, parseRow } = buildSelect(model, options);
+  const toResult = (cellRows) => reduceRows(cellRows.map(parseRow));
+  if (isPostgres()) return selectRows(sql).then((rows) => toResult(rows.map(Object.values)));
+  return runOnSqlite(sql, (statement) => toResult(statement.all(...values)));
 }
 
 /**
  * `findAll` that returns plain objects, with the value types of an instance. Supports `where`, `attributes`, `include`
  * of belongsTo associations, `group`, `order`, `limit`, `offset` and `lock`, and throws on anything else.
  */
-export async function findRows(model, options = {}) {
-  const { sql, values, parseRow } = buildSelect(model, options);
-  return (await selectArrays(sql, values)).map(parseRow);
-}
+export const findRows = (model, options = {}) => runSelect(model, options, (rows) => rows);
 
 /** The first result of `findRows`, or null. */
-export const findRow = async (model, options) => (await findRows(model, { limit: 1, ...options }))[0] ?? null;
+export const findRow = (model, options) => runSelect(model, { limit: 1, ...options }, (rows) => rows[0] ?? null);
 
-export async function countRows(model, { where, include = [] }) {
-  const joins = [].concat(include).map((join) => ({ ...join, attributes: [] }));
-  const [{ count }] = await findRows(model, { where, include: joins, attributes: [COUNT_ATTRIBUTE] });
-  return count;
+export function countRows(model, { where, include = [] }) {
+  const joins = [].concat(include).map((join) => Object.assign({}, join, { attributes: [] }));
+  return runSelect(model, { where, include: joins, attributes: [COUNT_ATTRIBUTE] }, (rows) => rows[0].count);
 }
 
-/** `findRow` as a model instance, for a command that saves it. Takes no `include`. */
-export async function findInstance(model, options) {
-  if (options.include) throw new TypeError('findInstance does not support `include`.');
-  const row = await findRow(model, options);
-  return row && model.build(row, { raw: true, isNewRecord: false });
+/** `findRows` as model instances, for a command that saves them. Takes no `include`. */
+export function findInstances(model, options) {
+  if (options.include) throw new TypeError('findInstances does not support `include`.');
+  return runSelect(model, options, (rows) => rows.map((row) => model.build(row, { raw: true, isNewRecord: false })));
 }
+
+/** The first result of `findInstances`, or null. */
+export const findInstance = async (model, options) => (await findInstances(model, { limit: 1, ...options }))[0] ?? null;

@@ -10,7 +10,7 @@ function serializeCell(attribute, value) {
 }
 
 const runStatement = (sql, values) =>
-  isPostgres() ? sequelize.query(sql) : runOnSqlite(sql, (statement) => statement.run(...values.map(toSqliteValue)));
+  isPostgres() ? sequelize.query(sql) : runOnSqlite(sql, (statement) => statement.run(...values));
 
 /** `bulkCreate` without defaults: each row gives every column. */
 export async function insertRows(model, rows, { ignoreDuplicates = false } = {}) {
@@ -33,7 +33,7 @@ export async function insertRows(model, rows, { ignoreDuplicates = false } = {})
 /** `model.update(changes, {where})` that leaves `updatedAt` to the caller. */
 export async function updateRows(model, changes, where) {
   const attributes = model.getAttributes();
-  const table = getTable(model, model.tableName);
+  const table = getTable(model);
   const binder = createBinder();
   const assignments = Object.entries(changes).map(
     ([name, value]) => `${quoteName(name)} = ${renderValue(serializeCell(attributes[name], value), binder.bindValue)}`,
@@ -45,7 +45,7 @@ export async function updateRows(model, changes, where) {
 /** `model.destroy({where})`. */
 export async function deleteRows(model, where) {
   if (!where) throw new TypeError('deleteRows requires `where`.');
-  const table = getTable(model, model.tableName);
+  const table = getTable(model);
   const binder = createBinder();
   await runStatement(`DELETE FROM ${table.from} WHERE ${renderCondition(table, where, binder)}`, binder.values);
 }

@@ -1,11 +1,11 @@
 import { isPostgres } from './connection.js';
 import { isLiteral, quoteName, renderValue } from './sql.js';
-import { createBinder, getColumnSql, getTable, renderCondition } from './statementParts.js';
+import { createBinder, describeTable, getColumnSql, getTable, renderCondition } from './statementParts.js';
 
 const SELECT_OPTIONS = ['where', 'attributes', 'include', 'group', 'order', 'limit', 'offset', 'lock'];
 const JOIN_OPTIONS = ['association', 'attributes', 'where', 'required'];
 
-const selectionsByTable = new Map();
+const selectionsByKey = new Map();
 const joinsByKey = new Map();
 
 const createSelection = (columns) => ({ columns, selectSql: columns.map(({ selectSql }) => selectSql).join() });
@@ -25,10 +25,14 @@ function selectColumns(table, attributes, { bindValue }) {
   });
 }
 
+const isNameList = (attributes) => Array.isArray(attributes) && !attributes.some(Array.isArray);
+
+/** A selection is cached unless it has literals, whose values must be bound. */
 function getSelection(table, attributes, binder) {
-  if (attributes) return createSelection(selectColumns(table, attributes, binder));
-  if (!selectionsByTable.has(table)) selectionsByTable.set(table, createSelection([...table.columns.values()]));
-  return selectionsByTable.get(table);
+  if (attributes && !isNameList(attributes)) return createSelection(selectColumns(table, attributes, binder));
+  const key = attributes ? `${table.from} ${attributes}` : table.from;
+  if (!selectionsByKey.has(key)) selectionsByKey.set(key, createSelection(selectColumns(table, attributes, binder)));
+  return selectionsByKey.get(key);
 }
 
 /** Returns the parts of a join that no value affects. `attributes` are column names. */
@@ -39,7 +43,7 @@ function getJoin(model, name, attributes) {
     if (associationType !== 'BelongsTo') throw new TypeError(`Association ${name} must be a belongsTo.`);
     if (attributes?.some(Array.isArray)) throw new TypeError(`The attributes of ${name} must be column names.`);
 
-    const table = getTable(target, name);
+    const table = describeTable(target, name);
     // The key comes first: it is null when an outer join found no row.
     const names = attributes?.length === 0 ? [] : [...new Set([targetKey, ...(attributes ?? table.columns.keys())])];
     const keysMatch = `${getColumnSql(table, targetKey)} = ${quoteName(`${model.tableName}.${foreignKey}`)}`;
@@ -99,7 +103,7 @@ function parseRow(columns, joins, cells) {
 export function buildSelect(model, options) {
   assertSupportedOptions(options, SELECT_OPTIONS);
   const { attributes, include, where, group, order, limit, offset, lock } = options;
-  const table = getTable(model, model.tableName);
+  const table = getTable(model);
   const binder = createBinder();
   const { columns, selectSql } = getSelection(table, attributes, binder);
   const joins = include ? [].concat(include).map((join) => buildJoin(model, join, binder)) : [];

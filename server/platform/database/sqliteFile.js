@@ -61,10 +61,24 @@ function openConnection(file, pragmas) {
   }
 }
 
+function createStatementCache(database, { returnsArrays }) {
+  const statements = new LRUCache({ max: KEPT_STATEMENTS });
+  function prepareStatement(sql) {
+    const statement = database.prepare(sql);
+    statement.setReturnArrays(returnsArrays);
+    statements.set(sql, statement);
+    return statement;
+  }
+  return (sql) => statements.get(sql) ?? prepareStatement(sql);
+}
+
 function connect(file, pragmas) {
   const database = openConnection(file, pragmas);
-  const statements = new LRUCache({ max: KEPT_STATEMENTS, memoMethod: (sql) => database.prepare(sql) });
-  return { database, prepareOnce: (sql) => statements.memo(sql) };
+  return {
+    database,
+    prepareForObjects: createStatementCache(database, { returnsArrays: false }),
+    prepareForArrays: createStatementCache(database, { returnsArrays: true }),
+  };
 }
 
 // Another process, such as a catalogue import, may be writing. SQLite's own wait would stop this one's readers too.
@@ -129,7 +143,7 @@ export function openSqliteFile(file) {
   const checkpointer = inMemory ? null : createCheckpointer(file);
 
   /** Calls `execute(connection)` in `transaction` or, with none, on a connection that sees only committed rows. */
-  async function runOnConnection(transaction, sql, execute) {
+  function runOnConnection(transaction, sql, execute) {
     if (transaction) return transaction.run(execute);
     // In memory there is one connection, so a read waits until no write is half done.
     if (inMemory) return withWriteLock(execute, reader);
@@ -148,7 +162,9 @@ export function openSqliteFile(file) {
 
     /** Calls `execute(statement)` with the cached statement of `sql`. */
     runStatement: (transaction, sql, execute) =>
-      runOnConnection(transaction, sql, ({ prepareOnce }) => withSequelizeErrors(() => execute(prepareOnce(sql)))),
+      runOnConnection(transaction, sql, ({ prepareForArrays }) =>
+        withSequelizeErrors(() => execute(prepareForArrays(sql))),
+      ),
 
     close: () =>
       withWriteLock(async () => {

@@ -6,7 +6,7 @@ function execute(connection, sql, parameters, wantsRows) {
   const bound = Object.entries(parameters).filter(([name]) => sql.includes(name));
   // A statement with its values written in will not come again.
   const recurs = bound.length > 0 || sql.startsWith('PRAGMA');
-  const statement = recurs ? connection.prepareOnce(sql) : connection.database.prepare(sql);
+  const statement = recurs ? connection.prepareForObjects(sql) : connection.database.prepare(sql);
   const values = Object.fromEntries(bound.map(([name, value]) => [name, toSqliteValue(value)]));
   if (wantsRows || statement.columns().length > 0) return { rows: statement.all(values) };
   const { changes, lastInsertRowid } = statement.run(values);
@@ -46,7 +46,7 @@ export function createSqliteModule(runOnConnection) {
       );
     }
 
-    #execute(sql, parameters, wantsRows) {
+    async #execute(sql, parameters, wantsRows) {
       return runOnConnection(sql, (connection) => execute(connection, sql, parameters, wantsRows));
     }
   }

@@ -1,6 +1,7 @@
 // Sequelize 6 writes values into a statement's text, so SQLite would parse and plan every statement again.
 import { isPostgres } from './connection.js';
 import { escapeValue, quoteName } from './sql.js';
+import { toSqliteValue } from './sqliteValues.js';
 import { renderWhere } from './whereClause.js';
 
 // A longer list is bound as one JSON array, so that its length does not change the statement.
@@ -13,20 +14,22 @@ const PARSERS = {
   JSON: (value) => (isPostgres() ? value : JSON.parse(value)),
 };
 
-const tablesByKey = new Map();
+const tablesByModel = new Map();
 
 /** Returns `{from, columns}` for `model` under `alias`. `columns` maps each name to `{name, sql, selectSql, parse}`. */
-export function getTable(model, alias) {
-  const key = `${model.tableName} ${alias}`;
-  if (!tablesByKey.has(key)) {
-    const columns = Object.entries(model.getAttributes()).map(([name, { type }]) => {
-      const sql = quoteName(`${alias}.${name}`);
-      const selectSql = alias === model.tableName ? sql : `${sql} AS "${alias}.${name}"`;
-      return [name, { name, sql, selectSql, parse: PARSERS[type.key] }];
-    });
-    tablesByKey.set(key, { from: `${quoteName(model.tableName)} AS ${quoteName(alias)}`, columns: new Map(columns) });
-  }
-  return tablesByKey.get(key);
+export function describeTable(model, alias) {
+  const columns = Object.entries(model.getAttributes()).map(([name, { type }]) => {
+    const sql = quoteName(`${alias}.${name}`);
+    const selectSql = alias === model.tableName ? sql : `${sql} AS "${alias}.${name}"`;
+    return [name, { name, sql, selectSql, parse: PARSERS[type.key] }];
+  });
+  return { from: `${quoteName(model.tableName)} AS ${quoteName(alias)}`, columns: new Map(columns) };
+}
+
+/** The cached `describeTable` of `model` under its own name. */
+export function getTable(model) {
+  if (!tablesByModel.has(model)) tablesByModel.set(model, describeTable(model, model.tableName));
+  return tablesByModel.get(model);
 }
 
 /** `name` is a column of `table`, an `association.column` or the alias of an attribute. */
@@ -37,7 +40,7 @@ export function createBinder() {
   if (isPostgres()) return { bindValue: escapeValue, bindList: (list) => list.map(escapeValue).join() };
   const values = [];
   function bindValue(value) {
-    values.push(value);
+    values.push(toSqliteValue(value));
     return `?${values.length}`;
   }
   const bindList = (list) =>
