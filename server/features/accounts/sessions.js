@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { daysFromNow } from '#domain/days.js';
 import { Session, User } from '#models/accounts.js';
@@ -14,11 +15,12 @@ import { loadSigningSecret } from '#platform/secret.js';
 const SESSION_DAYS = 45;
 
 // Only the signature check is cached. The session is read from the database on every request.
-const VERIFIED_TOKEN_CACHE_SIZE = 5000;
+const claimsByToken = new LRUCache({ max: 5000 });
 
 const ACTOR_QUERY = `
   SELECT u.id AS "userId", u.name, u.staff, u."companyId", u."companyRole", u."vesselId",
-         c.name AS "companyName", CAST(c.roles AS TEXT) AS roles, c.currency, c."timeZone", c."suspendedAt"
+         c.name AS "companyName", CAST(c.roles AS TEXT) AS roles, c.currency, c."timeZone",
+         c."suspendedAt" IS NOT NULL AS suspended
   FROM sessions s JOIN users u ON u.id = s."userId" LEFT JOIN companies c ON c.id = u."companyId"
   WHERE s."keyHash" = $keyHash`;
 
@@ -28,29 +30,37 @@ let verify;
 export async function loadTokenKey() {
   const key = await loadSigningSecret();
   sign = createSigner({ key, algorithm: 'HS256', expiresIn: `${SESSION_DAYS}d` });
-  verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKEN_CACHE_SIZE });
+  verify = createVerifier({ key, algorithms: ['HS256'] });
+  claimsByToken.clear();
 }
 
 /** Who is calling, read afresh each time: what the token says of roles is only for the app. */
 async function loadActor(sessionKey) {
   const [row] = await selectRows(ACTOR_QUERY, { keyHash: hashText(sessionKey) });
   if (!row) throw unauthenticated('Your session has ended. Sign in again.');
-  const { suspendedAt, ...known } = row;
-  return Object.assign(known, {
+  return Object.assign(row, {
     sessionKey,
     staff: Boolean(row.staff),
     roles: JSON.parse(row.roles) ?? [],
     isCrew: row.companyRole === 'crew',
-    suspended: suspendedAt !== null,
+    suspended: Boolean(row.suspended),
   });
 }
 
-function readClaims(token) {
+function verifyToken(token) {
   try {
     return verify(token);
   } catch {
     throw unauthenticated();
   }
+}
+
+function readClaims(token) {
+  const cached = claimsByToken.get(token);
+  if (cached && cached.exp * 1000 > Date.now()) return cached;
+  const claims = verifyToken(token);
+  claimsByToken.set(token, claims);
+  return claims;
 }
 
 export async function authenticate(token) {

@@ -4,11 +4,11 @@ import { presentOrderSummary } from '#features/orders/presenters/order.js';
 import { openOrderFile } from '#features/orders/queries.js';
 import { CreditNote } from '#models/invoices.js';
 import { findRows } from '#platform/database/plainRows.js';
-import { findInvoice } from './policy.js';
+import { findInvoiceOrderId } from './policy.js';
 import { presentCreditNote } from './presenter.js';
 
 export async function readInvoice(actor, id) {
-  const file = await openOrderFile(actor, (await findInvoice(actor, id)).orderId);
+  const file = await openOrderFile(actor, await findInvoiceOrderId(actor, id));
   const invoice = presentInvoice(
     file.invoices.find((each) => each.id === id),
     file,

@@ -4,7 +4,7 @@ import { findRows } from '#platform/database/plainRows.js';
 
 async function withLines(papers, lineModel, paperKey) {
   if (papers.length === 0) return [];
-  const byId = new Map(papers.map((paper) => [paper.id, { ...paper, lines: [] }]));
+  const byId = new Map(papers.map((paper) => [paper.id, Object.assign(paper, { lines: [] })]));
   const lines = await findRows(lineModel, { where: { [paperKey]: [...byId.keys()] }, order: [paperKey, 'position'] });
   for (const line of lines) byId.get(line[paperKey]).lines.push(line);
   return [...byId.values()];

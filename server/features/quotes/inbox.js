@@ -17,10 +17,7 @@ import { presentQuoteSummary } from './presenter.js';
 import { findLatestQuote, presentWithLines } from './queries.js';
 
 // A search reads these joins, so its count needs them too.
-const SEARCHED_PARTS = RFQ_PARTS.map((part) => {
-  const join = typeof part === 'string' ? { association: part } : part;
-  return { ...join, required: ['vessel', 'buyer'].includes(join.association) };
-});
+const SEARCHED_PARTS = RFQ_PARTS.map((join) => ({ ...join, required: true }));
 const SEARCHED_COLUMNS = ['rfqs.reference', 'rfqs.title', 'rfqs.buyerReference', 'vessel.name', 'buyer.name'];
 
 const BUYER_SUSPENDED_SQL = `EXISTS (

@@ -2,10 +2,10 @@ import { formatQuantity } from '#domain/money.js';
 import { portName } from '#domain/ports.js';
 import { rfqLife } from '#domain/rfqs.js';
 import { party, presentParty } from '#features/accounts/presenter.js';
-import { presentCallSchedule, presentVesselParticulars } from '#features/fleet/presenter.js';
+import { presentCallSchedule, presentVesselParticulars, VESSEL_PARTICULARS } from '#features/fleet/presenter.js';
 
 /** The `include` that `presentRfqSummary` needs. */
-export const RFQ_PARTS = ['vessel', party('buyer')];
+export const RFQ_PARTS = [VESSEL_PARTICULARS, party('buyer')];
 
 export const presentRfqSummary = (rfq, side) => ({
   id: rfq.id,

@@ -1,4 +1,5 @@
 import { party } from '#features/accounts/presenter.js';
+import { PORT_CALL_DETAILS, VESSEL_PARTICULARS } from '#features/fleet/presenter.js';
 import { readTimeline } from '#features/timeline/timeline.js';
 import { Order } from '#models/orders.js';
 import { Rfq, RfqSupplier } from '#models/rfqs.js';
@@ -21,7 +22,7 @@ export async function listRfqs(actor, { q, status, vesselId, ...page }) {
   const options = {
     where: [...all, givenFilters({ status }), containsWords(SEARCHED, q)],
     // An empty `where` keeps the join in the count, which a search by the vessel's name needs.
-    include: [{ association: 'vessel', required: false, where: q ? {} : undefined }, party('buyer')],
+    include: [{ required: false, where: q ? {} : undefined, ...VESSEL_PARTICULARS }, party('buyer')],
     order: NEWEST_FIRST,
   };
   const present = (rfqs) => rfqs.map((rfq) => presentRfqSummary(rfq, rfqSide(actor, rfq)));
@@ -74,7 +75,7 @@ const PARTS_BY_SIDE = {
 };
 
 export async function readRfq(actor, id) {
-  const rfq = await findRfq(actor, id, { include: [...RFQ_PARTS, 'portCall'] });
+  const rfq = await findRfq(actor, id, { include: [...RFQ_PARTS, PORT_CALL_DETAILS] });
   const side = rfqSide(actor, rfq);
   return Object.assign(presentRfqSummary(rfq, side), {
     portCall: presentRfqPortCall(rfq, side),

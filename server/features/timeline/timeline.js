@@ -16,5 +16,7 @@ export async function readTimeline(recordId) {
     include: [{ association: 'user', attributes: ['name'] }],
     order: ['at', 'id'],
   });
-  return entries.map(({ id, action, details, user, at }) => ({ ...details, id, action, by: user?.name ?? null, at }));
+  return entries.map(({ id, action, details, user, at }) =>
+    Object.assign(details, { id, action, by: user?.name ?? null, at }),
+  );
 }

@@ -24,11 +24,19 @@ function readFrame(data) {
 
 const connectionsBySocket = new WeakMap();
 
+const corkedConnections = new Set();
+
+function uncorkConnections() {
+  for (const connection of corkedConnections) connection.uncork();
+  corkedConnections.clear();
+}
+
 /** The frames of one commit then leave in one system call and one TCP segment. */
 function corkUntilNextTick(connection) {
-  if (connection.writableCorked > 0) return;
+  if (corkedConnections.has(connection)) return;
+  if (corkedConnections.size === 0) process.nextTick(uncorkConnections);
+  corkedConnections.add(connection);
   connection.cork();
-  process.nextTick(() => connection.uncork());
 }
 
 function sendText(socket, text) {

@@ -1,13 +1,14 @@
 import { minutesFromNow } from '#domain/days.js';
 import { LIMITS } from '#domain/limits.js';
 import { Session, User } from '#models/accounts.js';
+import { findInstance, findRow } from '#platform/database/plainRows.js';
 import { ROW_LOCK } from '#platform/database/transaction.js';
 import { conflict, invalidField, unauthenticated } from '#platform/errors.js';
 import { hashText } from '#platform/hashText.js';
 import { checkPassword } from './signIn.js';
 
 async function findSession({ sessionKey }) {
-  const session = await Session.findByPk(hashText(sessionKey));
+  const session = await findRow(Session, { where: { keyHash: hashText(sessionKey) }, attributes: ['createdAt'] });
   if (!session) throw unauthenticated();
   return session;
 }
@@ -30,7 +31,7 @@ export async function proveIdentity({ actor, body: { password }, ip }) {
 
 /** The caller's own row, locked. Refuses if a reset, a removal or a deletion ended the session during the request. */
 export async function lockOwnAccount(actor) {
-  const user = await User.findByPk(actor.userId, { lock: ROW_LOCK });
+  const user = await findInstance(User, { where: { id: actor.userId }, lock: ROW_LOCK });
   await findSession(actor);
   return user;
 }

@@ -41,7 +41,6 @@ export async function settleOrder(order) {
   const isDelivered = notes.length > 0 && lines.every(isFullyDelivered);
 
   order.set({
-    ...storedTotals(order, lines),
     status: orderStatus(order, { lines, notes, invoices }),
     linesDelivered: lines.filter(isFullyDelivered).length,
     noteCount: notes.length,
@@ -53,6 +52,7 @@ export async function settleOrder(order) {
           .sort()
           .at(-1)
       : null,
+    ...storedTotals(order, lines),
   });
   await order.save();
   if (isDelivered && !wasDelivered) {

@@ -2,7 +2,13 @@ import { bindingReceipt, differences, noteLife, noteStanding } from '#domain/del
 import { formatQuantity } from '#domain/money.js';
 
 export const presentReceipt = ({ id, orderId, deliveryNoteId, source, date, remark, createdAt, lines }) => ({
-  ...{ id, orderId, deliveryNoteId, source, date, remark, createdAt },
+  id,
+  orderId,
+  deliveryNoteId,
+  source,
+  date,
+  remark,
+  createdAt,
   lines: lines.map(({ rfqLineId, qtyReceived }) => ({ rfqLineId, qtyReceived: formatQuantity(qtyReceived) })),
 });
 
@@ -20,7 +26,12 @@ export function presentDeliveryNote(note, file) {
   const standing = noteStanding(note, { ...file, isInvoiced: Boolean(invoice) });
   const receipt = bindingReceipt(standing.receipts);
   return {
-    ...{ id, reference, orderId, date, remark, voidedAt },
+    id,
+    reference,
+    orderId,
+    date,
+    remark,
+    voidedAt,
     status: standing.status,
     invoiceId: invoice?.id ?? null,
     signedBy: receipt?.source ?? null,

@@ -23,7 +23,7 @@ export const presentInvoiceSummary = (invoice, { order, side, today }) => ({
   credited: formatMoney(invoice.credited, invoice.currency),
   amountDue: formatMoney(amountDue(invoice), invoice.currency),
   side,
-  actions: invoiceLife.actions(side, { ...invoice, orderStatus: order.status }),
+  actions: invoiceLife.actions(side, { orderStatus: order.status, ...invoice }),
 });
 
 export const presentInvoice = (invoice, file) =>

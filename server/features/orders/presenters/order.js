@@ -3,13 +3,18 @@ import { formatMoney, formatQuantity, formatUnitPrice } from '#domain/money.js';
 import { isAtRisk, orderLife } from '#domain/orders.js';
 import { portName } from '#domain/ports.js';
 import { party, presentParty } from '#features/accounts/presenter.js';
-import { presentPortCall, presentVesselParticulars } from '#features/fleet/presenter.js';
+import {
+  PORT_CALL_DETAILS,
+  presentPortCall,
+  presentVesselParticulars,
+  VESSEL_PARTICULARS,
+} from '#features/fleet/presenter.js';
 import { presentTotals } from '#features/quotes/totals.js';
 
 /** The `include` that `presentOrderSummary` needs. */
 export const ORDER_PARTS = [
-  'vessel',
-  'portCall',
+  VESSEL_PARTICULARS,
+  PORT_CALL_DETAILS,
   party('buyer'),
   party('supplier'),
   { association: 'rfq', attributes: ['reference', 'title', 'buyerReference', 'requiredBy', 'timeZone'] },
@@ -61,7 +66,7 @@ export const presentOrderSummary = (order, side) => ({
   createdAt: order.createdAt,
   side,
   actions: orderLife.actions(side, order),
-  ...(side !== 'crew' && { ...presentTotals(order), deliveryTerms: order.deliveryTerms }),
+  ...(side !== 'crew' && { deliveryTerms: order.deliveryTerms, ...presentTotals(order) }),
 });
 
 /** What an order's line is, for each paper that names it. */

@@ -6,6 +6,7 @@ import { Order } from '#models/orders.js';
 import { Quote } from '#models/quotes.js';
 import { selectRows } from '#platform/database/connection.js';
 import { findRows } from '#platform/database/plainRows.js';
+import { updateRows } from '#platform/database/rowWrites.js';
 import { announceChange } from '#platform/realtime/publish.js';
 
 const QUOTES_QUERY = `
@@ -51,7 +52,7 @@ export async function settleRequest(rfq) {
       hasOpenLine: quote.hasUnorderedLine && ACTIVE_RFQ_STATUSES.includes(rfq.status),
     });
     if (status === quote.status) continue;
-    await Quote.update({ status }, { where: { id: quote.id } });
+    await updateRows(Quote, { status, updatedAt: new Date() }, { id: quote.id });
     changed.push({ status, supplierId: quote.supplierCompanyId });
   }
 

@@ -6,7 +6,7 @@ import { notify } from '#features/notifications/notify.js';
 import { addToTimeline } from '#features/timeline/timeline.js';
 import { Vessel } from '#models/fleet.js';
 import { RfqSupplier } from '#models/rfqs.js';
-import { findRow } from '#platform/database/plainRows.js';
+import { findInstances, findRow } from '#platform/database/plainRows.js';
 import { invalid } from '#platform/errors.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { findRfqLines } from '../lines.js';
@@ -38,7 +38,7 @@ export async function sendRfq(actor, id, { version }) {
   const rfq = await lockRfq(actor, id, 'send', version);
   assertNone(problemsBeforeSend({ ...rfq.get(), lines: await findRfqLines(id) }, todayIn(actor.timeZone)));
 
-  const invited = await RfqSupplier.findAll({ where: { rfqId: id } });
+  const invited = await findInstances(RfqSupplier, { where: { rfqId: id } });
   for (const row of invited) await row.update({ threadId: (await openRfqThread(rfq, row.supplierId)).id });
   const openToAll = !invited.some(({ picked }) => picked);
   const told = new Set([

@@ -1,12 +1,14 @@
 // Each of these takes a request that the caller has locked.
 import { notify } from '#features/notifications/notify.js';
 import { RfqSupplier } from '#models/rfqs.js';
+import { findInstance } from '#platform/database/plainRows.js';
 import { announceChange } from '#platform/realtime/publish.js';
 import { openRfqThread } from '../threads.js';
 
 /** Saves `changesTo(row)` on where a supplier stands. Once the request is sent, each row has its thread. */
 export async function changeStanding(rfq, supplierId, changesTo) {
-  const [row] = await RfqSupplier.findOrBuild({ where: { rfqId: rfq.id, supplierId } });
+  const where = { rfqId: rfq.id, supplierId };
+  const row = (await findInstance(RfqSupplier, { where })) ?? RfqSupplier.build(where);
   row.set(changesTo(row));
   if (rfq.sentAt && !row.threadId) row.threadId = (await openRfqThread(rfq, supplierId)).id;
   return row.save();
