@@ -6,6 +6,7 @@ import { migrate } from '#platform/database/migrate.js';
 import { requestLimit } from '#platform/http/apiRouter.js';
 import { createApp } from '#platform/http/createApp.js';
 import { createHttpServer } from '#platform/http/createHttpServer.js';
+import { createReaderThread } from '#platform/http/readerThread.js';
 import { startUploadCleanup } from '#platform/jobs/staleUploads.js';
 import { startWorker } from '#platform/jobs/worker.js';
 import { log } from '#platform/log.js';
@@ -53,10 +54,12 @@ export async function startServer() {
     for (const start of starters) stops.push(await start());
 
     const gate = { sessions: { authenticate, renew: renewSession }, limit: requestLimit() };
+    const readerThread = createReaderThread(new URL('readerWorker.js', import.meta.url));
+    stops.push(readerThread.stop);
     let server = null;
     const sockets = await startSocketServer({ frames, ...gate });
     stops.push(() => server && finishRequests(server), sockets.stop);
-    const app = createApp({ routes, pages, metricsRouter: await loadMetricsRouter(sockets), ...gate });
+    const app = createApp({ routes, pages, readerThread, metricsRouter: await loadMetricsRouter(sockets), ...gate });
     server = createHttpServer(app, { keepAliveTimeout: KEEP_ALIVE_MS, shouldUpgradeCallback: isWebSocketUpgrade });
     routeUpgrades(server, sockets.handleUpgrade);
     await once(server.listen(settings.port, settings.host), 'listening');

@@ -25,6 +25,7 @@ export default [
     summary: 'Read your account',
     answer: '`{user, company, points}`',
     policy: signedIn,
+    isOffloadable: true,
     handle: ({ actor }) => readMe(actor),
   }),
   route('PATCH /me', {

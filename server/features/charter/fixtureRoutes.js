@@ -22,6 +22,7 @@ export default [
     answer: 'A list of fixtures.',
     policy: eitherSide,
     query: fixtureListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listFixtures(actor, query),
   }),
   route('GET /vessels/:id/charters', {
@@ -35,6 +36,7 @@ export default [
     summary: 'Read a fixture’s recap',
     answer: 'The fixture, with both sides’ `contacts` and its `timeline`.',
     policy: eitherSide,
+    isOffloadable: true,
     handle: ({ actor, params }) => readFixture(actor, params.id),
   }),
   route('GET /fixtures/:id/pdf', {

@@ -22,6 +22,7 @@ export default [
     answer: 'A list of requests, each with your `ownOfferStatus`.',
     policy: office('owner', 'charterer'),
     query: marketQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listMarketRequests(actor, query),
   }),
   route('GET /charter-requests', {
@@ -29,6 +30,7 @@ export default [
     answer: 'A list of requests, each with its number of `liveOffers`.',
     policy: office('charterer'),
     query: charterRequestListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listOwnRequests(actor, query),
   }),
   route('POST /charter-requests', {
@@ -43,6 +45,7 @@ export default [
     summary: 'Read a charter request',
     answer: 'The request, and for its two parties the `fixtureId`.',
     policy: office('owner', 'charterer'),
+    isOffloadable: true,
     handle: ({ actor, params }) => readCharterRequest(actor, params.id),
   }),
   route('POST /charter-requests/:id/cancel', {
@@ -96,6 +99,7 @@ export default [
     answer: 'A list of offers, each with its `request`.',
     policy: office('owner'),
     query: listQuery(),
+    isOffloadable: true,
     handle: ({ actor, query }) => listOwnOffers(actor, query),
   }),
   route('POST /charter-offers/:id/withdraw', {

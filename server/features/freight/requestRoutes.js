@@ -22,6 +22,7 @@ export default [
     answer: 'A list of requests, each with its number of `liveQuotes`.',
     policy: office(),
     query: freightRequestListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listOwnRequests(actor, query),
   }),
   route('GET /freight-inbox', {
@@ -29,6 +30,7 @@ export default [
     answer: 'A list of requests, each with your `ownQuoteStatus`.',
     policy: office('forwarder'),
     query: freightInboxQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listInbox(actor, query),
   }),
   route('POST /freight-requests', {
@@ -43,6 +45,7 @@ export default [
     summary: 'Read a freight request',
     answer: 'The request, with `chargeableWeightKg` for air, and for its two parties the `shipmentId`.',
     policy: office(),
+    isOffloadable: true,
     handle: ({ actor, params }) => readFreightRequest(actor, params.id),
   }),
   route('POST /freight-requests/:id/cancel', {

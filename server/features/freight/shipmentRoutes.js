@@ -23,12 +23,14 @@ export default [
     answer: 'A list of shipments.',
     policy: office(),
     query: shipmentListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listShipments(actor, query),
   }),
   route('GET /shipments/:id', {
     summary: 'Read a shipment, as one of its parties or as staff in a dispute',
     answer: 'The shipment, with `contacts`, and `milestones` and `timeline` in the order in which they happened.',
     policy: signedIn,
+    isOffloadable: true,
     handle: ({ actor, params }) => readShipment(actor, params.id),
   }),
   route('PATCH /shipments/:id', {

@@ -9,6 +9,7 @@ export default [
     answer: '`{role, firstStep, needs, counts, upcoming}`. A need names one record, or with `total` stands for many.',
     policy: anyColleague,
     query: homeQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => readHome(actor, query),
   }),
 ];

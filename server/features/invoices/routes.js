@@ -38,6 +38,7 @@ export default [
     answer: 'A list of invoices without their lines, and `balances`: what is due and overdue in each currency.',
     policy: eitherOffice,
     query: invoiceListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listInvoices(actor, query),
   }),
   route('GET /invoices/export', {
@@ -51,6 +52,7 @@ export default [
     summary: 'Read an invoice',
     answer: 'The invoice with its `lines`, `creditNotes`, and `differences` from what the ship signed for.',
     policy: eitherOffice,
+    isOffloadable: true,
     handle: ({ actor, params }) => readInvoice(actor, params.id),
   }),
   route('GET /invoices/:id/pdf', {

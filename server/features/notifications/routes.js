@@ -12,12 +12,14 @@ export default [
     answer: 'A list of notifications, with the count `unread`.',
     policy: signedIn,
     query: notificationListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listNotifications(actor, query),
   }),
   route('GET /notifications/unread', {
     summary: 'Count your unread notifications',
     answer: '`{unread}`',
     policy: signedIn,
+    isOffloadable: true,
     handle: async ({ actor }) => ({ unread: await countUnread(actor) }),
   }),
   route('GET /notifications/:id', {

@@ -58,6 +58,7 @@ export default [
     answer: 'A list of orders, without their lines, notes, invoices and timeline.',
     policy: officeOrCrew('owner', 'supplier'),
     query: orderListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listOrders(actor, query),
   }),
   route('GET /orders/filters', {
@@ -72,6 +73,7 @@ export default [
     answer:
       'The order with its `lines`, `portCall`, `deliveryNotes`, `receipts`, `invoices` and `timeline`. Crew get no prices.',
     policy: officeOrCrew('owner', 'supplier'),
+    isOffloadable: true,
     handle: ({ actor, params }) => readOrder(actor, params.id),
   }),
   route('GET /orders/:id/pdf', {

@@ -35,6 +35,7 @@ export default [
     answer: 'A list of requests, without their lines, each with your `state` and `quote`.',
     policy: office('supplier'),
     query: inboxQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listInbox(actor, query),
   }),
   route('GET /inbox/:id', {

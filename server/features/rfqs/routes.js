@@ -34,6 +34,7 @@ export default [
     answer: 'A list of requests, without their lines, with `counts` by status.',
     policy: officeOrCrew('owner'),
     query: rfqListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listRfqs(actor, query),
   }),
   route('POST /rfqs', {
@@ -58,6 +59,7 @@ export default [
     answer:
       'The request with its `lines` in order. The buyer also gets `suppliers` and `invitationLink`; a supplier is not told who else was invited.',
     policy: officeOrCrew('owner', 'supplier'),
+    isOffloadable: true,
     handle: ({ actor, params }) => readRfq(actor, params.id),
   }),
   route('GET /rfqs/:id/pdf', {

@@ -16,6 +16,7 @@ export default [
       'A list of vessels, each with `nextCall`, `openOrderCount` and `atRiskCount`, and the fleet’s `counts` by status.',
     policy: officeOrCrew('owner'),
     query: vesselListQuery,
+    isOffloadable: true,
     handle: ({ actor, query }) => listVessels(actor, query),
   }),
   route('GET /vessels/:id', {
@@ -23,6 +24,7 @@ export default [
     answer:
       '`{id, name, imo, type, flag, flagName, dwt, status, actions, nextCall}` with its open `requests` and `orders`.',
     policy: officeOrCrew('owner'),
+    isOffloadable: true,
     handle: ({ actor, params }) => readVessel(actor, params.id),
   }),
   route('DELETE /vessels/:id', {

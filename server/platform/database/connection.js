@@ -37,6 +37,9 @@ export const whenDatabaseOpens = (setUp) => void (sequelize ? setUp() : waiting.
 
 export const isPostgres = () => settings.databaseUrl?.startsWith('postgres') ?? false;
 
+/** False on PostgreSQL and on in-memory SQLite. */
+export const isSqliteFile = () => !settings.databaseUrl;
+
 export const getSqlitePath = () => path.join(settings.dataDir, 'hawser.sqlite');
 
 /** Names the database in a message, without credentials. On PostgreSQL, call it after `openDatabase`. */
@@ -50,21 +53,23 @@ async function openPostgres() {
   return new Sequelize(settings.databaseUrl, { ...OPTIONS, ...POSTGRES_OPTIONS, dialectModule: pg });
 }
 
-async function openSqlite() {
-  const [{ openSqliteFile }, { createSqliteModule }] = await Promise.all([
+async function openSqlite(isReadOnly) {
+  const [{ openReadOnlySqliteFile, openSqliteFile }, { createSqliteModule }] = await Promise.all([
     import('./sqliteFile.js'),
     import('./sqliteModule.js'),
   ]);
-  sqliteFile = openSqliteFile(settings.databaseUrl ? ':memory:' : getSqlitePath());
+  const openFile = isReadOnly ? openReadOnlySqliteFile : openSqliteFile;
+  sqliteFile = openFile(isSqliteFile() ? getSqlitePath() : ':memory:');
   const runOnConnection = (sql, execute) => sqliteFile.runOnConnection(getSqliteTransaction(), sql, execute);
   const dialectModule = withTableInfoCache(createSqliteModule(runOnConnection));
   return new Sequelize({ ...OPTIONS, dialect: 'sqlite', storage: 'hawser', dialectModule });
 }
 
-export async function openDatabase() {
+/** `isReadOnly` applies to SQLite only. */
+export async function openDatabase({ isReadOnly = false } = {}) {
   fs.mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
   fs.chmodSync(settings.dataDir, 0o700);
-  sequelize = await (isPostgres() ? openPostgres() : openSqlite());
+  sequelize = await (isPostgres() ? openPostgres() : openSqlite(isReadOnly));
   waiting.splice(0).forEach((setUp) => setUp());
   await sequelize.authenticate();
 }

@@ -93,8 +93,8 @@ async function beginWhenFree(database) {
   }
 }
 
-/** Runs `work(transaction)` between BEGIN and COMMIT. `transaction.run(execute)` calls `execute(connection)`. */
-async function runTransaction(connection, work) {
+/** Runs `work(transaction)` between `begin(database)` and COMMIT. `transaction.run(execute)` calls `execute(connection)`. */
+async function runTransaction(connection, begin, work) {
   const { database } = connection;
   let hasEnded = false;
   let rollbackCause = null;
@@ -111,7 +111,7 @@ async function runTransaction(connection, work) {
     }
   }
 
-  await beginWhenFree(database);
+  await begin(database);
   try {
     const result = await work({ run });
     run(() => withSequelizeErrors(() => database.exec('COMMIT')));
@@ -121,6 +121,12 @@ async function runTransaction(connection, work) {
     if (database.isTransaction) database.exec('ROLLBACK');
   }
 }
+
+/** Returns a function that calls `execute(statement)` with the cached statement of `sql`. */
+const createStatementRunner = (runOnConnection) => (transaction, sql, execute) =>
+  runOnConnection(transaction, sql, ({ prepareForArrays }) =>
+    withSequelizeErrors(() => execute(prepareForArrays(sql))),
+  );
 
 /** One writer behind a first-come lock, and a reader that sees only what is committed. */
 export function openSqliteFile(file) {
@@ -155,21 +161,32 @@ export function openSqliteFile(file) {
     runOnConnection,
 
     async runTransaction(work) {
-      const result = await withWriteLock(runTransaction, writer, work);
+      const result = await withWriteLock(runTransaction, writer, beginWhenFree, work);
       checkpointer?.countCommit();
       return result;
     },
 
-    /** Calls `execute(statement)` with the cached statement of `sql`. */
-    runStatement: (transaction, sql, execute) =>
-      runOnConnection(transaction, sql, ({ prepareForArrays }) =>
-        withSequelizeErrors(() => execute(prepareForArrays(sql))),
-      ),
+    runStatement: createStatementRunner(runOnConnection),
 
     close: () =>
       withWriteLock(async () => {
         await checkpointer?.close();
         for (const { database } of new Set([reader, writer])) database.close();
       }),
+  };
+}
+
+/** Like `openSqliteFile`, with one connection that cannot write. Transactions take turns, and each reads one snapshot. */
+export function openReadOnlySqliteFile(file) {
+  const reader = connect(file, ['query_only = ON', CACHE_SIZE_PRAGMA]);
+  const withLock = pLimit(1);
+  const runOnConnection = (transaction, _sql, execute) =>
+    transaction ? transaction.run(execute) : withLock(execute, reader);
+
+  return {
+    runOnConnection,
+    runTransaction: (work) => withLock(runTransaction, reader, (database) => database.exec('BEGIN'), work),
+    runStatement: createStatementRunner(runOnConnection),
+    close: () => withLock(() => reader.database.close()),
   };
 }

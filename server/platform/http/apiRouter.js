@@ -8,7 +8,7 @@ import { readBearerToken } from './bearerToken.js';
 import { Download } from './Download.js';
 import { writeOnce } from './idempotency.js';
 import { readCall } from './readCall.js';
-import { sendJson } from './sendJson.js';
+import { acceptsBrotli, sendEncodedJson, sendJson } from './sendJson.js';
 import { discardUpload } from './uploads.js';
 
 const getFirstSegment = (path) => path.split('/', 2)[1].toLowerCase();
@@ -39,7 +39,7 @@ export const requestLimit = () =>
   });
 
 /** Turns declared routes into Express middleware. `sessions` knows whose a token is. */
-export function apiRouter({ routes, sessions, limit }) {
+export function apiRouter({ routes, sessions, limit, readerThread }) {
   async function admit(route, request, response) {
     if (route.policy.isPublic) return null;
     const actor = await sessions.authenticate(readBearerToken(request));
@@ -54,6 +54,10 @@ export function apiRouter({ routes, sessions, limit }) {
     try {
       const actor = await admit(route, request, response);
       const call = { actor, ...(await readCall(route, request, response)) };
+      const encoded =
+        route.isOffloadable && (await readerThread.read(route, call, { allowsBrotli: acceptsBrotli(request) }));
+      if (encoded) return await sendEncodedJson(request, response, encoded);
+
       const answer = await run(route, call, request.headers['idempotency-key']);
       await send(request, response, route.status, route.finish ? await route.finish(answer, call) : answer);
     } finally {

@@ -10,7 +10,7 @@ import { securityHeaders } from './securityHeaders.js';
 import { webApp } from './webApp.js';
 
 /** `pages` are Express routers for the few pages that features serve beside the web app. */
-export function createApp({ routes, pages, sessions, limit, metricsRouter }) {
+export function createApp({ routes, pages, sessions, limit, readerThread, metricsRouter }) {
   const app = express()
     .set('trust proxy', settings.trustProxy)
     .disable('etag')
@@ -19,7 +19,7 @@ export function createApp({ routes, pages, sessions, limit, metricsRouter }) {
   if (log.isLevelEnabled('debug')) app.use(observeRequests((fields) => log.debug(fields, 'Request completed')));
   if (metricsRouter) app.use(metricsRouter);
   return app
-    .use('/api', apiRouter({ routes, sessions, limit }))
+    .use('/api', apiRouter({ routes, sessions, limit, readerThread }))
     .use(...pages, webApp(), () => {
       throw notFound('page');
     })

@@ -112,3 +112,8 @@ it('describes each route from its declaration, under the public address', async 
 it('does not load a route without a policy', () => {
   expect(() => route('GET /open', { summary: 'Open to all', handle: () => ({}) })).toThrow('has no policy');
 });
+
+it('refuses to declare a write as offloadable', () => {
+  const declaration = { summary: 'Write', policy: {}, isOffloadable: true, handle: () => ({}) };
+  expect(() => route('POST /samples', declaration)).toThrow('must be a GET');
+});

@@ -12,20 +12,26 @@ const BROTLI_OPTIONS = {
   params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY, [constants.BROTLI_PARAM_LGWIN]: WINDOW_BITS },
 };
 
+export const acceptsBrotli = (request) => Boolean(request.acceptsEncodings('br'));
+
 /**
- * Compresses a small body in one call, since a Brotli stream allocates megabytes and crosses the thread pool twice.
- * A larger body is left to the `compression` middleware, which does not block the event loop.
+ * Returns `{bytes, isCompressed}`. A small body is compressed here in one call, since a Brotli stream allocates megabytes
+ * and crosses the thread pool twice. A larger one is left to the `compression` middleware, which does not block.
  */
-export async function sendJson(request, response, body) {
+export function encodeJson(body, { allowsBrotli }) {
   const bytes = Buffer.from(JSON.stringify(body));
+  const isCompressed = allowsBrotli && bytes.length >= MIN_COMPRESSED_BYTES && bytes.length <= 2 ** WINDOW_BITS;
+  return { bytes: isCompressed ? brotliCompressSync(bytes, BROTLI_OPTIONS) : bytes, isCompressed };
+}
+
+/** Sends the result of `encodeJson`. */
+export async function sendEncodedJson(request, response, { bytes, isCompressed }) {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Vary', 'Accept-Encoding');
-  if (bytes.length < MIN_COMPRESSED_BYTES) {
-    response.send(bytes);
-  } else if (bytes.length <= 2 ** WINDOW_BITS && request.acceptsEncodings('br')) {
-    response.setHeader('Content-Encoding', 'br').send(brotliCompressSync(bytes, BROTLI_OPTIONS));
-  } else {
-    await compressResponse(request, response);
-    response.send(bytes);
-  }
+  if (isCompressed) response.setHeader('Content-Encoding', 'br');
+  else if (bytes.length >= MIN_COMPRESSED_BYTES) await compressResponse(request, response);
+  response.send(bytes);
 }
+
+export const sendJson = (request, response, body) =>
+  sendEncodedJson(request, response, encodeJson(body, { allowsBrotli: acceptsBrotli(request) }));
