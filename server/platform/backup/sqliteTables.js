@@ -28,11 +28,13 @@ function describeTable(database, name) {
 
 function* readRows(database, { name: tableName, columns }) {
   const statement = database.prepare(`SELECT rowid, * FROM "${tableName}" WHERE rowid > ? ORDER BY rowid LIMIT ?`);
+  statement.setReturnArrays(true);
   const readValue = (value, type) => (value === null ? null : VALUE_READERS[type](value));
   let rows = statement.all(0, FETCH_ROW_COUNT);
   while (rows.length > 0) {
-    yield* rows.map((row) => columns.map(({ name, type }) => readValue(row[name], type)));
-    rows = statement.all(rows.at(-1).rowid, FETCH_ROW_COUNT);
+    yield* rows.map((cells) => columns.map(({ type }, index) => readValue(cells[index + 1], type)));
+    const [lastRowId] = rows.at(-1);
+    rows = statement.all(lastRowId, FETCH_ROW_COUNT);
   }
 }
 
