@@ -113,10 +113,12 @@ export function runOnSqlite(sql, execute) {
 }
 
 /**
- * Rows of a statement that both databases understand, with `$name` for each value. Quote camel-case columns.
- * On SQLite a time comes back as text, a boolean as 0 or 1, and JSON unparsed.
+ * Rows of a statement that both databases understand, with `$name` for each value. Name each column, and quote
+ * camel-case ones. On SQLite a time comes back as text, a boolean as 0 or 1, and JSON unparsed.
  */
 export async function selectRows(sql, values) {
-  if (isPostgres()) return sequelize.query(sql, { bind: values, type: QueryTypes.SELECT });
-  return runOnSqlite(sql, (statement) => runNamedStatement(statement, values));
+  if (!isPostgres()) return runOnSqlite(sql, (statement) => runNamedStatement(statement, values));
+  // With the SELECT type, Sequelize would copy each row.
+  const [rows] = await sequelize.query(sql, { bind: values, type: QueryTypes.RAW });
+  return rows;
 }
