@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { LRUCache } from 'lru-cache';
 import { Op } from 'sequelize';
 import { daysFromNow } from '#domain/days.js';
 import { Session, User } from '#models/accounts.js';
@@ -15,7 +14,7 @@ import { loadSigningSecret } from '#platform/secret.js';
 const SESSION_DAYS = 45;
 
 // Only the signature check is cached. The session is read from the database on every request.
-const claimsByToken = new LRUCache({ max: 5000 });
+const VERIFIED_TOKEN_CACHE_SIZE = 5000;
 
 const ACTOR_QUERY = `
   SELECT u.id AS "userId", u.name, u.staff, u."companyId", u."companyRole", u."vesselId",
@@ -30,8 +29,7 @@ let verify;
 export async function loadTokenKey() {
   const key = await loadSigningSecret();
   sign = createSigner({ key, algorithm: 'HS256', expiresIn: `${SESSION_DAYS}d` });
-  verify = createVerifier({ key, algorithms: ['HS256'] });
-  claimsByToken.clear();
+  verify = createVerifier({ key, algorithms: ['HS256'], cache: VERIFIED_TOKEN_CACHE_SIZE });
 }
 
 /** Who is calling, read afresh each time: what the token says of roles is only for the app. */
@@ -47,20 +45,12 @@ async function loadActor(sessionKey) {
   });
 }
 
-function verifyToken(token) {
+function readClaims(token) {
   try {
     return verify(token);
   } catch {
     throw unauthenticated();
   }
-}
-
-function readClaims(token) {
-  const cached = claimsByToken.get(token);
-  if (cached && cached.exp * 1000 > Date.now()) return cached;
-  const claims = verifyToken(token);
-  claimsByToken.set(token, claims);
-  return claims;
 }
 
 export async function authenticate(token) {

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import { DatabaseSync } from '@photostructure/sqlite';
 import { getSqlitePath, selectRows, sequelize } from '../database/connection.js';
-import { nameErrorCode } from '../database/sqliteFile.js';
+import { nameErrorCode } from '../database/sqliteErrors.js';
 
 const FETCH_ROW_COUNT = 100;
 const COLUMN_TYPES = { DATETIME: 'timestamp', 'TINYINT(1)': 'boolean', JSON: 'json' };

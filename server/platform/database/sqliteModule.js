@@ -1,5 +1,5 @@
 // The part of the deprecated `sqlite3` package that Sequelize calls, on the API of `node:sqlite`.
-import { nameErrorCode } from './sqliteFile.js';
+import { nameErrorCode } from './sqliteErrors.js';
 import { toSqliteValue } from './sqliteValues.js';
 
 function execute(connection, sql, parameters, wantsRows) {

@@ -2,17 +2,16 @@
 import os from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { isSqliteFile } from '../database/connection.js';
-import { log } from '../log.js';
+import { log, withLogFields } from '../log.js';
 import { settings } from '../settings.js';
 
-// The thread takes about 50 MB, so it starts only when one window has this many reads.
+// The thread has its own heap, so it runs only from a window with this many reads until none has for IDLE_TIMEOUT_MS.
 export const READS_TO_START = 500;
 const WINDOW_MS = 10_000;
+export const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 // Below V8's defaults, so that the thread's heap grows in smaller steps.
 const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 1024 };
-
-export const isReaderThreadSupported = () => isSqliteFile() && os.availableParallelism() > 1;
 
 /** Returns a function that counts an event, and returns true for the event that reaches `threshold` in its window. */
 function createWindowCounter(threshold) {
@@ -30,12 +29,13 @@ function createWindowCounter(threshold) {
 
 /** `workerUrl` is a module that calls `serveReads` with the same routes as this thread has. */
 export function createReaderThread(workerUrl) {
-  const isSupported = isReaderThreadSupported();
+  const isSupported = isSqliteFile() && os.availableParallelism() > 1;
   const countRead = createWindowCounter(READS_TO_START);
   // The worker answers in the order of the requests.
   const resolvers = [];
   let worker = null;
   let isReady = false;
+  let idleTimer;
 
   function handleExit() {
     worker = null;
@@ -56,23 +56,33 @@ export function createReaderThread(workerUrl) {
       .on('exit', handleExit);
   }
 
+  async function stopWorker() {
+    clearTimeout(idleTimer);
+    if (!worker) return;
+    isReady = false;
+    worker.postMessage('close');
+    await new Promise((resolve) => worker.once('exit', resolve));
+  }
+
+  function handleBusyWindow() {
+    // Otherwise the thread's log lines would carry the id of the request that started it.
+    if (!worker) withLogFields({}, startWorker);
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(stopWorker, IDLE_TIMEOUT_MS);
+  }
+
   return {
     /**
      * Resolves to the `encodeJson` of the route's answer. Resolves to null if the thread is not running or the handler
      * threw; the caller then runs the handler itself, so errors are reported in one place.
      */
     async read(route, call, { allowsBrotli }) {
-      if (isSupported && !worker && countRead()) startWorker();
+      if (isSupported && countRead()) handleBusyWindow();
       if (!isReady) return null;
       worker.postMessage({ signature: route.signature, call, allowsBrotli });
       return new Promise((resolve) => resolvers.push(resolve));
     },
 
-    async stop() {
-      if (!worker) return;
-      isReady = false;
-      worker.postMessage('close');
-      await new Promise((resolve) => worker.once('exit', resolve));
-    },
+    stop: stopWorker,
   };
 }

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import os from 'node:os';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createTestStore } from '#test/testStores.js';
@@ -5,7 +6,7 @@ import { closeDatabase, openDatabase, selectRows } from '../database/connection.
 import { inTransaction } from '../database/transaction.js';
 import { log } from '../log.js';
 import { loadSettings } from '../settings.js';
-import { createReaderThread, READS_TO_START } from './readerThread.js';
+import { createReaderThread, IDLE_TIMEOUT_MS, READS_TO_START } from './readerThread.js';
 
 const WORKER_URL = new URL('../../../test/support/sampleReaderWorker.js', import.meta.url);
 
@@ -51,6 +52,7 @@ describe.skipIf(os.availableParallelism() === 1)('the reader thread', () => {
   });
 
   afterEach(async () => {
+    vi.useRealTimers();
     vi.restoreAllMocks();
     await readerThread.stop();
     await closeDatabase();
@@ -111,6 +113,23 @@ describe.skipIf(os.availableParallelism() === 1)('the reader thread', () => {
     await startThread();
 
     expect(await readAnswer('echo', { value: 'restarted' })).toBe('restarted');
+  });
+
+  it('answers the reads that are pending when it stops', async () => {
+    await startThread();
+    const answer = readAnswer('echo', { value: 'pending' });
+    await readerThread.stop();
+    expect(await answer).toBe('pending');
+  });
+
+  it('exits after the idle timeout', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const [[worker]] = await Promise.all([once(process, 'worker'), startThread()]);
+
+    vi.advanceTimersByTime(IDLE_TIMEOUT_MS);
+
+    const [exitCode] = await once(worker, 'exit');
+    expect(exitCode).toBe(0);
   });
 
   it('stops while it is still starting', async () => {
