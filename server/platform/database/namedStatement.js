@@ -1,3 +1,4 @@
+import { parseColumns } from './parseColumns.js';
 import { toSqliteValue } from './sqliteValues.js';
 
 const layoutsByStatement = new WeakMap();
@@ -7,7 +8,7 @@ function getLayout(statement) {
     const placeholders = [...new Set(statement.sourceSQL.match(/\B\$\w+/g))];
     layoutsByStatement.set(statement, {
       parameters: placeholders.map((placeholder) => ({ placeholder, name: placeholder.slice(1) })),
-      columnNames: statement.columns().map(({ name }) => name),
+      columns: statement.columns().map(({ name }) => ({ name })),
     });
   }
   return layoutsByStatement.get(statement);
@@ -22,14 +23,10 @@ function bindParameters(parameters, values) {
   return bindings;
 }
 
-function toRow(columnNames, cells) {
-  const row = {};
-  for (let index = 0; index < cells.length; index += 1) row[columnNames[index]] = cells[index];
-  return row;
-}
-
 /** Runs a statement that has a `$name` for each of `values`, and returns its rows as objects. */
 export function runNamedStatement(statement, values) {
-  const { parameters, columnNames } = getLayout(statement);
-  return statement.all(values ? bindParameters(parameters, values) : {}).map((cells) => toRow(columnNames, cells));
+  const { parameters, columns } = getLayout(statement);
+  return statement
+    .all(values ? bindParameters(parameters, values) : {})
+    .map((cells) => parseColumns(columns, cells, 0));
 }

@@ -1,4 +1,5 @@
 import { isPostgres } from './connection.js';
+import { parseColumns } from './parseColumns.js';
 import { isLiteral, quoteName, renderValue } from './sql.js';
 import { createBinder, describeTable, getColumnSql, getTable, renderCondition } from './statementParts.js';
 
@@ -76,16 +77,6 @@ function renderTerms(table, terms, { bindValue }) {
     return direction === 'DESC' ? `${sql} DESC` : sql;
   });
   return renderedTerms.join();
-}
-
-function parseColumns(columns, cells, startIndex) {
-  const row = {};
-  for (let index = 0; index < columns.length; index += 1) {
-    const { name, parse } = columns[index];
-    const cell = cells[startIndex + index];
-    row[name] = parse && cell !== null ? parse(cell) : cell;
-  }
-  return row;
 }
 
 function parseRow(columns, joins, cells) {
